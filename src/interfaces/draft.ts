@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+
+/** Stands in for a value: "I will write this on the paper" or "I do not have one". */
+export const waiverSchema = v.picklist(['onPaper', 'notOwned']);
+export type Waiver = v.InferOutput<typeof waiverSchema>;
+
+export const answerSchema = v.object({
+  id: v.string(),
+  draftId: v.string(),
+  questionId: v.string(),
+  value: v.string(),
+  updatedAt: v.string(),
+  entryId: v.optional(v.string()),
+  waiver: v.optional(waiverSchema),
+  /** The options a tick-all screen showed, so that one added later is never taken for a No. */
+  shownOptions: v.optional(v.array(v.string())),
+  takenOver: v.optional(v.boolean()),
+});
+export type Answer = v.InferOutput<typeof answerSchema>;
+
+/** An answer without its bookkeeping. */
+export type Reply = Pick<Answer, 'value' | 'waiver' | 'shownOptions' | 'takenOver'>;
+
+/** Sets one answer, or removes it when there is no reply. */
+export interface Change {
+  questionId: string;
+  entryId?: string;
+  reply?: Reply;
+}
+
+export const draftSchema = v.object({
+  id: v.string(),
+  templateId: v.string(),
+  templateVersion: v.number(),
+  title: v.string(),
+  status: v.picklist(['draft', 'complete']),
+  currentQuestionId: v.nullable(v.string()),
+  createdAt: v.string(),
+  updatedAt: v.string(),
+  currentEntryId: v.optional(v.string()),
+  /** As of the last save, so that Home need not load every form. */
+  progress: v.optional(v.number()),
+  /** The draft whose answers are shown as hints. */
+  takenOverFrom: v.optional(v.string()),
+  tickedProofs: v.optional(v.array(v.string())),
+  handedInOn: v.optional(v.string()),
+  awardEndsOn: v.optional(v.string()),
+  remind: v.optional(v.boolean()),
+});
+export type FormDraft = v.InferOutput<typeof draftSchema>;
+
+export interface DraftWithAnswers {
+  draft: FormDraft;
+  answers: Answer[];
+}

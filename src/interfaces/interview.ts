@@ -1,0 +1,54 @@
+import type { Answer } from './draft';
+import type { FormTemplate, Question, Section } from './template';
+
+/** Answers by entry id (empty for the application as a whole), then by question id. */
+export type AnswerIndex = ReadonlyMap<string, ReadonlyMap<string, Answer>>;
+
+/** The application as a whole, or one entry of a list. */
+export interface Scope {
+  entryId?: string;
+  /** The list question this entry belongs to. */
+  list?: Question;
+  /** Counted from 1 within its list. */
+  position: number;
+  parent?: Scope;
+  children: Scope[];
+  /** Visible questions, and `undefined` for those that a missing answer hides for now. */
+  steps: Map<string, Step | undefined>;
+}
+
+/** A visible question, for one entry if it repeats. */
+export interface Step {
+  question: Question;
+  scope: Scope;
+  /** Whatever is stored, valid or not. */
+  stored: Answer | undefined;
+  /** The valid stored value or what follows from the other answers. Empty when waived; never a default. */
+  value: string | undefined;
+  /** The values on offer in a choice or tick-all question. */
+  options: readonly string[] | undefined;
+  entries: Scope[] | undefined;
+}
+
+export interface Screen {
+  section: Section;
+  scope: Scope;
+  /** Names the heading and help that several questions share. */
+  sharedId: string | undefined;
+  steps: [Step, ...Step[]];
+}
+
+/** What a template and its answers come to. Every screen and output reads this. */
+export interface Interview {
+  template: FormTemplate;
+  /** YYYY-MM-DD, the day on which ages are counted. */
+  today: string;
+  root: Scope;
+  entries: Map<string, Scope>;
+  screens: Screen[];
+}
+
+export interface Position {
+  questionId: string;
+  entryId?: string;
+}

@@ -1,0 +1,125 @@
+import * as v from 'valibot';
+import { conditionsSchema, listRefSchema, repeatEntries, type Condition, type ListRef } from './condition';
+
+/** How a box's text follows from the answers. A bare string is a question id. */
+export type ValueRule =
+  | string
+  | { literal: string }
+  | { questionId: string; map: Record<string, string> }
+  | { questionId: string; as: 'month' | 'year' | 'compact' }
+  | { join: ValueRule[]; with?: string }
+  | { first: ValueRule[] }
+  | { when: Condition[]; then: ValueRule; else?: ValueRule }
+  | { for: string; value: ValueRule }
+  | { each: ListRef; where?: Condition[]; value: ValueRule; with?: string }
+  | { count: ListRef; where?: Condition[] }
+  | { sum: string[]; over?: ListRef; where?: Condition[] }
+  | { copyNumber: true };
+
+const where = v.optional(conditionsSchema);
+const separator = v.optional(v.string());
+
+const valueRuleSchema: v.GenericSchema<ValueRule> = v.lazy(() =>
+  v.union([
+    v.string(),
+    v.strictObject({ literal: v.string() }),
+    v.strictObject({ questionId: v.string(), map: v.record(v.string(), v.string()) }),
+    v.strictObject({ questionId: v.string(), as: v.picklist(['month', 'year', 'compact']) }),
+    v.strictObject({ join: v.array(valueRuleSchema), with: separator }),
+    v.strictObject({ first: v.array(valueRuleSchema) }),
+    v.strictObject({ when: conditionsSchema, then: valueRuleSchema, else: v.optional(valueRuleSchema) }),
+    v.strictObject({ for: v.string(), value: valueRuleSchema }),
+    v.strictObject({ each: listRefSchema, where, value: valueRuleSchema, with: separator }),
+    v.strictObject({ count: listRefSchema, where }),
+    v.strictObject({ sum: v.array(v.string()), over: v.optional(listRefSchema), where }),
+    v.strictObject({ copyNumber: v.literal(true) }),
+  ]),
+);
+
+/** A PDF field name; in a table, one per row, with null where the name is not known. */
+const perRowSchema = v.union([v.string(), v.array(v.nullable(v.string()))]);
+export type PerRow = v.InferOutput<typeof perRowSchema>;
+
+const field = v.optional(perRowSchema);
+const box = { item: v.string(), caption: v.string(), showIf: where };
+
+const textBoxSchema = v.strictObject({
+  ...box,
+  text: valueRuleSchema,
+  field,
+  parts: v.optional(v.array(v.strictObject({ field: perRowSchema, length: v.number() }))),
+});
+
+const markSchema = v.strictObject({ field: perRowSchema, state: v.optional(perRowSchema) });
+
+const yesNoBoxSchema = v.strictObject({
+  ...box,
+  yesNo: conditionsSchema,
+  field,
+  yes: v.optional(markSchema),
+  no: v.optional(markSchema),
+});
+
+const tickBoxSchema = v.strictObject({
+  ...box,
+  ticks: v.array(
+    v.strictObject({ caption: v.string(), when: conditionsSchema, field, state: v.optional(perRowSchema) }),
+  ),
+});
+
+export type TextBox = v.InferOutput<typeof textBoxSchema>;
+export type YesNoBox = v.InferOutput<typeof yesNoBoxSchema>;
+export type TickBox = v.InferOutput<typeof tickBoxSchema>;
+
+/** Boxes that share a condition, are read for another person, or form a table with `capacity` printed rows. */
+export interface BoxGroup {
+  showIf?: Condition[];
+  for?: string;
+  rows?: ListRef;
+  where?: Condition[];
+  capacity?: number;
+  boxes: Box[];
+}
+
+export type Box = TextBox | YesNoBox | TickBox | BoxGroup;
+
+export const boxesSchema: v.GenericSchema<Box[]> = v.array(
+  v.lazy((input) => {
+    const has = (key: string) => typeof input === 'object' && input !== null && key in input;
+    if (has('text')) return textBoxSchema;
+    if (has('yesNo')) return yesNoBoxSchema;
+    if (has('ticks')) return tickBoxSchema;
+    return v.strictObject({
+      showIf: where,
+      for: v.optional(v.string()),
+      rows: v.optional(listRefSchema),
+      where,
+      capacity: v.optional(v.number()),
+      boxes: boxesSchema,
+    });
+  }),
+);
+
+const blankReasonSchema = v.picklist([
+  'signature',
+  'signatureDate',
+  'officeUse',
+  'pairingUncertain',
+  'button',
+  'notInCurrentEdition',
+]);
+
+export const paperFileSchema = v.strictObject({
+  ...repeatEntries,
+  id: v.string(),
+  title: v.string(),
+  edition: v.string(),
+  evidence: v.picklist(['seen', 'earlierEditionSeen', 'described', 'namedOnly']),
+  url: v.optional(v.string()),
+  blank: v.optional(v.record(blankReasonSchema, v.array(v.string()))),
+});
+export type PaperFile = v.InferOutput<typeof paperFileSchema>;
+
+export interface Paper extends PaperFile {
+  boxes: Box[];
+}

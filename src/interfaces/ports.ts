@@ -1,0 +1,14 @@
+/** The part of Capacitor's Preferences that the app uses. */
+export interface KeyValueStore {
+  get(options: { key: string }): Promise<{ value: string | null }>;
+  set(options: { key: string; value: string }): Promise<void>;
+  remove(options: { key: string }): Promise<void>;
+  keys(): Promise<{ keys: string[] }>;
+  clear(): Promise<void>;
+}
+
+/** The bundled JSON files by their path below `storage/content`. */
+export type ContentFiles = Record<string, () => Promise<unknown>>;
+
+/** Looks up a text in one language. `defaultValue` is used where a template carries its own wording. */
+export type Translate = (key: string, values?: Record<string, string | number | undefined>) => string;

@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { conditionsSchema, listRefSchema } from './condition';
+import { waiverSchema } from './draft';
+
+/** The value of a tick-all question with nothing ticked, and of a list with no entries. */
+export const NONE = 'none';
+
+const formatSchema = v.picklist([
+  'name',
+  'longText',
+  'reference',
+  'iban',
+  'bic',
+  'taxId',
+  'pensionNumber',
+  'childBenefitNumber',
+  'postcode',
+  'phone',
+  'email',
+  'country',
+  'nationality',
+  'whole',
+  'birthDate',
+  'month',
+]);
+export type Format = v.InferOutput<typeof formatSchema>;
+
+/** One label, or one per named condition where the same fact stands on different papers. */
+const fieldLabelSchema = v.union([v.string(), v.record(v.string(), v.string())]);
+export type FieldLabel = v.InferOutput<typeof fieldLabelSchema>;
+
+/** A fact, as the question library defines it. */
+export const factSchema = v.strictObject({
+  type: v.picklist(['yesno', 'choice', 'text', 'number', 'date', 'currency', 'multi', 'list']),
+  label: v.optional(v.string()),
+  help: v.optional(v.string()),
+  options: v.optional(v.array(v.union([v.string(), v.strictObject({ value: v.string(), label: v.string() })]))),
+  optionsFrom: v.optional(v.strictObject({ list: listRefSchema, where: v.optional(conditionsSchema) })),
+  default: v.optional(v.string()),
+  min: v.optional(v.number()),
+  max: v.optional(v.number()),
+  maxLength: v.optional(v.number()),
+  format: v.optional(formatSchema),
+  allowFuture: v.optional(v.boolean()),
+  waivers: v.optional(v.array(waiverSchema)),
+  takeOver: v.optional(v.boolean()),
+  atLeast: v.optional(v.string()),
+  atMost: v.optional(v.string()),
+  includesApplicant: v.optional(v.boolean()),
+  entryName: v.optional(v.array(v.string())),
+});
+export type FactDefinition = v.InferOutput<typeof factSchema>;
+export type QuestionType = FactDefinition['type'];
+
+/** What a template adds when it asks a fact. */
+export const askingSchema = v.strictObject({
+  id: v.string(),
+  formFieldLabel: fieldLabelSchema,
+  required: v.boolean(),
+  showIf: v.optional(conditionsSchema),
+  optionRules: v.optional(
+    v.record(
+      v.string(),
+      v.strictObject({ showIf: v.optional(conditionsSchema), formFieldLabel: v.optional(fieldLabelSchema) }),
+    ),
+  ),
+});
+export type Asking = v.InferOutput<typeof askingSchema>;
+
+export const libraryFileSchema = v.strictObject({
+  questions: v.optional(v.record(v.string(), factSchema)),
+  conditions: v.optional(v.record(v.string(), conditionsSchema)),
+});
+export type LibraryFile = v.InferOutput<typeof libraryFileSchema>;

@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import { conditionsSchema, repeatEntries, type Condition, type Repeat } from './condition';
+import { askingSchema, factSchema, type Asking, type FactDefinition } from './question';
+
+export const BENEFITS = ['citizen', 'social', 'child'] as const;
+export type Benefit = (typeof BENEFITS)[number];
+
+/** Questions that share a condition, repeat together or, with `screen`, share one screen. */
+export interface Group<Item> extends Repeat {
+  screen?: string;
+  questions: Item[];
+}
+
+export type ItemFile = (Asking & Partial<FactDefinition> & { questions?: ItemFile[] }) | Group<ItemFile>;
+
+const itemsSchema: v.GenericSchema<ItemFile[]> = v.array(
+  v.lazy((input) =>
+    typeof input === 'object' && input !== null && 'id' in input
+      ? v.strictObject({
+          ...v.partial(factSchema).entries,
+          ...askingSchema.entries,
+          questions: v.optional(itemsSchema),
+        })
+      : v.strictObject({ ...repeatEntries, screen: v.optional(v.string()), questions: itemsSchema }),
+  ),
+);
+
+export const sectionFileSchema = v.strictObject({
+  ...repeatEntries,
+  id: v.string(),
+  title: v.optional(v.string()),
+  order: v.optional(v.number()),
+  questions: itemsSchema,
+});
+export type SectionFile = v.InferOutput<typeof sectionFileSchema>;
+
+/** A paper or proof that an application needs. */
+export const neededSchema = v.strictObject({ ...repeatEntries, id: v.string() });
+export type Needed = v.InferOutput<typeof neededSchema>;
+
+export const templateFileSchema = v.strictObject({
+  id: v.string(),
+  benefit: v.optional(v.picklist(BENEFITS)),
+  title: v.optional(v.string()),
+  issuer: v.optional(v.string()),
+  sourceId: v.optional(v.string()),
+  version: v.number(),
+  library: v.optional(v.array(v.string())),
+  sections: v.array(v.union([v.string(), sectionFileSchema])),
+  papers: v.optional(v.array(v.union([v.string(), neededSchema]))),
+  proofs: v.optional(v.array(v.string())),
+  edition: v.optional(v.string()),
+  checkedOn: v.optional(v.string()),
+  onlineSourceId: v.optional(v.string()),
+  renewsWith: v.optional(v.string()),
+  informalLetter: v.optional(v.string()),
+  outcomes: v.optional(
+    v.array(
+      v.strictObject({
+        id: v.string(),
+        showIf: v.optional(conditionsSchema),
+        templateId: v.optional(v.string()),
+        sourceId: v.optional(v.string()),
+      }),
+    ),
+  ),
+});
+export type TemplateFile = v.InferOutput<typeof templateFileSchema>;
+
+/** A library fact together with what its template adds. */
+export interface Question extends Asking, FactDefinition {
+  /** Asked for each entry of a list, on the list's own screen. */
+  questions?: Item[];
+}
+
+export type Item = Question | Group<Item>;
+
+export interface Section extends Omit<SectionFile, 'questions'> {
+  questions: Item[];
+}
+
+/** A template with its sections and library facts filled in. */
+export interface FormTemplate extends Omit<TemplateFile, 'sections'> {
+  sections: Section[];
+  conditions: Record<string, Condition[]>;
+}
