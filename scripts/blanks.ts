@@ -1,0 +1,14 @@
+import { writeFileSync } from 'node:fs';
+import { blankRecords } from './blanks/records';
+
+const folder = process.env.ANTRAGSHILFE_FORMS;
+if (!folder) {
+  console.error('Set ANTRAGSHILFE_FORMS to the folder that holds pdf/ and described/ (docs/pdf.md).');
+  process.exit(1);
+}
+
+for (const record of blankRecords(folder)) {
+  const file = new URL(`../src/storage/content/blanks/${record.id}.json`, import.meta.url);
+  writeFileSync(file, JSON.stringify(record));
+  console.log(`${record.id}: ${Object.keys(record.fields).length} fields`);
+}

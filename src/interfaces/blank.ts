@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+
+const fieldTypeSchema = v.picklist(['text', 'checkbox', 'radio', 'dropdown', 'button', 'signature']);
+export type FieldType = v.InferOutput<typeof fieldTypeSchema>;
+
+const recordedFieldSchema = v.strictObject({
+  type: fieldTypeSchema,
+  /** A radio's on-states or a dropdown's options. */
+  states: v.optional(v.array(v.string())),
+  /** A fingerprint of the tooltip. */
+  tooltip: v.optional(v.string()),
+  /** Recorded where the names are normalised: it is then part of a field's identity. */
+  page: v.optional(v.number()),
+});
+export type RecordedField = v.InferOutput<typeof recordedFieldSchema>;
+
+const renamesSchema = v.record(v.string(), v.string());
+
+const editionSchema = v.strictObject({
+  name: v.string(),
+  /** As printed at the foot of the page. */
+  line: v.string(),
+  /** The file's SHA-256, or its beginning. */
+  sha256: v.string(),
+  /** This edition's name for a field in `fields`, where it differs. */
+  renamed: v.optional(renamesSchema),
+  /** By field: this edition's name for a state in `fields`, where it differs. */
+  states: v.optional(v.record(v.string(), renamesSchema)),
+});
+export type Edition = v.InferOutput<typeof editionSchema>;
+
+/** What is known of an official PDF. Written by `npm run blanks`. */
+export const blankSchema = v.strictObject({
+  id: v.string(),
+  /** Where the PDF itself can be downloaded. */
+  url: v.optional(v.string()),
+  /** How the printed edition line starts in every edition. */
+  linePrefix: v.optional(v.string()),
+  /** An edition printed as MM/YYYY that is older than this YYYY-MM asks other questions under the same field names. */
+  outdatedBefore: v.optional(v.string()),
+  /** The names are in lower case, with `_` for each space. */
+  normalisedNames: v.optional(v.literal(true)),
+  /** The editions whose field names are known. Boxes bind to the first. */
+  editions: v.array(editionSchema),
+  fields: v.record(v.string(), recordedFieldSchema),
+});
+export type BlankRecord = v.InferOutput<typeof blankSchema>;
