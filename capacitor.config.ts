@@ -1,0 +1,22 @@
+import type { CapacitorConfig } from '@capacitor/cli';
+
+/** The oldest Chromium that runs the app. The web build is compiled for it. */
+export const minWebViewVersion = 105;
+
+const config: CapacitorConfig = {
+  appId: 'org.antragshilfe.app',
+  appName: 'Antragshilfe',
+  webDir: 'dist',
+  // Plugin calls carry answers, and debug builds would log them.
+  loggingBehavior: 'none',
+  zoomEnabled: true,
+  android: { minWebViewVersion },
+  ios: { allowsLinkPreview: false },
+  server: { errorPath: 'unsupported.html' },
+  plugins: {
+    SystemBars: { initialViewportFitValueHint: 'cover' },
+    LocalNotifications: { smallIcon: 'ic_notification', iconColor: '#1f3f94' },
+  },
+};
+
+export default config;

@@ -1,0 +1,81 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin, type Rolldown } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { minWebViewVersion } from './capacitor.config.ts';
+import packageJson from './package.json' with { type: 'json' };
+
+const policy = [
+  "default-src 'self'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  // Ionic's components bring their own style elements.
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' data: blob:",
+  "font-src 'self' data:",
+  "connect-src 'self' data: blob:",
+  "worker-src 'self' blob:",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'none'",
+];
+
+/** In the page itself, so that it also holds on the phones and on any web host. */
+const contentSecurityPolicy: Plugin = {
+  name: 'content-security-policy',
+  apply: 'build',
+  transformIndexHtml: () => [
+    { tag: 'meta', attrs: { 'http-equiv': 'Content-Security-Policy', content: policy.join('; ') } },
+  ],
+};
+
+/** One chunk per content directory. Files that code imports directly stay with that code. */
+const contentByDirectory: Rolldown.CodeSplittingGroup = {
+  name(id, modules) {
+    const directory = /\/src\/storage\/content\/(.+)\/[^/]+\.json$/.exec(id)?.[1];
+    if (!directory || modules.getModuleInfo(id)?.importers.length) return null;
+    return `content-${directory.replaceAll('/', '-')}`;
+  },
+};
+
+/** These plugins fetch their web halves on first use, which may be after the connection has gone. */
+const everydayPlugins: Rolldown.CodeSplittingGroup = {
+  name: 'capacitor',
+  test: /node_modules\/@capacitor\/(core|preferences|network|clipboard)\//,
+};
+
+const installableApp = VitePWA({
+  registerType: 'prompt',
+  injectRegister: false,
+  manifest: {
+    id: '/',
+    name: 'Antragshilfe',
+    short_name: 'Antragshilfe',
+    description: 'Unabhängige Hilfe beim Ausfüllen von Anträgen. Ihre Antworten bleiben auf Ihrem Gerät.',
+    lang: 'de',
+    display: 'standalone',
+    background_color: '#faf5e9',
+    theme_color: '#faf5e9',
+    icons: [
+      { src: '/icons/icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: '/icons/icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: '/icons/maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+  // Everything is kept, all languages too, so that no later choice or update needs the network.
+  workbox: { globPatterns: ['**/*'], globIgnores: ['icons/*-{192,512}.png', '*.webmanifest'], clientsClaim: true },
+});
+
+export default defineConfig({
+  plugins: [react(), contentSecurityPolicy, installableApp],
+  define: { __APP_VERSION__: JSON.stringify(packageJson.version) },
+  worker: { format: 'es' },
+  build: {
+    target: [`chrome${minWebViewVersion}`, 'safari15.4', 'firefox115'],
+    modulePreload: { polyfill: false },
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: {
+      // Ionic declares no `sideEffects`, so all of its components would be bundled.
+      treeshake: { moduleSideEffects: (id) => !id.includes('node_modules/@ionic/core/components/') },
+      output: { codeSplitting: { groups: [contentByDirectory, everydayPlugins] } },
+    },
+  },
+});
