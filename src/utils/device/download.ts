@@ -1,0 +1,20 @@
+import { Capacitor, CapacitorHttp } from '@capacitor/core';
+import { toUint8Array } from 'js-base64';
+
+/** The authorities send no CORS header, so a web page cannot fetch their files. */
+export const canDownload = (): boolean => Capacitor.isNativePlatform();
+
+/** Follows redirects. Rejects unless the server answers with a file. */
+export async function download(url: string): Promise<Uint8Array> {
+  const response = await CapacitorHttp.get({
+    url,
+    responseType: 'arraybuffer',
+    // Without this header the plugin sends the phone's own language.
+    headers: { 'Accept-Language': 'de' },
+    connectTimeout: 20_000,
+    readTimeout: 60_000,
+  });
+  const base64: unknown = response.data;
+  if (response.status !== 200 || typeof base64 !== 'string') throw new Error(`HTTP ${response.status}`);
+  return toUint8Array(base64);
+}
