@@ -6,6 +6,7 @@ import type { FieldType } from '../../src/interfaces/blank';
 export interface SeenInventory {
   printedEdition: string;
   officialUrl: string;
+  pages: number;
   sha256: string;
   fields: { name: string; type: FieldType; tooltip: string; onStates?: string[] }[];
 }
@@ -14,6 +15,7 @@ export interface SeenInventory {
 export interface DescribedInventory {
   edition: string;
   officialUrl: string;
+  pages: number;
   sha256?: string;
   sha256Prefix?: string;
   fields: { name: string; type: FieldType; onStates?: Record<string, string>; tooltipIn2026_04?: string }[];

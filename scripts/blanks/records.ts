@@ -29,9 +29,9 @@ const berlinParts = {
 const jobcenterLine = (id: string) => ({ linePrefix: `Jobcenter-${id} - `, outdatedBefore: '2026-04' });
 const unlessEmpty = <T>(entries: [string, T][]) => (entries.length > 0 ? Object.fromEntries(entries) : undefined);
 
-function seenEdition({ printedEdition, sha256 }: SeenInventory): Edition {
+function seenEdition({ printedEdition, sha256, pages }: SeenInventory): Edition {
   const line = printedEdition.replace(/ \(.*/, '');
-  return { name: line.replace(/.* - /, ''), line, sha256 };
+  return { name: line.replace(/.* - /, ''), line, sha256, pages };
 }
 
 function seenRecord(id: string, seen: SeenInventory): BlankRecord {
@@ -64,7 +64,8 @@ function describedRecord(id: string, described: DescribedInventory, earlier?: Se
   const lineFacts = jobcenterLine(id);
   const sha256 = described.sha256 ?? described.sha256Prefix;
   if (!sha256) throw new Error(`${id} has no checksum.`);
-  const current = { name: described.edition, line: lineFacts.linePrefix + described.edition, sha256 };
+  const { edition: name, pages } = described;
+  const current = { name, line: lineFacts.linePrefix + name, sha256, pages };
   const fields = described.fields.map(({ name, type, onStates, tooltipIn2026_04: tip }): [string, RecordedField] => [
     name,
     { type, states: onStates && Object.values(onStates), tooltip: tip && tooltipFingerprint(tip) },

@@ -22,6 +22,7 @@ const editionSchema = v.strictObject({
   line: v.string(),
   /** The file's SHA-256, or its beginning. */
   sha256: v.string(),
+  pages: v.number(),
   /** This edition's name for a field in `fields`, where it differs. */
   renamed: v.optional(renamesSchema),
   /** By field: this edition's name for a state in `fields`, where it differs. */

@@ -1,5 +1,5 @@
 import { Capacitor, CapacitorHttp } from '@capacitor/core';
-import { toUint8Array } from 'js-base64';
+import { toByteArray } from 'base64-js';
 
 /** The authorities send no CORS header, so a web page cannot fetch their files. */
 export const canDownload = (): boolean => Capacitor.isNativePlatform();
@@ -16,5 +16,6 @@ export async function download(url: string): Promise<Uint8Array> {
   });
   const base64: unknown = response.data;
   if (response.status !== 200 || typeof base64 !== 'string') throw new Error(`HTTP ${response.status}`);
-  return toUint8Array(base64);
+  // Android breaks its Base64 into lines.
+  return toByteArray(base64.replaceAll('\n', ''));
 }

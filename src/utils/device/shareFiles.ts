@@ -1,7 +1,7 @@
 import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
 import { Share } from '@capacitor/share';
-import { fromUint8Array } from 'js-base64';
+import { fromByteArray } from 'base64-js';
 
 export interface ExportFile {
   name: string;
@@ -33,7 +33,7 @@ async function openShareSheet(files: ExportFile[]): Promise<void> {
   const uris: string[] = [];
   for (const { name, bytes } of files) {
     const path = `${exportFolder.path}/${name}`;
-    const { uri } = await Filesystem.writeFile({ ...exportFolder, path, data: fromUint8Array(bytes), recursive: true });
+    const { uri } = await Filesystem.writeFile({ ...exportFolder, path, data: fromByteArray(bytes), recursive: true });
     uris.push(uri);
   }
   try {
