@@ -1,5 +1,4 @@
 import { Preferences } from '@capacitor/preferences';
-import type { KeyValueStore } from '../interfaces/ports';
 import { isPhone } from '../utils/device/platform';
 import { sealedStore } from './sealedStore';
 
@@ -9,4 +8,4 @@ export { isSealed } from './sealedValue';
  * Plain in a browser, which has no safer place for a key than beside the data; sealed on phones.
  * There `get` rejects while the key cannot be read, and hands over the sealed text when the key is gone.
  */
-export const deviceStore: KeyValueStore = isPhone ? sealedStore : Preferences;
+export const deviceStore = isPhone ? sealedStore : Preferences;

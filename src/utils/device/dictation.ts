@@ -29,12 +29,14 @@ const androidCancelled = '0';
 const androidNoMatch = '1';
 const permissionErrors = ['Missing permission', 'User denied access to microphone'];
 
-async function listenInPopup({ language }: DictationOptions): Promise<string> {
+async function listenInPopup({ language, stop }: DictationOptions): Promise<string> {
+  if (stop.aborted) return '';
   const { matches } = await SpeechRecognition.start({ language, partialResults: false, popup: true });
   return matches?.[0] ?? '';
 }
 
 async function listenInApp({ language, stop, onListening }: DictationOptions): Promise<string> {
+  if (stop.aborted) return '';
   let heard = '';
   let isOpen = false;
   let silence: ReturnType<typeof setTimeout> | undefined;
@@ -86,7 +88,6 @@ export async function dictate(options: DictationOptions): Promise<DictationResul
   try {
     if (!(await hasPermission())) return { problem: 'denied' };
     if (!(await SpeechRecognition.available()).available) return await unlessOffline('unavailable');
-    if (options.stop.aborted) return {};
     const text = (await (platform === 'ios' ? listenInApp : listenInPopup)(options)).trim();
     if (text) return { text };
     return options.stop.aborted ? {} : await unlessOffline('nothingHeard');

@@ -47,9 +47,10 @@ export function speak(text: string, lang: string): Promise<void> {
     // Once stopped, the plugin's own call never settles on Android and rejects on the web.
     const end = () => resolve();
     endReading = end;
-    Promise.all([findVoice(lang), loadPlugin()])
-      .then(async ([voice, { TextToSpeech }]) => {
+    findVoice(lang)
+      .then(async (voice) => {
         if (!voice) throw new Error(`No voice for ${lang} on this device`);
+        const { TextToSpeech } = await loadPlugin();
         if (endReading === end) await TextToSpeech.speak({ text, ...voice });
       })
       .then(resolve, reject);

@@ -1,4 +1,4 @@
-import { done, reject, unimplemented } from './native';
+import { done, never, reject, unimplemented } from './native';
 
 export function notificationStandIns(phone) {
   /** `pending` maps ids to scheduled notifications. */
@@ -17,7 +17,11 @@ export function notificationStandIns(phone) {
       checkPermissions: permission,
       requestPermissions,
       schedule({ notifications: wanted }) {
-        if (requestPermissions().display !== 'granted') reject('Notifications are not enabled on this device.');
+        if (requestPermissions().display !== 'granted') {
+          reject('Notifications are not enabled on this device.', 'OS-PLUG-LNOT-0005');
+        }
+        // Exact is the default, and without that permission Android leaves the app for a settings screen.
+        if (phone.platform === 'android' && wanted.some((one) => one.isExactNotification !== false)) return never();
         for (const notification of wanted) notifications.pending.set(notification.id, notification);
         return { notifications: wanted.map(({ id }) => ({ id })) };
       },

@@ -66,7 +66,7 @@ function textToSpeech(phone) {
     phone.reading = undefined;
   }
   return {
-    stop,
+    stop: async () => stop(),
     getSupportedVoices: () => ({ voices: phone.voices }),
     speak({ text, lang }) {
       if (!phone.voices.some((voice) => voice.lang === lang)) reject('This language is not supported.');
