@@ -27,6 +27,8 @@ export interface Step {
   value: string | undefined;
   /** The values on offer in a choice or tick-all question. */
   options: readonly string[] | undefined;
+  /** Options that a missing answer hides for now. */
+  undecidedOptions: readonly string[] | undefined;
   entries: Scope[] | undefined;
 }
 

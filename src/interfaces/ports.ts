@@ -12,3 +12,8 @@ export type ContentFiles = Record<string, () => Promise<unknown>>;
 
 /** Looks up a text in one language. `defaultValue` is used where a template carries its own wording. */
 export type Translate = (key: string, values?: Record<string, string | number | undefined>) => string;
+
+export interface Wording {
+  language: string;
+  t: Translate;
+}

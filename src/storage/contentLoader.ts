@@ -1,0 +1,58 @@
+import type { Box, Paper, PaperFile } from '../interfaces/paper';
+import type { ContentFiles } from '../interfaces/ports';
+import type { LibraryFile } from '../interfaces/question';
+import type { FormTemplate, Needed, SectionFile, TemplateFile } from '../interfaces/template';
+import { assembleTemplate } from '../utils/form/assembleTemplate';
+
+export type ContentLoader = ReturnType<typeof createContentLoader>;
+
+/** Reads bundled content. The content validator has checked its shape, so it is not checked again on the phone. */
+export function createContentLoader(files: ContentFiles) {
+  const paths = Object.keys(files).sort();
+
+  async function file<Content>(name: string): Promise<Content> {
+    const load = files[`${name}.json`];
+    if (!load) throw new Error(`No content file ${name}.json`);
+    return (await load()) as Content;
+  }
+
+  /** The files whose path starts with a prefix, in name order. */
+  const startingWith = <Content>(prefix: string): Promise<Content[]> =>
+    Promise.all(paths.filter((path) => path.startsWith(prefix)).map((path) => file<Content>(path.slice(0, -5))));
+
+  const fileOrFolder = async <Content>(name: string): Promise<Content[]> =>
+    `${name}.json` in files ? [await file<Content>(name)] : startingWith<Content>(`${name}/`);
+
+  async function template(id: string): Promise<FormTemplate> {
+    const own = await file<TemplateFile>(`forms/${id}`);
+    const [library, sections] = await Promise.all([
+      Promise.all((own.library ?? []).map((pack) => startingWith<LibraryFile>(`library/${pack}/`))),
+      Promise.all(
+        own.sections.map(async (section) =>
+          typeof section === 'string' ? fileOrFolder<SectionFile>(`sections/${section}`) : [section],
+        ),
+      ),
+    ]);
+    return assembleTemplate(own, sections.flat(), library.flat());
+  }
+
+  async function paper(reference: string | Needed): Promise<Paper> {
+    const id = typeof reference === 'string' ? reference : reference.id;
+    const [own, boxes] = await Promise.all([
+      file<PaperFile>(`papers/${id}/paper`),
+      startingWith<Box[]>(`papers/${id}/boxes`),
+    ]);
+    const repeat = typeof reference === 'string' ? own : reference;
+    return { ...own, forEach: repeat.forEach, showIf: repeat.showIf, boxes: boxes.flat() };
+  }
+
+  return {
+    file,
+    fileOrFolder,
+    template,
+    papers: (form: FormTemplate): Promise<Paper[]> => Promise.all((form.papers ?? []).map(paper)),
+    proofs: async (form: FormTemplate): Promise<Needed[]> =>
+      (await Promise.all((form.proofs ?? []).map((name) => fileOrFolder<Needed[]>(`proofs/${name}`)))).flat(2),
+    texts: (language: string, pack: string): Promise<unknown[]> => startingWith(`text/${language}/${pack}/`),
+  };
+}

@@ -1,0 +1,24 @@
+import type { LibraryFile } from '../../interfaces/question';
+import type { FormTemplate, Item, ItemFile, SectionFile, TemplateFile } from '../../interfaces/template';
+
+/** Puts a template's sections in order and completes each question from the library. */
+export function assembleTemplate(file: TemplateFile, sections: SectionFile[], library: LibraryFile[]): FormTemplate {
+  const facts = new Map(library.flatMap((part) => Object.entries(part.questions ?? {})));
+  const conditions = Object.fromEntries(library.flatMap((part) => Object.entries(part.conditions ?? {})));
+
+  const complete = (item: ItemFile): Item => {
+    if (!('id' in item)) return { ...item, questions: item.questions.map(complete) };
+    const fact = facts.get(item.id);
+    const type = item.type ?? fact?.type;
+    if (!type) throw new Error(`${file.id}: question ${item.id} is not in its library`);
+    return { ...fact, ...item, type, questions: item.questions?.map(complete) };
+  };
+
+  return {
+    ...file,
+    conditions,
+    sections: sections
+      .map((section, index) => ({ order: index, ...section, questions: section.questions.map(complete) }))
+      .sort((a, b) => a.order - b.order),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Interview, Position, Screen, Step } from '../../interfaces/interview';
+import { isMissing } from './progress';
+import { stepKey } from './scope';
+
+const isAt = (step: Step, position: Position) =>
+  step.question.id === position.questionId && step.scope.entryId === position.entryId;
+
+/** The index of the screen that shows a question, or -1 if it is hidden. */
+export const screenIndexOf = (interview: Interview, position: Position): number =>
+  interview.screens.findIndex((screen) => screen.steps.some((step) => isAt(step, position)));
+
+/** Reviewed when it was taken over from another draft, so Next and Back pass it by. */
+const isTakenOver = ({ steps }: Screen) =>
+  steps.some((step) => step.stored?.takenOver) && steps.every((step) => step.question.takeOver && !isMissing(step));
+
+/** The next screen to ask after an index; -1 finds the first. */
+export const screenAfter = ({ screens }: Interview, index: number): Screen | undefined =>
+  screens.find((screen, at) => at > index && !isTakenOver(screen));
+
+export const screenBefore = ({ screens }: Interview, index: number): Screen | undefined =>
+  screens
+    .slice(0, Math.max(index, 0))
+    .reverse()
+    .find((screen) => !isTakenOver(screen));
+
+/** Where to go on when the saved position is hidden or gone. */
+export const firstOpenScreen = (interview: Interview): Screen | undefined =>
+  interview.screens.find((screen) => screen.steps.some(isMissing)) ??
+  screenAfter(interview, -1) ??
+  interview.screens[0];
+
+/** The next screen after an index with an unanswered question that an edit has revealed or reopened. */
+export function revealedScreenAfter(interview: Interview, index: number, before: Interview): Screen | undefined {
+  const earlier = new Map(before.screens.flatMap((screen) => screen.steps.map((step) => [stepKey(step), step])));
+  const isNew = (step: Step) => {
+    const was = earlier.get(stepKey(step));
+    return step.value === undefined && (!was || was.value !== undefined);
+  };
+  return interview.screens.find((screen, at) => at > index && screen.steps.some(isNew));
+}

@@ -1,0 +1,112 @@
+import type { Condition, ListRef } from '../../interfaces/condition';
+import type { FilledBox } from '../../interfaces/filledPaper';
+import type { Interview, Scope } from '../../interfaces/interview';
+import type { ValueRule } from '../../interfaces/paper';
+import type { Wording } from '../../interfaces/ports';
+import { holds, isOpen, judge, NO, YES } from '../form/conditions';
+import { questionsById, splitValues } from '../form/items';
+import { entriesOf, entryFor, findStep } from '../form/scope';
+import { valueText } from '../text/answerText';
+import { formatAmount, formatDate, formatNumber } from '../text/format';
+
+/** What is needed to work out one box, and the gap found on the way. */
+export interface Reading {
+  interview: Interview;
+  german: Wording;
+  copyNumber: number;
+  gap?: FilledBox['gap'];
+}
+
+/** True or false only once every answer that the conditions rest on is there. */
+export function decide(reading: Reading, scope: Scope, conditions: Condition[]): boolean | undefined {
+  const verdict = judge(reading.interview, scope, conditions);
+  if (verdict === YES || verdict === NO) return verdict === YES;
+  reading.gap = 'missing';
+  return undefined;
+}
+
+function storedValue(reading: Reading, scope: Scope, questionId: string): string {
+  const step = findStep(scope, questionId);
+  if (isOpen(scope, questionId) && step?.question.required !== false) reading.gap = 'missing';
+  if (step?.value === '' && step.stored?.waiver === 'onPaper') reading.gap ??= 'onPaper';
+  return step?.value ?? '';
+}
+
+function answer(reading: Reading, scope: Scope, questionId: string): string {
+  const value = storedValue(reading, scope, questionId);
+  const step = findStep(scope, questionId);
+  if (!step) return '';
+  const picked = step.question.optionsFrom && reading.interview.entries.get(value);
+  // A box takes the person's real name or stays empty; "Person 2" would mean nothing to the office.
+  if (picked) return joinParts(reading, picked, picked.list?.entryName ?? [], ' ');
+  return valueText(reading.german, reading.interview, step);
+}
+
+function joinParts(reading: Reading, scope: Scope, rules: ValueRule[], separator: string): string {
+  const parts = rules.map((rule) => ({ rule, text: boxValue(reading, scope, rule) })).filter(({ text }) => text);
+  const onlyLiterals = parts.every(({ rule }) => typeof rule === 'object' && 'literal' in rule);
+  return onlyLiterals ? '' : parts.map(({ text }) => text).join(separator);
+}
+
+function matching(reading: Reading, scope: Scope, lists: ListRef, where: Condition[] = []): Scope[] {
+  const { entries, complete } = entriesOf(reading.interview, scope, lists);
+  if (!complete) reading.gap = 'missing';
+  return entries.filter((entry) => decide(reading, entry, where) ?? holds(reading.interview, entry, where));
+}
+
+/** A count or total from which something is missing would be wrong, so it stays empty. */
+function whole(reading: Reading, compute: (own: Reading) => string): string {
+  const own: Reading = { ...reading, gap: undefined };
+  const text = compute(own);
+  reading.gap ??= own.gap;
+  return own.gap ? '' : text;
+}
+
+function total(reading: Reading, scopes: Scope[], questionIds: string[]): string {
+  const values = scopes.flatMap((scope) => questionIds.map((id) => storedValue(reading, scope, id))).filter(Boolean);
+  if (values.length === 0) return '';
+  const sum = values.reduce((hundredths, value) => hundredths + Math.round(Number(value) * 100), 0) / 100;
+  const isMoney = questionsById(reading.interview.template).get(questionIds[0] ?? '')?.type === 'currency';
+  return isMoney ? formatAmount(sum) : formatNumber(sum);
+}
+
+export function boxValue(reading: Reading, scope: Scope, rule: ValueRule): string {
+  if (typeof rule === 'string') return answer(reading, scope, rule);
+  if ('literal' in rule) return rule.literal;
+  if ('copyNumber' in rule) return String(reading.copyNumber);
+  if ('join' in rule) return joinParts(reading, scope, rule.join, rule.with ?? ', ');
+  if ('map' in rule) {
+    const value = storedValue(reading, scope, rule.questionId);
+    const options = value in rule.map ? [value] : splitValues(value);
+    return options.flatMap((option) => rule.map[option] || []).join(', ');
+  }
+  if ('as' in rule) {
+    if (rule.as === 'compact') return answer(reading, scope, rule.questionId).replace(/\s/g, '');
+    return formatDate(storedValue(reading, scope, rule.questionId).slice(0, rule.as === 'year' ? 4 : 7));
+  }
+  if ('first' in rule) {
+    // A value that is missing or written by hand must not let the next one stand in for it.
+    const own: Reading = { ...reading, gap: undefined };
+    const text = rule.first.reduce<string>((found, part) => found || (own.gap ? '' : boxValue(own, scope, part)), '');
+    reading.gap ??= own.gap;
+    return text;
+  }
+  if ('when' in rule) {
+    const decision = decide(reading, scope, rule.when);
+    const chosen = decision === undefined ? undefined : decision ? rule.then : rule.else;
+    return chosen === undefined ? '' : boxValue(reading, scope, chosen);
+  }
+  if ('for' in rule) {
+    const entry = entryFor(reading.interview, scope, rule.for);
+    if (isOpen(scope, rule.for)) reading.gap = 'missing';
+    return entry ? boxValue(reading, entry, rule.value) : '';
+  }
+  if ('each' in rule) {
+    const texts = matching(reading, scope, rule.each, rule.where).map((entry) => boxValue(reading, entry, rule.value));
+    return texts.filter(Boolean).join(rule.with ?? ', ');
+  }
+  if ('count' in rule) return whole(reading, (own) => String(matching(own, scope, rule.count, rule.where).length));
+  return whole(reading, (own) =>
+    total(own, rule.over ? matching(own, scope, rule.over, rule.where) : [scope], rule.sum),
+  );
+}

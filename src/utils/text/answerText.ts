@@ -1,0 +1,46 @@
+import type { Interview, Step } from '../../interfaces/interview';
+import type { Wording } from '../../interfaces/ports';
+import { splitValues } from '../form/items';
+import { countryName, formatAmount, formatDate, formatIban, formatNumber } from './format';
+import { entryName, optionLabel } from './wording';
+
+function textValue({ t, language }: Wording, { question }: Step, value: string): string {
+  if (question.format === 'iban') return formatIban(value);
+  if (question.format === 'nationality' && value === 'DE') return t('countries.german');
+  const isCountry = question.format === 'country' || question.format === 'nationality';
+  return isCountry ? countryName(t, language, value) : value;
+}
+
+/** A step's value as it goes into a box. Empty if it is unanswered or waived. */
+export function valueText(wording: Wording, interview: Interview, step: Step): string {
+  const { t } = wording;
+  const { value } = step;
+  if (!value) return '';
+  switch (step.question.type) {
+    case 'yesno':
+    case 'choice':
+      return optionLabel(t, interview, step, value);
+    case 'multi':
+      return splitValues(value)
+        .map((option) => optionLabel(t, interview, step, option))
+        .join(', ');
+    case 'list':
+      return (step.entries ?? []).map((entry) => entryName(t, entry)).join(', ');
+    case 'text':
+      return textValue(wording, step, value);
+    case 'number':
+      return formatNumber(value);
+    case 'currency':
+      return formatAmount(value);
+    case 'date':
+      return formatDate(value);
+  }
+}
+
+/** A step's answer as it is shown and copied. Empty only if it is unanswered. */
+export function answerText(wording: Wording, interview: Interview, step: Step): string {
+  if (step.value === undefined) return '';
+  if (step.stored?.waiver) return wording.t(`answers.${step.stored.waiver}`);
+  const text = valueText(wording, interview, step) || wording.t('answers.none');
+  return step.question.type === 'currency' ? `${text} €` : text;
+}

@@ -1,0 +1,60 @@
+import type { Interview, Scope, Screen, Step } from '../../interfaces/interview';
+import type { Translate } from '../../interfaces/ports';
+import { NONE, type FieldLabel } from '../../interfaces/question';
+import type { Question, Section } from '../../interfaces/template';
+import { holds } from '../form/conditions';
+import { isApplicant } from '../form/scope';
+
+const optional = (t: Translate, key: string, own = '') => t(key, { defaultValue: own });
+
+function label(t: Translate, key: string, scope: Scope | undefined, own?: string): string {
+  const toApplicant = scope && (!scope.parent || isApplicant(scope));
+  return (toApplicant && optional(t, `${key}.labelYou`)) || optional(t, `${key}.label`, own);
+}
+
+export const questionLabel = (t: Translate, question: Question, scope?: Scope): string =>
+  label(t, `questions.${question.id}`, scope, question.label);
+
+export const questionHelp = (t: Translate, question: Question): string =>
+  optional(t, `questions.${question.id}.help`, question.help);
+
+export const screenLabel = (t: Translate, { sharedId, scope, steps }: Screen): string =>
+  sharedId ? label(t, `screens.${sharedId}`, scope) : questionLabel(t, steps[0].question, scope);
+
+export const screenHelp = (t: Translate, { sharedId, steps }: Screen): string =>
+  sharedId ? optional(t, `screens.${sharedId}.help`) : questionHelp(t, steps[0].question);
+
+export const sectionTitle = (t: Translate, section: Section): string =>
+  optional(t, `sections.${section.id}`, section.title);
+
+/** The names given for an entry, such as a person's first and last name. Empty if there are none. */
+export function givenName(entry: Scope): string {
+  const steps = (entry.list?.entryName ?? []).map((questionId) => entry.steps.get(questionId));
+  return steps.flatMap((step) => (step?.question.type === 'text' && step.value) || []).join(' ');
+}
+
+export function entryName(t: Translate, entry: Scope): string {
+  const unnamed = () =>
+    entry.list && !(entry.list.includesApplicant && entry.position === 1)
+      ? `${t(`questions.${entry.list.id}.entry`)} ${entry.position}`
+      : t('answers.applicant');
+  return givenName(entry) || unnamed();
+}
+
+/** Whom or what a scope is about, outermost first. Empty for the application as a whole. */
+export const scopeName = (t: Translate, scope: Scope): string =>
+  scope.parent ? [scopeName(t, scope.parent), entryName(t, scope)].filter(Boolean).join(' · ') : '';
+
+export function optionLabel(t: Translate, interview: Interview, { question }: Step, value: string): string {
+  const entry = question.optionsFrom && interview.entries.get(value);
+  if (entry) return scopeName(t, entry);
+  const own = question.options?.find((option) => typeof option !== 'string' && option.value === value);
+  const worded = optional(t, `questions.${question.id}.options.${value}`, typeof own === 'object' ? own.label : '');
+  return worded || t(value === NONE ? 'answers.noneOfThese' : `answers.${value}`);
+}
+
+export function fieldLabel(interview: Interview, scope: Scope, labels: FieldLabel): string {
+  if (typeof labels === 'string') return labels;
+  const entries = Object.entries(labels);
+  return (entries.find(([name]) => holds(interview, scope, [{ is: name }])) ?? entries[0])?.[1] ?? '';
+}
