@@ -18,7 +18,7 @@ const familienkasseFiles = {
   'KiZ1-AnA': 'kinderzuschlag-KiZ1-AnlageAntragsteller-2024-09',
   'KiZ1-AnK': 'kinderzuschlag-KiZ1-AnlageKind-2025-01',
 };
-const berlinParts = {
+export const berlinParts = {
   GruSi: 'antrag-grundsicherung',
   'Soz-Anlage1': 'anlage-1',
   'Soz-Anlage2': 'anlage-2',

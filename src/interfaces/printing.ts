@@ -44,7 +44,6 @@ export const printWordsSchema = v.strictObject({
   madeWith: text,
   page: text,
   name: text,
-  item: text,
   row: text,
   /** From the longest to the shortest; a box gets the first that fits. */
   seeOverflow: v.array(text),

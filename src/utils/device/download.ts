@@ -1,10 +1,7 @@
-import { Capacitor, CapacitorHttp } from '@capacitor/core';
+import { CapacitorHttp } from '@capacitor/core';
 import { toByteArray } from 'base64-js';
 
-/** The authorities send no CORS header, so a web page cannot fetch their files. */
-export const canDownload = (): boolean => Capacitor.isNativePlatform();
-
-/** Follows redirects. Rejects unless the server answers with a file. */
+/** Follows redirects. Phones only: the authorities send no CORS header, so a web page cannot fetch their files. */
 export async function download(url: string): Promise<Uint8Array> {
   const response = await CapacitorHttp.get({
     url,

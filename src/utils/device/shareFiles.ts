@@ -1,7 +1,7 @@
-import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
 import { Share } from '@capacitor/share';
 import { fromByteArray } from 'base64-js';
+import { isPhone } from './platform';
 
 export interface ExportFile {
   name: string;
@@ -16,11 +16,9 @@ const FOLDER_DOES_NOT_EXIST = 'OS-PLUG-FILE-0008';
 const PAUSE_BETWEEN_DOWNLOADS_MS = 200;
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
-export const hasShareSheet = (): boolean => Capacitor.isNativePlatform();
-
 /** Not done right after sharing, because on Android the receiving app reads the files after the sheet has closed. */
 export async function removeExportedFiles(): Promise<void> {
-  if (!hasShareSheet()) return;
+  if (!isPhone) return;
   try {
     await Filesystem.rmdir({ ...exportFolder, recursive: true });
   } catch (error) {
@@ -54,5 +52,5 @@ async function downloadInBrowser(files: ExportFile[]): Promise<void> {
 
 /** The share sheet on a phone, where closing it is no error, and a download on the web. */
 export function shareFiles(files: ExportFile[]): Promise<void> {
-  return hasShareSheet() ? openShareSheet(files) : downloadInBrowser(files);
+  return isPhone ? openShareSheet(files) : downloadInBrowser(files);
 }

@@ -1,0 +1,59 @@
+import {
+  AnnotationFlags,
+  PDFButton,
+  PDFCheckBox,
+  PDFDocument,
+  PDFDropdown,
+  PDFName,
+  PDFRadioGroup,
+  PDFSignature,
+  PDFTextField,
+  ParseSpeeds,
+  type PDFField,
+  type PDFWidgetAnnotation,
+} from '@cantoo/pdf-lib';
+import type { FieldType } from '../../interfaces/blank';
+
+/** The Familienkasse's files are encrypted with the empty password. */
+export async function openForm(bytes: Uint8Array): Promise<PDFDocument> {
+  const document = await PDFDocument.load(bytes, {
+    password: '',
+    updateMetadata: false,
+    parseSpeed: ParseSpeeds.Fastest,
+  });
+  // Viewers that know XFA would show its own copy of the values instead of the fields.
+  document.catalog.getAcroForm()?.dict.delete(PDFName.of('XFA'));
+  return document;
+}
+
+export const save = (document: PDFDocument): Promise<Uint8Array> =>
+  document.save({ updateFieldAppearances: false, objectsPerTick: Infinity });
+
+export function typeOf(field: PDFField): FieldType | undefined {
+  if (field instanceof PDFTextField) return 'text';
+  if (field instanceof PDFCheckBox) return 'checkbox';
+  if (field instanceof PDFRadioGroup) return 'radio';
+  if (field instanceof PDFDropdown) return 'dropdown';
+  if (field instanceof PDFButton) return 'button';
+  return field instanceof PDFSignature ? 'signature' : undefined;
+}
+
+export const onStateOf = (widget: PDFWidgetAnnotation): string | undefined => widget.getOnValue()?.decodeText();
+
+export function statesOf(field: PDFField): (string | undefined)[] {
+  return field instanceof PDFDropdown ? field.getOptions() : field.acroField.getWidgets().map(onStateOf);
+}
+
+export const isPrinted = (widget: PDFWidgetAnnotation): boolean =>
+  widget.hasFlag(AnnotationFlags.Print) && !widget.hasFlag(AnnotationFlags.Hidden);
+
+/** The page of each widget, counted from 1. */
+export function pageFinder(document: PDFDocument): (widget: PDFWidgetAnnotation) => number | undefined {
+  const pages = new Map<unknown, number>();
+  document.getPages().forEach((page, index) => {
+    for (const annotation of page.node.Annots()?.asArray() ?? []) {
+      pages.set(document.context.lookup(annotation), index + 1);
+    }
+  });
+  return (widget) => pages.get(widget.dict);
+}

@@ -1,0 +1,42 @@
+import { proxy, wrap, type Remote } from 'comlink';
+import type { BlankRecord } from '../../interfaces/blank';
+import type { Blank, PrintJob, PrintPaper, PrintWords, Refusal } from '../../interfaces/printing';
+import type { PdfTasks } from './pdf.worker';
+
+const LARGEST_BLANK_BYTES = 25_000_000;
+
+/** Keeps the screen responsive. The worker ends with its work, and no answer stays in its memory. */
+async function inWorker<Result>(work: (tasks: Remote<PdfTasks>) => Promise<Result>): Promise<Result> {
+  const worker = new Worker(new URL('./pdf.worker.ts', import.meta.url), { type: 'module' });
+  const crashed = new Promise<never>((_, reject) => {
+    worker.onerror = () => reject(new Error('The PDF worker stopped.'));
+  });
+  try {
+    return await Promise.race([work(wrap<PdfTasks>(worker)), crashed]);
+  } finally {
+    worker.terminate();
+  }
+}
+
+async function readText(bytes: Uint8Array) {
+  const { openPdf } = await import('./pdfjs');
+  const { printedText } = await import('./printedText');
+  const opening = openPdf(bytes);
+  try {
+    return await printedText(await opening.promise);
+  } finally {
+    await opening.destroy();
+  }
+}
+
+export async function recogniseFile(file: Blob, records: BlankRecord[]): Promise<Blank | Refusal> {
+  if (file.size > LARGEST_BLANK_BYTES) return { cause: 'tooLarge' };
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return inWorker<Blank | Refusal>((tasks) => tasks.recognise(bytes, records, proxy(readText)));
+}
+
+export const makePapers = (job: PrintJob, words: PrintWords, onProgress: (done: number) => void) =>
+  inWorker((tasks) => tasks.printApplication(job, words, proxy(onProgress)));
+
+export const makeLetter = (paper: PrintPaper, words: PrintWords) =>
+  inWorker((tasks) => tasks.informalLetter(paper, words));
