@@ -1,15 +1,15 @@
 import type { FilledBox } from '../../interfaces/filledPaper';
-import type { PrintJob, PrintPaper } from '../../interfaces/printing';
+import type { BoxNote, PrintJob, PrintPaper, PrintWords } from '../../interfaces/printing';
 import { save } from './formFields';
 import { PageWriter } from './pageWriter';
 import { newDocument, numberPages, paperHeading, printableOrLine, writeBoxRow, type Press } from './press';
 
 const TICK_BOX_SIZE = 12;
 
-function valueOnSheet({ value, gap }: FilledBox, { typeface, words }: Press): string {
-  if (!typeface.canPrint(value)) return words.sheet.byHand;
-  const remark = gap && { missing: words.sheet.missing, onPaper: words.sheet.byHand }[gap];
-  return [value, remark].filter(Boolean).join('\n');
+function valueOnSheet({ value }: FilledBox, kind: BoxNote['kind'] | undefined, { sheet }: PrintWords): string {
+  if (kind === undefined || kind === 'overflow') return value;
+  const remark = kind === 'missing' ? sheet.missing : sheet.byHand;
+  return kind === 'unprintable' ? remark : `${value}\n${remark}`;
 }
 
 function writeHeading(writer: PageWriter, text: string): void {
@@ -19,14 +19,15 @@ function writeHeading(writer: PageWriter, text: string): void {
   writer.rule(4, 0);
 }
 
-function writePaper(writer: PageWriter, paper: PrintPaper, press: Press): void {
+function writePaper(writer: PageWriter, paper: PrintPaper, notes: BoxNote[], press: Press): void {
   const { sheet } = press.words;
   const heading = paperHeading(paper, press);
   writeHeading(writer, heading);
   const { header } = writer;
   writer.header = [...header, { text: heading, size: 12 }];
   for (const box of paper.boxes) {
-    if (box.value || box.gap) writeBoxRow(writer, box, valueOnSheet(box, press), press);
+    const kind = notes.find((note) => note.box === box)?.kind;
+    if (box.value || kind) writeBoxRow(writer, box, valueOnSheet(box, kind, press.words), press);
   }
   if (paper.boxes.length === 0) writer.write({ text: sheet.notAsked, size: 12 });
   if (paper.whereToSign) writer.write({ text: `${sheet.sign}: ${paper.whereToSign}`, size: 12 });
@@ -45,7 +46,7 @@ function writeChecklist(writer: PageWriter, { proofs }: PrintJob, press: Press):
 }
 
 /** Every answer by paper and item, to copy from. It needs no official file. */
-export async function answerSheet(job: PrintJob, press: Press): Promise<Uint8Array> {
+export async function answerSheet(job: PrintJob, notes: BoxNote[], press: Press): Promise<Uint8Array> {
   const { sheet, name } = press.words;
   const title = `${sheet.title}: ${job.title}`;
   const document = await newDocument(title);
@@ -56,10 +57,8 @@ export async function answerSheet(job: PrintJob, press: Press): Promise<Uint8Arr
   writer.write({ text: `${name}: ${printableOrLine(job.applicantName, press)}`, size: 14 });
   writer.skip(6);
   writer.write({ text: sheet.intro, size: 12, muted: true });
-  if (job.papers.some(({ boxes }) => boxes.some(({ gap }) => gap === 'missing'))) {
-    writer.write({ text: sheet.unfinished, size: 12 });
-  }
-  for (const paper of job.papers) writePaper(writer, paper, press);
+  if (notes.some(({ kind }) => kind === 'missing')) writer.write({ text: sheet.unfinished, size: 12 });
+  for (const paper of job.papers) writePaper(writer, paper, notes, press);
   writeChecklist(writer, job, press);
   numberPages(writer, press, job.date);
   return save(document);

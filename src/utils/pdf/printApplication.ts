@@ -59,7 +59,7 @@ export async function printApplication(
   }
 
   return {
-    answerSheet: { name: files.answerSheet, bytes: await answerSheet(job, press) },
+    answerSheet: { name: files.answerSheet, bytes: await answerSheet(job, notes, press) },
     forms,
     forPrinting: forms.length > 0 ? { name: files.forPrinting, bytes: await save(together) } : undefined,
     notes,
