@@ -1,4 +1,5 @@
 import { SpeechRecognition } from '@capacitor-community/speech-recognition';
+import { onBackground } from './lifecycle';
 import { isOnline } from './network';
 import { platform } from './platform';
 
@@ -20,9 +21,9 @@ export interface DictationOptions {
 }
 
 /** iOS has no silence detection, and with a language it lacks it would listen for ever. */
-export const silenceLimitMs = 8000;
+const silenceLimitMs = 8000;
 /** After the microphone closes, iOS may still correct or add the last words. */
-export const lastWordsMs = 1000;
+const lastWordsMs = 1000;
 
 // The plugin's errors have messages but no codes.
 const androidCancelled = '0';
@@ -62,7 +63,8 @@ async function listenInApp({ language, stop, onListening }: DictationOptions): P
     await SpeechRecognition.start({ language, partialResults: true });
     isOpen = true;
     keepListening();
-    await closed;
+    // Not earlier, because the system's own permission question also makes the app inactive.
+    await closed.finally(onBackground(close));
     isOpen = false;
     await SpeechRecognition.stop();
     await new Promise((resolve) => setTimeout(resolve, lastWordsMs));
@@ -83,8 +85,7 @@ async function unlessOffline(problem: DictationProblem): Promise<DictationResult
   return { problem: (await isOnline().catch(() => true)) ? problem : 'offline' };
 }
 
-/** Listens once, on a phone. Never rejects. */
-export async function dictate(options: DictationOptions): Promise<DictationResult> {
+async function listen(options: DictationOptions): Promise<DictationResult> {
   try {
     if (!(await hasPermission())) return { problem: 'denied' };
     if (!(await SpeechRecognition.available()).available) return await unlessOffline('unavailable');
@@ -97,4 +98,17 @@ export async function dictate(options: DictationOptions): Promise<DictationResul
     if (permissionErrors.includes(message)) return { problem: 'denied' };
     return unlessOffline(message === androidNoMatch ? 'nothingHeard' : 'unavailable');
   }
+}
+
+let latest: { stop: AbortController; result: Promise<DictationResult> } | undefined;
+
+/** Listens once, on a phone, and never rejects. An earlier dictation is ended first, so that their words cannot mix. */
+export function dictate(options: DictationOptions): Promise<DictationResult> {
+  const stop = new AbortController();
+  if (options.stop.aborted) return Promise.resolve({});
+  options.stop.addEventListener('abort', () => stop.abort());
+  latest?.stop.abort();
+  const result = Promise.resolve(latest?.result).then(() => listen({ ...options, stop: stop.signal }));
+  latest = { stop, result };
+  return result;
 }

@@ -16,13 +16,23 @@ function paintSystemBars(): void {
   });
 }
 
+/** Android's web view scales text by itself. On iOS the system's text size shows only in its own fonts. */
+function followDynamicType(): void {
+  const usualSize = 17;
+  const sample = document.body.appendChild(document.createElement('span'));
+  sample.style.cssText = `font-size: ${usualSize}px; font: -apple-system-body`;
+  const scale = parseFloat(getComputedStyle(sample).fontSize) / usualSize;
+  sample.remove();
+  document.documentElement.style.setProperty('--system-text-scale', String(scale));
+}
+
 export function startPhoneAppearance(): void {
   void PrivacyScreen.enable();
   paintSystemBars();
   darkMode.addEventListener('change', paintSystemBars);
   if (platform !== 'ios') return;
-  // Makes one rem follow the system's text size. Android's web view scales text by itself.
-  document.documentElement.style.font = '-apple-system-body';
+  followDynamicType();
+  document.addEventListener('visibilitychange', followDynamicType);
   // The number pads have no key that closes them.
   void Keyboard.setAccessoryBarVisible({ isVisible: true });
 }
