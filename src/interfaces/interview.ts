@@ -54,3 +54,6 @@ export interface Position {
   questionId: string;
   entryId?: string;
 }
+
+/** Picks the next position from the interview as it stands after a save; none means the end. */
+export type Move = (interview: Interview) => Position | undefined;

@@ -2,11 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 import { dictate, type DictationProblem } from '../../utils/device/dictation';
 import { stopSpeaking } from '../../utils/device/speaker';
 
+interface Session {
+  stop: AbortController;
+  /** Whether its words still belong in the field. */
+  wanted: boolean;
+}
+
 /** Adds what is heard to `text` as it comes, so that Next saves what the field shows. */
 export function useDictation(text: string, onText: (text: string) => void) {
   const [listening, setListening] = useState(false);
   const [problem, setProblem] = useState<DictationProblem>();
-  const session = useRef<{ stop: AbortController; wanted: boolean }>(undefined);
+  const session = useRef<Session>(undefined);
 
   // Words that arrive after the question has changed, or after the user began to type, are dropped.
   useEffect(() => {
@@ -25,7 +31,8 @@ export function useDictation(text: string, onText: (text: string) => void) {
   /** Listens once `mayStart` has agreed. */
   async function start(language: string, mayStart: () => Promise<boolean>): Promise<void> {
     if (session.current) return;
-    const own = (session.current = { stop: new AbortController(), wanted: true });
+    const own: Session = { stop: new AbortController(), wanted: true };
+    session.current = own;
     const write = (heard: string | undefined) => {
       if (heard && own.wanted) onText(`${text.trimEnd()} ${heard}`.trimStart());
     };

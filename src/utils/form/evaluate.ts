@@ -92,7 +92,7 @@ function ask(walk: Walk, question: Question, scope: Scope, sharing: Sharing = { 
 
   // A stored pick of someone who has left is asked again, so that their account never passes to whoever remains.
   const onlyPick = question.optionsFrom && question.type === 'choice' && step.options?.length === 1 && step.options[0];
-  if (onlyPick && !stored) step.value = onlyPick;
+  if (onlyPick && !stored && interview.entries.has(onlyPick)) step.value = onlyPick;
   else show(walk, step, sharing);
   if (question.type === 'list') askEntries(walk, step, sharing);
 }

@@ -1,0 +1,20 @@
+import { userData } from '../storage/appData';
+import { isSealed } from '../storage/deviceStore';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { useUserState } from './useUserState';
+import { useWording } from './useWording';
+
+export function DamageNotice() {
+  const { t } = useWording();
+  const damage = useUserState((state) => state.damage);
+  if (damage.length === 0) return null;
+  return (
+    <Notice tone="error" title={t('damage.title')}>
+      <p>{t(damage.some(({ raw }) => isSealed(raw)) ? 'damage.keyLost' : 'damage.text')}</p>
+      <Button look="quiet" onClick={userData.dismissDamage}>
+        {t('common.close')}
+      </Button>
+    </Notice>
+  );
+}

@@ -1,0 +1,34 @@
+import { stopCircleOutline, volumeHighOutline } from 'ionicons/icons';
+import { useEffect, useState } from 'react';
+import { Button } from '../ui/Button';
+import { hasVoice, speak, stopSpeaking } from '../utils/device/speaker';
+import { languageOf } from '../utils/text/languages';
+import { toast } from './dialogs';
+import { useLoaded } from './useLoaded';
+import { useWording } from './useWording';
+
+/** `text` gives bundled text only. Hidden where the device has no voice for the language. */
+export function ReadAloud({ text }: { text: () => string }) {
+  const { t, language } = useWording();
+  const { speech } = languageOf(language);
+  const available = useLoaded(`voice ${speech}`, () => hasVoice(speech));
+  const [speaking, setSpeaking] = useState(false);
+  useEffect(() => stopSpeaking, [speech]);
+  if (!available) return null;
+
+  const start = () => {
+    setSpeaking(true);
+    void speak(text(), speech)
+      .catch(() => toast(t('speech.failed')))
+      .finally(() => setSpeaking(false));
+  };
+  return (
+    <Button
+      look="quiet"
+      icon={speaking ? stopCircleOutline : volumeHighOutline}
+      onClick={speaking ? stopSpeaking : start}
+    >
+      {t(speaking ? 'speech.stop' : 'speech.read')}
+    </Button>
+  );
+}

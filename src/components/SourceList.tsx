@@ -1,0 +1,23 @@
+import { openOutline } from 'ionicons/icons';
+import type { Source } from '../interfaces/catalog';
+import { German } from '../ui/German';
+import { Row } from '../ui/Row';
+import { openLink } from './leaveTheApp';
+import { useWording } from './useWording';
+
+/** Needs the text pack `info`. */
+export function SourceList({ sources }: { sources: readonly Source[] }) {
+  const { t } = useWording();
+  return (
+    <ul className="rows">
+      {sources.map(({ id, name, kind, url }) => (
+        <li key={id}>
+          <Row title={<German>{name}</German>} endIcon={openOutline} onClick={() => void openLink(url)}>
+            <span className="muted small">{t(`sourceKinds.${kind}`)}</span>
+            <span>{t(`sources.${id}`)}</span>
+          </Row>
+        </li>
+      ))}
+    </ul>
+  );
+}

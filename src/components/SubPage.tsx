@@ -1,0 +1,44 @@
+import { chevronBack } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Button } from '../ui/Button';
+import { Page, type PageProps } from '../ui/Page';
+import { DamageNotice } from './DamageNotice';
+import { paths, useNavigation } from './navigation';
+import { useHardwareBack } from './useHardwareBack';
+import { useWording } from './useWording';
+
+interface Props extends PageProps {
+  title: ReactNode;
+  /** Where Back leads if no page of the app lies beneath this one. */
+  parent?: string;
+  /** Replaces the usual way back. */
+  onBack?: () => void;
+}
+
+/** Any page but Home and the questions: a Back button, a heading, and the phone's Back. */
+export function SubPage({ title, parent = paths.home, onBack, bar, children, ...rest }: Props) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const goBack = onBack ?? (() => navigation.back(parent));
+  useHardwareBack(goBack);
+  const back = (
+    <Button look="quiet" icon={chevronBack} directional onClick={goBack}>
+      {t('common.back')}
+    </Button>
+  );
+  return (
+    <Page
+      {...rest}
+      bar={
+        <>
+          {back}
+          {bar}
+        </>
+      }
+    >
+      <h1 tabIndex={-1}>{title}</h1>
+      <DamageNotice />
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { memo, type KeyboardEvent } from 'react';
+import type { GlossaryTerm } from '../interfaces/catalog';
+import { glossary } from '../storage/bundledContent';
+import { currentWording } from '../storage/texts';
+import { markTerms } from '../utils/text/glossary';
+import { inform } from './dialogs';
+
+const explain = ({ id, term }: GlossaryTerm) => inform(term, currentWording.getState().t(`glossary.${id}`));
+
+function onKey(event: KeyboardEvent, term: GlossaryTerm): void {
+  if (event.key !== 'Enter' && event.key !== ' ') return;
+  event.preventDefault();
+  explain(term);
+}
+
+/** Bundled text whose glossary terms can be tapped. Needs the text pack `glossary`. */
+export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
+  return markTerms(glossary, text).map(({ text: piece, term }) =>
+    term ? (
+      // A real button would not wrap with the line around it.
+      <span
+        key={term.id}
+        className="term"
+        role="button"
+        lang="de"
+        tabIndex={0}
+        onClick={() => explain(term)}
+        onKeyDown={(event) => onKey(event, term)}
+      >
+        {piece}
+      </span>
+    ) : (
+      piece
+    ),
+  );
+});

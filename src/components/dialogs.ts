@@ -1,0 +1,46 @@
+import { Refusal } from '../storage/errors';
+import { currentWording } from '../storage/texts';
+import { MAX_DRAFTS } from '../storage/userData';
+import type { AlertText, ToastAction } from '../ui/overlays';
+import { copyText } from '../utils/device/clipboard';
+import { confirmNatively } from '../utils/device/dialog';
+import { isPhone } from '../utils/device/platform';
+
+export const loadOverlays = () => import('../ui/overlays');
+
+const text = () => currentWording.getState().t;
+
+/** The phone's own dialog, or an alert in the page on the web. */
+export async function confirm({ title, message, ok, cancel = text()('common.cancel') }: AlertText): Promise<boolean> {
+  if (isPhone) return confirmNatively({ title, message, okButtonTitle: ok, cancelButtonTitle: cancel });
+  return (await loadOverlays()).showAlert({ title, message, ok, cancel });
+}
+
+export function inform(title: string, message: string): void {
+  void loadOverlays().then(({ showAlert }) => showAlert({ title, message, ok: text()('common.close') }));
+}
+
+export function toast(message: string, action?: ToastAction): void {
+  void loadOverlays().then(({ showToast }) => showToast(message, action));
+}
+
+export const saveFailure = (error: unknown): string =>
+  text()(error instanceof Refusal ? `refusal.${error.reason}` : 'common.saveFailed', { limit: MAX_DRAFTS });
+
+/** Whether a write went through. If it did not, the user has been told why. */
+export function saved(write: Promise<unknown>): Promise<boolean> {
+  return write.then(
+    () => true,
+    (error: unknown) => {
+      toast(saveFailure(error));
+      return false;
+    },
+  );
+}
+
+export function copy(value: string): void {
+  copyText(value).then(
+    () => toast(text()('common.copied')),
+    () => toast(text()('common.copyFailed')),
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import type { FormDraft } from '../../interfaces/draft';
+import { deleteDraft, userData } from '../../storage/appData';
+import { Button } from '../../ui/Button';
+import { readTitle, titleExcess } from '../../utils/text/draftTitle';
+import { confirm, saved } from '../dialogs';
+import { useWording } from '../useWording';
+import { TitleField } from './TitleField';
+
+interface Props {
+  draft: FormDraft;
+  onDeleted?: () => void;
+  /** Further buttons, before Rename and Delete. */
+  children?: ReactNode;
+}
+
+export function DraftActions({ draft, onDeleted, children }: Props) {
+  const { t } = useWording();
+  const [typed, setTyped] = useState<string>();
+
+  async function rename(title: string): Promise<void> {
+    if (titleExcess(title) > 0) return;
+    if (await saved(userData.updateDraft(draft.id, { title: readTitle(title, draft.title) }))) setTyped(undefined);
+  }
+
+  async function remove(): Promise<void> {
+    const message = `${draft.title}\n\n${t('drafts.deleteWarning')}`;
+    if (!(await confirm({ title: t('drafts.deleteTitle'), message, ok: t('drafts.delete') }))) return;
+    if (await saved(deleteDraft(draft.id))) onDeleted?.();
+  }
+
+  return typed === undefined ? (
+    <div className="cluster small">
+      {children}
+      <Button look="quiet" onClick={() => setTyped(draft.title)}>
+        {t('drafts.rename')}
+      </Button>
+      <Button look="quiet" onClick={() => void remove()}>
+        {t('drafts.delete')}
+      </Button>
+    </div>
+  ) : (
+    <div className="stack tight">
+      <TitleField title={typed} onTitle={setTyped} onEnter={() => void rename(typed)} autoFocus />
+      <div className="cluster">
+        <Button look="quiet" onClick={() => void rename(typed)}>
+          {t('common.save')}
+        </Button>
+        <Button look="quiet" onClick={() => setTyped(undefined)}>
+          {t('common.cancel')}
+        </Button>
+      </div>
+    </div>
+  );
+}

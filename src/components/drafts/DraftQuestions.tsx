@@ -1,0 +1,60 @@
+import { listOutline, logOutOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import type { Interview, Position } from '../../interfaces/interview';
+import { Button } from '../../ui/Button';
+import { firstOpenScreen, screenIndexOf } from '../../utils/form/navigation';
+import { positionOf } from '../../utils/form/scope';
+import { paths, useNavigation } from '../navigation';
+import { QuestionScreen } from '../question/QuestionScreen';
+import type { Flow } from '../question/useQuestionFlow';
+import { useWording } from '../useWording';
+import type { OpenedDraft } from './OpenDraft';
+import { TemplateUpdateNotice } from './TemplateUpdateNotice';
+import { useEarlierAnswers } from './useEarlierAnswers';
+
+function useStartOfScreen(interview: Interview, wanted: Position | undefined): Position | undefined {
+  const screenAt = (position?: Position) => position && interview.screens[screenIndexOf(interview, position)];
+  // Remembered, so that saving an answer in the background does not move on to the next open question.
+  const [standIn, setStandIn] = useState<Position>();
+  const known = screenAt(wanted) ?? screenAt(standIn);
+  const screen = known ?? firstOpenScreen(interview);
+  const position = screen && positionOf(screen.steps[0]);
+  if (!known && position) setStandIn(position);
+  return position;
+}
+
+interface Props extends Pick<Flow, 'save' | 'forward' | 'backward' | 'onFinish' | 'onBackOut'> {
+  opened: OpenedDraft;
+  /** If this question is hidden or gone, the first open one is shown. */
+  wanted: Position | undefined;
+}
+
+/** The question screen of a stored draft. */
+export function DraftQuestions({ opened, wanted, ...flow }: Props) {
+  const { draft, template, answers, interview } = opened;
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const earlier = useEarlierAnswers(draft);
+  const position = useStartOfScreen(interview, wanted);
+  if (!position) return null;
+
+  const bar = (leave: (then: () => void) => void) => (
+    <>
+      <Button look="quiet" icon={logOutOutline} directional onClick={() => leave(() => navigation.home())}>
+        {t('question.saveAndExit')}
+      </Button>
+      <Button look="quiet" icon={listOutline} onClick={() => leave(() => navigation.replace(paths.overview(draft.id)))}>
+        {t('overview.title')}
+      </Button>
+    </>
+  );
+  return (
+    <QuestionScreen
+      {...flow}
+      {...{ template, answers, position, earlier, bar }}
+      draftId={draft.id}
+      title={draft.title}
+      notice={<TemplateUpdateNotice {...opened} />}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { memo, useEffect, useState } from 'react';
+import type { FormDraft } from '../../interfaces/draft';
+import { userData } from '../../storage/appData';
+import { content } from '../../storage/bundledContent';
+import { Button } from '../../ui/Button';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Row } from '../../ui/Row';
+import { evaluate } from '../../utils/form/evaluate';
+import { selectProgress } from '../../utils/form/selectors';
+import { formatDay, today } from '../../utils/text/format';
+import { paths, useNavigation } from '../navigation';
+import { formTitle } from '../useTemplate';
+import { useWording } from '../useWording';
+import { DraftActions } from './DraftActions';
+
+/** The figure saved with the draft; it is optional in the stored format, so it may have to be worked out. */
+function useProgress({ id, templateId, progress }: FormDraft): number | undefined {
+  const [worked, setWorked] = useState<number>();
+  useEffect(() => {
+    if (progress !== undefined) return;
+    Promise.all([content.template(templateId), userData.readAnswers(id)]).then(
+      ([template, answers]) => setWorked(selectProgress(evaluate(template, answers, today()))),
+      () => undefined,
+    );
+  }, [id, templateId, progress]);
+  return progress ?? worked;
+}
+
+export const DraftRow = memo(function DraftRow({ draft }: { draft: FormDraft }) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const progress = useProgress(draft);
+  const isComplete = draft.status === 'complete';
+  const openSummary = () => navigation.open(paths.summary(draft.id));
+  const resumes = !isComplete && (draft.currentQuestionId !== null || !progress);
+  return (
+    <li data-draft-id={draft.id}>
+      <Row
+        title={<bdi>{draft.title}</bdi>}
+        onClick={resumes ? () => navigation.open(paths.question(draft.id)) : openSummary}
+      >
+        <span className="muted small">{formTitle(t, draft.templateId)}</span>
+        <span className="cluster apart small">
+          <span className={isComplete ? 'done' : 'ink'}>
+            {progress !== undefined && t('common.percent', { percent: progress })}
+            {isComplete && ` · ${t('drafts.complete')}`}
+          </span>
+          <span className="muted">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
+        </span>
+      </Row>
+      <ProgressBar percent={progress ?? 0} label={t('question.progress')} />
+      <DraftActions draft={draft}>
+        <Button look="quiet" onClick={openSummary}>
+          {t('summary.title')}
+        </Button>
+      </DraftActions>
+    </li>
+  );
+});

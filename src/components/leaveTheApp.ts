@@ -1,0 +1,58 @@
+import { userData } from '../storage/appData';
+import { currentWording } from '../storage/texts';
+import { openUrl } from '../utils/device/browser';
+import { copyText } from '../utils/device/clipboard';
+import { isOnline } from '../utils/device/network';
+import { GERMAN } from '../utils/text/translator';
+import { translatorUrl } from '../utils/text/webTranslator';
+import { confirm, copy, saved, toast } from './dialogs';
+
+const open = (url: string) => openUrl(url).catch(() => toast(currentWording.getState().t('links.failed')));
+
+export async function openLink(url: string): Promise<void> {
+  const { t } = currentWording.getState();
+  if (!(await isOnline())) {
+    toast(t('links.offline'), { text: t('links.copyAddress'), handler: () => copy(url) });
+  } else if (
+    await confirm({
+      title: t('links.leaving'),
+      message: t('links.opens', { site: new URL(url).host }),
+      ok: t('common.continue'),
+    })
+  ) {
+    await open(url);
+  }
+}
+
+async function handOver(text: string, from: string, to: string, agree: () => Promise<boolean>): Promise<void> {
+  const { t } = currentWording.getState();
+  if (!(await isOnline())) {
+    toast(t('links.offline'));
+  } else if (await agree()) {
+    await copyText(text).then(
+      () => open(translatorUrl(text, from, to)),
+      () => toast(t('common.copyFailed')),
+    );
+  }
+}
+
+const notice = (message: string) => {
+  const { t } = currentWording.getState();
+  return confirm({ title: t('translate.noticeTitle'), message, ok: t('common.continue') });
+};
+
+/** For the app's own texts only: never an answer, a name or a title. */
+export function translateBundled(text: string, from: string): Promise<void> {
+  const { translateTarget, translateNoticeAccepted } = userData.state.getState().settings;
+  // Into the app's own language only the German field labels are left to translate.
+  return handOver(text, from === translateTarget ? GERMAN : from, translateTarget, async () => {
+    if (translateNoticeAccepted) return true;
+    const agreed = await notice(currentWording.getState().t('translate.notice'));
+    if (agreed) void saved(userData.updateSettings({ translateNoticeAccepted: true }));
+    return agreed;
+  });
+}
+
+/** Shows what would be sent, every time. */
+export const translateOwnText = (text: string): Promise<void> =>
+  handOver(text, 'auto', GERMAN, () => notice(`${currentWording.getState().t('translate.ownNotice')}\n\n${text}`));

@@ -1,0 +1,18 @@
+import type { Step } from '../../interfaces/interview';
+import { German } from '../../ui/German';
+import { fieldLabel } from '../../utils/text/wording';
+import { useWording } from '../useWording';
+import { useScreen } from './ScreenContext';
+
+/** Where the answer goes on the official form. */
+export function FormLabel({ step }: { step: Step }) {
+  const { t } = useWording();
+  const label = fieldLabel(useScreen().interview, step.scope, step.question.formFieldLabel);
+  return (
+    label && (
+      <p className="muted small">
+        {t('question.onForm')} <German>{label}</German>
+      </p>
+    )
+  );
+}

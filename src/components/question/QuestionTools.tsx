@@ -1,0 +1,38 @@
+import { languageOutline, readerOutline } from 'ionicons/icons';
+import { Button } from '../../ui/Button';
+import { screenFieldLabels, screenText } from '../../utils/text/screenText';
+import { GERMAN } from '../../utils/text/translator';
+import { LanguagePicker } from '../LanguagePicker';
+import { translateBundled } from '../leaveTheApp';
+import { useWording } from '../useWording';
+import { useScreen } from './ScreenContext';
+
+interface Props {
+  showsGerman: boolean;
+  onShowGerman: (shown: boolean) => void;
+  /** Saves, since the translator takes the user out of the app. */
+  beforeLeaving: () => void;
+}
+
+export function QuestionTools({ showsGerman, onShowGerman, beforeLeaving }: Props) {
+  const { t, language } = useWording();
+  const { interview, screen } = useScreen();
+  const translate = () => {
+    beforeLeaving();
+    const text = `${screenText(t, interview, screen)}\n${screenFieldLabels(interview, screen)}`;
+    void translateBundled(text.trim(), language);
+  };
+  return (
+    <div className="cluster tools">
+      {language !== GERMAN && (
+        <Button look="quiet" icon={readerOutline} aria-pressed={showsGerman} onClick={() => onShowGerman(!showsGerman)}>
+          {t('question.inGerman')}
+        </Button>
+      )}
+      <Button look="quiet" icon={languageOutline} onClick={translate}>
+        {t('translate.action')}
+      </Button>
+      <LanguagePicker />
+    </div>
+  );
+}

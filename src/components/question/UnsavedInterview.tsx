@@ -1,0 +1,55 @@
+import { closeOutline } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
+import type { Change } from '../../interfaces/draft';
+import type { AnswerIndex, Interview, Move, Position, Screen } from '../../interfaces/interview';
+import type { FormTemplate } from '../../interfaces/template';
+import { Button } from '../../ui/Button';
+import { applyChanges } from '../../utils/form/answers';
+import { positionOf } from '../../utils/form/scope';
+import { selectInterview } from '../../utils/form/selectors';
+import { today } from '../../utils/text/format';
+import { useWording } from '../useWording';
+import { QuestionScreen } from './QuestionScreen';
+
+interface Props {
+  template: FormTemplate;
+  title: string;
+  onExit: () => void;
+  /** The page after the last question. `back` returns to that question. */
+  children: (interview: Interview, back: () => void) => ReactNode;
+}
+
+const startOf = (screen: Screen | undefined) => screen && positionOf(screen.steps[0]);
+
+/** Runs a template in memory. Nothing is stored. */
+export function UnsavedInterview({ template, title, onExit, children }: Props) {
+  const { t } = useWording();
+  const interviewOf = (answers: AnswerIndex) => selectInterview(template, answers, today());
+  const [{ answers, position }, setState] = useState((): { answers: AnswerIndex; position?: Position } => {
+    const none = new Map();
+    return { answers: none, position: startOf(interviewOf(none).screens[0]) };
+  });
+
+  if (!position) {
+    const interview = interviewOf(answers);
+    return children(interview, () => setState({ answers, position: startOf(interview.screens.slice(-1)[0]) }));
+  }
+
+  const save = (changes: Change[], move?: Move) => {
+    const next = applyChanges(template, answers, changes, template.id);
+    if (move) setState({ answers: next, position: move(interviewOf(next)) });
+    return Promise.resolve();
+  };
+  const bar = () => (
+    <Button look="quiet" icon={closeOutline} onClick={onExit}>
+      {t('common.close')}
+    </Button>
+  );
+  return (
+    <QuestionScreen
+      {...{ template, title, answers, position, save, bar }}
+      onFinish={() => undefined}
+      onBackOut={onExit}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { Change, Waiver } from '../../interfaces/draft';
+import type { AnswerIndex, Position, Step } from '../../interfaces/interview';
+import type { FormTemplate } from '../../interfaces/template';
+import { applyChanges } from '../../utils/form/answers';
+import { acceptShown, changesOf, editOf, withEdit, withoutBlankEntries, type Edits } from '../../utils/form/edits';
+import { screenIndexOf } from '../../utils/form/navigation';
+import { keyOf } from '../../utils/form/scope';
+import { selectInterview } from '../../utils/form/selectors';
+import { today } from '../../utils/text/format';
+import { useWording } from '../useWording';
+
+const NO_EDITS: Edits = new Map();
+
+/** Holds what is typed on the current screen, and shows the interview as it would be with that saved. */
+export function useScreenEdits(
+  template: FormTemplate,
+  answers: AnswerIndex,
+  position: Position,
+  restored: Edits = NO_EDITS,
+) {
+  const { language } = useWording();
+  const key = keyOf(position);
+  const [state, setState] = useState({ key, edits: restored, showErrors: restored.size > 0 });
+  if (state.key !== key) setState({ key, edits: restored, showErrors: restored.size > 0 });
+  const edits = state.key === key ? state.edits : restored;
+
+  const preview = useCallback(
+    (some: Edits) => selectInterview(template, applyChanges(template, answers, changesOf(some.values()), ''), today()),
+    [template, answers],
+  );
+  const interview = useMemo(() => preview(edits), [preview, edits]);
+  const screen = interview.screens[screenIndexOf(interview, position)];
+
+  const edit = (step: Step, text: string, waiver?: Waiver) => {
+    const next = editOf(step, text, waiver, interview.today, language);
+    // A result that arrives after the screen has changed belongs to nobody.
+    setState((now) => (now.key === key ? { ...now, edits: withEdit(now.edits, step, next) } : now));
+  };
+
+  /** What to save. Next also `accepts` what the screen showed unchanged. */
+  function changes(accepts: boolean): Change[] {
+    if (!screen) return [];
+    const settled = withoutBlankEntries(screen, edits, answers);
+    if (!accepts) return changesOf(settled.values());
+    const after = screen.steps.some((step) => step.entries) ? preview(settled) : interview;
+    const shown = after.screens[screenIndexOf(after, position)] ?? screen;
+    return changesOf(acceptShown(shown, settled, after.today, language).values());
+  }
+
+  const revealErrors = () => setState((now) => ({ ...now, showErrors: true }));
+  return { interview, screen, edits, edit, changes, showErrors: state.showErrors, revealErrors };
+}

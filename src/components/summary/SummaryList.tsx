@@ -1,0 +1,63 @@
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import type { Step } from '../../interfaces/interview';
+import { Option } from '../../ui/Option';
+import { isMissing } from '../../utils/form/progress';
+import { keyOf, stepKey } from '../../utils/form/scope';
+import { listedSteps, selectParts } from '../../utils/form/summary';
+import { useRoutePosition } from '../navigation';
+import { SummaryPart } from './SummaryPart';
+import { doubtAbout, type SummaryView } from './SummaryRow';
+
+/** Beyond this many answers the sections start folded. */
+const MOST_ROWS_OPEN = 600;
+
+export const SummaryList = memo(function SummaryList({ view }: { view: SummaryView }) {
+  const { t } = view.wording;
+  const list = useRef<HTMLDivElement>(null);
+  const edited = useRoutePosition();
+  const editedKey = edited && keyOf(edited);
+  const [onlyToCheck, setOnlyToCheck] = useState(false);
+
+  const all = useMemo(() => {
+    const needsLook = (step: Step) => isMissing(step) || doubtAbout(view, step) !== undefined;
+    return selectParts(view.interview).map((part) => {
+      const steps = listedSteps(part);
+      return { part, steps, toCheck: steps.filter(needsLook) };
+    });
+  }, [view]);
+  const toCheck = all.reduce((sum, one) => sum + one.toCheck.length, 0);
+  const shown = all
+    .map((one) => (onlyToCheck ? { ...one, steps: one.toCheck } : one))
+    .filter(({ steps }) => steps.length > 0);
+  const allOpen = shown.reduce((sum, { steps }) => sum + steps.length, 0) <= MOST_ROWS_OPEN;
+
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => {
+      const row =
+        editedKey && list.current?.querySelector<HTMLElement>(`[data-answer="${CSS.escape(editedKey)}"] button`);
+      if (!row) return;
+      row.focus({ preventScroll: true });
+      row.scrollIntoView({ block: 'center' });
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [editedKey]);
+
+  return (
+    <div ref={list} className="stack">
+      {toCheck > 0 && (
+        <Option checked={onlyToCheck} onCheck={setOnlyToCheck}>
+          {t('summary.onlyToCheck', { number: toCheck })}
+        </Option>
+      )}
+      {shown.map(({ part, steps }) => (
+        <SummaryPart
+          key={part.key}
+          view={view}
+          part={part}
+          steps={steps}
+          openAtFirst={allOpen || steps.some((step) => stepKey(step) === editedKey)}
+        />
+      ))}
+    </div>
+  );
+});

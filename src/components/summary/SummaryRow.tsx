@@ -1,0 +1,84 @@
+import { copyOutline } from 'ionicons/icons';
+import type { Interview, Step } from '../../interfaces/interview';
+import type { Wording } from '../../interfaces/ports';
+import { Button } from '../../ui/Button';
+import { German } from '../../ui/German';
+import { contradictionOf } from '../../utils/form/contradictions';
+import { stepKey } from '../../utils/form/scope';
+import { itemsBehind } from '../../utils/form/summary';
+import { inputText, isFigures, readInput } from '../../utils/input/readInput';
+import { answerText } from '../../utils/text/answerText';
+import { fieldLabel, questionLabel } from '../../utils/text/wording';
+import { copy } from '../dialogs';
+
+export interface SummaryView {
+  interview: Interview;
+  wording: Wording;
+  german: Wording;
+  onEdit: (step: Step) => void;
+}
+
+/** Why an answer deserves a second look. */
+export function doubtAbout({ interview, wording: { t, language } }: SummaryView, step: Step): string | undefined {
+  const { question, value } = step;
+  const contradiction = contradictionOf(step);
+  if (contradiction) {
+    const key = `summary.${contradiction.kind}${question.type === 'date' ? 'Date' : 'Amount'}`;
+    return t(key, { other: questionLabel(t, contradiction.other.question, step.scope) });
+  }
+  const checked = value && question.type === 'text' && question.format;
+  const warning = checked && readInput(question, inputText(question, value), interview.today, language).warning;
+  return warning ? t(`input.${warning.key}`) : undefined;
+}
+
+export function SummaryRow({ view, step }: { view: SummaryView; step: Step }) {
+  const { interview, wording, german, onEdit } = view;
+  const { t } = wording;
+  const label = questionLabel(t, step.question, step.scope);
+  const answer = answerText(wording, interview, step);
+  const inGerman = answerText(german, interview, step);
+  const doubt = doubtAbout(view, step);
+  return (
+    <li
+      className="with-action"
+      data-answer={stepKey(step)}
+      data-missing={answer ? undefined : ''}
+      data-doubt={doubt && ''}
+    >
+      <button type="button" className="row" onClick={() => onEdit(step)}>
+        <span className="row-text">
+          <span>{label}</span>
+          {answer ? (
+            <span className="ink">
+              <bdi dir={isFigures(step.question) && step.value ? 'ltr' : undefined}>{answer}</bdi>
+            </span>
+          ) : (
+            <span className="alarm">{t('summary.missing')}</span>
+          )}
+          {doubt && <span className="hint">{doubt}</span>}
+          <span className="muted small">
+            <German>
+              {fieldLabel(interview, step.scope, step.question.formFieldLabel)}
+              {inGerman !== answer && `: ${inGerman}`}
+            </German>
+          </span>
+          {itemsBehind(interview, step).map((item, index) => (
+            <span key={index} className="muted small">
+              <German>
+                {item.label}: {german.t(item.ticked ? 'answers.yes' : 'answers.no')}
+              </German>
+            </span>
+          ))}
+        </span>
+      </button>
+      {answer && (
+        <Button
+          look="bare"
+          icon={copyOutline}
+          aria-label={t('summary.copyOne', { label })}
+          onClick={() => copy(inGerman)}
+        />
+      )}
+    </li>
+  );
+}

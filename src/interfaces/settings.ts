@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+export const DISCLAIMER_VERSION = 1;
+export const TEXT_SIZES = [100, 125, 150, 200] as const;
+
+export const settingsSchema = v.object({
+  disclaimerAcceptedAt: v.nullable(v.string()),
+  disclaimerVersion: v.number(),
+  translateTarget: v.string(),
+  voiceEnabled: v.boolean(),
+  /** Absent while the app follows the device. */
+  language: v.optional(v.string()),
+  dictationLanguage: v.optional(v.string(), 'de-DE'),
+  voiceNoticeAccepted: v.optional(v.boolean(), false),
+  translateNoticeAccepted: v.optional(v.boolean(), false),
+  /** Percent. */
+  textSize: v.optional(v.number(), 100),
+  reduceMotion: v.optional(v.boolean(), false),
+});
+export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,0 +1,3 @@
+import { startApp } from './pages/startApp';
+
+void startApp(document.querySelector('#root') ?? document.body);

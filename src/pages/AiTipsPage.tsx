@@ -1,0 +1,38 @@
+import { copyOutline } from 'ionicons/icons';
+import { copy } from '../components/dialogs';
+import { ReadAloud } from '../components/ReadAloud';
+import { SubPage } from '../components/SubPage';
+import { usePacks, useWording } from '../components/useWording';
+import { textsBelow } from '../storage/texts';
+import { Block } from '../ui/Block';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+export function AiTipsPage() {
+  const { t, language } = useWording();
+  if (!usePacks('info')) return null;
+  const prompts = textsBelow(language, 'aiTips.prompts');
+  return (
+    <SubPage title={t('aiTipsPage.title')}>
+      <ReadAloud text={() => [t('aiTips.intro'), t('aiTips.warning'), ...prompts, t('aiTips.check')].join('\n')} />
+      <p>{t('aiTips.intro')}</p>
+      <Notice tone="warning">
+        <strong>{t('aiTips.warning')}</strong>
+      </Notice>
+      <Block title={t('aiTipsPage.examples')}>
+        <ul className="rows">
+          {prompts.map((prompt) => (
+            <li key={prompt} className="padded">
+              <p>{prompt}</p>
+              <Button look="quiet" icon={copyOutline} onClick={() => copy(prompt)}>
+                {t('common.copy')}
+              </Button>
+            </li>
+          ))}
+        </ul>
+      </Block>
+      <p>{t('aiTips.check')}</p>
+      <Notice>{t('app.noAdvice')}</Notice>
+    </SubPage>
+  );
+}

@@ -1,0 +1,28 @@
+import { IonApp } from '@ionic/react';
+import { useLayoutEffect } from 'react';
+import { useSettings } from '../components/useUserState';
+import { useWording } from '../components/useWording';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { languageOf } from '../utils/text/languages';
+import { FailurePage } from './FailurePage';
+import { Routes } from './Routes';
+
+export function App({ failure }: { failure?: 'read' | 'newer' }) {
+  const { language } = useWording();
+  const { textSize, reduceMotion } = useSettings();
+  useLayoutEffect(() => {
+    const root = document.documentElement;
+    root.lang = language;
+    root.dir = languageOf(language).direction;
+    root.style.setProperty('--text-scale', String(textSize / 100));
+    root.classList.toggle('reduce-motion', reduceMotion);
+  }, [language, textSize, reduceMotion]);
+
+  return (
+    <IonApp>
+      <ErrorBoundary fallback={<FailurePage kind="render" />}>
+        {failure ? <FailurePage kind={failure} /> : <Routes />}
+      </ErrorBoundary>
+    </IonApp>
+  );
+}

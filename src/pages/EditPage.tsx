@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { DraftQuestions } from '../components/drafts/DraftQuestions';
+import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
+import { paths, useNavigation, useRoutePosition } from '../components/navigation';
+import type { Change } from '../interfaces/draft';
+import type { Move } from '../interfaces/interview';
+import { userData } from '../storage/appData';
+import { saveAnswers } from '../storage/draftActions';
+import { revealedScreenAfter } from '../utils/form/navigation';
+
+function Editing(opened: OpenedDraft) {
+  const { draft, template } = opened;
+  const navigation = useNavigation();
+  const tapped = useRoutePosition();
+  const [position, setPosition] = useState(tapped);
+  const [before] = useState(opened.interview);
+
+  async function save(changes: Change[], move?: Move): Promise<void> {
+    const next = await saveAnswers(userData, draft.id, template, changes, move, { keepPosition: true });
+    if (next) setPosition(next);
+  }
+  const toSummary = () => navigation.replace(paths.summary(draft.id, tapped));
+  return (
+    <DraftQuestions
+      opened={opened}
+      wanted={position}
+      save={save}
+      forward={(interview, index) => revealedScreenAfter(interview, index, before)}
+      backward={() => undefined}
+      onFinish={toSummary}
+      onBackOut={toSummary}
+    />
+  );
+}
+
+/** One answer tapped in the Summary, then whatever changing it reveals. The draft's own position stays. */
+export function EditPage() {
+  return <OpenDraft>{(opened) => <Editing {...opened} />}</OpenDraft>;
+}

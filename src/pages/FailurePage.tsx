@@ -1,0 +1,23 @@
+import { paths } from '../components/navigation';
+import { useWording } from '../components/useWording';
+import { Button } from '../ui/Button';
+import { Page } from '../ui/Page';
+
+/** Both ways on load the app afresh, since a browser never retries a script that it failed to fetch. */
+export function FailurePage({ kind }: { kind: 'render' | 'read' | 'newer' }) {
+  const { t } = useWording();
+  const actions = (
+    <>
+      {kind === 'render' && <Button onClick={() => location.assign(paths.home)}>{t('common.home')}</Button>}
+      <Button look="primary" onClick={() => location.reload()}>
+        {t('common.retry')}
+      </Button>
+    </>
+  );
+  return (
+    <Page actions={actions}>
+      <h1 tabIndex={-1}>{t(`failure.${kind}Title`)}</h1>
+      <p>{t(`failure.${kind}Text`)}</p>
+    </Page>
+  );
+}

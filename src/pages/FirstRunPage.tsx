@@ -1,0 +1,49 @@
+import { DamageNotice } from '../components/DamageNotice';
+import { saved } from '../components/dialogs';
+import { Disclaimer } from '../components/Disclaimer';
+import { LanguagePicker } from '../components/LanguagePicker';
+import { paths, useNavigation } from '../components/navigation';
+import { useHardwareBack } from '../components/useHardwareBack';
+import { useWording } from '../components/useWording';
+import { DISCLAIMER_VERSION } from '../interfaces/settings';
+import { userData } from '../storage/appData';
+import { Button } from '../ui/Button';
+import { Page } from '../ui/Page';
+import { leaveApp } from '../utils/device/lifecycle';
+
+export function FirstRunPage() {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  useHardwareBack(leaveApp);
+
+  const accept = () => {
+    navigation.replace(paths.home);
+    void saved(
+      userData.updateSettings({
+        disclaimerAcceptedAt: new Date().toISOString(),
+        disclaimerVersion: DISCLAIMER_VERSION,
+      }),
+    );
+  };
+  const bar = (
+    <>
+      <strong className="wordmark">{t('app.name')}</strong>
+      <LanguagePicker />
+    </>
+  );
+  return (
+    <Page
+      bar={bar}
+      actions={
+        <Button look="primary" onClick={accept}>
+          {t('disclaimer.accept')}
+        </Button>
+      }
+    >
+      <h1 tabIndex={-1}>{t('disclaimer.title')}</h1>
+      <DamageNotice />
+      <p>{t('app.promise')}</p>
+      <Disclaimer />
+    </Page>
+  );
+}

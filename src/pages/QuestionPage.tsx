@@ -1,0 +1,37 @@
+import { DraftQuestions } from '../components/drafts/DraftQuestions';
+import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
+import { paths, useNavigation } from '../components/navigation';
+import { useState } from 'react';
+import type { Change } from '../interfaces/draft';
+import type { Move, Position } from '../interfaces/interview';
+import { userData } from '../storage/appData';
+import { saveAnswers } from '../storage/draftActions';
+
+function Questions(opened: OpenedDraft) {
+  const { draft, template } = opened;
+  const navigation = useNavigation();
+  // Held here, so that another window on the same draft never turns this one's page.
+  const [position, setPosition] = useState<Position | undefined>(
+    draft.currentQuestionId === null
+      ? undefined
+      : { questionId: draft.currentQuestionId, entryId: draft.currentEntryId },
+  );
+
+  async function save(changes: Change[], move?: Move): Promise<void> {
+    const next = await saveAnswers(userData, draft.id, template, changes, move);
+    if (next) setPosition(next);
+  }
+  return (
+    <DraftQuestions
+      opened={opened}
+      wanted={position}
+      save={save}
+      onFinish={() => navigation.replace(paths.summary(draft.id))}
+      onBackOut={navigation.home}
+    />
+  );
+}
+
+export function QuestionPage() {
+  return <OpenDraft>{(opened) => <Questions {...opened} />}</OpenDraft>;
+}

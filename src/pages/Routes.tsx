@@ -1,0 +1,65 @@
+import { IonReactRouter } from '@ionic/react-router';
+import { Route, Switch } from 'react-router-dom';
+import { MissingPage } from '../components/MissingPage';
+import { paths, useRoutePath } from '../components/navigation';
+import { useUserState } from '../components/useUserState';
+import { DISCLAIMER_VERSION } from '../interfaces/settings';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { AiTipsPage } from './AiTipsPage';
+import { DisclaimerPage } from './DisclaimerPage';
+import { EditPage } from './EditPage';
+import { FailurePage } from './FailurePage';
+import { FirstRunPage } from './FirstRunPage';
+import { FormPage } from './FormPage';
+import { GlossaryPage } from './GlossaryPage';
+import { GuidePage } from './GuidePage';
+import { HomePage } from './HomePage';
+import { OverviewPage } from './OverviewPage';
+import { QuestionPage } from './QuestionPage';
+import { SettingsPage } from './SettingsPage';
+import { SourcesPage } from './SourcesPage';
+import { SummaryPage } from './SummaryPage';
+import { TopicPage } from './TopicPage';
+
+const PAGES = {
+  [paths.home]: HomePage,
+  [paths.disclaimer]: DisclaimerPage,
+  [paths.settings]: SettingsPage,
+  [paths.sources]: SourcesPage,
+  [paths.aiTips]: AiTipsPage,
+  [paths.glossary]: GlossaryPage,
+  [paths.guide]: GuidePage,
+  [paths.topic(':benefit')]: TopicPage,
+  [paths.form(':templateId')]: FormPage,
+  [paths.question(':draftId')]: QuestionPage,
+  [paths.edit(':draftId')]: EditPage,
+  [paths.overview(':draftId')]: OverviewPage,
+  [paths.summary(':draftId')]: SummaryPage,
+};
+
+/** Only the top page of the stack is mounted, so no hidden page holds or shows an old answer. */
+function CurrentPage() {
+  const path = useRoutePath();
+  const accepted = useUserState(
+    ({ settings }) => !!settings.disclaimerAcceptedAt && settings.disclaimerVersion === DISCLAIMER_VERSION,
+  );
+  if (!accepted) return <FirstRunPage />;
+  return (
+    <ErrorBoundary key={path} fallback={<FailurePage kind="render" />}>
+      <Switch>
+        {Object.entries(PAGES).map(([pattern, page]) => (
+          <Route key={pattern} exact path={pattern} component={page} />
+        ))}
+        <Route render={() => <MissingPage />} />
+      </Switch>
+    </ErrorBoundary>
+  );
+}
+
+export function Routes() {
+  return (
+    <IonReactRouter>
+      <CurrentPage />
+    </IonReactRouter>
+  );
+}

@@ -1,0 +1,120 @@
+import { informationCircleOutline } from 'ionicons/icons';
+import { confirm, saved, toast } from '../components/dialogs';
+import { LanguagePicker } from '../components/LanguagePicker';
+import { paths, useNavigation } from '../components/navigation';
+import { SubPage } from '../components/SubPage';
+import { useSettings } from '../components/useUserState';
+import { useWording } from '../components/useWording';
+import { TEXT_SIZES, type Settings } from '../interfaces/settings';
+import { deleteAllData, userData } from '../storage/appData';
+import { catalog } from '../storage/bundledContent';
+import { Block } from '../ui/Block';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Option } from '../ui/Option';
+import { Row } from '../ui/Row';
+import { Select } from '../ui/Select';
+import { isPhone } from '../utils/device/platform';
+import { LANGUAGES } from '../utils/text/languages';
+import { GERMAN } from '../utils/text/translator';
+import { TRANSLATION_TARGETS } from '../utils/text/webTranslator';
+
+const targets = Object.entries(TRANSLATION_TARGETS).map(([value, name]) => ({
+  value,
+  label: `${name} (${value})`,
+  lang: value,
+}));
+const spokenLanguages = LANGUAGES.map(({ code, name, speech }) => ({ value: speech, label: name, lang: code }));
+
+const change = (patch: Partial<Settings>) => void saved(userData.updateSettings(patch));
+
+export function SettingsPage() {
+  const { t, language } = useWording();
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const sizes = TEXT_SIZES.map((percent) => ({ value: String(percent), label: t('common.percent', { percent }) }));
+
+  async function deleteAll(): Promise<void> {
+    const sure =
+      (await confirm({
+        title: t('settings.deleteAll'),
+        message: t('settings.deleteFirst'),
+        ok: t('common.continue'),
+      })) &&
+      (await confirm({
+        title: t('settings.deleteSecondTitle'),
+        message: t('settings.deleteSecond'),
+        ok: t('drafts.delete'),
+      }));
+    if (sure) await deleteAllData().catch(() => toast(t('settings.deleteFailed')));
+  }
+
+  return (
+    <SubPage title={t('settings.title')}>
+      <Field label={t('settings.language')} help={language !== GERMAN && t('disclaimer.machine.text')}>
+        {(control) => <LanguagePicker control={control} />}
+      </Field>
+      <Field label={t('settings.textSize')}>
+        {(control) => (
+          <Select
+            {...control}
+            value={String(settings.textSize)}
+            options={sizes}
+            onPick={(size) => change({ textSize: Number(size) })}
+          />
+        )}
+      </Field>
+      <Option checked={settings.reduceMotion} onCheck={(reduceMotion) => change({ reduceMotion })}>
+        {t('settings.reduceMotion')}
+      </Option>
+      <Block title={t('settings.outside')}>
+        <p className="muted small">{t('settings.outsideNote')}</p>
+        <Field label={t('settings.translateTarget')}>
+          {(control) => (
+            <Select
+              {...control}
+              value={settings.translateTarget}
+              options={targets}
+              onPick={(translateTarget) => change({ translateTarget })}
+            />
+          )}
+        </Field>
+        <Option checked={settings.voiceEnabled} onCheck={(voiceEnabled) => change({ voiceEnabled })}>
+          {t('settings.voice')}
+        </Option>
+        {!isPhone && <p className="muted small">{t('settings.voiceOnPhones')}</p>}
+        {isPhone && settings.voiceEnabled && (
+          <Field label={t('settings.dictationLanguage')}>
+            {(control) => (
+              <Select
+                {...control}
+                value={settings.dictationLanguage}
+                options={spokenLanguages}
+                onPick={(dictationLanguage) => change({ dictationLanguage })}
+              />
+            )}
+          </Field>
+        )}
+      </Block>
+      <Block title={t('settings.data')}>
+        <ul className="rows">
+          <li>
+            <Row
+              title={t('settings.disclaimer')}
+              icon={informationCircleOutline}
+              onClick={() => navigation.open(paths.disclaimer)}
+            />
+          </li>
+        </ul>
+      </Block>
+      <Button look="danger" onClick={() => void deleteAll()}>
+        {t('settings.deleteAll')}
+      </Button>
+      <p className="muted small">
+        {t('settings.appVersion')} <bdi>{__APP_VERSION__}</bdi>
+        <br />
+        {t('settings.contentVersion')} <bdi>{catalog.version}</bdi>
+      </p>
+    </SubPage>
+  );
+}

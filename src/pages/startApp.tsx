@@ -1,0 +1,40 @@
+import { setupIonicReact } from '@ionic/react';
+import { createRoot } from 'react-dom/client';
+import { loadOverlays, toast } from '../components/dialogs';
+import { userData } from '../storage/appData';
+import { Refusal } from '../storage/errors';
+import { currentWording, loadPacks, switchLanguage } from '../storage/texts';
+import '../ui/styles';
+import { startAppearance } from '../utils/device/appearance';
+import { startWebApp } from '../utils/device/webApp';
+import { languageOf, preferredLanguage } from '../utils/text/languages';
+import { App } from './App';
+
+function followLanguage(): Promise<void> {
+  const { language } = userData.state.getState().settings;
+  return switchLanguage((language ? languageOf(language) : preferredLanguage(navigator.languages)).code);
+}
+
+export async function startApp(container: HTMLElement): Promise<void> {
+  // Ionic's input shims and ripples serve its own inputs and buttons, which the app does not use.
+  setupIonicReact({ hardwareBackButton: true, inputShims: false, rippleEffect: false });
+  startAppearance();
+
+  const failure = await userData.load().then(
+    () => undefined,
+    (error: unknown) => (error instanceof Refusal ? ('newer' as const) : ('read' as const)),
+  );
+  await followLanguage();
+  createRoot(container).render(<App failure={failure} />);
+
+  userData.state.subscribe((now, before) => {
+    if (now.settings.language === before.settings.language) return;
+    followLanguage().catch(() => toast(currentWording.getState().t('links.offline')));
+  });
+  // Another window of the web app has written.
+  window.addEventListener('storage', () => void userData.load().catch(() => undefined));
+
+  // What must still work if the connection drops before the web app is kept for offline use.
+  setTimeout(() => void Promise.allSettled([loadOverlays(), loadPacks(['info', 'glossary'])]), 50);
+  startWebApp();
+}

@@ -1,0 +1,43 @@
+import { isPhone } from '../utils/device/platform';
+import { usualTarget } from '../utils/text/webTranslator';
+import type { Edits } from '../utils/form/edits';
+import { deviceStore } from './deviceStore';
+import { createUserData } from './userData';
+import type { Exclusively } from './writeQueue';
+
+const acrossTabs: Exclusively = async (task) => await navigator.locks.request('antragshilfe', task);
+
+export const userData = createUserData(
+  deviceStore,
+  {
+    disclaimerAcceptedAt: null,
+    disclaimerVersion: 0,
+    translateTarget: usualTarget(navigator.languages),
+    voiceEnabled: true,
+    dictationLanguage: 'de-DE',
+    voiceNoticeAccepted: false,
+    translateNoticeAccepted: false,
+    textSize: 100,
+    reduceMotion: false,
+  },
+  isPhone ? undefined : acrossTabs,
+);
+
+/** Text that could not be stored when its screen was left, by draft and screen. It is in memory only. */
+export const unsavedEdits = new Map<string, Edits>();
+
+export async function deleteAllData(): Promise<void> {
+  const [{ clearBlanks }, { removeExportedFiles }] = await Promise.all([
+    import('./blanks/blankStore'),
+    import('../utils/device/shareFiles'),
+  ]);
+  // The settings go last, so that a failure is shown in Settings, where it can be tried again.
+  await Promise.all([clearBlanks(), removeExportedFiles()]);
+  await userData.deleteAll();
+  unsavedEdits.clear();
+}
+
+export async function deleteDraft(id: string): Promise<void> {
+  await userData.deleteDraft(id);
+  for (const key of unsavedEdits.keys()) if (key.startsWith(id)) unsavedEdits.delete(key);
+}

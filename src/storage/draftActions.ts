@@ -1,0 +1,94 @@
+import { v4 as uuid } from 'uuid';
+import type { Change, FormDraft } from '../interfaces/draft';
+import type { Move, Position } from '../interfaces/interview';
+import type { FormTemplate } from '../interfaces/template';
+import { applyChanges, listAnswers } from '../utils/form/answers';
+import { screenAfter } from '../utils/form/navigation';
+import { positionOf } from '../utils/form/scope';
+import { selectInterview, selectMissing, selectProgress } from '../utils/form/selectors';
+import { unknownAnswers } from '../utils/form/templateUpdate';
+import { today } from '../utils/text/format';
+import { Refusal } from './errors';
+import type { UserData } from './userData';
+
+/** A draft without a position opens on its Summary. */
+export const at = (position: Position | undefined): Partial<FormDraft> => ({
+  currentQuestionId: position?.questionId ?? null,
+  currentEntryId: position?.entryId,
+});
+
+/** `changes` are answers that the draft starts with, and `extra` further fields of its own. */
+export async function startDraft(
+  data: UserData,
+  template: FormTemplate,
+  title: string,
+  changes: Change[] = [],
+  extra: Partial<FormDraft> = {},
+): Promise<string> {
+  const id = uuid();
+  const now = new Date().toISOString();
+  const answers = applyChanges(template, new Map(), changes, id);
+  const interview = selectInterview(template, answers, today());
+  const first = screenAfter(interview, -1);
+  const draft: FormDraft = {
+    id,
+    templateId: template.id,
+    templateVersion: template.version,
+    title,
+    status: 'draft',
+    currentQuestionId: null,
+    createdAt: now,
+    updatedAt: now,
+    progress: selectProgress(interview),
+    ...at(first && positionOf(first.steps[0])),
+    ...extra,
+  };
+  await data.addDrafts([{ draft, answers: listAnswers(answers) }]);
+  return id;
+}
+
+/**
+ * Saves changes and gives the position that `move` picked, which is saved too unless the old one is to be kept.
+ * Only a real change, or a question that is open again, reopens a complete draft.
+ */
+export async function saveAnswers(
+  data: UserData,
+  draftId: string,
+  template: FormTemplate,
+  changes: Change[],
+  move?: Move,
+  { keepPosition = !move } = {},
+): Promise<Position | undefined> {
+  let position: Position | undefined;
+  await data.updateAnswers(draftId, (draft, before) => {
+    const answers = applyChanges(template, before, changes, draftId);
+    const interview = selectInterview(template, answers, today());
+    const progress = selectProgress(interview);
+    const changed = answers !== before;
+    const status = changed || progress < 100 ? 'draft' : draft.status;
+    const updatedAt = changed ? new Date().toISOString() : draft.updatedAt;
+    position = move?.(interview);
+    return { answers, patch: { progress, status, updatedAt, ...(!keepPosition && at(position)) } };
+  });
+  return position;
+}
+
+export function markComplete(data: UserData, draftId: string, template: FormTemplate) {
+  return data.updateAnswers(draftId, (_, answers) => {
+    if (selectMissing(selectInterview(template, answers, today())).length > 0) throw new Refusal('incomplete');
+    return { answers, patch: { status: 'complete', progress: 100, updatedAt: new Date().toISOString() } };
+  });
+}
+
+/** Drops the answers that the newer template has no question for. */
+export function acceptTemplateUpdate(data: UserData, draftId: string, template: FormTemplate) {
+  return data.updateAnswers(draftId, (draft, before) => {
+    const removals = unknownAnswers(template, before).map(({ questionId, entryId }) => ({ questionId, entryId }));
+    const answers = applyChanges(template, before, removals, draftId);
+    const progress = selectProgress(selectInterview(template, answers, today()));
+    return {
+      answers,
+      patch: { templateVersion: template.version, progress, status: progress < 100 ? 'draft' : draft.status },
+    };
+  });
+}

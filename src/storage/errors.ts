@@ -1,0 +1,6 @@
+/** Why the stored data may not be changed, as opposed to a read or write that failed and can be tried again. */
+export class Refusal extends Error {
+  constructor(readonly reason: 'newerFormat' | 'draftGone' | 'tooManyDrafts' | 'incomplete') {
+    super(reason);
+  }
+}

@@ -1,0 +1,76 @@
+import { v4 as uuid } from 'uuid';
+import type { KeyValueStore } from '../interfaces/ports';
+
+export const SET_ASIDE = 'setAside:';
+
+export interface Codec<Value> {
+  empty: Value;
+  /** Keeps what is good in parsed JSON, and says whether that was all of it. */
+  decode(data: unknown): { value: Value; intact: boolean };
+  encode(value: Value): string;
+  /** Adds what a damaged value has lost from elsewhere. */
+  repair?(value: Value): Promise<Value>;
+}
+
+export interface Damage {
+  key: string;
+  raw: string;
+}
+
+export interface StoredRecord<Value> {
+  read(): Promise<Value>;
+  /** Call only after `read` in the same queued task, so that nothing unread is overwritten. */
+  write(value: Value): Promise<void>;
+}
+
+export interface RecordOptions {
+  store: KeyValueStore;
+  /** Other windows may write too, so every read goes to the store. */
+  shared: boolean;
+  onDamage: (damage: Damage) => void;
+}
+
+function parse(raw: string): unknown {
+  try {
+    return JSON.parse(raw);
+  } catch {
+    return undefined;
+  }
+}
+
+/** The value under one key. A damaged value counts as absent and is set aside first; a failed read rejects. */
+export function createRecord<Value>(
+  { store, shared, onDamage }: RecordOptions,
+  key: string,
+  codec: Codec<Value>,
+): StoredRecord<Value> {
+  let known: { raw: string | null; value: Value } | undefined;
+  let damaged: { raw: string; asideKey: string } | undefined;
+
+  async function write(value: Value): Promise<void> {
+    if (damaged) await store.set({ key: damaged.asideKey, value: damaged.raw });
+    damaged = undefined;
+    const raw = codec.encode(value);
+    if (raw !== known?.raw) await store.set({ key, value: raw });
+    known = { raw, value };
+  }
+
+  async function read(): Promise<Value> {
+    if (known && !shared) return known.value;
+    const { value: raw } = await store.get({ key });
+    if (known?.raw === raw) return known.value;
+    const { value: kept, intact } = raw === null ? { value: codec.empty, intact: true } : codec.decode(parse(raw));
+    const value = !intact && codec.repair ? await codec.repair(kept) : kept;
+    known = { raw, value };
+    damaged = undefined;
+    if (!intact && raw !== null) {
+      damaged = { raw, asideKey: `${SET_ASIDE}${key}:${uuid()}` };
+      onDamage({ key, raw });
+      // A full store must not lock the user out. The next write sets the value aside before it overwrites.
+      await write(value).catch(() => undefined);
+    }
+    return value;
+  }
+
+  return { read, write };
+}

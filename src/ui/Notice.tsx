@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+interface Props {
+  tone?: 'plain' | 'warning' | 'error' | 'success';
+  title?: string;
+  children?: ReactNode;
+}
+
+export function Notice({ tone = 'plain', title, children }: Props) {
+  return (
+    <div className={`notice ${tone}`} role={tone === 'error' ? 'alert' : undefined}>
+      {title && <strong>{title}</strong>}
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,77 @@
+import { createSelector } from 'reselect';
+import type { Interview, Scope, Screen, Step } from '../../interfaces/interview';
+import type { Wording } from '../../interfaces/ports';
+import type { Section } from '../../interfaces/template';
+import { answerText } from '../text/answerText';
+import { fieldLabel, scopeName, sectionTitle } from '../text/wording';
+import { splitValues } from './items';
+import { isMissing } from './progress';
+
+/** A section, for one entry if it repeats. */
+export interface Part {
+  key: string;
+  section: Section;
+  scope: Scope;
+  screens: [Screen, ...Screen[]];
+}
+
+/** The outermost entry that a screen is about: the person, rather than their job. */
+const subjectOf = (scope: Scope): Scope => (scope.parent?.parent ? subjectOf(scope.parent) : scope);
+
+export const selectParts = createSelector([(interview: Interview) => interview], (interview): Part[] => {
+  const parts = new Map<string, Part>();
+  for (const screen of interview.screens) {
+    const { section } = screen;
+    const scope = section.forEach ? subjectOf(screen.scope) : interview.root;
+    const key = `${section.id}/${scope.entryId ?? ''}`;
+    const part = parts.get(key);
+    if (part) part.screens.push(screen);
+    else parts.set(key, { key, section, scope, screens: [screen] });
+  }
+  return [...parts.values()];
+});
+
+/** What the Summary lists: the answered questions, and the required ones that are not. */
+export const listedSteps = (part: Part): Step[] =>
+  part.screens.flatMap((screen) => screen.steps.filter((step) => step.value !== undefined || isMissing(step)));
+
+export const partTitle = ({ t }: Wording, { section, scope }: Part): string =>
+  [sectionTitle(t, section), scopeName(t, scope)].filter(Boolean).join(' – ');
+
+/** The paper's own yes/no items behind a tick-all answer. */
+export function itemsBehind(interview: Interview, step: Step): { label: string; ticked: boolean }[] {
+  if (step.question.type !== 'multi' || step.value === undefined) return [];
+  return (step.options ?? []).flatMap((option) => {
+    const label = step.question.optionRules?.[option]?.formFieldLabel;
+    return label
+      ? { label: fieldLabel(interview, step.scope, label), ticked: splitValues(step.value).includes(option) }
+      : [];
+  });
+}
+
+function copyLines(german: Wording, interview: Interview, part: Part): string[] {
+  let subject = part.scope;
+  return listedSteps(part).flatMap((step) => {
+    if (step.value === undefined) return [];
+    const lines = [
+      `${fieldLabel(interview, step.scope, step.question.formFieldLabel)}: ${answerText(german, interview, step)}`,
+      ...itemsBehind(interview, step).map(
+        ({ label, ticked }) => `${label}: ${german.t(ticked ? 'answers.yes' : 'answers.no')}`,
+      ),
+    ];
+    if (step.scope !== subject) lines.unshift(`– ${scopeName(german.t, step.scope) || partTitle(german, part)} –`);
+    subject = step.scope;
+    return lines;
+  });
+}
+
+/** Section headings with "form field label: answer" lines, in German. */
+export const selectCopyText = createSelector(
+  [(interview: Interview) => interview, (_: Interview, german: Wording) => german],
+  (interview, german): string =>
+    selectParts(interview)
+      .map((part) => [partTitle(german, part), ...copyLines(german, interview, part)])
+      .filter((lines) => lines.length > 1)
+      .map((lines) => lines.join('\n'))
+      .join('\n\n'),
+);

@@ -1,0 +1,31 @@
+export interface Language {
+  code: string;
+  /** In the language itself. */
+  name: string;
+  direction: 'ltr' | 'rtl';
+  /** For dictation and reading aloud. */
+  speech: string;
+}
+
+const german: Language = { code: 'de', name: 'Deutsch', direction: 'ltr', speech: 'de-DE' };
+
+export const LANGUAGES: readonly Language[] = [
+  german,
+  { code: 'en', name: 'English', direction: 'ltr', speech: 'en-GB' },
+];
+
+export const languageOf = (code: string): Language => LANGUAGES.find((language) => language.code === code) ?? german;
+
+const primaryCode = (tag: string) => tag.toLowerCase().replace(/-.*/, '').replace(/^prs$/, 'fa');
+
+/** The first of the device's languages that is on offer. */
+export const preferredOf = (deviceTags: readonly string[], offered: readonly string[]): string | undefined =>
+  deviceTags.map(primaryCode).find((code) => offered.includes(code));
+
+export const preferredLanguage = (deviceTags: readonly string[]): Language =>
+  languageOf(
+    preferredOf(
+      deviceTags,
+      LANGUAGES.map(({ code }) => code),
+    ) ?? german.code,
+  );

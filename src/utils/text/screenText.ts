@@ -1,0 +1,25 @@
+import type { Interview, Screen } from '../../interfaces/interview';
+import type { Translate } from '../../interfaces/ports';
+import { NONE } from '../../interfaces/question';
+import { fixedOptions } from '../form/items';
+import { fieldLabel, optionLabel, questionHelp, questionLabel, screenHelp, screenLabel } from './wording';
+
+const lines = (texts: string[]) => [...new Set(texts)].filter(Boolean).join('\n');
+
+/** A screen's questions, help and options. It holds bundled text only, so options that name people are left out. */
+export function screenText(t: Translate, interview: Interview, screen: Screen): string {
+  const parts = screen.steps.flatMap((step) => {
+    const { question, scope } = step;
+    const options = fixedOptions(question).filter((option) => step.options?.includes(option));
+    if (question.type === 'multi' && !question.min) options.push(NONE);
+    return [
+      questionLabel(t, question, scope),
+      questionHelp(t, question),
+      ...options.map((option) => optionLabel(t, interview, step, option)),
+    ];
+  });
+  return lines([screenLabel(t, screen), screenHelp(t, screen), ...parts]);
+}
+
+export const screenFieldLabels = (interview: Interview, screen: Screen): string =>
+  lines(screen.steps.map(({ scope, question }) => fieldLabel(interview, scope, question.formFieldLabel)));
