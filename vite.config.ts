@@ -3,6 +3,7 @@ import { defineConfig, type Plugin, type Rolldown } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { minWebViewVersion } from './capacitor.config.ts';
 import packageJson from './package.json' with { type: 'json' };
+import { contentPlugin } from './scripts/contentPlugin.ts';
 
 const policy = [
   "default-src 'self'",
@@ -27,12 +28,16 @@ const contentSecurityPolicy: Plugin = {
   ],
 };
 
-/** One chunk per content directory. Files that code imports directly stay with that code. */
-const contentByDirectory: Rolldown.CodeSplittingGroup = {
-  name(id, modules) {
-    const directory = /\/src\/storage\/content\/(.+)\/[^/]+\.json$/.exec(id)?.[1];
-    if (!directory || modules.getModuleInfo(id)?.importers.length) return null;
-    return `content-${directory.replaceAll('/', '-')}`;
+/** Marks what Ionic's React wrappers do on import as harmless, so that its tabs and navigation can be left out. */
+const shakeIonicReact: Plugin = {
+  name: 'shake-ionic-react',
+  apply: 'build',
+  transform: {
+    filter: { id: /node_modules\/@ionic\/react\/dist\/index\.js$/ },
+    handler: (code) =>
+      `const { Component: BaseComponent, PureComponent: BasePureComponent } = React;\n${code}`
+        .replace(/extends React\.(\w*Component)/g, 'extends Base$1')
+        .replace(/= (createReactComponent|createForwardRef|React\.memo)\(/g, '= /* @__PURE__ */ $1('),
   },
 };
 
@@ -65,7 +70,7 @@ const installableApp = VitePWA({
 });
 
 export default defineConfig({
-  plugins: [react(), contentSecurityPolicy, installableApp],
+  plugins: [react(), contentPlugin(), shakeIonicReact, contentSecurityPolicy, installableApp],
   define: { __APP_VERSION__: JSON.stringify(packageJson.version) },
   worker: { format: 'es' },
   build: {
@@ -75,7 +80,7 @@ export default defineConfig({
     rolldownOptions: {
       // Ionic declares no `sideEffects`, so all of its components would be bundled.
       treeshake: { moduleSideEffects: (id) => !id.includes('node_modules/@ionic/core/components/') },
-      output: { codeSplitting: { groups: [contentByDirectory, everydayPlugins] } },
+      output: { codeSplitting: { groups: [everydayPlugins] } },
     },
   },
 });

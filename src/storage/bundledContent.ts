@@ -1,3 +1,4 @@
+import directories from 'virtual:content';
 import type { Catalog, GlossaryTerm, InfoTopic, Source } from '../interfaces/catalog';
 import catalogFile from './content/catalog.json';
 import glossaryFile from './content/glossary.json';
@@ -12,8 +13,8 @@ export const glossary: GlossaryTerm[] = glossaryFile;
 
 export const sourceById = (id: string | undefined): Source | undefined => sources.find((source) => source.id === id);
 
-const files = import.meta.glob('./*/**/*.json', { base: './content', import: 'default' });
-
-export const content = createContentLoader(
-  Object.fromEntries(Object.entries(files).map(([path, load]) => [path.slice('./'.length), load])),
+const files = directories.flatMap(([path, names, load]) =>
+  names.map((name, n) => [`${path}/${name}`, async () => (await load()).default[n]] as const),
 );
+
+export const content = createContentLoader(Object.fromEntries(files));
