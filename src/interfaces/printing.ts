@@ -1,4 +1,3 @@
-import * as v from 'valibot';
 import type { BlankRecord } from './blank';
 import type { FilledBox } from './filledPaper';
 
@@ -37,40 +36,20 @@ export interface PrintedText {
   y: number;
 }
 
-const text = v.string();
-
 /** `content/print.json`: the German that the app prints, whatever the language of its screens. */
-export const printWordsSchema = v.strictObject({
-  madeWith: text,
-  page: text,
-  name: text,
-  row: text,
+export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row', string> {
   /** From the longest to the shortest; a box gets the first that fits. */
-  seeOverflow: v.array(text),
-  overflow: v.strictObject({ title: text, intro: text }),
-  sheet: v.strictObject({
-    title: text,
-    notOfficial: text,
-    intro: text,
-    unfinished: text,
-    missing: text,
-    byHand: text,
-    notAsked: text,
-    sign: text,
-    proofs: text,
-  }),
-  files: v.strictObject({ answerSheet: text, forPrinting: text, letter: text }),
-  letter: v.strictObject({
-    greeting: text,
-    closing: text,
-    officeAddress: text,
-    signature: text,
-    receipt: text,
-  }),
+  seeOverflow: string[];
+  overflow: Record<'title' | 'intro', string>;
+  sheet: Record<
+    'title' | 'notOfficial' | 'intro' | 'unfinished' | 'missing' | 'byHand' | 'notAsked' | 'sign' | 'proofs',
+    string
+  >;
+  files: Record<'answerSheet' | 'forPrinting' | 'letter', string>;
+  letter: Record<'greeting' | 'closing' | 'officeAddress' | 'signature' | 'receipt', string>;
   /** By the id of the letter's paper. */
-  letters: v.record(text, v.strictObject({ to: text, body: v.array(text) })),
-});
-export type PrintWords = v.InferOutput<typeof printWordsSchema>;
+  letters: Record<string, { to: string; body: string[] }>;
+}
 
 /** One copy of a paper, as plain data that a worker can receive. */
 export interface PrintPaper {

@@ -1,7 +1,9 @@
 import { IonReactRouter } from '@ionic/react-router';
+import type { ComponentType } from 'react';
 import { Route, Switch } from 'react-router-dom';
 import { MissingPage } from '../components/MissingPage';
 import { paths, useRoutePath } from '../components/navigation';
+import { useLoaded } from '../components/useLoaded';
 import { useUserState } from '../components/useUserState';
 import { DISCLAIMER_VERSION } from '../interfaces/settings';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
@@ -21,6 +23,13 @@ import { SourcesPage } from './SourcesPage';
 import { SummaryPage } from './SummaryPage';
 import { TopicPage } from './TopicPage';
 
+function onDemand(name: string, load: () => Promise<ComponentType>): ComponentType {
+  return function PageOnDemand() {
+    const Loaded = useLoaded(`page ${name}`, load);
+    return Loaded && <Loaded />;
+  };
+}
+
 const PAGES = {
   [paths.home]: HomePage,
   [paths.disclaimer]: DisclaimerPage,
@@ -35,6 +44,8 @@ const PAGES = {
   [paths.edit(':draftId')]: EditPage,
   [paths.overview(':draftId')]: OverviewPage,
   [paths.summary(':draftId')]: SummaryPage,
+  [paths.handIn(':draftId')]: onDemand('handIn', async () => (await import('./HandInPage')).HandInPage),
+  [paths.letter(':templateId')]: onDemand('letter', async () => (await import('./LetterPage')).LetterPage),
 };
 
 /** Only the top page of the stack is mounted, so no hidden page holds or shows an old answer. */

@@ -6,6 +6,7 @@ import { Refusal } from '../storage/errors';
 import { currentWording, loadPacks, switchLanguage } from '../storage/texts';
 import '../ui/styles';
 import { startAppearance } from '../utils/device/appearance';
+import { isPhone } from '../utils/device/platform';
 import { startWebApp } from '../utils/device/webApp';
 import { languageOf, preferredLanguage } from '../utils/text/languages';
 import { App } from './App';
@@ -37,4 +38,6 @@ export async function startApp(container: HTMLElement): Promise<void> {
   // What must still work if the connection drops before the web app is kept for offline use.
   setTimeout(() => void Promise.allSettled([loadOverlays(), loadPacks(['info', 'glossary'])]), 50);
   startWebApp();
+  // Files that were shared just before the app was ended.
+  if (isPhone) import('../utils/device/shareFiles').then((files) => files.removeExportedFiles()).catch(() => undefined);
 }

@@ -11,7 +11,7 @@ export function printPaper(german: Translate, { key, paper, scope, boxes }: Fill
   return { key, id: paper.id, title: paper.title, forName: scopeName(german, scope), whereToSign, boxes };
 }
 
-export interface Application {
+interface Application {
   interview: Interview;
   title: string;
   papers: FilledPaper[];

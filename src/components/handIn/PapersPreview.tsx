@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import type { FilledPaper } from '../../interfaces/filledPaper';
+import type { PrintResult } from '../../interfaces/printing';
+import { Notice } from '../../ui/Notice';
+import { Option } from '../../ui/Option';
+import { useWording } from '../useWording';
+import { BoxNotes } from './BoxNotes';
+import { distinctPapers } from './PaperList';
+import { PdfPreview } from './PdfPreview';
+
+const OUTPUTS = ['forPrinting', 'separate', 'answerSheet'] as const;
+
+interface Props {
+  papers: FilledPaper[];
+  result: PrintResult;
+  onBack: () => void;
+}
+
+export function PapersPreview({ papers, result: { answerSheet, forms, forPrinting, notes }, onBack }: Props) {
+  const { t } = useWording();
+  const [output, setOutput] = useState<(typeof OUTPUTS)[number]>('forPrinting');
+  // The separate files have the same pages as the one for printing.
+  const shown = output === 'answerSheet' ? answerSheet : (forPrinting ?? answerSheet);
+  const unfilled = distinctPapers(papers.filter(({ key }) => !forms.some(({ paperKey }) => paperKey === key)));
+
+  return (
+    <PdfPreview
+      title={t('preview.title')}
+      shown={shown}
+      files={output === 'separate' ? forms : [shown]}
+      onBack={onBack}
+    >
+      <p>{t('preview.check')}</p>
+      {unfilled.length > 0 && (
+        <Notice tone="warning">{t('preview.sheetOnly', { papers: unfilled.map(({ id }) => id).join(', ') })}</Notice>
+      )}
+      <BoxNotes papers={papers} notes={notes} />
+      {forPrinting && (
+        <div className="stack tight" role="radiogroup" aria-labelledby="which-output">
+          <h2 id="which-output">{t('preview.which')}</h2>
+          {OUTPUTS.map((one) => (
+            <Option key={one} group="output" checked={one === output} onCheck={() => setOutput(one)}>
+              {t(`preview.${one}`)}
+            </Option>
+          ))}
+        </div>
+      )}
+    </PdfPreview>
+  );
+}

@@ -1,0 +1,54 @@
+import { downloadOutline, shareOutline } from 'ionicons/icons';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { PdfFile } from '../../interfaces/printing';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import '../../ui/preview.css';
+import { isPhone } from '../../utils/device/platform';
+import { removeExportedFiles, shareFiles } from '../../utils/device/shareFiles';
+import { SubPage } from '../SubPage';
+import { useWording } from '../useWording';
+import { PdfPages } from './PdfPages';
+
+interface Props {
+  title: string;
+  shown: PdfFile;
+  /** What the main action hands over. */
+  files: PdfFile[];
+  onBack: () => void;
+  children: ReactNode;
+}
+
+export function PdfPreview({ title, shown, files, onBack, children }: Props) {
+  const { t } = useWording();
+  const [state, setState] = useState<'sharing' | 'failed'>();
+  // What cannot be removed now goes at the next start.
+  useEffect(() => () => void removeExportedFiles().catch(() => undefined), []);
+
+  function share() {
+    setState('sharing');
+    shareFiles(files.map((file) => ({ ...file, type: 'application/pdf' }))).then(
+      () => setState(undefined),
+      () => setState('failed'),
+    );
+  }
+
+  const action = (
+    <Button
+      look="primary"
+      icon={isPhone ? shareOutline : downloadOutline}
+      disabled={state === 'sharing'}
+      onClick={share}
+    >
+      {t(isPhone ? 'preview.share' : 'preview.download')}
+    </Button>
+  );
+  const alarm = state === 'failed' && <Notice tone="error">{t('preview.shareFailed')}</Notice>;
+  return (
+    <SubPage title={title} onBack={onBack} actions={action} alarm={alarm}>
+      {children}
+      <p className="muted small">{t('preview.personal')}</p>
+      <PdfPages key={shown.name} bytes={shown.bytes} />
+    </SubPage>
+  );
+}

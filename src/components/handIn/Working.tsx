@@ -1,0 +1,19 @@
+import { Notice } from '../../ui/Notice';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { useWording } from '../useWording';
+
+/** `done` runs from 0 to 1. */
+export function Working({ label, done }: { label: string; done: number }) {
+  return (
+    <div className="stack tight">
+      <p role="status">{label}</p>
+      <ProgressBar label={label} percent={Math.round(done * 100)} />
+    </div>
+  );
+}
+
+export function MakingState({ done = 0, hasFailed }: { done?: number; hasFailed?: boolean }) {
+  const { t } = useWording();
+  if (hasFailed) return <Notice tone="error">{t('handInScreen.makeFailed')}</Notice>;
+  return <Working label={t('handInScreen.making')} done={done} />;
+}
