@@ -4,7 +4,6 @@ import type { ControlProps } from '../../ui/Field';
 import { German } from '../../ui/German';
 import { Option } from '../../ui/Option';
 import { Select } from '../../ui/Select';
-import { joinValues, splitValues } from '../../utils/form/items';
 import { countryName } from '../../utils/text/format';
 import { optionLabel } from '../../utils/text/wording';
 import { useWording } from '../useWording';
@@ -42,18 +41,19 @@ function Options({ step, control, text }: Props) {
   const { t } = useWording();
   const { question, options = [] } = step;
   const isMulti = question.type === 'multi';
-  const ticked = isMulti && text !== NONE ? splitValues(text) : [text];
+  const offered = isMulti && !question.min ? [...options, NONE] : options;
+  const ticked = isMulti ? text.split(',') : [text];
 
   const check = (value: string, checked: boolean) => {
-    if (!isMulti || value === NONE) return edit(step, checked ? value : '');
-    const next = options.filter((option) => (option === value ? checked : ticked.includes(option)));
+    const stays = (option: string) => isMulti && ticked.includes(option) && ![value, option].includes(NONE);
+    const next = offered.filter((option) => (option === value ? checked : stays(option)));
     // With the last tick taken away the question is open again; "None of these" is an answer of its own.
-    edit(step, next.length > 0 ? joinValues(next) : '');
+    edit(step, next.join(','));
   };
   return (
     <div {...control} className="stack tight" role={isMulti ? 'group' : 'radiogroup'} aria-invalid={undefined}>
       {isMulti && <p className="muted small">{t('question.tickAll')}</p>}
-      {(isMulti && !question.min ? [...options, NONE] : options).map((value) => (
+      {offered.map((value) => (
         <Option
           key={value}
           group={isMulti ? undefined : control.id}

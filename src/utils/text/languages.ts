@@ -12,6 +12,14 @@ const german: Language = { code: 'de', name: 'Deutsch', direction: 'ltr', speech
 export const LANGUAGES: readonly Language[] = [
   german,
   { code: 'en', name: 'English', direction: 'ltr', speech: 'en-GB' },
+  { code: 'uk', name: 'Українська', direction: 'ltr', speech: 'uk-UA' },
+  { code: 'ru', name: 'Русский', direction: 'ltr', speech: 'ru-RU' },
+  { code: 'ar', name: 'العربية', direction: 'rtl', speech: 'ar-SA' },
+  { code: 'fa', name: 'فارسی / دری', direction: 'rtl', speech: 'fa-IR' },
+  { code: 'tr', name: 'Türkçe', direction: 'ltr', speech: 'tr-TR' },
+  { code: 'bg', name: 'Български', direction: 'ltr', speech: 'bg-BG' },
+  { code: 'ro', name: 'Română', direction: 'ltr', speech: 'ro-RO' },
+  { code: 'pl', name: 'Polski', direction: 'ltr', speech: 'pl-PL' },
 ];
 
 export const languageOf = (code: string): Language => LANGUAGES.find((language) => language.code === code) ?? german;
