@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import customParseFormat from 'dayjs/plugin/customParseFormat';
+import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import type { InputReading } from '../../interfaces/reading';
 import type { Question } from '../../interfaces/template';
 import { cleanFigures } from './cleanText';

@@ -1,6 +1,6 @@
 import { isValidBIC, isValidIBAN } from 'ibantools';
-import { validate as validateTaxId } from 'stdnum/lib/cjs/de/idnr';
-import { validate as validatePensionNumber } from 'stdnum/lib/cjs/de/svnr';
+import { validate as validateTaxId } from 'stdnum/lib/cjs/de/idnr.js';
+import { validate as validatePensionNumber } from 'stdnum/lib/cjs/de/svnr.js';
 import type { Format } from '../../interfaces/question';
 import type { InputReading } from '../../interfaces/reading';
 import type { Question } from '../../interfaces/template';

@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+import { content } from '../../../scripts/content/diskContent';
+import { listAnswers } from '../../../src/utils/form/answers';
+import { progressOf } from '../../../src/utils/form/progress';
+import { runHousehold, TODAY } from '../../support/households';
+
+export const NOW = `${TODAY}T10:00:00.000Z`;
+
+export const acceptedSettings = {
+  disclaimerAcceptedAt: NOW,
+  disclaimerVersion: 1,
+  translateTarget: 'uk',
+  voiceEnabled: true,
+};
+
+export const button = (within, name) => within.getByRole('button', { name, exact: typeof name === 'string' });
+export const heading = (page) => page.getByRole('heading', { level: 1 });
+export const question = (within, id) => within.locator(`[data-question-id="${id}"]`);
+export const field = (within, id) => question(within, id).locator('.input:not(span), select');
+export const alert = (page) => page.getByRole('alertdialog');
+export const toast = (page) => page.locator('ion-toast');
+/** The filled button at the bottom, in any language. */
+export const mainAction = (page) => page.locator('ion-footer .primary');
+
+/** A draft and its answers as they are stored. `answers` are `[questionId, value, entryId?]`. */
+export async function storedDraft(templateId, fields = {}, answers = []) {
+  const id = fields.id ?? `${templateId}-draft`;
+  const { version } = await content.template(templateId);
+  return {
+    draft: {
+      id,
+      templateId,
+      templateVersion: version,
+      title: `Draft ${id}`,
+      status: 'draft',
+      currentQuestionId: null,
+      createdAt: NOW,
+      updatedAt: NOW,
+      ...fields,
+    },
+    answers: answers.map(([questionId, value, entryId], index) => ({
+      id: `${id}-${index}`,
+      draftId: id,
+      questionId,
+      value,
+      entryId,
+      updatedAt: NOW,
+    })),
+  };
+}
+
+/** A household's draft with every question answered. */
+export async function householdDraft(householdId, templateId, fields = {}) {
+  const run = await runHousehold(householdId, templateId);
+  const { draft } = await storedDraft(templateId, {
+    id: `${householdId}-${templateId}`,
+    progress: progressOf(run.interview.screens),
+    ...fields,
+  });
+  return { draft, answers: listAnswers(run.index).map((answer) => ({ ...answer, draftId: draft.id, updatedAt: NOW })) };
+}
+
+/** The stored values, by key, of an app whose disclaimer was accepted. */
+export function storedValues(drafts = [], settings = {}) {
+  return Object.fromEntries(
+    [
+      ['settings', { ...acceptedSettings, ...settings }],
+      ['drafts', drafts.map(({ draft }) => draft)],
+      ...drafts.map(({ draft, answers }) => [`answers:${draft.id}`, answers]),
+    ].map(([key, value]) => [key, JSON.stringify(value)]),
+  );
+}
+
+/** Opens the web app on the tests' day, with these drafts stored. They are stored once, and not again on a reload. */
+export async function openApp(
+  page,
+  { drafts = [], settings = {}, path = '/', values = storedValues(drafts, settings) } = {},
+) {
+  await page.clock.setFixedTime(NOW);
+  await page.goto('/icons/icon.svg');
+  await page.evaluate(
+    (all) => Object.entries(all).forEach(([key, value]) => localStorage.setItem(`CapacitorStorage.${key}`, value)),
+    values,
+  );
+  await page.goto(path);
+  await expect(heading(page)).toBeVisible();
+}
+
+export const stored = (page, key) =>
+  page.evaluate((name) => JSON.parse(localStorage.getItem(`CapacitorStorage.${name}`)), key);
+
+export async function storedValue(page, draftId, questionId) {
+  return (await stored(page, `answers:${draftId}`))?.find((answer) => answer.questionId === questionId)?.value;
+}
+
+export async function startForm(page, templateId) {
+  await page.locator(`[data-template-id="${templateId}"]`).click();
+  await expect(page).toHaveURL(/\/form\//);
+  await mainAction(page).click();
+  await expect(page.locator('[data-screen]')).toBeVisible();
+}
+
+/** Taps Next and waits for whatever follows. */
+export async function next(page) {
+  const screen = await page.locator('[data-screen]').getAttribute('data-screen');
+  await mainAction(page).click();
+  await page.waitForFunction((left) => document.querySelector('[data-screen]')?.dataset.screen !== left, screen);
+}
