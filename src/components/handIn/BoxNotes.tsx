@@ -12,14 +12,17 @@ function NotesOnPaper({ copy, notes }: { copy: FilledPaper; notes: BoxNote[] }) 
   if (notes.length === 0) return null;
   return (
     <div>
-      <h3>
-        <German>{copy.paper.title}</German> <bdi className="beside">{scopeName(t, copy.scope)}</bdi>
-      </h3>
+      <German className="row-title">{copy.paper.title}</German>
+      <bdi className="beside">{scopeName(t, copy.scope)}</bdi>
       <ul>
         {notes.map(({ box, kind }, index) => (
           <li key={index}>
-            <German>{`${box.item} · ${box.caption}${box.row ? ` (${box.row})` : ''}`}</German>{' '}
-            {(kind === 'noField' || kind === 'unprintable') && <bdi className="ink">{box.value}</bdi>}
+            <German>{`${box.item} · ${box.caption}${box.row ? ` (${box.row})` : ''}`}</German>
+            {(kind === 'noField' || kind === 'unprintable') && (
+              <p className="ink">
+                <bdi>{box.value}</bdi>
+              </p>
+            )}
           </li>
         ))}
       </ul>

@@ -4,8 +4,7 @@ import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
 import { useWording } from '../useWording';
 
-/** Sharp enough for small print when enlarged. */
-const PIXELS_PER_POINT = 2.5;
+const WIDEST_CANVAS = 1800;
 
 interface PageProps {
   pdf: PDFDocumentProxy;
@@ -31,7 +30,8 @@ function PdfPage({ pdf, number, onFail }: PageProps) {
     const canvas = document.createElement('canvas');
     let isWanted = true;
     const drawing = pdf.getPage(number).then((page) => {
-      const viewport = page.getViewport({ scale: PIXELS_PER_POINT });
+      const width = Math.min((frame.current?.clientWidth ?? 0) * Math.max(devicePixelRatio, 2), WIDEST_CANVAS);
+      const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
       return page.render({ canvas, viewport });
     });
@@ -97,7 +97,12 @@ export function PdfPages({ bytes }: { bytes: Uint8Array }) {
       >
         {pdf ? (
           Array.from({ length: pdf.numPages }, (_, index) => (
-            <PdfPage key={index} pdf={pdf} number={index + 1} onFail={() => setFailed(true)} />
+            <PdfPage
+              key={`${index} ${String(isEnlarged)}`}
+              pdf={pdf}
+              number={index + 1}
+              onFail={() => setFailed(true)}
+            />
           ))
         ) : (
           <div className="pdf-page" aria-busy />

@@ -26,9 +26,11 @@ export function typefaceOf(fontFile: Uint8Array): Typeface {
   return {
     canPrint: (text) => Array.from(tidy(text)).every(hasGlyph),
     embedIn(document) {
-      document.registerFontkit(fontkit);
-      // A ligature would read back as another character than was typed.
-      return document.embedFont(fontFile, { subset: true, features: { liga: false } });
+      // The font is parsed once for all documents.
+      document.registerFontkit({ create: () => font });
+      // A ligature would read back as other characters than were typed, and pdf-lib makes no use of positioning.
+      const features = { liga: false, kern: false, mark: false, mkmk: false };
+      return document.embedFont(fontFile, { subset: true, features });
     },
   };
 }

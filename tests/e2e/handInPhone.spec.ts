@@ -1,0 +1,93 @@
+import { expect, test } from '@playwright/test';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { WHY_SKIPPED, hasForms, recordOf } from '../pdf/support/forms';
+import { textOf } from '../pdf/support/readPdf';
+import { blankFile } from '../pdf/support/standIns';
+import { finishedDraft, startWith } from './support/finishedDraft';
+import { emulatePhone, platforms } from './support/phone';
+
+const pathOf = (id) => new URL(recordOf(id).url).pathname;
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Stands in for the authority: the main form has moved, and the annex fails once. */
+async function startAuthority() {
+  const [main, annex] = await Promise.all([blankFile('KG1'), blankFile('KG1-AnK')]);
+  const requested = [];
+  const server = createServer(({ url }, response) => {
+    const isFirstTry = !requested.includes(url);
+    requested.push(url);
+    if (url === pathOf('KG1')) response.writeHead(302, { location: '/moved.pdf' }).end();
+    else if (url === '/moved.pdf') response.end(main);
+    else if (isFirstTry) response.writeHead(503).end('Wartung');
+    else response.end(annex);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return { server, requested, origin: `http://127.0.0.1:${server.address().port}` };
+}
+
+/** The native HTTP client, which follows redirects and answers in Base64, sent to the stand-in instead. */
+const httpClient = (origin, platform) => ({
+  async get({ url, headers }) {
+    const response = await fetch(origin + new URL(url).pathname, { headers });
+    const body = Buffer.from(await response.arrayBuffer());
+    const base64 = body.toString('base64').replace(/.{1,76}/g, platform === 'android' ? '$&\n' : '$&');
+    return { url: response.url, status: response.status, headers: {}, data: response.ok ? base64 : String(body) };
+  },
+});
+
+test.skip(!hasForms, WHY_SKIPPED);
+
+for (const platform of platforms) {
+  test(`${platform}: downloads the blanks after asking, retries, shares and cleans up`, async ({ page }) => {
+    const { server, requested, origin } = await startAuthority();
+    try {
+      const phone = await emulatePhone(page, platform, { CapacitorHttp: httpClient(origin, platform) });
+      await startWith(
+        page,
+        '/draft/household/hand-in',
+        await finishedDraft('couple-two-children', 'kindergeld'),
+        phone,
+      );
+
+      phone.confirm = () => false;
+      await button(page, 'Download the blank forms').click();
+      await expect.poll(() => phone.callsTo('Dialog.confirm')[0]?.message).toContain('www.arbeitsagentur.de');
+      expect(requested).toEqual([]);
+
+      phone.confirm = () => true;
+      await button(page, 'Download the blank forms').click();
+      await expect(page.getByRole('alert')).toContainText(/KG1-AnK.*The download did not work/, { timeout: 30_000 });
+      await button(page, 'Download the blank forms').click();
+      await expect(page.getByText('All blank forms are on this device.')).toBeVisible({ timeout: 30_000 });
+      expect(requested).toEqual([pathOf('KG1'), '/moved.pdf', pathOf('KG1-AnK'), pathOf('KG1-AnK')]);
+      for (const { url, headers, params, data } of phone.callsTo('CapacitorHttp.get')) {
+        expect([recordOf('KG1').url, recordOf('KG1-AnK').url]).toContain(url);
+        expect({ headers, params, data }).toEqual({ headers: { 'Accept-Language': 'de' } });
+      }
+
+      await button(page, 'Make the papers').click();
+      const share = button(page, 'Share, save or print');
+      const mend = phone.fail('Filesystem.writeFile');
+      await share.click({ timeout: 40_000 });
+      await expect(page.getByRole('alert')).toContainText('could not be passed on');
+      mend();
+      phone.cancelsShare = true;
+      await share.click();
+      await expect.poll(() => phone.callsTo('Share.share')).toHaveLength(1);
+      await expect(share).toBeEnabled();
+      await expect(page.getByRole('alert')).toHaveCount(0);
+      phone.cancelsShare = false;
+      await share.click();
+      await expect.poll(() => phone.shared).toHaveLength(1);
+      const [[{ name, bytes }]] = phone.shared;
+      expect(name).toBe('Antrag.pdf');
+      expect(await textOf(bytes)).toMatch(/Şule.*Mia.*Can/s);
+
+      await button(page, 'Back').click();
+      await expect.poll(() => phone.files.size).toBe(0);
+    } finally {
+      server.close();
+    }
+  });
+}
