@@ -1,4 +1,4 @@
-import { Refusal } from '../storage/errors';
+import { isStoreFull, Refusal } from '../storage/errors';
 import { currentWording } from '../storage/texts';
 import { MAX_DRAFTS } from '../storage/userData';
 import type { AlertText, ToastAction } from '../ui/overlays';
@@ -24,8 +24,11 @@ export function toast(message: string, action?: ToastAction): void {
   void loadOverlays().then(({ showToast }) => showToast(message, action));
 }
 
-export const saveFailure = (error: unknown): string =>
-  text()(error instanceof Refusal ? `refusal.${error.reason}` : 'common.saveFailed', { limit: MAX_DRAFTS });
+export function saveFailure(error: unknown): string {
+  const t = text();
+  if (error instanceof Refusal) return t(`refusal.${error.reason}`, { limit: MAX_DRAFTS });
+  return isStoreFull(error) ? `${t('common.saveFailed')}. ${t('backupEntry.storageFull')}` : t('common.saveFailed');
+}
 
 /** Whether a write went through. If it did not, the user has been told why. */
 export function saved(write: Promise<unknown>): Promise<boolean> {

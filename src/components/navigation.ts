@@ -11,6 +11,8 @@ export const paths = {
   home: '/',
   disclaimer: '/disclaimer',
   settings: '/settings',
+  backup: '/backup',
+  backUpAll: '/backup/all',
   sources: '/sources',
   aiTips: '/ai-tips',
   glossary: '/glossary',
@@ -22,6 +24,7 @@ export const paths = {
   edit: (draftId: string, position?: Position) => `/draft/${draftId}/edit${query(position)}`,
   overview: (draftId: string) => `/draft/${draftId}/overview`,
   summary: (draftId: string, position?: Position) => `/draft/${draftId}/summary${query(position)}`,
+  backUpOne: (draftId: string) => `/draft/${draftId}/backup`,
   handIn: (draftId: string) => `/draft/${draftId}/hand-in`,
 };
 

@@ -30,6 +30,8 @@ function onDemand(name: string, load: () => Promise<ComponentType>): ComponentTy
   };
 }
 
+const BackupPage = onDemand('backup', async () => (await import('./BackupPage')).BackupPage);
+
 const PAGES = {
   [paths.home]: HomePage,
   [paths.disclaimer]: DisclaimerPage,
@@ -45,6 +47,9 @@ const PAGES = {
   [paths.overview(':draftId')]: OverviewPage,
   [paths.summary(':draftId')]: SummaryPage,
   [paths.handIn(':draftId')]: onDemand('handIn', async () => (await import('./HandInPage')).HandInPage),
+  [paths.backup]: BackupPage,
+  [paths.backUpAll]: BackupPage,
+  [paths.backUpOne(':draftId')]: BackupPage,
   [paths.letter(':templateId')]: onDemand('letter', async () => (await import('./LetterPage')).LetterPage),
 };
 

@@ -1,4 +1,4 @@
-import { informationCircleOutline } from 'ionicons/icons';
+import { archiveOutline, informationCircleOutline } from 'ionicons/icons';
 import { confirm, saved, toast } from '../components/dialogs';
 import { LanguagePicker } from '../components/LanguagePicker';
 import { paths, useNavigation } from '../components/navigation';
@@ -24,7 +24,7 @@ const targets = Object.entries(TRANSLATION_TARGETS).map(([value, name]) => ({
   label: `${name} (${value})`,
   lang: value,
 }));
-const spokenLanguages = LANGUAGES.map(({ code, name, speech }) => ({ value: speech, label: name, lang: code }));
+const spokenLanguages = LANGUAGES.map(({ code, name, locale }) => ({ value: locale, label: name, lang: code }));
 
 const change = (patch: Partial<Settings>) => void saved(userData.updateSettings(patch));
 
@@ -98,6 +98,9 @@ export function SettingsPage() {
       </Block>
       <Block title={t('settings.data')}>
         <ul className="rows">
+          <li>
+            <Row title={t('backupEntry.title')} icon={archiveOutline} onClick={() => navigation.open(paths.backup)} />
+          </li>
           <li>
             <Row
               title={t('settings.disclaimer')}

@@ -1,4 +1,4 @@
-import { copyOutline, documentTextOutline, listOutline } from 'ionicons/icons';
+import { archiveOutline, copyOutline, documentTextOutline, listOutline } from 'ionicons/icons';
 import { useMemo, useState } from 'react';
 import { copy, saved } from '../components/dialogs';
 import { DraftActions } from '../components/drafts/DraftActions';
@@ -90,6 +90,9 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
             </Button>
           )}
           <SourceButton sourceId={template.sourceId} />
+          <Button look="quiet" icon={archiveOutline} onClick={() => navigation.open(paths.backUpOne(draft.id))}>
+            {t('backupEntry.one')}
+          </Button>
         </div>
       </div>
       <p className="muted">{t('summary.tapToEdit')}</p>

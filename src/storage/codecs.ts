@@ -1,6 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 import * as v from 'valibot';
-import { answerSchema, type Answer } from '../interfaces/draft';
+import { answerSchema, draftSchema, type Answer, type FormDraft } from '../interfaces/draft';
 import type { AnswerIndex } from '../interfaces/interview';
 import { indexAnswers } from '../utils/form/answers';
 import type { Codec } from './records';
@@ -28,6 +28,14 @@ export function listCodec<Item>(schema: v.GenericSchema<Item>): Codec<Item[]> {
     },
   };
 }
+
+// A save changes one draft, and writes the list twice.
+const draftJson = weakMapMemoize((draft: FormDraft) => JSON.stringify(draft));
+
+export const draftsCodec: Codec<FormDraft[]> = {
+  ...listCodec(draftSchema),
+  encode: (drafts) => `[${drafts.map((draft) => draftJson(draft)).join(',')}]`,
+};
 
 // A save changes one person's answers, so the others' JSON is reused.
 const entryJson = weakMapMemoize((entry: ReadonlyMap<string, Answer>) =>

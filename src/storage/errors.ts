@@ -4,3 +4,7 @@ export class Refusal extends Error {
     super(reason);
   }
 }
+
+/** The browser has no more room for this site. Phones have no such limit. */
+export const isStoreFull = (error: unknown): boolean =>
+  error instanceof DOMException && error.name === 'QuotaExceededError';

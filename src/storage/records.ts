@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import type { KeyValueStore } from '../interfaces/ports';
 
-export const SET_ASIDE = 'setAside:';
+const SET_ASIDE = 'setAside:';
 
 export interface Codec<Value> {
   empty: Value;
@@ -21,6 +21,8 @@ export interface StoredRecord<Value> {
   read(): Promise<Value>;
   /** Call only after `read` in the same queued task, so that nothing unread is overwritten. */
   write(value: Value): Promise<void>;
+  /** Removes the value and what was set aside of it, as far as they are among the store's `keys`. */
+  remove(keys: readonly string[]): Promise<void>;
 }
 
 export interface RecordOptions {
@@ -49,10 +51,21 @@ export function createRecord<Value>(
 
   async function write(value: Value): Promise<void> {
     if (damaged) await store.set({ key: damaged.asideKey, value: damaged.raw });
-    damaged = undefined;
     const raw = codec.encode(value);
-    if (raw !== known?.raw) await store.set({ key, value: raw });
+    if (raw !== known?.raw) {
+      // A write that is reported as failed may have happened, so the next read has to look.
+      known = undefined;
+      await store.set({ key, value: raw });
+    }
     known = { raw, value };
+    damaged = undefined;
+  }
+
+  async function remove(keys: readonly string[]): Promise<void> {
+    known = damaged = undefined;
+    for (const own of keys) {
+      if (own === key || own.startsWith(`${SET_ASIDE}${key}:`)) await store.remove({ key: own });
+    }
   }
 
   async function read(): Promise<Value> {
@@ -62,8 +75,8 @@ export function createRecord<Value>(
     const { value: kept, intact } = raw === null ? { value: codec.empty, intact: true } : codec.decode(parse(raw));
     const value = !intact && codec.repair ? await codec.repair(kept) : kept;
     known = { raw, value };
-    damaged = undefined;
-    if (!intact && raw !== null) {
+    if (intact || raw === null) damaged = undefined;
+    else if (damaged?.raw !== raw) {
       damaged = { raw, asideKey: `${SET_ASIDE}${key}:${uuid()}` };
       onDamage({ key, raw });
       // A full store must not lock the user out. The next write sets the value aside before it overwrites.
@@ -72,5 +85,5 @@ export function createRecord<Value>(
     return value;
   }
 
-  return { read, write };
+  return { read, write, remove };
 }

@@ -1,18 +1,18 @@
 import { lruMemoize } from 'reselect';
 import * as v from 'valibot';
-import { draftSchema, type FormDraft } from '../interfaces/draft';
+import type { FormDraft } from '../interfaces/draft';
 import { settingsSchema, type Settings } from '../interfaces/settings';
-import { answersCodec, listCodec, singleCodec } from './codecs';
+import { answersCodec, draftsCodec, listCodec, singleCodec } from './codecs';
 import { createRecord, type RecordOptions, type StoredRecord } from './records';
 
 export const FORMAT_VERSION = 1;
 
-export const answersKey = (draftId: string): string => `answers:${draftId}`;
+const answersKey = (draftId: string): string => `answers:${draftId}`;
 
-function draftList(options: RecordOptions): StoredRecord<FormDraft[]> {
-  const lastGood = createRecord(options, 'drafts:lastGood', listCodec(draftSchema));
+function draftList(options: RecordOptions): Omit<StoredRecord<FormDraft[]>, 'remove'> {
+  const lastGood = createRecord(options, 'drafts:lastGood', draftsCodec);
   const list = createRecord<FormDraft[]>(options, 'drafts', {
-    ...listCodec(draftSchema),
+    ...draftsCodec,
     repair: async (kept) => [
       ...kept,
       ...(await lastGood.read()).filter(({ id }) => !kept.some((draft) => draft.id === id)),
@@ -28,6 +28,8 @@ function draftList(options: RecordOptions): StoredRecord<FormDraft[]> {
     },
   };
 }
+
+export type Tables = ReturnType<typeof createTables>;
 
 /** Every key of the stored format; docs/storage.md describes them. */
 export function createTables(options: RecordOptions, defaults: Settings) {

@@ -3,10 +3,11 @@ import type { DraftWithAnswers, FormDraft } from '../interfaces/draft';
 import type { AnswerIndex } from '../interfaces/interview';
 import type { KeyValueStore } from '../interfaces/ports';
 import type { Settings } from '../interfaces/settings';
-import { indexAnswers } from '../utils/form/answers';
+import { listAnswers } from '../utils/form/answers';
+import { addToList, removeFromList, tidyUp } from './draftList';
 import { Refusal } from './errors';
-import { SET_ASIDE, type Damage } from './records';
-import { answersKey, createTables, FORMAT_VERSION } from './tables';
+import type { Damage } from './records';
+import { createTables, FORMAT_VERSION } from './tables';
 import { createWriteQueue, type Exclusively } from './writeQueue';
 
 export const MAX_DRAFTS = 250;
@@ -38,24 +39,25 @@ export function createUserData(store: KeyValueStore, defaults: Settings, acrossT
   };
   const freshTables = () => createTables({ store, shared: acrossTabs !== undefined, onDamage }, defaults);
   let tables = freshTables();
+  let hasStarted = false;
 
-  const reading: Exclusively = (task) =>
+  const queued: Exclusively = (task) =>
     queue.run(async () => {
       if ((await tables.formatVersion.read()) > FORMAT_VERSION) throw new Refusal('newerFormat');
       return task();
     });
 
-  const writing: Exclusively = (task) =>
-    reading(async () => {
-      await tables.formatVersion.write(FORMAT_VERSION);
-      return task();
-    });
+  async function showDrafts(): Promise<void> {
+    const drafts = await tables.drafts.read();
+    const { draftId } = state.getState().open ?? {};
+    const isListed = draftId !== undefined && drafts.some(({ id }) => id === draftId);
+    state.setState({ drafts, open: isListed ? { draftId, answers: await tables.answers(draftId).read() } : undefined });
+  }
 
   async function findDraft(id: string): Promise<FormDraft> {
-    const drafts = await tables.drafts.read();
-    const draft = drafts.find((one) => one.id === id);
+    const draft = (await tables.drafts.read()).find((one) => one.id === id);
     if (draft) return draft;
-    state.setState({ drafts });
+    await showDrafts();
     throw new Refusal('draftGone');
   }
 
@@ -65,86 +67,66 @@ export function createUserData(store: KeyValueStore, defaults: Settings, acrossT
     return drafts;
   }
 
-  async function sweep(ids: string[]): Promise<void> {
-    if (ids.length === 0) return;
-    const listed = new Set((await tables.drafts.read()).map(({ id }) => id));
-    const { keys } = await store.keys();
-    for (const key of ids.filter((id) => !listed.has(id)).map(answersKey)) {
-      const own = keys.filter((other) => other === key || other.startsWith(`${SET_ASIDE}${key}:`));
-      for (const gone of own) await store.remove({ key: gone });
-    }
-    await store.remove({ key: 'inTransit' });
-    tables = freshTables();
-  }
-
-  /** Changes which drafts exist. Stopped at any write, it leaves each of them whole or gone. */
-  async function changeList(ids: string[], change: () => Promise<FormDraft[]>): Promise<void> {
-    const inTransit = [...(await tables.inTransit.read()), ...ids];
+  async function changeList(change: Promise<void>, deleted: string[] = []): Promise<void> {
     try {
-      await tables.inTransit.write(inTransit);
-      const drafts = await change();
-      await tables.drafts.write(drafts);
-      state.setState({ drafts, open: undefined });
+      await change;
     } finally {
-      // What cannot be removed now is removed at the next start.
-      await sweep(inTransit).catch(() => undefined);
+      // What cannot be tidied now is tidied at the next start.
+      await tidyUp(store, tables, deleted).catch(() => undefined);
+      await showDrafts();
     }
   }
 
   return {
     state,
 
+    /** At the start, and again whenever another window has written. */
     load: () =>
-      reading(async () => {
-        const [settings, drafts, inTransit] = await Promise.all([
-          tables.settings.read(),
-          tables.drafts.read(),
-          tables.inTransit.read(),
-        ]);
-        await sweep(inTransit).catch(() => undefined);
-        state.setState({ settings, drafts });
+      queued(async () => {
+        const [settings] = await Promise.all([tables.settings.read(), tables.drafts.read(), tables.inTransit.read()]);
+        // Another window's writes arrive one by one, and would look like work that was left halfway.
+        if (!hasStarted) await tidyUp(store, tables).catch(() => undefined);
+        hasStarted = true;
+        await showDrafts();
+        state.setState({ settings });
       }),
 
     updateSettings: (patch: Partial<Settings>) =>
-      writing(async () => {
+      queued(async () => {
         const settings = { ...(await tables.settings.read()), ...patch };
+        await tables.formatVersion.write(FORMAT_VERSION);
         await tables.settings.write(settings);
         state.setState({ settings });
       }),
 
     /** Adds all of the drafts or none. Their ids must be new. */
     addDrafts: (added: DraftWithAnswers[]) =>
-      writing(async () => {
-        const drafts = await tables.drafts.read();
-        if (drafts.length + added.length > MAX_DRAFTS) throw new Refusal('tooManyDrafts');
-        const ids = added.map(({ draft }) => draft.id);
-        if (drafts.some(({ id }) => ids.includes(id))) throw new Error('A draft with this id exists');
-        await changeList(ids, async () => {
-          for (const { draft, answers } of added) await tables.answers(draft.id).write(indexAnswers(answers));
-          return [...drafts, ...added.map(({ draft }) => draft)];
-        });
+      queued(async () => {
+        if ((await tables.drafts.read()).length + added.length > MAX_DRAFTS) throw new Refusal('tooManyDrafts');
+        await tables.formatVersion.write(FORMAT_VERSION);
+        await changeList(addToList(tables, added));
       }),
 
-    deleteDraft: (id: string) =>
-      writing(async () => {
-        const drafts = await tables.drafts.read();
-        const remove = () => changeList([id], () => Promise.resolve(drafts.filter((draft) => draft.id !== id)));
-        // A full store has no room even to note the deletion, so the answers make room first.
-        await remove().catch(async () => {
-          await store.remove({ key: answersKey(id) });
-          tables = freshTables();
-          await remove();
-        });
-      }),
+    deleteDraft: (id: string) => queued(() => changeList(removeFromList(store, tables, id), [id])),
 
     readAnswers: (id: string) =>
-      reading(async () => {
+      queued(async () => {
         await findDraft(id);
         return tables.answers(id).read();
       }),
 
+    /** Some drafts with their answers, all as of one moment. */
+    readDrafts: (isWanted: (draft: FormDraft) => boolean) =>
+      queued(async (): Promise<DraftWithAnswers[]> => {
+        const whole: DraftWithAnswers[] = [];
+        for (const draft of (await tables.drafts.read()).filter(isWanted)) {
+          whole.push({ draft, answers: listAnswers(await tables.answers(draft.id).read()) });
+        }
+        return whole;
+      }),
+
     openDraft: (draftId: string) =>
-      reading(async () => {
+      queued(async () => {
         await findDraft(draftId);
         state.setState({
           open: { draftId, answers: await tables.answers(draftId).read() },
@@ -153,13 +135,13 @@ export function createUserData(store: KeyValueStore, defaults: Settings, acrossT
       }),
 
     updateDraft: (id: string, patch: Partial<FormDraft>) =>
-      writing(async () => {
+      queued(async () => {
         await findDraft(id);
         state.setState({ drafts: await patchDraft(id, patch) });
       }),
 
     updateAnswers: (draftId: string, update: DraftUpdate) =>
-      writing(async () => {
+      queued(async () => {
         const draft = await findDraft(draftId);
         const record = tables.answers(draftId);
         const before = await record.read();

@@ -1,22 +1,13 @@
-import { proxy, wrap, type Remote } from 'comlink';
+import { proxy, type Remote } from 'comlink';
 import type { BlankRecord } from '../../interfaces/blank';
 import type { Blank, PrintJob, PrintPaper, PrintWords, Refusal } from '../../interfaces/printing';
+import { withWorker } from '../device/worker';
 import type { PdfTasks } from './papers.worker';
 
 const LARGEST_BLANK_BYTES = 25_000_000;
 
-/** Keeps the screen responsive. The worker ends with its work, and no answer stays in its memory. */
-async function inWorker<Result>(work: (tasks: Remote<PdfTasks>) => Promise<Result>): Promise<Result> {
-  const worker = new Worker(new URL('./papers.worker.ts', import.meta.url), { type: 'module' });
-  const crashed = new Promise<never>((_, reject) => {
-    worker.onerror = () => reject(new Error('The PDF worker stopped.'));
-  });
-  try {
-    return await Promise.race([work(wrap<PdfTasks>(worker)), crashed]);
-  } finally {
-    worker.terminate();
-  }
-}
+const inWorker = <Result>(work: (tasks: Remote<PdfTasks>) => Promise<Result>) =>
+  withWorker(new Worker(new URL('./papers.worker.ts', import.meta.url), { type: 'module' }), work);
 
 async function readText(bytes: Uint8Array) {
   const { openPdf } = await import('./pdfjs');

@@ -1,0 +1,50 @@
+import { folderOpenOutline, lockClosedOutline } from 'ionicons/icons';
+import { useRef } from 'react';
+import { inspectFile } from '../../storage/backup/format';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { paths, useNavigation } from '../navigation';
+import { SubPage } from '../SubPage';
+import { useUserState } from '../useUserState';
+import { useWording } from '../useWording';
+import { UnlockBackup } from './UnlockBackup';
+import { useBackupTask } from './useBackupTask';
+
+export function BackupChoices() {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const hasDrafts = useUserState(({ drafts }) => drafts.length > 0);
+  const picker = useRef<HTMLInputElement>(null);
+  const picking = useBackupTask<File>();
+  if (picking.result) return <UnlockBackup file={picking.result} onBack={picking.reset} />;
+
+  return (
+    <SubPage title={t('backupEntry.title')} parent={paths.settings}>
+      <p>{t('backup.intro')}</p>
+      <ul className="rows">
+        {hasDrafts && (
+          <li>
+            <Row title={t('backup.make')} icon={lockClosedOutline} onClick={() => navigation.open(paths.backUpAll)} />
+          </li>
+        )}
+        <li>
+          <Row title={t('backup.open')} icon={folderOpenOutline} onClick={() => picker.current?.click()}>
+            <span className="muted small">{t('backup.choose')}</span>
+          </Row>
+        </li>
+      </ul>
+      {/* No `accept`: a file that a messenger has renamed must still be offered. */}
+      <input
+        ref={picker}
+        type="file"
+        hidden
+        onChange={({ target }) => {
+          const [file] = target.files ?? [];
+          if (file) picking.run(async () => (await inspectFile(file)) ?? file);
+          target.value = '';
+        }}
+      />
+      {picking.message && <Notice tone="error">{picking.message}</Notice>}
+    </SubPage>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { LARGEST_BACKUP_MB, type OrProblem, type Problem } from '../../storage/backup/format';
+import { useWording } from '../useWording';
+
+interface Task<Result> {
+  isBusy?: boolean;
+  problem?: Problem;
+  result?: Result;
+}
+
+/** One slow step of making or opening a backup file, with its result or the words for its problem. */
+export function useBackupTask<Result extends object>() {
+  const { t } = useWording();
+  const [task, setTask] = useState<Task<Result>>({});
+  function run(work: () => Promise<OrProblem<Result>>): void {
+    if (task.isBusy) return;
+    setTask({ isBusy: true });
+    work().then(
+      (outcome) => setTask(typeof outcome === 'string' ? { problem: outcome } : { result: outcome }),
+      () => setTask({ problem: 'failed' }),
+    );
+  }
+  const message = task.problem && t(`backup.problem.${task.problem}`, { limit: LARGEST_BACKUP_MB });
+  return { ...task, message, run, reset: () => setTask({}) };
+}
