@@ -14,6 +14,7 @@ export const answerSchema = v.object({
   waiver: v.optional(waiverSchema),
   /** The options a tick-all screen showed, so that one added later is never taken for a No. */
   shownOptions: v.optional(v.array(v.string())),
+  /** Reviewed on being taken over. With an empty value, the optional field was left empty there. */
   takenOver: v.optional(v.boolean()),
 });
 export type Answer = v.InferOutput<typeof answerSchema>;
@@ -42,10 +43,14 @@ export const draftSchema = v.object({
   progress: v.optional(v.number()),
   /** The draft whose answers are shown as hints. */
   takenOverFrom: v.optional(v.string()),
+  /** Applies for the time after the award of the draft that it took over from. */
+  isRenewal: v.optional(v.boolean()),
   tickedProofs: v.optional(v.array(v.string())),
   handedInOn: v.optional(v.string()),
   awardEndsOn: v.optional(v.string()),
   remind: v.optional(v.boolean()),
+  /** The end date that the user has dealt with. Another date is due again. */
+  settledEnd: v.optional(v.string()),
 });
 export type FormDraft = v.InferOutput<typeof draftSchema>;
 

@@ -7,6 +7,7 @@ import {
   settingsOutline,
 } from 'ionicons/icons';
 import { DamageNotice } from '../components/DamageNotice';
+import { DueNotices } from '../components/dates/DueNotices';
 import { DraftList } from '../components/drafts/DraftList';
 import { paths, useNavigation } from '../components/navigation';
 import { useHardwareBack } from '../components/useHardwareBack';
@@ -44,6 +45,7 @@ export function HomePage() {
   return (
     <Page bar={bar}>
       <DamageNotice />
+      <DueNotices />
       <Block title={t('drafts.heading')}>
         <DraftList />
       </Block>

@@ -1,5 +1,6 @@
 import { archiveOutline, copyOutline, documentTextOutline, listOutline } from 'ionicons/icons';
 import { useMemo, useState } from 'react';
+import { DraftDates } from '../components/dates/DraftDates';
 import { copy, saved } from '../components/dialogs';
 import { DraftActions } from '../components/drafts/DraftActions';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
@@ -78,6 +79,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
           <p>{t('summary.whatNext')}</p>
         </Notice>
       )}
+      <DraftDates draft={draft} renewsWith={template.renewsWith} />
       <div className="stack tight">
         <Button icon={copyOutline} onClick={() => copy(selectCopyText(interview, german))}>
           {t('summary.copyAll')}

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { loadOverlays, toast } from '../components/dialogs';
 import { userData } from '../storage/appData';
 import { Refusal } from '../storage/errors';
+import { keepRemindersInStep } from '../storage/reminders';
 import { currentWording, loadPacks, switchLanguage } from '../storage/texts';
 import '../ui/styles';
 import { startAppearance } from '../utils/device/appearance';
@@ -38,6 +39,8 @@ export async function startApp(container: HTMLElement): Promise<void> {
   // What must still work if the connection drops before the web app is kept for offline use.
   setTimeout(() => void Promise.allSettled([loadOverlays(), loadPacks(['info', 'glossary'])]), 50);
   startWebApp();
+  // Drafts that could not be read keep their reminders.
+  if (isPhone && !failure) keepRemindersInStep();
   // Files that were shared just before the app was ended.
   if (isPhone) import('../utils/device/shareFiles').then((files) => files.removeExportedFiles()).catch(() => undefined);
 }

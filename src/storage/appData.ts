@@ -1,4 +1,5 @@
 import { isPhone } from '../utils/device/platform';
+import { clearNotifications } from '../utils/device/reminders';
 import { usualTarget } from '../utils/text/webTranslator';
 import type { Edits } from '../utils/form/edits';
 import { deviceStore } from './deviceStore';
@@ -32,7 +33,7 @@ export async function deleteAllData(): Promise<void> {
     import('../utils/device/shareFiles'),
   ]);
   // The settings go last, so that a failure is shown in Settings, where it can be tried again.
-  await Promise.all([clearBlanks(), removeExportedFiles()]);
+  await Promise.all([clearBlanks(), removeExportedFiles(), clearNotifications()]);
   await userData.deleteAll();
   unsavedEdits.clear();
 }

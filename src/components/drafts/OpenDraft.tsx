@@ -22,9 +22,13 @@ export interface OpenedDraft {
   interview: Interview;
 }
 
-type Content = (opened: OpenedDraft) => ReactNode;
+interface Props {
+  /** Writes nothing to the draft, not even that it is no longer complete. */
+  readOnly?: boolean;
+  children: (opened: OpenedDraft) => ReactNode;
+}
 
-function Loader({ draft, children }: { draft: FormDraft; children: Content }) {
+function Loader({ draft, readOnly, children }: Props & { draft: FormDraft }) {
   const { t } = useWording();
   const template = useTemplate(draft.templateId);
   const answers = useUserState(({ open }) => (open?.draftId === draft.id ? open.answers : undefined));
@@ -45,8 +49,8 @@ function Loader({ draft, children }: { draft: FormDraft; children: Content }) {
   // A birthday or a new edition can open a question in a draft that nobody has touched.
   const isOutdated = interview !== undefined && draft.status === 'complete' && selectProgress(interview) < 100;
   useEffect(() => {
-    if (isOutdated && template) saveAnswers(userData, draft.id, template, []).catch(() => undefined);
-  }, [isOutdated, draft.id, template]);
+    if (isOutdated && template && !readOnly) saveAnswers(userData, draft.id, template, []).catch(() => undefined);
+  }, [isOutdated, readOnly, draft.id, template]);
 
   if (state === 'failed') {
     const retry = (
@@ -65,13 +69,13 @@ function Loader({ draft, children }: { draft: FormDraft; children: Content }) {
 }
 
 /** Loads the draft that the address names, or explains why it cannot. */
-export function OpenDraft({ children }: { children: Content }) {
+export function OpenDraft({ readOnly, children }: Props) {
   const draftId = useRouteParam('draftId');
   const draft = useUserState(({ drafts }) => drafts.find(({ id }) => id === draftId));
   if (!draft) return <MissingPage reason="draft" />;
   if (!catalogEntry(draft.templateId)) return <MissingPage reason="form" />;
   return (
-    <Loader key={draft.id} draft={draft}>
+    <Loader key={draft.id} draft={draft} readOnly={readOnly}>
       {children}
     </Loader>
   );

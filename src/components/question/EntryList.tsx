@@ -8,6 +8,7 @@ import { joinValues, splitValues } from '../../utils/form/items';
 import { rangeOf } from '../../utils/form/limits';
 import { entryName, questionHelp, questionLabel } from '../../utils/text/wording';
 import { confirm } from '../dialogs';
+import { EarlierEntries } from '../takeOver/EarlierEntries';
 import { useWording } from '../useWording';
 import { FormLabel } from './FormLabel';
 import { useScreen } from './ScreenContext';
@@ -76,6 +77,7 @@ export function EntryList({ step, renderEntry }: { step: Step; renderEntry: (ent
         </p>
       )}
       {ids.length === 0 && min === 0 && <p className="muted small">{t('question.listEmpty')}</p>}
+      <EarlierEntries step={step} />
       <FormLabel step={step} />
     </>
   );

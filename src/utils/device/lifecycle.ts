@@ -25,6 +25,11 @@ function onPageHidden(listener: () => void): () => void {
 /** Calls the listener at the last sure moment before the app may be ended. Returns how to stop. */
 export const onBackground = isPhone ? onPhoneBackground : onPageHidden;
 
+/** Calls the listener whenever a phone brings the app back, such as from its settings. */
+export function onResume(listener: () => void): void {
+  void App.addListener('resume', listener);
+}
+
 /** What Back does on an Android app's first screen. Pending writes still finish. */
 export function leaveApp(): void {
   if (platform === 'android') void App.minimizeApp();

@@ -9,9 +9,11 @@ const isAt = (step: Step, position: Position) =>
 export const screenIndexOf = (interview: Interview, position: Position): number =>
   interview.screens.findIndex((screen) => screen.steps.some((step) => isAt(step, position)));
 
-/** Reviewed when it was taken over from another draft, so Next and Back pass it by. */
-const isTakenOver = ({ steps }: Screen) =>
-  steps.some((step) => step.stored?.takenOver) && steps.every((step) => step.question.takeOver && !isMissing(step));
+const isSettled = (step: Step) =>
+  step.stored?.takenOver && !isMissing(step) && (step.value !== undefined || step.stored.value === '');
+
+/** All that it asks was reviewed when it was taken over from another draft, so Next and Back pass it by. */
+const isTakenOver = ({ steps }: Screen) => steps.every(isSettled) && steps.some((step) => step.value !== undefined);
 
 /** The next screen to ask after an index; -1 finds the first. */
 export const screenAfter = ({ screens }: Interview, index: number): Screen | undefined =>

@@ -34,7 +34,12 @@ function partsOf(text: string, monthOnly: boolean, language: string): string[] {
   );
 }
 
-export function readDate(question: Question, typed: string, today: string, language: string): InputReading {
+export function readDate(
+  question: Pick<Question, 'format' | 'allowFuture'>,
+  typed: string,
+  today: string,
+  language: string,
+): InputReading {
   const text = cleanFigures(typed);
   if (text === '') return { value: '' };
   const monthOnly = question.format === 'month';

@@ -1,0 +1,48 @@
+import type { TemplateFile } from '../../interfaces/template';
+import { userData } from '../../storage/appData';
+import { content } from '../../storage/bundledContent';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { dueDrafts, renewalOf, type EndingDraft } from '../../utils/dates/due';
+import { formatDate, today } from '../../utils/text/format';
+import { confirm, saved } from '../dialogs';
+import { useLoaded } from '../useLoaded';
+import { catalogEntry } from '../useTemplate';
+import { useUserState } from '../useUserState';
+import { useWording } from '../useWording';
+import { RenewButton } from './RenewButton';
+
+function DueNotice({ draft }: { draft: EndingDraft }) {
+  const { t } = useWording();
+  const { id, templateId, awardEndsOn } = draft;
+  const isBegun = useUserState(({ drafts }) => renewalOf(draft, drafts) !== undefined);
+  const form = useLoaded<Partial<TemplateFile>>(`form file ${templateId}`, async () =>
+    catalogEntry(templateId) ? content.file<TemplateFile>(`forms/${templateId}`) : {},
+  );
+  if (!form) return null;
+
+  async function settle(): Promise<void> {
+    const text = { title: t('dates.settleTitle'), message: t('dates.settleText'), ok: t('question.remove') };
+    if (await confirm(text)) await saved(userData.updateDraft(id, { settledEnd: awardEndsOn }));
+  }
+
+  const title = t(awardEndsOn < today() ? 'dates.ended' : 'dates.ends', { date: formatDate(awardEndsOn) });
+  const advice = isBegun ? 'renewalOpen' : form.renewsWith ? 'renewNow' : 'askOffice';
+  return (
+    <Notice tone="warning" title={title}>
+      <bdi className="small">{draft.title}</bdi>
+      <p>{t(`dates.${advice}`)}</p>
+      <div className="cluster">
+        {form.renewsWith && <RenewButton draft={draft} renewsWith={form.renewsWith} />}
+        <Button look="quiet" onClick={() => void settle()}>
+          {t('dates.settle')}
+        </Button>
+      </div>
+    </Notice>
+  );
+}
+
+export function DueNotices() {
+  const drafts = useUserState((state) => state.drafts);
+  return dueDrafts(drafts, today()).map((draft) => <DueNotice key={draft.id} draft={draft} />);
+}

@@ -1,0 +1,27 @@
+import { refreshOutline } from 'ionicons/icons';
+import type { FormDraft } from '../../interfaces/draft';
+import { Button } from '../../ui/Button';
+import { renewalOf } from '../../utils/dates/due';
+import { paths, useNavigation } from '../navigation';
+import { useUserState } from '../useUserState';
+import { useWording } from '../useWording';
+
+interface Props {
+  draft: FormDraft;
+  renewsWith: string;
+  look?: 'quiet';
+}
+
+/** Begins the renewal of a draft, or leads to the one that is begun. */
+export function RenewButton({ draft, renewsWith, look }: Props) {
+  const { t } = useWording();
+  const { open } = useNavigation();
+  const renewal = useUserState(({ drafts }) => renewalOf(draft, drafts));
+  const pageOf = renewal?.status === 'draft' && renewal.currentQuestionId ? paths.question : paths.summary;
+  const path = renewal ? pageOf(renewal.id) : paths.takeOver(renewsWith, draft.id);
+  return (
+    <Button look={look} icon={refreshOutline} onClick={() => open(path)}>
+      {t(renewal ? 'dates.openRenewal' : 'takeOver.renew')}
+    </Button>
+  );
+}

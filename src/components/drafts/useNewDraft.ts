@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+import type { Change, FormDraft } from '../../interfaces/draft';
+import type { FormTemplate } from '../../interfaces/template';
+import { userData } from '../../storage/appData';
+import { startDraft } from '../../storage/draftActions';
+import { readTitle, titleExcess, uniqueTitle } from '../../utils/text/draftTitle';
+import { formatDate, today } from '../../utils/text/format';
+import { saved } from '../dialogs';
+import { paths, useNavigation } from '../navigation';
+import { formTitle } from '../useTemplate';
+import { useWording } from '../useWording';
+
+/** The title of a draft to be, and `start`, which stores it once and opens its first question. */
+export function useNewDraft(template: FormTemplate) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const [usualTitle] = useState(() =>
+    uniqueTitle(
+      `${formTitle(t, template.id)} ${formatDate(today())}`,
+      userData.state.getState().drafts.map((draft) => draft.title),
+    ),
+  );
+  const [title, setTitle] = useState(usualTitle);
+  const starting = useRef(false);
+
+  async function start(changes?: Change[], extra?: Partial<FormDraft>): Promise<void> {
+    if (starting.current || titleExcess(title) > 0) return;
+    starting.current = true;
+    const draftId = startDraft(userData, template, readTitle(title, usualTitle), changes, extra);
+    if (await saved(draftId)) navigation.replace(paths.question(await draftId));
+    else starting.current = false;
+  }
+
+  return { title, setTitle, start };
+}

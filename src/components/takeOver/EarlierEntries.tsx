@@ -1,0 +1,33 @@
+import type { Answer } from '../../interfaces/draft';
+import type { Step } from '../../interfaces/interview';
+import { questionsById, splitValues } from '../../utils/form/items';
+import { answerText } from '../../utils/text/answerText';
+import { questionLabel } from '../../utils/text/wording';
+import { useScreen } from '../question/ScreenContext';
+import { useWording } from '../useWording';
+
+/** The earlier entries of a list that is asked again, such as jobs. They are a hint only, and never filled in. */
+export function EarlierEntries({ step }: { step: Step }) {
+  const wording = useWording();
+  const { earlier, interview } = useScreen();
+  const list = earlier?.get(step.scope.entryId ?? '')?.get(step.question.id);
+  const gone = splitValues(list?.value).filter((entryId) => !interview.entries.has(entryId));
+
+  const describe = (stored: Answer) => {
+    const question = questionsById(interview.template).get(stored.questionId);
+    const picksNobody = question?.optionsFrom && splitValues(stored.value).some((id) => !interview.entries.has(id));
+    if (!question || question.type === 'list' || !stored.value || picksNobody) return null;
+    return (
+      <p key={question.id}>
+        {questionLabel(wording.t, question, step.scope)}{' '}
+        <bdi className="ink">{answerText(wording, interview, { ...step, question, stored, value: stored.value })}</bdi>
+      </p>
+    );
+  };
+  return gone.map((entryId) => (
+    <div key={entryId} className="muted small">
+      <strong>{wording.t('question.earlier')}</strong>
+      {[...(earlier?.get(entryId)?.values() ?? [])].map(describe)}
+    </div>
+  ));
+}
