@@ -1,0 +1,131 @@
+import { expect, test as base } from '@playwright/test';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { textOf } from '../pdf/support/readPdf';
+import { button, field, heading, mainAction, NOW, openApp, startForm } from './support/app';
+import { answerAsHousehold } from './support/driver';
+
+/** Each test serves its own copy of the app, so that it can stop the server or publish a new version. */
+const test = base.extend({
+  serviceWorkers: 'allow',
+  site: async ({ browserName }, use, testInfo) => {
+    const dir = testInfo.outputPath(browserName);
+    cpSync(process.env.DIST_DIR ?? 'dist', dir, { recursive: true });
+    let server;
+    const site = {
+      dir,
+      async start() {
+        server = spawn(process.execPath, ['bin/antragshilfe.js', '--dir', dir, '--port', site.url?.port ?? '0']);
+        site.url = new URL(/http:\S+/.exec(String(await once(server.stdout, 'data')))[0]);
+      },
+      stop: () => server.kill() && once(server, 'exit'),
+    };
+    await site.start();
+    await use(site);
+    await site.stop();
+  },
+  baseURL: ({ site }, use) => use(site.url.origin),
+});
+
+const keptForOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+
+async function goOffline(page, site) {
+  await keptForOffline(page);
+  await site.stop();
+  await page.context().setOffline(true);
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+}
+
+test('after one visit, a draft is completed and exported offline', async ({ page, site }) => {
+  await page.clock.setFixedTime(NOW);
+  await page.goto('/');
+  await expect(page.getByText('stored only in this browser, without encryption')).toBeVisible();
+  await goOffline(page, site);
+  await page.reload();
+
+  await button(page, 'I understand').click();
+  await startForm(page, 'kindergeld');
+  await answerAsHousehold(page, 'couple-two-children', 'kindergeld');
+  await button(page, 'Mark complete').click();
+  await expect(page.getByText('nothing has been sent yet')).toBeVisible();
+  await page.reload();
+  await page.getByRole('button', { name: /^Hand in/ }).click();
+  await button(page, 'Make the papers').click();
+  await expect(page.getByRole('img', { name: /^Page 1 of/ })).toBeVisible({ timeout: 60_000 });
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  expect(await textOf(readFileSync(await download.path()))).toMatch(/Şule.*Mia/s);
+});
+
+test('every form opens offline, in a language chosen only then', async ({ page, site }) => {
+  await openApp(page);
+  await goOffline(page, site);
+  await button(page, 'Settings').click();
+  await page.getByLabel('Language', { exact: true }).selectOption('de');
+  await expect(heading(page)).toHaveText('Einstellungen');
+  for (const { id } of JSON.parse(readFileSync('src/storage/content/catalog.json', 'utf8')).forms) {
+    await page.goto('/');
+    await startForm(page, id);
+    await expect(mainAction(page)).toHaveText('Weiter');
+  }
+});
+
+test('an update waits until the app has been closed', async ({ page, site }) => {
+  await openApp(page);
+  await keptForOffline(page);
+  await startForm(page, 'kindergeld');
+  await field(page, 'firstName').fill('Ole');
+
+  const rewrite = (name, from, to) =>
+    writeFileSync(`${site.dir}/${name}`, readFileSync(`${site.dir}/${name}`, 'utf8').replace(from, to));
+  await site.stop();
+  rewrite('index.html', '<title>Antragshilfe', '<title>New version');
+  rewrite('sw.js', /(?<=url:"index\.html",revision:")\w+/, 'new');
+  await site.start();
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await expect.poll(() => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting)).toBe(true);
+
+  await page.keyboard.type('na');
+  await expect(field(page, 'firstName')).toHaveValue('Olena');
+  await expect(page).toHaveTitle(/^Antragshilfe/);
+  await button(page, 'Save and exit').click();
+  await expect(heading(page)).toHaveText('Antragshilfe');
+
+  await expect(async () => {
+    await page.goto('about:blank');
+    await page.goto('/');
+    expect(await page.title()).toBe('New version');
+  }).toPass();
+  await page.getByRole('button', { name: /05\.01\.2027.*\d %/ }).click();
+  await expect(field(page, 'firstName')).toHaveValue('Olena');
+});
+
+test('the app can be installed, and asks for persistent storage once in use', async ({ page }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
+  await page.goto('/');
+  await button(page, 'I understand').click();
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+
+  const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
+  const { display, icons } = JSON.parse(data);
+  expect({ errors, display }).toEqual({ errors: [], display: 'standalone' });
+  for (const { src, type } of icons) expect((await page.request.get(src)).headers()['content-type']).toBe(type);
+});
+
+test('the content security policy stops a connection to any other origin', async ({ page }, testInfo) => {
+  await openApp(page);
+  // The suite's shared server is on another port, which makes it another origin.
+  const blocked = await page.evaluate(
+    (url) =>
+      new Promise((resolve) => {
+        document.addEventListener('securitypolicyviolation', (event) => resolve(event.effectiveDirective));
+        fetch(url, { mode: 'no-cors' }).then(
+          () => resolve('nothing'),
+          () => undefined,
+        );
+      }),
+    testInfo.project.use.baseURL,
+  );
+  expect(blocked).toBe('connect-src');
+});

@@ -1,0 +1,117 @@
+import { expect, test } from '@playwright/test';
+import { textOf } from '../pdf/support/readPdf';
+import { button, field, heading, mainAction, next, NOW, startForm } from './support/app';
+import { answerAsHousehold } from './support/driver';
+import { emulatePhone, platforms } from './support/phone';
+import { draftOnHome, firstName, openFirstQuestion, reopenDraft } from './support/phoneApp';
+
+async function savedName(page, platform) {
+  const phone = await openFirstQuestion(page, platform);
+  await firstName(page).fill('Olena');
+  await button(page, 'Save and exit').click();
+  await expect(draftOnHome(page)).toBeVisible();
+  return phone;
+}
+
+for (const platform of platforms) {
+  test.describe(platform, () => {
+    test('a whole application stays sealed on the phone, and Delete all data leaves nothing', async ({
+      page,
+      baseURL,
+    }) => {
+      const phone = await emulatePhone(page, platform);
+      const [requests, errors] = [[], []];
+      page.context().on('request', (request) => requests.push(request.url()));
+      page.on('pageerror', (error) => errors.push(error.message));
+      page.on('console', (line) => line.type() === 'error' && errors.push(line.text()));
+      await page.clock.setFixedTime(NOW);
+      await phone.launch();
+      await expect(page.getByText('encrypted and stored only on this phone')).toBeVisible();
+      await button(page, 'I understand').click();
+      await startForm(page, 'kindergeld');
+      await answerAsHousehold(page, 'couple-two-children', 'kindergeld');
+      await button(page, 'Mark complete').click();
+      await expect(page.getByText('nothing has been sent yet')).toBeVisible();
+
+      await phone.launch();
+      await draftOnHome(page).click();
+      await button(page, 'Copy all').click();
+      await expect.poll(() => phone.clipboard).toContain('Şule');
+      await page.getByRole('button', { name: /^Hand in/ }).click();
+      await button(page, 'Make the papers').click();
+      await button(page, 'Share, save or print').click({ timeout: 60_000 });
+      await expect.poll(() => phone.shared).toHaveLength(1);
+      expect(await textOf(phone.shared[0][0].bytes)).toMatch(/Şule.*Mia/s);
+
+      const written = phone.callsTo('Preferences.set');
+      expect(written.map(({ key }) => key.split(':')[0])).toEqual(
+        expect.arrayContaining(['settings', 'drafts', 'answers']),
+      );
+      for (const { value } of written) {
+        expect(value).toMatch(/^sealed1:[\da-f-]{36}:[\w+/]{16}:[\w+/]+=*$/);
+        expect(Buffer.from(value.split(':')[3], 'base64').toString()).not.toMatch(/Şule|questionId|kindergeld/);
+      }
+      expect(await page.evaluate(() => localStorage.length + sessionStorage.length)).toBe(0);
+      expect(requests.filter((url) => !url.replace(/^blob:/, '').startsWith(baseURL))).toEqual([]);
+      expect(phone.calls.filter(({ plugin }) => ['CapacitorHttp', 'Browser'].includes(plugin))).toEqual([]);
+
+      await phone.launch();
+      await button(page, 'Settings').click();
+      await button(page, 'Delete all data').click();
+      await expect(button(page, 'I understand')).toBeVisible();
+      expect([phone.preferences.size, phone.keychain.size, phone.files.size]).toEqual([0, 0, 0]);
+      expect(errors).toEqual([]);
+    });
+
+    test('a key that cannot be read just now is retried, and nothing changes', async ({ page }) => {
+      const phone = await savedName(page, platform);
+      const before = [new Map(phone.preferences), new Map(phone.keychain)];
+      phone.keychainLocked = true;
+      await phone.launch();
+      await expect(heading(page)).toHaveText('Your data cannot be read just now');
+      expect([phone.preferences, phone.keychain]).toEqual(before);
+
+      phone.keychainLocked = false;
+      await button(page, 'Try again').click();
+      await draftOnHome(page).click();
+      await expect(firstName(page)).toHaveValue('Olena');
+    });
+
+    test('data whose key is gone is explained and kept, and the app can be used again', async ({ page }) => {
+      const phone = await savedName(page, platform);
+      const before = new Map(phone.preferences);
+      phone.keychain.clear();
+      await phone.launch();
+      await expect(page.getByRole('alert')).toContainText('its key is not on this device');
+      await button(page, 'I understand').click();
+      await startForm(page, 'kindergeld');
+      await field(page, 'lastName').fill('Kowal');
+      await next(page);
+
+      await reopenDraft(page, phone);
+      await expect(field(page, 'birthDate')).toBeVisible();
+      await expect(page.getByRole('alert')).toHaveCount(0);
+      const keys = [...phone.preferences.keys()];
+      for (const [key, sealed] of before) {
+        const isKept =
+          phone.preferences.get(key) === sealed || keys.some((other) => other.startsWith(`setAside:${key}:`));
+        expect(isKept, key).toBe(true);
+      }
+    });
+
+    test('a refused write keeps the screen, and Next tries again', async ({ page }) => {
+      const phone = await openFirstQuestion(page, platform);
+      await firstName(page).fill('Olena');
+      const repair = phone.fail('Preferences.set');
+      await mainAction(page).click();
+      await expect(page.getByRole('alert')).toContainText('Could not save – try again');
+      await expect(firstName(page)).toHaveValue('Olena');
+
+      repair();
+      await next(page);
+      await reopenDraft(page, phone);
+      await button(page, 'Back').click();
+      await expect(firstName(page)).toHaveValue('Olena');
+    });
+  });
+}
