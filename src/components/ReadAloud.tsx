@@ -10,15 +10,15 @@ import { useWording } from './useWording';
 /** `text` gives bundled text only. Hidden where the device has no voice for the language. */
 export function ReadAloud({ text }: { text: () => string }) {
   const { t, language } = useWording();
-  const { speech } = languageOf(language);
-  const available = useLoaded(`voice ${speech}`, () => hasVoice(speech));
+  const { locale } = languageOf(language);
+  const available = useLoaded(`voice ${locale}`, () => hasVoice(locale));
   const [speaking, setSpeaking] = useState(false);
-  useEffect(() => stopSpeaking, [speech]);
+  useEffect(() => stopSpeaking, [locale]);
   if (!available) return null;
 
   const start = () => {
     setSpeaking(true);
-    void speak(text(), speech)
+    void speak(text(), locale)
       .catch(() => toast(t('speech.failed')))
       .finally(() => setSpeaking(false));
   };

@@ -57,7 +57,7 @@
 
 .button.quiet {
   justify-content: flex-start;
-  font-size: 0.9375em;
+  font-size: max(0.9375em, min(0.875rem, 1em));
   text-align: start;
 }
 
@@ -261,6 +261,7 @@
 }
 
 .tools {
+  column-gap: 16px;
   margin-top: auto;
   border-top: 1px solid var(--rule);
 }

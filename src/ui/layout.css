@@ -60,7 +60,7 @@ ion-content {
   min-height: 100%;
   max-width: var(--column);
   margin: 0 auto;
-  padding: 20px var(--gutter) calc(32px + var(--ion-safe-area-bottom, 0px));
+  padding: 16px var(--gutter) calc(32px + var(--ion-safe-area-bottom, 0px));
   padding-inline-start: calc(var(--gutter) + 10px);
   background: linear-gradient(var(--margin), var(--margin)) 12px 0 / 1px 100% no-repeat;
 }

@@ -8,7 +8,12 @@ import { runHousehold, TODAY } from '../support/households';
 import { mainAction, openApp, startForm, stored } from './support/app';
 import { answerAsHousehold } from './support/driver';
 
-const printed = (papers) => papers.map(({ paper, forName, boxes }) => ({ id: paper.id, forName, boxes }));
+const printed = (papers) =>
+  papers.map(({ paper, forName, boxes }) => ({
+    id: paper.id,
+    forName,
+    boxes: boxes.map(({ item, value, writes }) => ({ item, value, writes })),
+  }));
 
 /** Takes a household through the real screens, and compares the boxes with those of its file. */
 async function journey(page, householdId, templateId, language, spell) {

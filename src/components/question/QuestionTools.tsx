@@ -23,7 +23,7 @@ export function QuestionTools({ showsGerman, onShowGerman, beforeLeaving }: Prop
     void translateBundled(text.trim(), language);
   };
   return (
-    <div className="cluster tools">
+    <div className="cluster tools small">
       {language !== GERMAN && (
         <Button look="quiet" icon={readerOutline} aria-pressed={showsGerman} onClick={() => onShowGerman(!showsGerman)}>
           {t('question.inGerman')}

@@ -5,7 +5,7 @@ import { Icon } from '../../ui/Icon';
 import { isMissing } from '../../utils/form/progress';
 import { stepKey } from '../../utils/form/scope';
 import { partTitle, type Part } from '../../utils/form/summary';
-import { scopeName } from '../../utils/text/wording';
+import { scopeName, screenLabel } from '../../utils/text/wording';
 import { SummaryRow, type SummaryView } from './SummaryRow';
 
 interface Props {
@@ -19,7 +19,15 @@ export function SummaryPart({ view, part, steps, openAtFirst }: Props) {
   const { t } = view.wording;
   const [toggled, setToggled] = useState<boolean>();
   const isOpen = toggled ?? openAtFirst;
+  const sharedScreens = new Map(
+    part.screens.flatMap((screen) => (screen.sharedId ? screen.steps.map((step) => [step, screen]) : [])),
+  );
   const missing = steps.filter(isMissing).length;
+  // The parts of a shared screen have short labels, which need the screen's question above them.
+  const contextOf = (step: Step, previous: Step | undefined) => {
+    const screen = sharedScreens.get(step);
+    return screen && screen !== (previous && sharedScreens.get(previous)) ? screenLabel(t, screen) : undefined;
+  };
   return (
     <section>
       <h2>
@@ -42,7 +50,7 @@ export function SummaryPart({ view, part, steps, openAtFirst }: Props) {
                   </h3>
                 </li>
               )}
-              <SummaryRow view={view} step={step} />
+              <SummaryRow view={view} step={step} context={contextOf(step, steps[index - 1])} />
             </Fragment>
           ))}
         </ul>

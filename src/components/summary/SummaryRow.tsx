@@ -31,7 +31,7 @@ export function doubtAbout({ interview, wording: { t, language } }: SummaryView,
   return warning ? t(`input.${warning.key}`) : undefined;
 }
 
-export function SummaryRow({ view, step }: { view: SummaryView; step: Step }) {
+export function SummaryRow({ view, step, context }: { view: SummaryView; step: Step; context?: string }) {
   const { interview, wording, german, onEdit } = view;
   const { t } = wording;
   const label = questionLabel(t, step.question, step.scope);
@@ -47,6 +47,7 @@ export function SummaryRow({ view, step }: { view: SummaryView; step: Step }) {
     >
       <button type="button" className="row" onClick={() => onEdit(step)}>
         <span className="row-text">
+          {context && <strong>{context}</strong>}
           <span>{label}</span>
           {answer ? (
             <span className="ink">

@@ -38,9 +38,9 @@ export const listedSteps = (part: Part): Step[] =>
 export const partTitle = ({ t }: Wording, { section, scope }: Part): string =>
   [sectionTitle(t, section), scopeName(t, scope)].filter(Boolean).join(' – ');
 
-/** The paper's own yes/no items behind a tick-all answer. */
+/** The paper's own yes/no items behind a tick-all answer or a choice. */
 export function itemsBehind(interview: Interview, step: Step): { label: string; ticked: boolean }[] {
-  if (step.question.type !== 'multi' || step.value === undefined) return [];
+  if (step.value === undefined) return [];
   return (step.options ?? []).flatMap((option) => {
     const label = step.question.optionRules?.[option]?.formFieldLabel;
     return label

@@ -1,23 +1,31 @@
 import { weakMapMemoize } from 'reselect';
+import { languageOf } from '../text/languages';
 
 const MONTHS = Array.from({ length: 12 }, (_, month) => Date.UTC(2001, month, 1));
 
 const dateFormat = (language: string, options: Intl.DateTimeFormatOptions) =>
-  new Intl.DateTimeFormat(language, { calendar: 'gregory', numberingSystem: 'latn', timeZone: 'UTC', ...options });
+  new Intl.DateTimeFormat(languageOf(language).locale, {
+    calendar: 'gregory',
+    numberingSystem: 'latn',
+    timeZone: 'UTC',
+    ...options,
+  });
+
+const plain = (word: string) => word.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replace('ae', 'a');
 
 /** Each month on its own and as it is declined after a day, which differs in Slavic languages. */
 const spellings = weakMapMemoize((language: string): string[][] => {
   const formats = [dateFormat(language, { month: 'long' }), dateFormat(language, { month: 'long', day: 'numeric' })];
   return MONTHS.map((date) =>
     formats.flatMap((format) =>
-      format.formatToParts(date).flatMap((part) => (part.type === 'month' ? part.value.toLowerCase() : [])),
+      format.formatToParts(date).flatMap((part) => (part.type === 'month' ? plain(part.value) : [])),
     ),
   );
 });
 
 /** The month that a word, or its first three letters or more, names in the user's language, German or English. */
 export function monthNamed(word: string, language: string): number | undefined {
-  const start = word.toLowerCase().replace('ae', 'ä');
+  const start = plain(word);
   for (const names of [language, 'de', 'en'].map((one) => spellings(one))) {
     const months = names.flatMap((forms, index) =>
       forms.some((form) => form === start || (start.length >= 3 && form.startsWith(start))) ? index + 1 : [],

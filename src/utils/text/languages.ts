@@ -3,23 +3,23 @@ export interface Language {
   /** In the language itself. */
   name: string;
   direction: 'ltr' | 'rtl';
-  /** For dictation and reading aloud. */
-  speech: string;
+  /** For dates, dictation and reading aloud. */
+  locale: string;
 }
 
-const german: Language = { code: 'de', name: 'Deutsch', direction: 'ltr', speech: 'de-DE' };
+const german: Language = { code: 'de', name: 'Deutsch', direction: 'ltr', locale: 'de-DE' };
 
 export const LANGUAGES: readonly Language[] = [
   german,
-  { code: 'en', name: 'English', direction: 'ltr', speech: 'en-GB' },
-  { code: 'uk', name: 'Українська', direction: 'ltr', speech: 'uk-UA' },
-  { code: 'ru', name: 'Русский', direction: 'ltr', speech: 'ru-RU' },
-  { code: 'ar', name: 'العربية', direction: 'rtl', speech: 'ar-SA' },
-  { code: 'fa', name: 'فارسی / دری', direction: 'rtl', speech: 'fa-IR' },
-  { code: 'tr', name: 'Türkçe', direction: 'ltr', speech: 'tr-TR' },
-  { code: 'bg', name: 'Български', direction: 'ltr', speech: 'bg-BG' },
-  { code: 'ro', name: 'Română', direction: 'ltr', speech: 'ro-RO' },
-  { code: 'pl', name: 'Polski', direction: 'ltr', speech: 'pl-PL' },
+  { code: 'en', name: 'English', direction: 'ltr', locale: 'en-GB' },
+  { code: 'uk', name: 'Українська', direction: 'ltr', locale: 'uk-UA' },
+  { code: 'ru', name: 'Русский', direction: 'ltr', locale: 'ru-RU' },
+  { code: 'ar', name: 'العربية', direction: 'rtl', locale: 'ar-SA' },
+  { code: 'fa', name: 'فارسی / دری', direction: 'rtl', locale: 'fa-IR' },
+  { code: 'tr', name: 'Türkçe', direction: 'ltr', locale: 'tr-TR' },
+  { code: 'bg', name: 'Български', direction: 'ltr', locale: 'bg-BG' },
+  { code: 'ro', name: 'Română', direction: 'ltr', locale: 'ro-RO' },
+  { code: 'pl', name: 'Polski', direction: 'ltr', locale: 'pl-PL' },
 ];
 
 export const languageOf = (code: string): Language => LANGUAGES.find((language) => language.code === code) ?? german;

@@ -30,36 +30,33 @@ export async function answerAsHousehold(
 
   async function fill(element, question, given, isSelect) {
     if (question.type === 'list') return fillList(element, splitValues(given));
-    if (given?.waiver === 'onPaper' || (onPaper && question.waivers?.includes('onPaper'))) return 'onPaper';
+    const byHand = onPaper && question.waivers?.includes('onPaper') && (given || question.required);
+    if (byHand || given?.waiver === 'onPaper') return element.locator('xpath=../label//input').check();
     if (given === undefined) return;
     if (given.waiver) return element.getByRole('checkbox').check();
     if (isTyped(question)) return element.locator('.input').fill(spell(inputText(question, given), question));
-    if (isSelect) return element.locator('select').selectOption(idOf(given));
-    for (const value of given.split(',')) await element.locator(`input[value="${idOf(value)}"]`).check();
+    const valueOf = question.optionsFrom ? idOf : String;
+    if (isSelect) return element.locator('select').selectOption(valueOf(given));
+    for (const value of given.split(',')) await element.locator(`input[value="${valueOf(value)}"]`).check();
   }
 
   async function fillScreen() {
     const done = new Set();
-    const byHand = new Set();
     for (;;) {
-      const shown = await page
-        .locator('[data-question-id]')
-        .evaluateAll((all) =>
-          all.map(({ dataset }, index) => ({
-            id: dataset.questionId,
-            entryId: dataset.forEntry,
-            isSelect: !!all[index].querySelector('select'),
-          })),
-        );
+      const shown = await page.locator('[data-question-id]').evaluateAll((all) =>
+        all.map(({ dataset }, index) => ({
+          id: dataset.questionId,
+          entryId: dataset.forEntry,
+          isSelect: !!all[index].querySelector('select'),
+        })),
+      );
       const open = shown.find(({ id, entryId }) => !done.has(`${entryId}/${id}`));
       if (!open) break;
       const { id, entryId, isSelect } = open;
       done.add(`${entryId}/${id}`);
       const element = page.locator(`[data-question-id="${id}"][data-for-entry="${entryId}"]`);
-      const outcome = await fill(element, questions.get(id), answers[names.get(entryId) ?? entryId]?.[id], isSelect);
-      if (outcome === 'onPaper') byHand.add(element);
+      await fill(element, questions.get(id), answers[names.get(entryId) ?? entryId]?.[id], isSelect);
     }
-    for (const element of byHand) await element.locator('xpath=../label//input').check();
   }
 
   let screens = 0;

@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { inputText } from './readInput';
+import { readText } from './readText';
+
+const read = (typed, format?) => readText({ type: 'text', format }, typed);
+
+test('too long a text is refused with the excess, never cut', () => {
+  expect(read('x'.repeat(520)).error).toEqual({ key: 'tooLong', values: { excess: 20 } });
+  expect(read(` ${'x'.repeat(500)} `).value).toHaveLength(500);
+});
+
+test.each(['\u200f', '\u200b', ' \u200c\u00a0', '\n'])('%j is no answer', (typed) =>
+  expect(read(typed)).toEqual({ value: '' }),
+);
+
+test.each(['Mar’iana', "Al-Sa'di", 'Yıldız', 'Nguyễn Thị Hồng', 'Marʼiana', '<b>x</b> {{name}} $t(next) $&'])(
+  'the name %s is unchanged',
+  (name) => {
+    expect(read(name, 'name')).toEqual({ value: name });
+  },
+);
+
+test.each(['Коваленко', 'محمد', 'علی\u200cرضا'])('the name %s is accepted with a hint', (name) => {
+  expect(read(name, 'name')).toEqual({ value: name, warning: { key: 'latinSpelling' } });
+});
+
+test.each([
+  ['phone', '\u202d0341 000123\u202c', '0341 000123'],
+  ['iban', 'de40\u00a01234 5678 0000 1234 56', 'DE40123456780000123456'],
+  ['iban', 'IBAN: GR16 0110 1050 0000 1054 7023 795', 'GR1601101050000010547023795'],
+  ['postcode', '04109', '04109'],
+  ['postcode', '٠٤١٠٩', '04109'],
+  ['reference', '12a', '12a'],
+  ['reference', '١٢a', '12a'],
+  ['taxId', '86 095 742 719', '86095742719'],
+  ['pensionNumber', '15 070649 c 103', '15070649C103'],
+  ['childBenefitNumber', '515 fk 999999', '515FK999999'],
+  ['longText', 'one\r\ntwo', 'one\ntwo'],
+  ['name', 'Mu\u0308ller', 'Müller'],
+])('%s %j is %j', (format, typed, value) => expect(read(typed, format)).toEqual({ value }));
+
+test.each([
+  ['iban', 'DE40123456780000123457'],
+  ['taxId', '86095742718'],
+  ['taxId', '36574261890'],
+  ['pensionNumber', '15070649C104'],
+])('%s %s warns and is kept', (format, value) =>
+  expect(read(value, format)).toEqual({ value, warning: expect.anything() }),
+);
+
+test.each([
+  ['postcode', '4109'],
+  ['phone', 'keine'],
+  ['taxId', '-'],
+])('%s %j is refused', (format, typed) => expect(read(typed, format).error).toBeDefined());
+
+test('an IBAN is shown in fours', () => {
+  expect(inputText({ type: 'text', format: 'iban' }, 'DE40123456780000123456')).toBe('DE40 1234 5678 0000 1234 56');
+});

@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { wordingFor } from '../../../scripts/content/diskContent';
+import { ask, interviewOf, templateOf, when } from '../../../tests/support/templates';
+import { fillPapers } from './fillPapers';
+
+const german = await wordingFor('de');
+const template = templateOf([
+  ask('gate', 'yesno'),
+  ask('followUp', 'yesno', { showIf: when('gate') }),
+  ask('taxId', 'text', { waivers: ['onPaper'] }),
+  ask('accounts', 'list', { questions: [ask('balance', 'currency')] }),
+]);
+const fill = (box, values) =>
+  fillPapers(interviewOf(template, values), [{ id: 'P', boxes: [{ item: '1', caption: 'c', ...box }] }], german)[0]
+    .boxes;
+
+test.each([
+  [{ gate: 'yes', followUp: 'yes' }, 'Ja', ['0']],
+  [{ gate: 'yes', followUp: 'no' }, 'Nein', ['1']],
+  [{ gate: 'no', followUp: 'yes' }, 'Nein', ['1']],
+  [{ gate: 'yes' }, '', []],
+  [{ followUp: 'yes' }, '', []],
+])('%j marks %j', (values, value, states) => {
+  const [box] = fill({ yesNo: when('followUp'), field: 'radio' }, values);
+  expect([box.value, box.writes.map(({ state }) => state), box.gap]).toEqual([
+    value,
+    states,
+    value ? undefined : 'missing',
+  ]);
+});
+
+test('a negated box is not ticked on an unseen default', () => {
+  expect(fill({ ticks: [{ caption: 'x', when: [{ not: when('gate')[0] }], field: 'box' }] }, {})[0].writes).toEqual([]);
+});
+
+test('a value is spread over its cells, and left for the hand if it is too long or waived', () => {
+  const box = {
+    text: 'taxId',
+    parts: [
+      { field: 'a', length: 2 },
+      { field: 'b', length: 3 },
+    ],
+  };
+  expect(fill(box, { taxId: '12345' })[0].writes).toEqual([
+    { field: 'a', text: '12' },
+    { field: 'b', text: '345' },
+  ]);
+  expect(fill(box, { taxId: '123456' })[0]).toMatchObject({ value: '123456', writes: [] });
+  expect(fill(box, { taxId: { value: '', waiver: 'onPaper' } })[0]).toMatchObject({ value: '', gap: 'onPaper' });
+});
+
+test('rows beyond the printed ones are kept as surplus', () => {
+  const table = {
+    rows: 'accounts',
+    capacity: 1,
+    boxes: [{ item: '2', caption: 'c', text: 'balance', field: ['first'] }],
+  };
+  expect(fill(table, { accounts: 'a,b', 'a/balance': '1.00', 'b/balance': '2.00' })).toMatchObject([
+    { row: 1, writes: [{ field: 'first', text: '1,00' }] },
+    { row: 2, value: '2,00', surplus: true, writes: [] },
+  ]);
+});
+
+test('a total is exact, and stays empty while a part is missing', () => {
+  const box = { text: { sum: ['balance'], over: 'accounts' } };
+  expect(fill(box, { accounts: 'a,b', 'a/balance': '0.10', 'b/balance': '0.20' })[0].value).toBe('0,30');
+  expect(fill(box, { accounts: 'a,b', 'a/balance': '0.10' })[0]).toMatchObject({ value: '', gap: 'missing' });
+});

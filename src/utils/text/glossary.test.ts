@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { markTerms, searchTerms } from './glossary';
+
+const terms = [
+  { id: 'assets', term: 'Vermögen' },
+  { id: 'decision', term: 'Bescheid', spellings: ['Bescheide'] },
+];
+
+test.each(['vermögen', 'Vermoegen', 'VERMOGEN', ' mög'])('%j finds Vermögen', (query) => {
+  expect(searchTerms(terms, query, () => '').map(({ id }) => id)).toEqual(['assets']);
+});
+
+test('the first mention of a whole word is marked, and the text stays whole', () => {
+  const text = 'Bescheidene (Bescheide) zum Vermögen; ein Bescheid.';
+  const pieces = markTerms(terms, text);
+  expect(pieces.filter(({ term }) => term).map((piece) => piece.text)).toEqual(['Bescheide', 'Vermögen']);
+  expect(pieces.map((piece) => piece.text).join('')).toBe(text);
+});

@@ -1,0 +1,55 @@
+import { describe, expect, test } from 'vitest';
+import { checkFiles } from '../../scripts/content/checkFiles';
+import { checkForm, formIdsIn } from '../../scripts/content/checkForm';
+import { checkRun, runAll, unreached } from '../../scripts/content/checkHouseholds';
+import { content, contentFiles, wordingFor } from '../../scripts/content/diskContent';
+import { outcomesOf } from '../../src/utils/form/outcomes';
+import { answerAll, householdIds, readHousehold } from '../support/households';
+
+const catalog = await content.file('catalog');
+const runs = (await Promise.all(catalog.forms.map(({ id }) => runAll(id)))).flat();
+
+test('every file has its shape, and nothing is defined twice', async () =>
+  expect(await checkFiles(contentFiles)).toEqual([]));
+
+test.each(formIdsIn(contentFiles))('%s is valid', async (id) => expect(await checkForm(contentFiles, id)).toEqual([]));
+
+test.each(runs.map((run) => [run.id, run.template.id, run]))(
+  '%s gets its papers and boxes for %s, each fact asked once',
+  (_, __, run) => {
+    expect(checkRun(run)).toEqual([]);
+  },
+);
+
+test.each(catalog.forms)('every question and box of $id is reached', async ({ id, benefit }) => {
+  expect(await unreached(id, runs)).toEqual([]);
+  expect((await content.template(id)).benefit).toBe(benefit);
+});
+
+test('sources, topics and terms have their texts', async () => {
+  const { t } = await wordingFor('de', ['info', 'glossary']);
+  const [sources, topics, glossary] = await Promise.all(['sources', 'topics', 'glossary'].map(content.file));
+  const keys = [
+    ...sources.map(({ id }) => `sources.${id}`),
+    ...topics.flatMap(({ id, body, sourceIds }) => [
+      ...body.flatMap((part) => [`topics.${id}.${part}.heading`, `topics.${id}.${part}.text`]),
+      ...sourceIds.map((sourceId) => `sources.${sourceId}`),
+    ]),
+    ...glossary.map(({ id }) => `glossary.${id}`),
+  ];
+  expect(keys.filter((key) => t(key) === key)).toEqual([]);
+  expect(glossary.length).toBeGreaterThanOrEqual(60);
+});
+
+describe('the guide', () => {
+  test.each(householdIds().filter((id) => readHousehold(id).guide))('sends %s to its applications', async (id) => {
+    const household = readHousehold(id);
+    const { interview, shown } = answerAll(await content.template(catalog.guideId), household);
+    expect(outcomesOf(interview).map(({ templateId }) => templateId)).toEqual(expect.arrayContaining(household.guide));
+    expect(shown.length).toBeLessThanOrEqual(8);
+  });
+
+  test('points somewhere even when nothing is answered', async () => {
+    expect(outcomesOf(answerAll(await content.template(catalog.guideId), {}).interview)).not.toEqual([]);
+  });
+});

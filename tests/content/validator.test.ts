@@ -1,0 +1,51 @@
+import { expect, test } from 'vitest';
+import { checkFiles } from '../../scripts/content/checkFiles';
+import { checkForm } from '../../scripts/content/checkForm';
+import { ask, when } from '../support/templates';
+
+const gate = ask('gate', 'yesno', { default: 'no' });
+const followUp = ask('followUp', 'choice', { showIf: when('gate'), options: [{ value: 'a', label: 'A' }] });
+const box = { item: '1', caption: 'Gate', yesNo: when('gate'), field: 'radio' };
+
+/** A template exactly as the specification shapes it, with one paper. */
+async function problemsWith({ questions = [gate, followUp], boxes = [box], fields = {} }) {
+  const sections = [{ id: 'main', title: 'Main', order: 1, questions }];
+  const data = {
+    'sources.json': [{ id: 'office', name: 'Office', kind: 'authority', url: 'https://example.org' }],
+    'forms/test.json': {
+      id: 'test',
+      benefit: 'child',
+      title: 'T',
+      issuer: 'I',
+      sourceId: 'office',
+      version: 1,
+      sections,
+      papers: ['P'],
+    },
+    'papers/P/paper.json': { id: 'P', title: 'P', edition: '1', evidence: 'seen' },
+    'papers/P/boxes-1.json': boxes,
+    'blanks/P.json': { fields: { radio: { type: 'radio', states: ['0', '1'] }, ...fields } },
+    'text/de/app/papers.json': { papers: { P: { about: 'About', sign: 'Sign' } } },
+  };
+  const files = Object.fromEntries(Object.entries(data).map(([path, file]) => [path, async () => file]));
+  return [...(await checkFiles(files)), ...(await checkForm(files, 'test'))];
+}
+
+test('a template written to the specification is valid', async () => expect(await problemsWith({})).toEqual([]));
+
+test.each([
+  ['a dangling reference', { boxes: [box, { item: '2', caption: 'X', text: 'nowhere' }] }, /nowhere is not asked/],
+  ['a forward condition', { questions: [followUp, gate] }, /gate is not asked before/],
+  ['an unknown option', { questions: [gate, { ...followUp, showIf: when('gate', 'ja') }] }, /no option ja/],
+  ['an unaccounted field', { fields: { spare: { type: 'text' } } }, /spare must be either bound or blank/],
+  ['a field of another type', { fields: { radio: { type: 'text' } } }, /radio is a text/],
+  ['a missing help text', { questions: [{ ...gate, help: undefined }] }, /missing text questions.gate.help/],
+  ['a misspelt setting', { questions: [{ ...gate, showif: [] }] }, /forms\/test.json/],
+  [
+    'a fact of another entry',
+    { questions: [ask('kids', 'list', { questions: [gate] }), followUp] },
+    /gate belongs to another entry/,
+  ],
+])('it fails on %s', async (_, fault, problem) =>
+  expect(await problemsWith(fault)).toContainEqual(expect.stringMatching(problem)),
+);

@@ -1,0 +1,64 @@
+import { expect, test } from '@playwright/test';
+import { alert, button, heading, openApp, stored } from './support/app';
+import { answerAsHousehold } from './support/driver';
+
+test('the guide points to a form and stores nothing', async ({ page }) => {
+  await openApp(page);
+  const keys = () => page.evaluate(() => ({ ...localStorage }));
+  const before = await keys();
+  await button(page, 'Which form do I need?').click();
+  await page.locator('[data-screen]').waitFor();
+  expect(await answerAsHousehold(page, 'widow', 'guide')).toBeLessThanOrEqual(8);
+  await expect(page.getByRole('heading', { name: 'Free advice' })).toBeVisible();
+  await page.locator('[data-template-id="grundsicherung"]').click();
+  await expect(button(page, 'Start')).toBeVisible();
+  expect(await keys()).toEqual(before);
+});
+
+test('the glossary is searched without umlauts, and a term in a text can be tapped', async ({ page }) => {
+  await openApp(page, { path: '/glossary' });
+  await page.getByLabel('Search for a word').fill('vermoegen');
+  await expect(page.locator('dt').first()).toHaveText('Vermögen');
+  await page.goto('/info/citizen');
+  await button(page, 'Bedarfsgemeinschaft').first().click();
+  await expect(alert(page).getByRole('heading')).toHaveText('Bedarfsgemeinschaft');
+  await expect(alert(page)).toContainText('partner');
+});
+
+test('AI tips warn, and a prompt can be copied', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(page, { path: '/ai-tips' });
+  await expect(page.locator('.notice.warning')).toContainText(/never/i);
+  await button(page, 'Copy').first().click();
+  const prompt = await page.locator('.rows p').first().textContent();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(prompt);
+});
+
+test('settings are kept', async ({ page }) => {
+  await openApp(page, { path: '/settings' });
+  await page.getByLabel('Translation target language').selectOption('ti');
+  await page.getByLabel('Voice input').click();
+  await page.getByLabel('Text size').selectOption('200');
+  await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+  expect(await stored(page, 'settings')).toMatchObject({ translateTarget: 'ti', voiceEnabled: false, textSize: 200 });
+  await button(page, 'Re-read the disclaimer').click();
+  await expect(heading(page)).toHaveText('Before you start');
+});
+
+test('read aloud speaks bundled text only, and is hidden without a voice', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.spoken = [];
+    window.SpeechSynthesisUtterance = class {};
+    speechSynthesis.getVoices = () => [{ lang: 'en-GB', localService: true }];
+    speechSynthesis.speak = ({ text }) => window.spoken.push(text);
+  });
+  await openApp(page, { path: '/form/kindergeld' });
+  await button(page, 'Start').click();
+  await page.getByLabel('Last name').fill('Lindner');
+  await button(page, 'Read aloud').click();
+  await expect.poll(() => page.evaluate(() => window.spoken.join())).toContain(await heading(page).textContent());
+  expect(await page.evaluate(() => window.spoken.join())).not.toContain('Lindner');
+  await page.getByLabel('Language').selectOption('de');
+  await expect(button(page, 'Weiter')).toBeVisible();
+  await expect(button(page, /Vorlesen/)).toHaveCount(0);
+});
