@@ -20,9 +20,9 @@ function keep(name: string, value: string): Promise<void> {
 
 /** On iOS a Keychain that cannot be read looks empty. Only one that gives back what it was just given is believed. */
 async function assertReadable(): Promise<void> {
-  const token = uuid();
-  await keep(probeName, token);
-  if ((await SecureStorage.get(probeName)) !== token) throw new Error('The key store cannot be read just now');
+  // Always the same value, because several reads may probe at once.
+  await keep(probeName, probeName);
+  if ((await SecureStorage.get(probeName)) !== probeName) throw new Error('The key store cannot be read just now');
 }
 
 /** Resolves with nothing when the key is gone, and rejects when it cannot be read just now. */

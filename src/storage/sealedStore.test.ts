@@ -88,7 +88,7 @@ describe.each(['android', 'ios'])('the sealed store on %s', (platform) => {
     const lostKeys = new Map(phone.keychain);
     phone.keychain.clear();
     const store = await restart();
-    expect(await read(store)).toBe(sealed);
+    expect(await Promise.all([read(store), read(store)])).toEqual([sealed, sealed]);
     await store.set({ key: 'aside', value: sealed });
     expect(await read(await restart())).toBe(sealed);
     expect(await read(await restart(), 'aside')).toBe(sealed);
