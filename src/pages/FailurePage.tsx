@@ -1,14 +1,18 @@
 import { paths } from '../components/navigation';
+import { useHardwareBack } from '../components/useHardwareBack';
 import { useWording } from '../components/useWording';
 import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';
+import { leaveApp } from '../utils/device/lifecycle';
 
 /** Both ways on load the app afresh, since a browser never retries a script that it failed to fetch. */
 export function FailurePage({ kind }: { kind: 'render' | 'read' | 'newer' }) {
   const { t } = useWording();
+  const goHome = () => location.assign(paths.home);
+  useHardwareBack(kind === 'render' ? goHome : leaveApp);
   const actions = (
     <>
-      {kind === 'render' && <Button onClick={() => location.assign(paths.home)}>{t('common.home')}</Button>}
+      {kind === 'render' && <Button onClick={goHome}>{t('common.home')}</Button>}
       <Button look="primary" onClick={() => location.reload()}>
         {t('common.retry')}
       </Button>
