@@ -74,7 +74,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
         <DraftActions draft={draft} onDeleted={navigation.home} />
       </div>
       <TemplateUpdateNotice {...opened} />
-      {isComplete && (
+      {isComplete && !draft.handedInOn && (
         <Notice tone="success" title={t('summary.notSent')}>
           <p>{t('summary.whatNext')}</p>
         </Notice>

@@ -18,8 +18,8 @@ export function EarlierEntries({ step }: { step: Step }) {
     const picksNobody = question?.optionsFrom && splitValues(stored.value).some((id) => !interview.entries.has(id));
     if (!question || question.type === 'list' || !stored.value || picksNobody) return null;
     return (
-      <p key={question.id}>
-        {questionLabel(wording.t, question, step.scope)}{' '}
+      <p key={question.id} className="cluster apart">
+        <span>{questionLabel(wording.t, question, step.scope)}</span>
         <bdi className="ink">{answerText(wording, interview, { ...step, question, stored, value: stored.value })}</bdi>
       </p>
     );

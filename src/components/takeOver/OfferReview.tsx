@@ -43,13 +43,8 @@ export function OfferReview({ source, target }: { source: OpenedDraft; target: F
     );
   };
 
-  const confirm = (
-    <Button look="primary" onClick={begin}>
-      {t(isEmpty ? 'formPage.start' : 'takeOver.confirm')}
-    </Button>
-  );
   return (
-    <SubPage title={t('takeOver.title')} parent={paths.form(target.id)} actions={confirm}>
+    <SubPage title={t('takeOver.title')} parent={paths.form(target.id)}>
       <div className="stack tight">
         <strong>{formTitle(t, target.id)}</strong>
         <p className="muted small">
@@ -76,6 +71,10 @@ export function OfferReview({ source, target }: { source: OpenedDraft; target: F
       {offer.groups.filter(({ scope }) => !scope.parent).map(showGroup)}
       <p className="muted small">{t('takeOver.askedAgain')}</p>
       <TitleField title={title} onTitle={setTitle} onEnter={begin} />
+      {/* Not in the bottom bar, so that no one confirms an old address or account without passing it. */}
+      <Button look="primary" onClick={begin}>
+        {t(isEmpty ? 'formPage.start' : 'takeOver.confirm')}
+      </Button>
     </SubPage>
   );
 }
