@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { alert, button, heading, householdDraft, NOW, openApp, stored, storedValues } from './support/app';
+import { encryptBackup } from '../../src/storage/backup/encryption';
+import { alert, button, heading, householdDraft, mainAction, NOW, openApp, stored, storedValues } from './support/app';
 import { emulatePhone, platforms } from './support/phone';
 
 const completeDraft = (fields = {}, form = 'jobcenter-first') =>
@@ -104,6 +105,21 @@ for (const platform of platforms) {
       await expect(button(page, 'I understand')).toBeVisible();
       expect(times()).toEqual([]);
       expect(phone.callsTo('LocalNotifications.removeAllDeliveredNotifications')).toHaveLength(1);
+    });
+
+    test('an imported draft gets its reminders', async ({ page }) => {
+      const { times } = await launchWith(page, {}, { permission: 'granted' });
+      const imported = await completeDraft({ ...WANTED, id: 'imported' });
+      const buffer = Buffer.from(await encryptBackup([imported], 'a long password', 2));
+      await button(page, 'Settings').click();
+      await button(page, 'Backup file').click();
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Open a backup/).click()]);
+      await chooser.setFiles({ name: 'backup.age', mimeType: 'application/octet-stream', buffer });
+      await page.getByLabel('Password', { exact: true }).fill('a long password');
+      await button(page, 'Open the file').click();
+      await expect(page.getByText('Our claim')).toBeVisible();
+      await mainAction(page).click();
+      await expect.poll(times).toEqual(AT_TEN_IN_BERLIN);
     });
 
     test('a draft from another phone asks for the permission only on a tap', async ({ page }) => {
