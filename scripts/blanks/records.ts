@@ -26,6 +26,8 @@ export const berlinParts = {
   'Soz-Anlage6': 'anlage-6',
 };
 
+const printedWithCells = ['IBAN', 'BIC'].map((name) => `Formular1[0].Seite-1[0].Frage-3[0].${name}[0]`);
+
 const jobcenterLine = (id: string) => ({ linePrefix: `Jobcenter-${id} - `, outdatedBefore: '2026-04' });
 const unlessEmpty = <T>(entries: [string, T][]) => (entries.length > 0 ? Object.fromEntries(entries) : undefined);
 
@@ -37,7 +39,12 @@ function seenEdition({ printedEdition, sha256, pages }: SeenInventory): Edition 
 function seenRecord(id: string, seen: SeenInventory): BlankRecord {
   const fields = seen.fields.map(({ name, type, tooltip, onStates }): [string, RecordedField] => [
     name,
-    { type, states: type === 'radio' ? onStates : undefined, tooltip: tooltipFingerprint(tooltip) },
+    {
+      type,
+      states: type === 'radio' ? onStates : undefined,
+      tooltip: tooltipFingerprint(tooltip),
+      cells: printedWithCells.includes(name) || undefined,
+    },
   ]);
   return {
     id,

@@ -11,6 +11,8 @@ const recordedFieldSchema = v.strictObject({
   tooltip: v.optional(v.string()),
   /** Recorded where the names are normalised: it is then part of a field's identity. */
   page: v.optional(v.number()),
+  /** The page prints a cell for each character, though the field does not say so. */
+  cells: v.optional(v.literal(true)),
 });
 export type RecordedField = v.InferOutput<typeof recordedFieldSchema>;
 

@@ -5,8 +5,9 @@ import { WHY_SKIPPED, hasForms } from './support/forms';
 import { press, printRun } from './support/print';
 import { inkAdded, readPages, render, widgetsOf } from './support/readPdf';
 
-// The households of the specification; the others only reach rare questions, and are read back but not rendered.
-const RENDERED = [
+// The main households. The others exist to reach rare questions: of theirs only the papers that fill a field for the
+// first time are printed, and they are read back but not rendered.
+const MAIN = [
   'single',
   'couple-two-children',
   'single-mother',
@@ -17,11 +18,19 @@ const RENDERED = [
   'anonymous',
 ];
 
-const applications = householdIds().flatMap((id) =>
+const applications = [...new Set([...MAIN, ...householdIds()])].flatMap((id) =>
   Object.keys(readHousehold(id).applications ?? {}).map((form) => [id, form]),
 );
 
 const emptyPages = new Map();
+const fieldsFilled = new Set();
+
+function fillsNewField({ paper, boxes }) {
+  const before = fieldsFilled.size;
+  for (const { field, state } of boxes.flatMap(({ writes }) => writes))
+    fieldsFilled.add(`${paper.id} ${field} ${state}`);
+  return fieldsFilled.size > before;
+}
 
 /** By the file's own field names: the text or state that the boxes call for. */
 function expectedValues({ boxes }, { blank, record }, overflowing) {
@@ -52,10 +61,12 @@ if (!hasForms) test.skip(WHY_SKIPPED, () => undefined);
 
 describe.runIf(hasForms)('the filled forms', () => {
   test.each(applications)('%s, %s', async (id, form) => {
-    const { job, forms, forPrinting, notes } = await printRun(await runHousehold(id, form));
+    const run = await runHousehold(id, form);
+    const filled = run.filled.filter((copy) => fillsNewField(copy) || MAIN.includes(id));
+    const { job, forms, forPrinting, notes } = await printRun({ ...run, filled });
     const fillable = job.papers.filter((paper) => job.blanks.some(({ record }) => record.id === paper.id));
     expect(forms.map(({ paperKey }) => paperKey)).toEqual(fillable.map(({ key }) => key));
-    const printed = forPrinting && RENDERED.includes(id) ? await render(forPrinting.bytes) : undefined;
+    const printed = forPrinting && MAIN.includes(id) ? await render(forPrinting.bytes) : undefined;
 
     for (const [index, paper] of fillable.entries()) {
       const source = job.blanks.find(({ record }) => record.id === paper.id);

@@ -105,6 +105,33 @@ describe.runIf(hasForms)('text in a real form', () => {
     }
   });
 
+  test("the file for printing leaves out the Familienkasse's on-screen buttons", async () => {
+    const { path, fields } = officialFile('KG1');
+    const { page, rect } = fields.find(({ type }) => type === 'button');
+    const { bytes, forPrinting } = await printBoxes(bytesOf(path), []);
+    const [onScreen, printed] = (await Promise.all([bytes, forPrinting.bytes].map(render))).map((all) => all[page - 1]);
+    const white = { ...printed, pixels: Buffer.alloc(printed.pixels.length, 255) };
+    expect(inkAdded(white, onScreen, rect)).toBeGreaterThan(100);
+    expect(inkAdded(white, printed, rect)).toBe(0);
+  });
+
+  test('a box that the form itself would not print is printed', async () => {
+    const boxes = [textBox('txtfAenderungNameZ2', 'Amira Haddad')];
+    const { forPrinting } = await printBoxes(bytesOf(officialFile('WBA').path), boxes);
+    expect(await textOf(forPrinting.bytes)).toContain('Amira Haddad');
+  });
+
+  test.each(['KG1', 'KiZ1'])('%s gets one character of the IBAN in each printed cell', async (id) => {
+    const { path, fields } = officialFile(id);
+    const { name, page, rect } = fields.find((field) => field.name.endsWith('.IBAN[0]'));
+    const { bytes } = await printBoxes(bytesOf(path), [textBox(name, 'DE40123456780000123456')]);
+    const [before, after] = (await Promise.all([bytesOf(path), bytes].map(render))).map((all) => all[page - 1]);
+    const [left, bottom, right, top] = rect;
+    const edge = (cell) => left + (cell * (right - left)) / 34;
+    const inked = (_, cell) => inkAdded(before, after, [edge(cell), bottom, edge(cell + 1), top]) > 3;
+    expect(Array.from({ length: 34 }, inked)).toEqual(Array.from({ length: 34 }, (_, cell) => cell < 22));
+  });
+
   test('yes, no and an unseen question show as Ja, Nein and neither, on pages of unchanged size', async () => {
     const [yes, no, unseen] = officialFile('HA').fields.filter(({ type }) => type === 'radio');
     const { forPrinting } = await printBoxes(blank(), [tickBox(yes.name, '0'), tickBox(no.name, '1')]);

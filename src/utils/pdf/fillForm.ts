@@ -1,7 +1,15 @@
-import { PDFDropdown, PDFName, PDFTextField, type PDFDocument, type PDFField, type PDFFont } from '@cantoo/pdf-lib';
+import {
+  AnnotationFlags,
+  PDFDropdown,
+  PDFName,
+  PDFTextField,
+  type PDFDocument,
+  type PDFField,
+  type PDFFont,
+} from '@cantoo/pdf-lib';
 import type { BlankRecord, Edition } from '../../interfaces/blank';
 import type { FieldWrite, FilledBox } from '../../interfaces/filledPaper';
-import { isPrinted, onStateOf } from './formFields';
+import { isHidden, onStateOf } from './formFields';
 import { matchFields, stateIn } from './matchFields';
 import { tidy } from './printable';
 import { writeText } from './writeText';
@@ -41,7 +49,7 @@ export function boxWriter(document: PDFDocument, filling: Filling): (box: Filled
   const isFree = (name: string) => {
     const widgets = fields.get(name)?.acroField.getWidgets() ?? [];
     const isUpright = widgets.every((widget) => !widget.getAppearanceCharacteristics()?.getRotation());
-    return widgets.some(isPrinted) && isUpright;
+    return !widgets.every(isHidden) && isUpright;
   };
 
   function write(entry: FieldWrite): Outcome {
@@ -49,6 +57,10 @@ export function boxWriter(document: PDFDocument, filling: Filling): (box: Filled
     if (!field) return 'noField';
     // A second value for the same field is listed for handwriting instead of replacing the first.
     fields.delete(entry.field);
+    // One box of the Jobcenter's renewal form shows on screen but would not be printed.
+    for (const widget of field.acroField.getWidgets()) widget.setFlag(AnnotationFlags.Print);
+    if (field instanceof PDFTextField && field.getMaxLength() && filling.record.fields[entry.field]?.cells)
+      field.enableCombing();
     if ('text' in entry) return enter(field, tidy(entry.text), filling);
     return tick(field, entry.state && stateIn(filling.edition, entry.field, entry.state));
   }

@@ -2,7 +2,7 @@
 export type Measure = (text: string) => number;
 
 export const SMALLEST_LEGIBLE_SIZE = 7;
-export const LINE_HEIGHT = 1.12;
+export const LINE_HEIGHT = 1.15;
 const SHRINK_STEP = 0.5;
 
 function breakWord(word: string, width: number, measure: Measure): string[] {

@@ -10,6 +10,7 @@ import {
   popGraphicsState,
   pushGraphicsState,
   type PDFDocument,
+  type PDFObject,
   type PDFPage,
   type PDFWidgetAnnotation,
 } from '@cantoo/pdf-lib';
@@ -52,4 +53,19 @@ export function flatten(document: PDFDocument): void {
     }
   }
   for (const { node } of pages) deleteKeys(node, 'Annots', 'StructParents');
+}
+
+function isForScreenOnly(layer: PDFObject | undefined): boolean {
+  const usage = layer instanceof PDFDict ? layer.lookupMaybe(PDFName.of('Usage'), PDFDict) : undefined;
+  return usage?.lookupMaybe(PDFName.of('Print'), PDFDict)?.get(PDFName.of('PrintState')) === PDFName.of('OFF');
+}
+
+/** Copied pages lose their layer settings, and the grey ground of the Familienkasse's buttons would be printed. */
+export function hideScreenOnlyLayers(document: PDFDocument): void {
+  const { catalog, context } = document;
+  const layers = document
+    .getPages()
+    .flatMap(({ node }) => node.Resources()?.lookupMaybe(PDFName.of('Properties'), PDFDict)?.values() ?? [])
+    .filter((layer) => isForScreenOnly(context.lookup(layer)));
+  if (layers.length > 0) catalog.set(PDFName.of('OCProperties'), context.obj({ OCGs: layers, D: { OFF: layers } }));
 }

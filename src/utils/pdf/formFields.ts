@@ -44,8 +44,10 @@ export function statesOf(field: PDFField): (string | undefined)[] {
   return field instanceof PDFDropdown ? field.getOptions() : field.acroField.getWidgets().map(onStateOf);
 }
 
+export const isHidden = (widget: PDFWidgetAnnotation): boolean => widget.hasFlag(AnnotationFlags.Hidden);
+
 export const isPrinted = (widget: PDFWidgetAnnotation): boolean =>
-  widget.hasFlag(AnnotationFlags.Print) && !widget.hasFlag(AnnotationFlags.Hidden);
+  widget.hasFlag(AnnotationFlags.Print) && !isHidden(widget);
 
 /** The page of each widget, counted from 1. */
 export function pageFinder(document: PDFDocument): (widget: PDFWidgetAnnotation) => number | undefined {

@@ -40,7 +40,7 @@ export async function newDocument(title: string): Promise<PDFDocument> {
 
 export function paperHeading({ id, title, forName }: PrintPaper, press: Press): string {
   const paper = title.includes(id) ? title : `${title} (${id})`;
-  return forName ? `${paper}: ${printableOrLine(forName, press)}` : paper;
+  return forName ? `${paper} – ${printableOrLine(forName, press)}` : paper;
 }
 
 export function numberPages(writer: PageWriter, { words }: Press, date: string): void {

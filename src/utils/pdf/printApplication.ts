@@ -3,7 +3,7 @@ import type { FilledBox } from '../../interfaces/filledPaper';
 import type { BoxNote, PrintJob, PrintPaper, PrintResult } from '../../interfaces/printing';
 import { answerSheet } from './answerSheet';
 import { boxWriter } from './fillForm';
-import { flatten } from './flatten';
+import { flatten, hideScreenOnlyLayers } from './flatten';
 import { openForm, save } from './formFields';
 import { addOverflowPage } from './overflowPage';
 import { describe, gapsIn, newDocument, type Press } from './press';
@@ -58,6 +58,7 @@ export async function printApplication(
     onProgress((index + 1) / (job.papers.length + 1));
   }
 
+  hideScreenOnlyLayers(together);
   return {
     answerSheet: { name: files.answerSheet, bytes: await answerSheet(job, notes, press) },
     forms,
