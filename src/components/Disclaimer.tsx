@@ -17,13 +17,14 @@ export function Disclaimer() {
     }),
   );
   return (
-    <>
+    // Focusable, so that a keyboard can scroll a page that has no control.
+    <article className="stack" tabIndex={0} aria-label={t('disclaimer.title')}>
       <ReadAloud text={() => parts.map(({ heading, text }) => `${heading}\n${text}`).join('\n')} />
       {parts.map(({ heading, text }) => (
         <Block key={heading} title={heading}>
           <Prose text={text} />
         </Block>
       ))}
-    </>
+    </article>
   );
 }

@@ -22,7 +22,8 @@ ion-header {
 ion-header .page-bar {
   padding: 0 8px;
   border-bottom: 1px solid var(--rule);
-  font-size: min(1rem, 5.5vw, 24px);
+  font-size: min(1rem, 4.7vw, 24px);
+  overflow-wrap: normal;
 }
 
 ion-footer {
@@ -243,6 +244,7 @@ ion-toast.app-toast::part(button) {
 
 .wordmark {
   padding-inline-start: 18px;
+  hyphens: none;
   font: 700 1.25em var(--serif);
   white-space: nowrap;
 }
@@ -260,4 +262,9 @@ ion-toast.app-toast::part(button) {
 .facts dt {
   color: var(--pencil);
   font-size: 0.875rem;
+}
+
+ion-header .button {
+  min-width: min-content;
+  padding-inline: 4px;
 }

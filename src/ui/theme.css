@@ -70,15 +70,17 @@ h2 {
   font-family: var(--serif);
   font-weight: 700;
   line-height: 1.22;
+  hyphens: auto;
+  hyphenate-limit-chars: 14 4 4;
 }
 
 h1 {
-  font-size: min(1.5rem, 12vw);
+  font-size: min(1.5rem, 11vw);
   outline: none;
 }
 
 h2 {
-  font-size: 1.2rem;
+  font-size: min(1.2rem, 10.5vw);
 }
 
 h3 {

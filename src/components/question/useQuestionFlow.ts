@@ -31,7 +31,11 @@ export interface Flow {
 }
 
 const focusFirstError = () =>
-  requestAnimationFrame(() => document.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus());
+  requestAnimationFrame(() => {
+    const input = document.querySelector<HTMLElement>('[aria-invalid="true"]');
+    input?.focus();
+    input?.closest('.field')?.querySelector('[role="alert"]')?.scrollIntoView({ block: 'nearest' });
+  });
 
 /** Next, Back and leaving, each of which saves first and stays on the screen if that fails. */
 export function useQuestionFlow(flow: Flow) {
