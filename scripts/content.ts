@@ -6,6 +6,7 @@ import { boxValues, runHousehold } from '../tests/support/households';
 import { checkFiles } from './content/checkFiles';
 import { checkForm, formIdsIn } from './content/checkForm';
 import { checkRun, runAll, unreached } from './content/checkHouseholds';
+import { coverageRows } from './content/coverage';
 import { contentFiles } from './content/diskContent';
 
 async function printHousehold(id: string, formId: string): Promise<string[]> {
@@ -38,7 +39,11 @@ async function checkForms(formIds: string[]): Promise<string[]> {
   return problems;
 }
 
-const { values, positionals } = parseArgs({ allowPositionals: true, options: { household: { type: 'string' } } });
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { household: { type: 'string' }, coverage: { type: 'boolean' } },
+});
+if (values.coverage) console.log((await coverageRows()).join('\n'));
 const problems = values.household
   ? await printHousehold(values.household, positionals[0] ?? '')
   : await checkForms(positionals.length > 0 ? positionals : formIdsIn(contentFiles));
