@@ -33,8 +33,10 @@ export async function startApp(container: HTMLElement): Promise<void> {
     if (now.settings.language === before.settings.language) return;
     followLanguage().catch(() => toast(currentWording.getState().t('links.offline')));
   });
-  // Another window of the web app has written.
-  window.addEventListener('storage', () => void userData.load().catch(() => undefined));
+  // Another window of the web app has written, perhaps while this page waited in the browser's history.
+  const loadAgain = () => void userData.load().catch(() => undefined);
+  window.addEventListener('storage', loadAgain);
+  window.addEventListener('pageshow', ({ persisted }) => persisted && loadAgain());
 
   // What must still work if the connection drops before the web app is kept for offline use.
   setTimeout(() => void Promise.allSettled([loadOverlays(), loadPacks(['info', 'glossary'])]), 50);

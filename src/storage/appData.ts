@@ -4,9 +4,7 @@ import { usualTarget } from '../utils/text/webTranslator';
 import type { Edits } from '../utils/form/edits';
 import { deviceStore } from './deviceStore';
 import { createUserData } from './userData';
-import type { Exclusively } from './writeQueue';
-
-const acrossTabs: Exclusively = async (task) => await navigator.locks.request('antragshilfe', task);
+import { createWindowLock } from './windowLock';
 
 export const userData = createUserData(
   deviceStore,
@@ -21,7 +19,7 @@ export const userData = createUserData(
     textSize: 100,
     reduceMotion: false,
   },
-  isPhone ? undefined : acrossTabs,
+  isPhone ? undefined : createWindowLock(),
 );
 
 /** Text that could not be stored when its screen was left, by draft and screen. It is in memory only. */

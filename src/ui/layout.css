@@ -39,6 +39,8 @@ ion-footer .page-bar {
 
 ion-footer .page-alarm {
   display: block;
+  max-height: 40vh;
+  overflow-y: auto;
   padding-bottom: 0;
 }
 

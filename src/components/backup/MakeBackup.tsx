@@ -28,19 +28,19 @@ function Contents({ drafts }: Pick<Props, 'drafts'>) {
 /** Sharing takes a tap of its own, since a browser blocks a download that starts long after one. */
 function ShareBackup({ file, drafts, parent }: Props & { file: ExportFile }) {
   const { t } = useWording();
-  const sharing = useBackupTask();
+  const sharing = useBackupTask<{ hasLeft: boolean }>();
   return (
     <BackupStep
       title={t('backup.make')}
       subject="share"
       parent={parent}
       action={t('backup.share')}
-      onAction={() => sharing.run(() => shareFiles([file]).then(() => file))}
+      onAction={() => sharing.run(async () => ({ hasLeft: await shareFiles([file]) }))}
       isBusy={sharing.isBusy}
       failure={sharing.message}
     >
       <Contents drafts={drafts} />
-      <Notice title={sharing.result ? undefined : t('backup.ready')}>
+      <Notice title={sharing.result?.hasLeft ? undefined : t('backup.ready')}>
         <bdi>{file.name}</bdi>
       </Notice>
       <p>{t('backup.keepSafe')}</p>

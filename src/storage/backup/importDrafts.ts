@@ -45,6 +45,7 @@ export async function importDrafts(
   incoming: DraftWithAnswers[],
   copyTitle: (title: string) => string,
 ): Promise<number> {
+  await data.load();
   const arrivals = (await planImport(data, incoming)).filter(({ fate }) => fate !== 'same');
   const taken = data.state.getState().drafts.map(({ title }) => title);
   const added = arrivals.map(({ fate, draft, answers }) =>

@@ -26,7 +26,7 @@ export async function removeExportedFiles(): Promise<void> {
   }
 }
 
-async function openShareSheet(files: ExportFile[]): Promise<void> {
+async function openShareSheet(files: ExportFile[]): Promise<boolean> {
   await removeExportedFiles();
   const uris: string[] = [];
   for (const { name, bytes } of files) {
@@ -36,8 +36,10 @@ async function openShareSheet(files: ExportFile[]): Promise<void> {
   }
   try {
     await Share.share({ files: uris });
+    return true;
   } catch (error) {
     if ((error as Error).message !== 'Share canceled') throw error;
+    return false;
   }
 }
 
@@ -50,7 +52,7 @@ async function downloadInBrowser(files: ExportFile[]): Promise<void> {
   }
 }
 
-/** The share sheet on a phone, where closing it is no error, and a download on the web. */
-export function shareFiles(files: ExportFile[]): Promise<void> {
-  return isPhone ? openShareSheet(files) : downloadInBrowser(files);
+/** The share sheet on a phone, where closing it gives false and is no error, and a download on the web. */
+export function shareFiles(files: ExportFile[]): Promise<boolean> {
+  return isPhone ? openShareSheet(files) : downloadInBrowser(files).then(() => true);
 }

@@ -1,0 +1,228 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { everyDraft, failCalls, memoryStore, startOn, windowLock } from '../../tests/support/memoryStore';
+import { ask, templateOf } from '../../tests/support/templates';
+import { markComplete, saveAnswers, startDraft } from './draftActions';
+import { MAX_DRAFTS } from './userData';
+
+const template = templateOf([ask('name', 'text'), ask('town', 'text', { required: false })]);
+const say = (questionId, value) => [{ questionId, reply: { value } }];
+
+let store, data, id;
+const save = (questionId, value, through = data) => saveAnswers(through, id, template, say(questionId, value));
+const titles = (of) => of.state.getState().drafts.map(({ title }) => title);
+const valuesAfterRestart = async () =>
+  (await everyDraft(await startOn(store))).map(({ answers }) => answers.map(({ value }) => value));
+const keysWith = (text) => [...store.values.keys()].filter((key) => key.includes(text));
+const cutOff = (key) => store.values.set(key, store.values.get(key).slice(0, -1)).get(key);
+
+beforeEach(async () => {
+  vi.spyOn(console, 'warn').mockClear().mockReturnValue(undefined);
+  store = memoryStore();
+  data = await startOn(store);
+  id = await startDraft(data, template, 'First', say('name', 'Olena'));
+  store.writes.length = 0;
+});
+
+describe('saving', () => {
+  it('writes the answers before the list, and nothing when nothing changed', async () => {
+    await save('town', 'Leipzig');
+    await save('town', 'Leipzig');
+    await startOn(store);
+    expect(store.writes[0]).toBe(`set answers:${id}`);
+    expect(store.writes.slice(1).filter((call) => !call.startsWith('set drafts'))).toEqual([]);
+    expect(store.writes.length).toBeLessThanOrEqual(3);
+  });
+
+  it('writes nothing at a first start', async () => {
+    const fresh = memoryStore();
+    await startOn(fresh);
+    expect(fresh.writes).toEqual([]);
+  });
+
+  it('keeps both of two saves that overlap', async () => {
+    await Promise.all([save('name', 'Mariana'), save('town', 'Leipzig')]);
+    expect(await valuesAfterRestart()).toEqual([['Mariana', 'Leipzig']]);
+  });
+
+  it('does not trust a write that was reported as failed', async () => {
+    const mend = failCalls(store, /^set answers/, { landed: true });
+    await expect(save('name', 'Mistake')).rejects.toThrow();
+    mend();
+    await save('name', 'Olena');
+    expect(await valuesAfterRestart()).toEqual([['Olena']]);
+  });
+
+  it('reopens a complete draft before an answer changes', async () => {
+    await markComplete(data, id, template);
+    failCalls(store, /^set answers/, { landed: true });
+    await expect(save('name', 'Mariana')).rejects.toThrow();
+    expect(store.json('drafts')[0].status).toBe('draft');
+  });
+
+  it('refuses to complete a draft with an open question', async () => {
+    await saveAnswers(data, id, template, [{ questionId: 'name' }]);
+    await expect(markComplete(data, id, template)).rejects.toMatchObject({ reason: 'incomplete' });
+  });
+
+  it('refuses a draft beyond the limit, and an id that exists', async () => {
+    const [{ draft }] = await everyDraft(data);
+    await expect(data.addDrafts([{ draft, answers: [] }])).rejects.toThrow();
+    const more = Array.from({ length: MAX_DRAFTS - 1 }, (_, n) => ({ draft: { ...draft, id: `d${n}` }, answers: [] }));
+    await data.addDrafts(more);
+    await expect(startDraft(data, template, 'Too many')).rejects.toMatchObject({ reason: 'tooManyDrafts' });
+    const stored = await valuesAfterRestart();
+    expect([stored.length, stored[0]]).toEqual([MAX_DRAFTS, ['Olena']]);
+  });
+});
+
+describe('deleting', () => {
+  it('leaves the draft whole when the store fails', async () => {
+    const mend = failCalls(store, /^set /);
+    await expect(data.deleteDraft(id)).rejects.toThrow();
+    mend();
+    expect(await valuesAfterRestart()).toEqual([['Olena']]);
+  });
+
+  it('finishes at the next start what it could not remove', async () => {
+    const mend = failCalls(store, /^remove /);
+    await data.deleteDraft(id);
+    mend();
+    await startOn(store);
+    expect([...keysWith(id), ...keysWith('inTransit')]).toEqual([]);
+  });
+
+  it('takes along what was set aside of the answers', async () => {
+    cutOff(`answers:${id}`);
+    data = await startOn(store);
+    await data.openDraft(id);
+    await data.deleteDraft(id);
+    expect(keysWith(id)).toEqual([]);
+  });
+
+  it.each([
+    ['a sound list', () => undefined],
+    ['a list without its copy', () => store.values.delete('drafts:lastGood')],
+    ['a damaged list', () => cutOff('drafts')],
+  ])('makes room in a full store with %s', async (_, prepare) => {
+    const large = await startDraft(data, template, 'Large', [
+      ...say('name', 'x'.repeat(500)),
+      ...say('town', 'y'.repeat(500)),
+    ]);
+    prepare();
+    store.fill();
+    data = await startOn(store);
+    await expect(save('town', 'Leipzig')).rejects.toMatchObject({ name: 'QuotaExceededError' });
+    await data.deleteDraft(large);
+    await save('town', 'Leipzig');
+    expect(await valuesAfterRestart()).toEqual([['Olena', 'Leipzig']]);
+    expect(keysWith(large)).toEqual([]);
+  });
+
+  it('leaves nothing after Delete all data, whatever saves wait before or after it', async () => {
+    await Promise.allSettled([save('town', 'Leipzig'), data.deleteAll(), save('town', 'Halle')]);
+    expect(store.values.size).toBe(0);
+    expect(data.state.getState()).toMatchObject({ drafts: [], open: undefined });
+  });
+});
+
+describe('damage', () => {
+  it('restores a cut-off list from its copy, sets it aside, and logs only its key', async () => {
+    const raw = cutOff('drafts');
+    data = await startOn(store);
+    await startDraft(data, template, 'Second');
+    expect(titles(await startOn(store))).toEqual(['First', 'Second']);
+    expect(keysWith('setAside:drafts:').map((key) => store.values.get(key))).toEqual([raw]);
+    expect(console.warn.mock.calls).toEqual([['The stored value "drafts" is damaged and was set aside.']]);
+  });
+
+  it('makes the copy at the start if there is none', async () => {
+    store.values.delete('drafts:lastGood');
+    await startOn(store);
+    cutOff('drafts');
+    expect(titles(await startOn(store))).toEqual(['First']);
+  });
+
+  it('never restores a draft that could not be added', async () => {
+    const mend = failCalls(store, /^set drafts$/);
+    await expect(startDraft(data, template, 'Second')).rejects.toThrow();
+    mend();
+    cutOff('drafts');
+    expect(titles(await startOn(store))).toEqual(['First']);
+  });
+
+  it('keeps the answers when both lists are lost', async () => {
+    ['drafts', 'drafts:lastGood'].forEach(cutOff);
+    await startDraft(await startOn(store), template, 'Second');
+    expect(store.values.get(`answers:${id}`)).toContain('Olena');
+  });
+
+  it('keeps good answers beside a bad one', async () => {
+    store.values.set(`answers:${id}`, JSON.stringify([null, ...store.json(`answers:${id}`), { value: 5 }]));
+    expect(await valuesAfterRestart()).toEqual([['Olena']]);
+  });
+
+  it('overwrites nothing that it could not set aside', async () => {
+    const raw = cutOff(`answers:${id}`);
+    failCalls(store, /^set setAside/);
+    await expect(save('town', 'Leipzig', await startOn(store))).rejects.toThrow();
+    expect(store.values.get(`answers:${id}`)).toBe(raw);
+  });
+
+  it('sets a value aside once, however often its replacement fails', async () => {
+    cutOff(`answers:${id}`);
+    failCalls(store, /^set answers/);
+    data = await startOn(store);
+    await Promise.allSettled([data.openDraft(id), save('town', 'Leipzig'), data.openDraft(id)]);
+    expect([keysWith('setAside').length, data.state.getState().damage.length]).toEqual([1, 1]);
+  });
+
+  it.each(['formatVersion', 'drafts', 'answers'])('takes a failed read of %s for an error', async (key) => {
+    const mend = failCalls(store, new RegExp(`^get ${key}`));
+    await expect(startOn(store).then((again) => save('town', 'Leipzig', again))).rejects.toThrow('I/O error');
+    expect(store.writes).toEqual([]);
+    mend();
+    expect(await valuesAfterRestart()).toEqual([['Olena']]);
+  });
+});
+
+describe('two windows', () => {
+  let other;
+  beforeEach(async () => {
+    const lock = windowLock();
+    [data, other] = [await startOn(store, lock), await startOn(store, lock)];
+    await other.openDraft(id);
+  });
+
+  it('keep each other’s answers and drafts, and show them', async () => {
+    await Promise.all([save('town', 'Leipzig', other), save('name', 'Mariana'), startDraft(data, template, 'Second')]);
+    await other.load();
+    expect(other.state.getState().open.answers.get('').get('name').value).toBe('Mariana');
+    expect(await valuesAfterRestart()).toEqual([['Mariana', 'Leipzig'], []]);
+  });
+
+  it('never bring a deleted draft back', async () => {
+    await data.deleteDraft(id);
+    await expect(save('town', 'Leipzig', other)).rejects.toMatchObject({ reason: 'draftGone' });
+    expect([keysWith(id), other.state.getState().open]).toEqual([[], undefined]);
+  });
+
+  it('restore in one what the other has deleted', async () => {
+    const backup = await everyDraft(other);
+    await data.deleteDraft(id);
+    await other.addDrafts(backup);
+    expect(await valuesAfterRestart()).toEqual([['Olena']]);
+  });
+
+  it('leave alone a draft whose last write has not arrived yet', async () => {
+    store.values.set('inTransit', '["arriving"]').set('answers:arriving', '[]');
+    await other.load();
+    expect(keysWith('arriving')).toHaveLength(1);
+  });
+
+  it('stop writing once a newer version has', async () => {
+    store.values.set('formatVersion', '2').set('drafts', '{"new":"shape"}');
+    const attempts = [save('town', 'Leipzig'), data.deleteDraft(id), data.updateSettings({}), startOn(store)];
+    for (const { reason } of await Promise.allSettled(attempts)) expect(reason.reason).toBe('newerFormat');
+    expect(store.writes).toEqual([]);
+  });
+});

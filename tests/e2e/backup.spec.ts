@@ -1,0 +1,175 @@
+import { readFileSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { encryptBackup } from '../../src/storage/backup/encryption';
+import {
+  alert,
+  button,
+  heading,
+  householdDraft,
+  mainAction,
+  openApp,
+  stored,
+  storedDraft,
+  storedValues,
+  toast,
+} from './support/app';
+import { choose, download, lock, openBackupPage, password, PASSWORD, unlock } from './support/backup';
+import { platforms } from './support/phone';
+import { openPhoneApp } from './support/phoneApp';
+import { fillQuota, storedKeys } from './support/storage';
+
+const QUICK = 2;
+
+const asStored = (value) => JSON.parse(JSON.stringify(value));
+const fileOf = async (drafts) => Buffer.from(await encryptBackup(drafts, PASSWORD, QUICK));
+const named = (id, firstName) => storedDraft('kindergeld', { id, title: id }, [['firstName', firstName, 'applicant']]);
+const twoHouseholds = () =>
+  Promise.all([
+    householdDraft('couple-two-children', 'jobcenter-first', { title: 'Familie <b>Yıldız</b>', status: 'complete' }),
+    householdDraft('widow', 'grundsicherung', { title: 'Mutter' }),
+  ]);
+
+async function expectAccessible(page) {
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+}
+
+test('export, Delete all data and import restore every draft exactly', async ({ page }) => {
+  const drafts = await twoHouseholds();
+  await openApp(page, { drafts });
+  await openBackupPage(page);
+  await expect(heading(page)).toHaveText('Backup file');
+  await expectAccessible(page);
+  await button(page, 'Make a backup file').click();
+  await expect(page.getByText('Drafts in the file: 2')).toBeVisible();
+  await expectAccessible(page);
+  await lock(page);
+  const file = await download(page);
+
+  await page.goto('/settings');
+  await button(page, 'Delete all data').click();
+  await button(alert(page), 'Continue').click();
+  await button(alert(page), 'Delete').click();
+  await button(page, 'I understand').click();
+  await openBackupPage(page);
+  await expect(button(page, 'Make a backup file')).toBeHidden();
+  await unlock(page, file, `${PASSWORD.normalize('NFD')} `);
+  await expect(page.getByRole('listitem')).toContainText(['Familie <b>Yıldız</b>', 'Mutter'], { timeout: 30_000 });
+  await expectAccessible(page);
+  expect(await stored(page, 'drafts')).toBeNull();
+
+  await button(page, 'Add drafts').click();
+  await expect(toast(page)).toContainText('Drafts added: 2');
+  await expect(page.locator('[data-draft-id]')).toHaveCount(2);
+  expect(await stored(page, 'drafts')).toEqual(asStored(drafts.map(({ draft }) => draft)));
+  for (const { draft, answers } of drafts) expect(await stored(page, `answers:${draft.id}`)).toEqual(asStored(answers));
+});
+
+test('a Summary saves its own draft alone, behind a password typed twice', async ({ page }) => {
+  await openApp(page, { drafts: [await named('A', 'Olena'), await named('B', 'Omar')], path: '/draft/B/summary' });
+  await button(page, 'Save as a backup file').click();
+  await password(page).fill('short');
+  await mainAction(page).click();
+  await expect(page.getByRole('alert')).toHaveText('Use at least 10 characters.');
+  await password(page).fill(PASSWORD);
+  await password(page).press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('The two passwords are not the same.');
+  await expect(password(page)).toHaveAttribute('type', 'password');
+  await page.getByLabel('Show password').check();
+  await expect(password(page)).toHaveAttribute('type', 'text');
+  await lock(page);
+  const file = await download(page);
+  await button(page, 'Back').click();
+  await expect(heading(page)).toHaveText('Summary');
+
+  await page.goto('/backup');
+  await unlock(page, file);
+  await expect(page.getByRole('listitem')).toHaveText([/^B.*Already on this device/], { timeout: 30_000 });
+  await expect(mainAction(page)).toHaveText('Go to Home');
+});
+
+test('an import overwrites nothing', async ({ page }) => {
+  await openApp(page, { drafts: [await named('A', 'Olena'), await named('B', 'Omar')], path: '/backup' });
+  await unlock(page, await fileOf([await named('A', 'Olena'), await named('B', 'Umar'), await named('C', 'Mia')]));
+  await expect(page.getByRole('listitem')).toContainText(['Already on', 'Both will be kept', 'Will be added']);
+  await button(page, 'Add drafts').dblclick();
+  await expect(page.locator('[data-draft-id]')).toHaveCount(4);
+  const names = (await stored(page, 'drafts')).map(
+    async ({ id, title }) => `${title}: ${(await stored(page, `answers:${id}`))[0].value}`,
+  );
+  expect(await Promise.all(names)).toEqual(['A: Olena', 'B: Omar', 'B (copy): Umar', 'C: Mia']);
+});
+
+test('an import that does not fit adds nothing', async ({ page }) => {
+  await openApp(page, { values: { ...storedValues(), formatVersion: '1' }, path: '/backup' });
+  await fillQuota(page, 2000);
+  const before = await storedKeys(page);
+  await unlock(page, await fileOf([await named('A', 'Olena'), ...(await twoHouseholds())]));
+  await button(page, 'Add drafts').click();
+  await expect(page.getByRole('alert')).toContainText('The storage is full');
+  expect(await stored(page, 'drafts')).toEqual([]);
+  expect((await storedKeys(page)).filter((key) => !before.includes(key))).not.toContainEqual(
+    expect.stringMatching(/^answers/),
+  );
+});
+
+test('each bad file gets its own message', async ({ page }) => {
+  const file = await fileOf([await named('A', 'Olena')]);
+  const message = page.getByRole('alert');
+  await openApp(page, { path: '/backup' });
+
+  await choose(page, Buffer.from('%PDF-1.7'));
+  await expect(message).toContainText('not a backup file');
+  await choose(page, Buffer.concat([file, Buffer.alloc(20_000_000)]));
+  await expect(message).toContainText('at most 20 MB');
+  await choose(page, Buffer.from(file.toString('latin1').replace(` ${QUICK}\n`, ' 30\n'), 'latin1'));
+  await expect(message).toContainText('not a backup file');
+  await unlock(page, file.subarray(0, -1));
+  await expect(message).toContainText('incomplete or damaged');
+  await button(page, 'Back').click();
+  await unlock(page, readFileSync('tests/fixtures/newer-format.age'));
+  await expect(message).toContainText('newer version');
+  await button(page, 'Back').click();
+
+  await unlock(page, file, 'Grüne Tür am Hof');
+  await expect(message).toContainText('This password does not fit');
+  await password(page).fill(PASSWORD);
+  await password(page).press('Enter');
+  await expect(heading(page)).toHaveText('Drafts in the file: 1');
+});
+
+for (const platform of platforms) {
+  test(`on ${platform}, a file is shared only on a tap and opens on a new phone`, async ({ page, context }) => {
+    const drafts = await twoHouseholds();
+    const old = await openPhoneApp(page, platform);
+    for (const [key, value] of Object.entries(storedValues(drafts))) old.preferences.set(key, value);
+    await old.launch();
+    await openBackupPage(page);
+    await button(page, 'Make a backup file').click();
+    await lock(page);
+    expect([old.shared, old.files.size]).toEqual([[], 0]);
+    const mend = old.fail('Filesystem.writeFile');
+    await button(page, 'Save or send the file').click();
+    await expect(page.getByRole('alert')).toContainText('That did not work');
+    mend();
+    old.cancelsShare = true;
+    await button(page, 'Save or send the file').click();
+    await expect.poll(() => old.callsTo('Share.share').length).toBe(1);
+    await expect(mainAction(page)).toHaveText('Save or send the file');
+    await expect(page.getByText('not yet saved')).toBeVisible();
+    old.cancelsShare = false;
+    await button(page, 'Save or send the file').click();
+    await expect.poll(() => old.shared.length).toBe(1);
+
+    const newPage = await context.newPage();
+    const phone = await openPhoneApp(newPage, platform);
+    await openBackupPage(newPage);
+    await unlock(newPage, old.shared[0][0].bytes);
+    await button(newPage, 'Add drafts').click({ timeout: 30_000 });
+    await expect(newPage.locator('[data-draft-id]')).toHaveCount(2);
+    await phone.launch();
+    await button(newPage, /^Familie/).click();
+    await expect(newPage.getByText('100 % · Complete')).toBeVisible();
+    expect(phone.preferences.get(`answers:${drafts[0].draft.id}`)).toMatch(/^sealed1:/);
+  });
+}

@@ -1,0 +1,137 @@
+import { isDeepStrictEqual } from 'node:util';
+import { decodeBackup, encodeBackup } from '../../src/storage/backup/format';
+import { importDrafts } from '../../src/storage/backup/importDrafts';
+import { acceptTemplateUpdate, markComplete, saveAnswers, startDraft } from '../../src/storage/draftActions';
+import { evaluate } from '../../src/utils/form/evaluate';
+import { screenAfter, screenBefore, screenIndexOf } from '../../src/utils/form/navigation';
+import { positionOf } from '../../src/utils/form/scope';
+import { EVERYTHING, takenAnswers } from '../../src/utils/takeOver/choice';
+import { offerOf } from '../../src/utils/takeOver/offer';
+import { TODAY } from '../support/households';
+import { changesOf, form, noteOf, othersIn, takenFrom, visibleKeys, withAnswers } from './model';
+
+// An action gives `run`, what the user does, and `after`, the model once that is acknowledged; or nothing if it does
+// not apply. `between` lists the states in which a failure may leave the model, besides before and after.
+
+const MOST_DRAFTS = 5;
+
+const changed = ({ model, draft }, fields) => model.map((one) => (one === draft ? { ...one, ...fields } : one));
+
+function save(world, values, route = screenAfter) {
+  const { data, id, draft, version } = world;
+  const answers = withAnswers(draft.answers, values);
+  const isOpen = visibleKeys(answers, version).some((key) => !(key in answers));
+  const isComplete = draft.isComplete && !isOpen && isDeepStrictEqual(answers, draft.answers);
+  const changes = changesOf(values);
+  const move = (interview) => {
+    const screen = route(interview, screenIndexOf(interview, changes[0]));
+    return screen && positionOf(screen.steps[0]);
+  };
+  return {
+    run: () => saveAnswers(data, id, form(version), changes, move),
+    after: changed(world, { answers, isComplete }),
+    between: [changed(world, { isComplete: false })],
+  };
+}
+
+function replyTo({ draft, pick, unique }, key) {
+  if (key === '/people') return draft.answers[key] ?? 'none';
+  return /works|rents|sublets/.test(key) ? pick(['yes', 'yes', 'no']) : unique();
+}
+
+function answer(world, route) {
+  const visible = visibleKeys(world.draft.answers, world.version);
+  const open = visible.filter((key) => !(key in world.draft.answers));
+  const key = world.pick(open.length > 0 && !route ? open : visible);
+  return save(world, { [key]: replyTo(world, key) }, route);
+}
+
+function start({ data, model, version, unique }, answers, changes = async () => []) {
+  const title = unique();
+  if (model.length >= MOST_DRAFTS) return;
+  return {
+    run: async () => startDraft(data, form(version), title, await changes()),
+    after: [...model, { title, version, isComplete: false, answers }],
+  };
+}
+
+export const onAnyState = {
+  start: (world) => start(world, {}),
+  import({ data, stored, model, backup, unique }) {
+    const suffix = unique();
+    const isSame = (one, other) => isDeepStrictEqual({ ...one, title: '' }, { ...other, title: '' });
+    const added = backup.stored.flatMap(({ draft }, index) => {
+      const incoming = backup.model[index];
+      if (!stored.some((here) => here.draft.id === draft.id)) return incoming;
+      const isTwin = (here, at) =>
+        (here.draft.id === draft.id || here.draft.createdAt === draft.createdAt) && isSame(model[at], incoming);
+      return stored.some(isTwin) ? [] : { ...incoming, title: `${incoming.title} ${suffix}` };
+    });
+    if (added.length === 0 || model.length >= MOST_DRAFTS) return;
+    const file = encodeBackup(backup.stored);
+    return {
+      run: () => importDrafts(data, decodeBackup(file), (title) => `${title} ${suffix}`),
+      after: [...model, ...added],
+    };
+  },
+  changeSettings: ({ data, model, unique }) => ({
+    run: () => data.updateSettings({ language: unique() }),
+    after: model,
+  }),
+  deleteAll: ({ data, pick }) => pick([true, false, false, false]) && { run: () => data.deleteAll(), after: [] },
+};
+
+export const onADraft = {
+  answer: (world) => answer(world),
+  answerMore: (world) => answer(world),
+  answerAll(world) {
+    const keys = visibleKeys(world.draft.answers, world.version).filter((key) => !(key in world.draft.answers));
+    return keys.length > 0 && save(world, Object.fromEntries(keys.map((key) => [key, replyTo(world, key)])));
+  },
+  goBack: (world) => answer(world, screenBefore),
+  empty: (world) => save(world, { [world.pick(visibleKeys(world.draft.answers, world.version))]: undefined }),
+  addPerson: (world) =>
+    save(world, { '/people': [...othersIn(world.draft.answers), `p${world.unique().slice(1, -1)}`].join() }),
+  removePerson(world) {
+    const others = othersIn(world.draft.answers);
+    const gone = world.pick(others);
+    return gone && save(world, { '/people': others.filter((id) => id !== gone).join() || 'none' });
+  },
+  takeOver(world) {
+    const { data, id, draft, version } = world;
+    return start(world, takenFrom(draft.answers, version), async () => {
+      const source = evaluate(form(version), await data.readAnswers(id), TODAY);
+      return takenAnswers(offerOf(source, form(version)), EVERYTHING);
+    });
+  },
+  markComplete: (world) =>
+    visibleKeys(world.draft.answers, world.version).every((key) => key in world.draft.answers) && {
+      run: () => markComplete(world.data, world.id, form(world.version)),
+      after: changed(world, { isComplete: true }),
+    },
+  acceptUpdate(world) {
+    const { data, id, draft, version } = world;
+    if (draft.version === version) return;
+    const dropped = Object.keys(draft.answers).filter(
+      (key) => key.startsWith('/note') && key !== `/${noteOf(version)}`,
+    );
+    const answers = withAnswers(draft.answers, Object.fromEntries(dropped.map((key) => [key, undefined])));
+    return {
+      run: () => acceptTemplateUpdate(data, id, form(version)),
+      after: changed(world, {
+        answers,
+        version,
+        isComplete: draft.isComplete && visibleKeys(answers, version).every((key) => key in answers),
+      }),
+      between: [changed(world, { isComplete: false }), changed(world, { answers, isComplete: false })],
+    };
+  },
+  rename(world) {
+    const title = world.unique();
+    return { run: () => world.data.updateDraft(world.id, { title }), after: changed(world, { title }) };
+  },
+  delete: ({ data, id, model, draft }) => ({
+    run: () => data.deleteDraft(id),
+    after: model.filter((one) => one !== draft),
+  }),
+};

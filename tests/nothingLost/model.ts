@@ -1,0 +1,94 @@
+import { ask, templateOf, when } from '../support/templates';
+
+// What a draft should hold and show, worked out without the app's engine. Answers are by `entryId/questionId`.
+
+const PERSONAL = ['name', 'works', 'employer'];
+export const noteOf = (version) => `note${version}`;
+
+/** Each version drops the note of the one before, and asks for a new one. */
+const formOf = (version) => ({
+  ...templateOf(
+    [ask('people', 'list', { includesApplicant: true, takeOver: true })],
+    {
+      forEach: 'people',
+      questions: [
+        ask('name', 'text', { takeOver: true }),
+        ask('works', 'yesno'),
+        ask('employer', 'text', { showIf: when('works') }),
+      ],
+    },
+    [
+      ask('rents', 'yesno'),
+      ask('sublets', 'yesno', { showIf: when('rents') }),
+      ask('subtenant', 'text', { showIf: when('sublets') }),
+      ask('landlord', 'text', { showIf: when('rents'), takeOver: true }),
+      ask(noteOf(version), 'text'),
+    ],
+  ),
+  version,
+});
+const forms = [];
+export const form = (version) => (forms[version] ??= formOf(version));
+
+const paperOf = (id, questionIds, more) => ({
+  id,
+  boxes: questionIds.map((text) => ({ item: '1', caption: text, text })),
+  ...more,
+});
+/** No box has a condition of its own, so only the engine keeps hidden answers off these papers. */
+export const papers = (version) => [
+  paperOf('main', ['subtenant', 'landlord', noteOf(version)]),
+  paperOf('annex', ['name', 'employer'], { forEach: 'people' }),
+];
+
+export const othersIn = (answers) => (answers['/people'] ?? 'none').split(',').filter((id) => id !== 'none');
+
+export function visibleKeys(answers, version) {
+  const isYes = (key) => answers[key] === 'yes';
+  return [
+    '/people',
+    ...['applicant', ...othersIn(answers)].flatMap((id) => [
+      `${id}/name`,
+      `${id}/works`,
+      isYes(`${id}/works`) && `${id}/employer`,
+    ]),
+    '/rents',
+    isYes('/rents') && '/sublets',
+    isYes('/rents') && isYes('/sublets') && '/subtenant',
+    isYes('/rents') && '/landlord',
+    `/${noteOf(version)}`,
+  ].filter(Boolean);
+}
+
+/** An undefined value removes the answer. A person who leaves the list takes their answers along. */
+export function withAnswers(answers, values) {
+  const next = { ...answers, ...values };
+  for (const id of othersIn(answers).filter((one) => !othersIn(next).includes(one))) {
+    for (const questionId of PERSONAL) next[`${id}/${questionId}`] = undefined;
+  }
+  return Object.fromEntries(Object.entries(next).filter(([, value]) => value !== undefined));
+}
+
+export const takenFrom = (answers, version) =>
+  Object.fromEntries(
+    visibleKeys(answers, version)
+      .filter((key) => /\/(people|name|landlord)$/.test(key) && key in answers)
+      .map((key) => [key, answers[key]]),
+  );
+
+export const changesOf = (values) =>
+  Object.entries(values).map(([key, value]) => {
+    const [entryId, questionId] = key.split('/');
+    return { questionId, entryId: entryId || undefined, reply: value === undefined ? undefined : { value } };
+  });
+
+/** Stored drafts in the model's terms. */
+export const modelOf = (stored) =>
+  stored.map(({ draft, answers }) => ({
+    title: draft.title,
+    version: draft.templateVersion,
+    isComplete: draft.status === 'complete',
+    answers: Object.fromEntries(
+      answers.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value]),
+    ),
+  }));

@@ -1,0 +1,144 @@
+import { deepStrictEqual } from 'node:assert';
+import { isDeepStrictEqual } from 'node:util';
+import fc from 'fast-check';
+import { afterAll, expect, test, vi } from 'vitest';
+import { wordingFor } from '../../scripts/content/diskContent';
+import { indexAnswers } from '../../src/utils/form/answers';
+import { evaluate } from '../../src/utils/form/evaluate';
+import { selectCopyText } from '../../src/utils/form/summary';
+import { fillPapers } from '../../src/utils/papers/fillPapers';
+import { TODAY } from '../support/households';
+import { everyDraft, memoryStore, startOn, windowLock } from '../support/memoryStore';
+import { onADraft, onAnyState } from './actions';
+import { form, modelOf, papers, visibleKeys } from './model';
+
+const STEPS = 10_000;
+const WRITES = [
+  ...['formatVersion', 'settings', 'inTransit', 'answers', 'drafts:lastGood', 'drafts', 'setAside'].map(
+    (key) => `set ${key}`,
+  ),
+  ...['remove answers', 'remove inTransit', 'clear'],
+];
+/** A stop ends the app before or after a write. A failure rejects one write, which may have happened all the same. */
+const FAULTS = ['stop before', 'stop after', 'fail before', 'fail after'];
+const TYPED = /<\d+>/g;
+
+const german = await wordingFor('de', []);
+vi.spyOn(console, 'warn').mockReturnValue(undefined);
+vi.useFakeTimers({ toFake: ['Date'], now: new Date(TODAY) });
+afterAll(() => vi.useRealTimers());
+
+function seeded(seed) {
+  const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 30 * STEPS });
+  let count = 0;
+  return { pick: (items) => items[numbers.pop() % items.length], unique: () => `<${count++}>` };
+}
+
+/** Runs something while one of its writes may go wrong. Says whether it was acknowledged, and whether the app ended. */
+async function withFault(store, { pick }, met, run) {
+  const fault = pick([...FAULTS, 'full', 'none', 'none', 'none']);
+  let countdown = pick([0, 0, 1, 1, 2, 2, 3, 4, 5, 6]);
+  let [isHit, isStopped] = [fault === 'full', false];
+  if (fault === 'full') store.fill();
+  store.intercept = (call, perform) => {
+    if (isStopped) throw new Error('Stopped');
+    if (!FAULTS.includes(fault) || /^(get|keys)/.test(call) || countdown-- !== 0) return perform();
+    met.add(`${fault} ${call.replace(/(answers|setAside):.*/, '$1')}`);
+    [isHit, isStopped] = [true, fault.startsWith('stop')];
+    if (fault.endsWith('after')) perform();
+    throw new Error('I/O error');
+  };
+  const isAcknowledged = await run().then(
+    () => true,
+    (error) => (isHit ? false : Promise.reject(error)),
+  );
+  Object.assign(store, { quota: Infinity, intercept: (call, perform) => perform() });
+  return { isAcknowledged, isStopped };
+}
+
+function checkOutputs({ answers }, draft, version) {
+  const interview = evaluate(form(version), indexAnswers(answers), TODAY);
+  const typedIn = (text) => [...new Set(text.match(TYPED))].sort();
+  const visible = typedIn(
+    visibleKeys(draft.answers, version)
+      .map((key) => draft.answers[key])
+      .join(),
+  );
+  const boxes = fillPapers(interview, papers(version), german).flatMap((paper) => paper.boxes);
+  deepStrictEqual(typedIn(selectCopyText(interview, german)), visible);
+  deepStrictEqual(typedIn(boxes.map(({ value }) => value).join()), visible);
+}
+
+test.each([
+  ['a phone', 1, undefined],
+  ['two browser windows', 2, windowLock()],
+])(`${STEPS} random steps on %s lose nothing`, async (_, windowCount, lock) => {
+  const random = seeded(windowCount);
+  const { pick } = random;
+  const store = memoryStore();
+  const met = new Set();
+  const done = new Set();
+  const startAll = () => Promise.all(Array.from({ length: windowCount }, () => startOn(store, lock)));
+  let windows = await startAll();
+  let [stored, model, version] = [[], [], 1];
+  let backup = { stored, model };
+
+  /** What a start would find just now must be one of these states. It is tried on a copy, which it may tidy. */
+  async function expectOneOf(states, step) {
+    const copy = memoryStore(store.values);
+    stored = await everyDraft(await startOn(copy));
+    model = modelOf(stored);
+    if (!states.some((state) => isDeepStrictEqual(state, model))) expect(model, step).toEqual(states[0]);
+    const leftOver = [...copy.values.keys()].filter(
+      (key) =>
+        key === 'inTransit' || (key.startsWith('answers:') && !stored.some(({ draft }) => key.endsWith(draft.id))),
+    );
+    deepStrictEqual(leftOver, [], step);
+  }
+
+  async function restart() {
+    await withFault(store, random, met, () => startOn(store, lock));
+    windows = await startAll();
+  }
+
+  for (let step = 0; step < STEPS;) {
+    vi.advanceTimersByTime(1000);
+    const index = pick([...model.keys()]);
+    const actions = { ...onAnyState, ...(model.length > 0 && onADraft) };
+    const name = pick(Object.keys(actions));
+    const world = {
+      ...random,
+      data: pick(windows),
+      stored,
+      model,
+      backup,
+      version,
+      draft: model[index],
+      id: stored[index]?.draft.id,
+    };
+    const action = actions[name](world);
+    if (!action) continue;
+
+    const { isAcknowledged, isStopped } = await withFault(store, random, met, action.run);
+    const label = `step ${step++}: ${name}`;
+    if (isAcknowledged) done.add(name);
+    await expectOneOf(isAcknowledged ? [action.after] : [model, action.after, ...(action.between ?? [])], label);
+    if (model[index]) checkOutputs(stored[index], model[index], version);
+
+    const event = pick([...Array(30).keys(), 'export', 'export', 'newEdition', 'restart', 'cutOff']);
+    if (event === 'export') backup = { stored, model };
+    if (event === 'newEdition') version++;
+    if (!isStopped && event !== 'restart' && event !== 'cutOff') continue;
+    await restart();
+    if (event === 'cutOff' && model.length > 0) {
+      store.values.set('drafts', store.values.get('drafts').slice(0, -pick([1, 50, 200])));
+      await restart();
+    }
+    await expectOneOf([model], `${label}, then a restart`);
+  }
+
+  expect(FAULTS.flatMap((fault) => WRITES.map((write) => `${fault} ${write}`)).filter((one) => !met.has(one))).toEqual(
+    [],
+  );
+  expect([...done].sort()).toEqual(Object.keys({ ...onAnyState, ...onADraft }).sort());
+});
