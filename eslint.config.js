@@ -56,6 +56,15 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.pattern=/\\(\\?<[=!]/]', message: 'iOS 15 cannot parse a lookbehind.' },
+      ],
+    },
+  },
   layer('interfaces', ['src/interfaces/**'], capacitor, react),
   layer('utils', ['src/utils/**'], capacitor, react),
   layer('utils', ['src/utils/device/**'], react),

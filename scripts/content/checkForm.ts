@@ -12,7 +12,7 @@ export const formIdsIn = (files: ContentFiles): string[] =>
 
 /** Checks a form's references, their order, its German texts and its boxes. */
 export async function checkForm(files: ContentFiles, id: string): Promise<string[]> {
-  const content = createContentLoader(files);
+  const content = createContentLoader(() => files);
   const template = await content.template(id);
   const { t } = await wordingFor(GERMAN, template.library, content);
   const problems = new Set<string>();

@@ -11,7 +11,7 @@ import {
 import { leafBoxes } from './checkPaper';
 import { content } from './diskContent';
 
-export const householdsApplyingFor = (formId: string): string[] =>
+const householdsApplyingFor = (formId: string): string[] =>
   householdIds().filter((id) => readHousehold(id).applications?.[formId]);
 
 function wrongBoxes(run: HouseholdRun, key: string, expected: Record<string, string>): string[] {

@@ -17,7 +17,7 @@ export const contentFiles: ContentFiles = Object.fromEntries(
   jsonPathsIn(CONTENT_FOLDER).map((path) => [path, () => Promise.resolve(readJson(join(CONTENT_FOLDER, path)))]),
 );
 
-export const content = createContentLoader(contentFiles);
+export const content = createContentLoader(() => contentFiles);
 
 /** The interface texts and those of some packs, as the app would have them loaded. */
 export async function wordingFor(

@@ -13,6 +13,20 @@ function onKey(event: KeyboardEvent, term: GlossaryTerm): void {
   explain(term);
 }
 
+// Right-to-left text would show the groups of a phone number, or a minus sign, in reverse order.
+const FIGURES = /(\B-\d[\d,]*|\d[\d.]*(?:[ -](?:[A-Z] )?\d[\d.]*)*\d)/;
+
+const isolateFigures = (text: string) =>
+  text.split(FIGURES).map((part, index) =>
+    index % 2 && /[ -]/.test(part) ? (
+      <bdi key={index} dir="ltr">
+        {part}
+      </bdi>
+    ) : (
+      part
+    ),
+  );
+
 /** Bundled text whose glossary terms can be tapped. Needs the text pack `glossary`. */
 export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
   return markTerms(glossary, text).map(({ text: piece, term }) =>
@@ -30,7 +44,7 @@ export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
         {piece}
       </span>
     ) : (
-      piece
+      isolateFigures(piece)
     ),
   );
 });

@@ -5,7 +5,7 @@ import { loadPacks } from '../storage/texts';
 import { useLoaded } from './useLoaded';
 
 /** A template with its texts in the user's language. */
-export async function loadTemplate(id: string): Promise<FormTemplate> {
+async function loadTemplate(id: string): Promise<FormTemplate> {
   const { library = [] } = await content.file<TemplateFile>(`forms/${id}`);
   const [template] = await Promise.all([content.template(id), loadPacks(['glossary', ...library])]);
   return template;

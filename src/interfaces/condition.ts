@@ -31,7 +31,7 @@ export const listRefSchema = v.union([v.string(), v.array(v.string())]);
 
 const questionId = v.string();
 
-export const conditionSchema: v.GenericSchema<Condition> = v.lazy(() =>
+const conditionSchema: v.GenericSchema<Condition> = v.lazy(() =>
   v.union([
     v.strictObject({ questionId, equals: v.string() }),
     v.strictObject({ questionId, oneOf: v.array(v.string()) }),

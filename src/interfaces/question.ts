@@ -50,7 +50,6 @@ export const factSchema = v.strictObject({
   entryName: v.optional(v.array(v.string())),
 });
 export type FactDefinition = v.InferOutput<typeof factSchema>;
-export type QuestionType = FactDefinition['type'];
 
 /** What a template adds when it asks a fact. */
 export const askingSchema = v.strictObject({

@@ -3,7 +3,6 @@ import { conditionsSchema, repeatEntries, type Condition, type Repeat } from './
 import { askingSchema, factSchema, type Asking, type FactDefinition } from './question';
 
 export const BENEFITS = ['citizen', 'social', 'child'] as const;
-export type Benefit = (typeof BENEFITS)[number];
 
 /** Questions that share a condition, repeat together or, with `screen`, share one screen. */
 export interface Group<Item> extends Repeat {

@@ -13,8 +13,12 @@ export const glossary: GlossaryTerm[] = glossaryFile;
 
 export const sourceById = (id: string | undefined): Source | undefined => sources.find((source) => source.id === id);
 
-const files = directories.flatMap(([path, names, load]) =>
-  names.map((name, n) => [`${path}/${name}`, async () => (await load()).default[n]] as const),
+export const content = createContentLoader((prefix) =>
+  Object.fromEntries(
+    directories
+      .filter(([path]) => prefix.startsWith(path) || path.startsWith(prefix))
+      .flatMap(([path, names, load]) =>
+        names.map((name, n) => [`${path}/${name}`, async () => (await load()).default[n]]),
+      ),
+  ),
 );
-
-export const content = createContentLoader(Object.fromEntries(files));

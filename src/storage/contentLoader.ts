@@ -6,22 +6,27 @@ import { assembleTemplate } from '../utils/form/assembleTemplate';
 
 export type ContentLoader = ReturnType<typeof createContentLoader>;
 
-/** Reads bundled content. The content validator has checked its shape, so it is not checked again on the phone. */
-export function createContentLoader(files: ContentFiles) {
-  const paths = Object.keys(files).sort();
-
-  async function file<Content>(name: string): Promise<Content> {
-    const load = files[`${name}.json`];
-    if (!load) throw new Error(`No content file ${name}.json`);
-    return (await load()) as Content;
+/**
+ * Reads bundled content. The content validator has checked its shape, so it is not checked again on the phone.
+ * `filesNear` gives at least the files whose path starts with a prefix.
+ */
+export function createContentLoader(filesNear: (prefix: string) => ContentFiles) {
+  /** The files whose path starts with a prefix, in name order. */
+  function startingWith<Content>(prefix: string): Promise<Content[]> {
+    const files = Object.entries(filesNear(prefix)).filter(([path]) => path.startsWith(prefix));
+    return Promise.all(files.sort(([a], [b]) => (a < b ? -1 : 1)).map(([, load]) => load() as Promise<Content>));
   }
 
-  /** The files whose path starts with a prefix, in name order. */
-  const startingWith = <Content>(prefix: string): Promise<Content[]> =>
-    Promise.all(paths.filter((path) => path.startsWith(prefix)).map((path) => file<Content>(path.slice(0, -5))));
+  async function file<Content>(name: string): Promise<Content> {
+    const [found] = await startingWith<Content>(`${name}.json`);
+    if (found === undefined) throw new Error(`No content file ${name}.json`);
+    return found;
+  }
 
   const fileOrFolder = async <Content>(name: string): Promise<Content[]> =>
-    `${name}.json` in files ? [await file<Content>(name)] : startingWith<Content>(`${name}/`);
+    (await Promise.all([startingWith<Content>(`${name}.json`), startingWith<Content>(`${name}/`)])).flatMap(
+      (all) => all,
+    );
 
   async function template(id: string): Promise<FormTemplate> {
     const own = await file<TemplateFile>(`forms/${id}`);

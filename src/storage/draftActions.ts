@@ -5,7 +5,7 @@ import type { FormTemplate } from '../interfaces/template';
 import { applyChanges, listAnswers } from '../utils/form/answers';
 import { screenAfter } from '../utils/form/navigation';
 import { positionOf } from '../utils/form/scope';
-import { selectInterview, selectMissing, selectProgress } from '../utils/form/selectors';
+import { selectChanged, selectInterview, selectMissing, selectProgress } from '../utils/form/selectors';
 import { unknownAnswers } from '../utils/form/templateUpdate';
 import { today } from '../utils/text/format';
 import { Refusal } from './errors';
@@ -61,7 +61,7 @@ export async function saveAnswers(
 ): Promise<Position | undefined> {
   let position: Position | undefined;
   await data.updateAnswers(draftId, (draft, before) => {
-    const answers = applyChanges(template, before, changes, draftId);
+    const answers = selectChanged(template, before, changes, draftId);
     const interview = selectInterview(template, answers, today());
     const progress = selectProgress(interview);
     const changed = answers !== before;

@@ -1,4 +1,4 @@
-import type { CSSProperties } from 'react';
+import { weakMapMemoize } from 'reselect';
 
 interface Props {
   /** An import from `ionicons/icons`. */
@@ -7,12 +7,12 @@ interface Props {
   directional?: boolean;
 }
 
-// The rules that ionicons' drawings expect from the element around them.
-const RULES =
-  '<style>svg{stroke:black}.ionicon-fill-none{fill:none}.ionicon-stroke-width{stroke-width:32px}</style></svg>';
+/** Parses a drawing once and copies it from then on, since a Summary holds hundreds and `ion-icon` parses each. */
+const drawer = weakMapMemoize((icon: string) => {
+  const drawing = document.createRange().createContextualFragment(icon.slice(icon.indexOf('<svg')));
+  return (holder: HTMLElement | null) => holder?.replaceChildren(drawing.cloneNode(true));
+});
 
-/** Drawn as a mask, since a Summary holds hundreds and each `ion-icon` parses its own copy. */
 export function Icon({ icon, directional }: Props) {
-  const style = { '--icon': `url("${icon.replace('</svg>', RULES)}")` } as CSSProperties;
-  return <span className={directional ? 'icon directional' : 'icon'} style={style} aria-hidden />;
+  return <span ref={drawer(icon)} className={directional ? 'icon directional' : 'icon'} aria-hidden />;
 }

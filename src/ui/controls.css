@@ -2,10 +2,20 @@
   flex: none;
   width: 1.25em;
   height: 1.25em;
-  background: currentColor;
-  -webkit-mask: var(--icon) center / contain no-repeat;
-  mask: var(--icon) center / contain no-repeat;
-  forced-color-adjust: none;
+  fill: currentColor;
+  stroke: currentColor;
+}
+
+.icon svg {
+  display: block;
+}
+
+.ionicon-fill-none {
+  fill: none;
+}
+
+.ionicon-stroke-width {
+  stroke-width: 32px;
 }
 
 [dir='rtl'] .icon.directional {

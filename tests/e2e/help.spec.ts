@@ -48,7 +48,7 @@ test('settings are kept', async ({ page }) => {
 test('read aloud speaks bundled text only, and is hidden without a voice', async ({ page }) => {
   await page.addInitScript(() => {
     window.spoken = [];
-    window.SpeechSynthesisUtterance = class {};
+    window.SpeechSynthesisUtterance = Object;
     speechSynthesis.getVoices = () => [{ lang: 'en-GB', localService: true }];
     speechSynthesis.speak = ({ text }) => window.spoken.push(text);
   });

@@ -45,7 +45,7 @@ export function readHousehold(id: string): Household {
   return own.like ? (merge({ answers: readHousehold(own.like).answers }, own) as Household) : own;
 }
 
-export function replyOf(household: Household, { question, scope }: Step): Reply | undefined {
+function replyOf(household: Household, { question, scope }: Step): Reply | undefined {
   const given = household.answers?.[scope.entryId ?? '']?.[question.id];
   if (household.onPaper && question.waivers?.includes('onPaper') && (given || question.required)) {
     return { value: '', waiver: 'onPaper' };

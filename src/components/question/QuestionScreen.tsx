@@ -4,7 +4,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { keyOf } from '../../utils/form/scope';
+import { keyOf, stepKey } from '../../utils/form/scope';
 import { selectProgress } from '../../utils/form/selectors';
 import { screenText } from '../../utils/text/screenText';
 import { GERMAN } from '../../utils/text/translator';
@@ -52,6 +52,8 @@ export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) 
   if (!screen) return null;
 
   const subject = keyOf(flow.position);
+  // A list may begin with an entry that the user did not add.
+  const engaged = screen.steps.some((step) => !step.entries && edits.has(stepKey(step)));
   const progress = selectProgress(interview);
   const actions = (
     <>
@@ -69,7 +71,7 @@ export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) 
     </Notice>
   );
   return (
-    <Page bar={bar(leave)} actions={actions} alarm={alarm} subject={subject} engaged={edits.size > 0}>
+    <Page bar={bar(leave)} actions={actions} alarm={alarm} subject={subject} engaged={engaged}>
       <div className="stack tight small">
         <bdi className="muted">{title}</bdi>
         <div className="cluster apart">

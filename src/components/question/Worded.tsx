@@ -17,7 +17,7 @@ export function Worded({ text, terms }: Props) {
   const german = beside && text(beside.t);
   return (
     <>
-      {terms ? <WithTerms text={own} /> : <bdi>{own}</bdi>}
+      {terms ? <WithTerms text={own} /> : own}
       {german && german !== own && <German className="beside">{german}</German>}
     </>
   );

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Change } from '../../interfaces/draft';
-import type { AnswerIndex, Interview, Move, Position, Screen } from '../../interfaces/interview';
-import type { FormTemplate } from '../../interfaces/template';
+import type { Interview, Move, Screen } from '../../interfaces/interview';
 import { unsavedEdits } from '../../storage/appData';
 import { onBackground } from '../../utils/device/lifecycle';
 import { invalidSteps } from '../../utils/form/edits';
@@ -9,19 +8,13 @@ import { screenAfter, screenBefore, screenIndexOf } from '../../utils/form/navig
 import { keyOf, positionOf } from '../../utils/form/scope';
 import { confirm, saveFailure } from '../dialogs';
 import { useWording } from '../useWording';
-import { useScreenEdits } from './useScreenEdits';
+import { useScreenEdits, type Shown } from './useScreenEdits';
 
 export type Route = (interview: Interview, index: number) => Screen | undefined;
 
-export interface Flow {
-  template: FormTemplate;
-  answers: AnswerIndex;
-  /** Must be the first question of a visible screen. */
-  position: Position;
+export interface Flow extends Shown {
   /** Saves, and moves to the position that `move` picks. */
   save: (changes: Change[], move?: Move) => Promise<void>;
-  /** Names the draft under which text that cannot be saved is remembered. */
-  draftId?: string;
   forward?: Route;
   backward?: Route;
   /** There is no screen after this one. */
@@ -39,10 +32,10 @@ const focusFirstError = () =>
 
 /** Next, Back and leaving, each of which saves first and stays on the screen if that fails. */
 export function useQuestionFlow(flow: Flow) {
-  const { template, answers, position, save, draftId, forward = screenAfter, backward = screenBefore } = flow;
+  const { position, save, draftId, forward = screenAfter, backward = screenBefore } = flow;
   const { t } = useWording();
   const memoryKey = `${draftId ?? ''} ${keyOf(position)}`;
-  const current = useScreenEdits(template, answers, position, unsavedEdits.get(memoryKey));
+  const current = useScreenEdits(flow, unsavedEdits.get(memoryKey));
   const [failure, setFailure] = useState<string>();
   const state = useRef<'open' | 'busy' | 'left'>('open');
   const hasErrors = current.screen !== undefined && invalidSteps(current.screen, current.edits).length > 0;

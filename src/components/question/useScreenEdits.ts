@@ -2,23 +2,26 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Change, Waiver } from '../../interfaces/draft';
 import type { AnswerIndex, Position, Step } from '../../interfaces/interview';
 import type { FormTemplate } from '../../interfaces/template';
-import { applyChanges } from '../../utils/form/answers';
 import { acceptShown, changesOf, editOf, withEdit, withoutBlankEntries, type Edits } from '../../utils/form/edits';
 import { screenIndexOf } from '../../utils/form/navigation';
 import { keyOf } from '../../utils/form/scope';
-import { selectInterview } from '../../utils/form/selectors';
+import { selectChanged, selectInterview } from '../../utils/form/selectors';
 import { today } from '../../utils/text/format';
 import { useWording } from '../useWording';
+
+export interface Shown {
+  template: FormTemplate;
+  answers: AnswerIndex;
+  /** Must be the first question of a visible screen. */
+  position: Position;
+  /** Absent where nothing is stored. */
+  draftId?: string;
+}
 
 const NO_EDITS: Edits = new Map();
 
 /** Holds what is typed on the current screen, and shows the interview as it would be with that saved. */
-export function useScreenEdits(
-  template: FormTemplate,
-  answers: AnswerIndex,
-  position: Position,
-  restored: Edits = NO_EDITS,
-) {
+export function useScreenEdits({ template, answers, position, draftId = '' }: Shown, restored: Edits = NO_EDITS) {
   const { language } = useWording();
   const key = keyOf(position);
   const [state, setState] = useState({ key, edits: restored, showErrors: restored.size > 0 });
@@ -26,8 +29,9 @@ export function useScreenEdits(
   const edits = state.key === key ? state.edits : restored;
 
   const preview = useCallback(
-    (some: Edits) => selectInterview(template, applyChanges(template, answers, changesOf(some.values()), ''), today()),
-    [template, answers],
+    (some: Edits) =>
+      selectInterview(template, selectChanged(template, answers, changesOf(some.values()), draftId), today()),
+    [template, answers, draftId],
   );
   const interview = useMemo(() => preview(edits), [preview, edits]);
   const screen = interview.screens[screenIndexOf(interview, position)];

@@ -6,8 +6,9 @@ import { German } from '../../ui/German';
 import { contradictionOf } from '../../utils/form/contradictions';
 import { stepKey } from '../../utils/form/scope';
 import { itemsBehind } from '../../utils/form/summary';
-import { inputText, isFigures, readInput } from '../../utils/input/readInput';
+import { inputText, isFigures, isTyped, readInput } from '../../utils/input/readInput';
 import { answerText } from '../../utils/text/answerText';
+import { languageOf } from '../../utils/text/languages';
 import { fieldLabel, questionLabel } from '../../utils/text/wording';
 import { copy } from '../dialogs';
 
@@ -31,6 +32,12 @@ export function doubtAbout({ interview, wording: { t, language } }: SummaryView,
   return warning ? t(`input.${warning.key}`) : undefined;
 }
 
+/** Figures run left to right, the app's own words as its language does, and the user's words as they begin. */
+function directionOf({ question, value }: Step, language: string): string {
+  if (!value || !isTyped(question)) return languageOf(language).direction;
+  return isFigures(question) ? 'ltr' : 'auto';
+}
+
 export function SummaryRow({ view, step, context }: { view: SummaryView; step: Step; context?: string }) {
   const { interview, wording, german, onEdit } = view;
   const { t } = wording;
@@ -51,7 +58,7 @@ export function SummaryRow({ view, step, context }: { view: SummaryView; step: S
           <span>{label}</span>
           {answer ? (
             <span className="ink">
-              <bdi dir={isFigures(step.question) && step.value ? 'ltr' : undefined}>{answer}</bdi>
+              <bdi dir={directionOf(step, wording.language)}>{answer}</bdi>
             </span>
           ) : (
             <span className="alarm">{t('summary.missing')}</span>

@@ -28,3 +28,5 @@ export const defaultOf = (question: Question): string | undefined =>
 export const splitValues = (value: string | undefined): string[] => (!value || value === NONE ? [] : value.split(','));
 
 export const joinValues = (values: readonly string[]): string => values.join(',') || NONE;
+
+export const isCountry = ({ format }: Question): boolean => format === 'country' || format === 'nationality';

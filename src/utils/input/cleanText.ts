@@ -1,13 +1,13 @@
 // Joiners are spelling inside Persian words; every other control or direction mark is an accident of pasting.
 const INVISIBLE = /(?![\n\u200c]|\u200d)[\p{Cc}\p{Cf}]/gu;
-const EDGES = /^(?:\s|\p{Cf})+|(?<!\s|\p{Cf})(?:\s|\p{Cf})+$/gu;
+const FIRST_TO_LAST_VISIBLE = /[^\s\p{Cf}](?:.*[^\s\p{Cf}])?/su;
 
 export function cleanText(typed: string): string {
-  return typed
+  const text = typed
     .normalize('NFC')
     .replace(/[\t\u00a0\u2007\u2009\u202f]/g, ' ')
-    .replace(INVISIBLE, '')
-    .replace(EDGES, '');
+    .replace(INVISIBLE, '');
+  return FIRST_TO_LAST_VISIBLE.exec(text)?.[0] ?? '';
 }
 
 /** Arabic, Persian and full-width digits as 0-9. In all three blocks the low four bits are the digit. */

@@ -7,8 +7,8 @@ import { monthNamed } from './monthNames';
 
 dayjs.extend(customParseFormat);
 
-const YEAR_WORD = /(?<=\d{4}) ?(г|р|r|года|року|roku|م)\.?$/i;
-const ORDINAL = /(?<=\d)(st|nd|rd|th)\b/i;
+const YEAR_WORD = /(\d{4}) ?(г|р|r|года|року|roku|م)\.?$/i;
+const ORDINAL = /(\d)(st|nd|rd|th)\b/i;
 
 function splitDigits(digits: string, monthOnly: boolean): string[] {
   if (digits.length === 6) return monthOnly ? [digits.slice(0, 2), digits.slice(2)] : (digits.match(/../g) ?? []);
@@ -23,8 +23,8 @@ function partsOf(text: string, monthOnly: boolean, language: string): string[] {
   if (/^\d+$/.test(text)) text = splitDigits(text, monthOnly).join(' ');
   const words: string[] =
     text
-      .replace(YEAR_WORD, '')
-      .replace(ORDINAL, '')
+      .replace(YEAR_WORD, '$1')
+      .replace(ORDINAL, '$1')
       .match(/\d+|[\p{L}\p{M}]+/gu) ?? [];
   const isWord = (part: string | undefined) => part !== undefined && !/^\d/.test(part);
   if (words.length === 3 && isWord(words[0])) words.splice(0, 2, ...words.slice(0, 2).reverse());

@@ -1,12 +1,11 @@
 import type { InputReading } from '../../interfaces/reading';
 import type { Question } from '../../interfaces/template';
+import { isCountry } from '../form/items';
 import { formatAmount, formatDate, formatIban, formatNumber } from '../text/format';
 import { dateInWords } from './monthNames';
 import { readDate } from './readDate';
 import { readNumber } from './readNumber';
 import { readText } from './readText';
-
-export const isCountry = ({ format }: Question): boolean => format === 'country' || format === 'nationality';
 
 /** Whether the answer is typed, rather than picked. */
 export const isTyped = (question: Question): boolean =>

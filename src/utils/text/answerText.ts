@@ -1,14 +1,13 @@
 import type { Interview, Step } from '../../interfaces/interview';
 import type { Wording } from '../../interfaces/ports';
-import { splitValues } from '../form/items';
+import { isCountry, splitValues } from '../form/items';
 import { countryName, formatAmount, formatDate, formatIban, formatNumber } from './format';
 import { entryName, optionLabel } from './wording';
 
 function textValue({ t, language }: Wording, { question }: Step, value: string): string {
   if (question.format === 'iban') return formatIban(value);
   if (question.format === 'nationality' && value === 'DE') return t('countries.german');
-  const isCountry = question.format === 'country' || question.format === 'nationality';
-  return isCountry ? countryName(t, language, value) : value;
+  return isCountry(question) ? countryName(t, language, value) : value;
 }
 
 /** A step's value as it goes into a box. Empty if it is unanswered or waived. */
