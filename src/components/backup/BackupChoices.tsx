@@ -1,6 +1,6 @@
 import { folderOpenOutline, lockClosedOutline } from 'ionicons/icons';
-import { useRef } from 'react';
 import { inspectFile } from '../../storage/backup/format';
+import { FilePicker } from '../../ui/FilePicker';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { paths, useNavigation } from '../navigation';
@@ -14,7 +14,6 @@ export function BackupChoices() {
   const { t } = useWording();
   const navigation = useNavigation();
   const hasDrafts = useUserState(({ drafts }) => drafts.length > 0);
-  const picker = useRef<HTMLInputElement>(null);
   const picking = useBackupTask<File>();
   if (picking.result) return <UnlockBackup file={picking.result} onBack={picking.reset} />;
 
@@ -28,22 +27,15 @@ export function BackupChoices() {
           </li>
         )}
         <li>
-          <Row title={t('backup.open')} icon={folderOpenOutline} onClick={() => picker.current?.click()}>
-            <span className="muted small">{t('backup.choose')}</span>
-          </Row>
+          <FilePicker onFiles={([file]) => file && picking.run(async () => (await inspectFile(file)) ?? file)}>
+            {(open) => (
+              <Row title={t('backup.open')} icon={folderOpenOutline} onClick={open}>
+                <span className="muted small">{t('backup.choose')}</span>
+              </Row>
+            )}
+          </FilePicker>
         </li>
       </ul>
-      {/* No `accept`: a file that a messenger has renamed must still be offered. */}
-      <input
-        ref={picker}
-        type="file"
-        hidden
-        onChange={({ target }) => {
-          const [file] = target.files ?? [];
-          if (file) picking.run(async () => (await inspectFile(file)) ?? file);
-          target.value = '';
-        }}
-      />
       {picking.message && <Notice tone="error">{picking.message}</Notice>}
     </SubPage>
   );

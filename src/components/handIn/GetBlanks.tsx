@@ -1,7 +1,7 @@
 import { cloudDownloadOutline, folderOpenOutline } from 'ionicons/icons';
-import { useRef } from 'react';
 import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
+import { FilePicker } from '../../ui/FilePicker';
 import { Notice } from '../../ui/Notice';
 import { isPhone } from '../../utils/device/platform';
 import { confirm } from '../dialogs';
@@ -34,7 +34,6 @@ function Receipts({ receipts }: { receipts: Receipt[] }) {
 
 export function GetBlanks({ blanks }: { blanks: Blanks }) {
   const { t } = useWording();
-  const picker = useRef<HTMLInputElement>(null);
   const { fillable, lacking, progress } = blanks;
   if (fillable.length === 0) return null;
 
@@ -63,25 +62,18 @@ export function GetBlanks({ blanks }: { blanks: Blanks }) {
         </Button>
       )}
       {!isComplete && <p className={canDownload ? 'muted' : undefined}>{t('blanks.pickHelp')}</p>}
-      <Button
-        look={isComplete || canDownload ? 'quiet' : 'secondary'}
-        icon={folderOpenOutline}
-        disabled={Boolean(progress)}
-        onClick={() => picker.current?.click()}
-      >
-        {t('blanks.pick')}
-      </Button>
-      {/* No `accept`: a download that has lost its extension must still be offered. */}
-      <input
-        ref={picker}
-        type="file"
-        multiple
-        hidden
-        onChange={({ target }) => {
-          void blanks.pick([...(target.files ?? [])]);
-          target.value = '';
-        }}
-      />
+      <FilePicker multiple onFiles={(files) => void blanks.pick(files)}>
+        {(open) => (
+          <Button
+            look={isComplete || canDownload ? 'quiet' : 'secondary'}
+            icon={folderOpenOutline}
+            disabled={Boolean(progress)}
+            onClick={open}
+          >
+            {t('blanks.pick')}
+          </Button>
+        )}
+      </FilePicker>
       {progress && <Working label={t('blanks.working', progress)} done={(progress.number - 1) / progress.total} />}
       <Receipts receipts={blanks.receipts} />
     </Block>

@@ -1,0 +1,28 @@
+import { useRef, type ReactNode } from 'react';
+
+interface Props {
+  multiple?: boolean;
+  onFiles: (files: File[]) => void;
+  /** The control that opens the picker. */
+  children: (open: () => void) => ReactNode;
+}
+
+/** It accepts any type, since a download or a messenger may have changed a file's name. */
+export function FilePicker({ multiple, onFiles, children }: Props) {
+  const input = useRef<HTMLInputElement>(null);
+  return (
+    <>
+      {children(() => input.current?.click())}
+      <input
+        ref={input}
+        type="file"
+        multiple={multiple}
+        hidden
+        onChange={({ target }) => {
+          onFiles([...(target.files ?? [])]);
+          target.value = '';
+        }}
+      />
+    </>
+  );
+}
