@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import type { Step } from '../../interfaces/interview';
 import { Option } from '../../ui/Option';
 import { isMissing } from '../../utils/form/progress';
@@ -31,6 +31,13 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
     .filter(({ steps }) => steps.length > 0);
   const allOpen = shown.reduce((sum, { steps }) => sum + steps.length, 0) <= MOST_ROWS_OPEN;
 
+  // The first frame needs only the sections in view; the others follow without holding up a tap.
+  const isWhole = useDeferredValue(true, false);
+  const inView = Math.max(
+    shown.findIndex(({ steps }) => steps.some((step) => stepKey(step) === editedKey)),
+    0,
+  );
+
   useEffect(() => {
     const frame = requestAnimationFrame(() => {
       const row =
@@ -40,7 +47,7 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
       row.scrollIntoView({ block: 'center' });
     });
     return () => cancelAnimationFrame(frame);
-  }, [editedKey]);
+  }, [editedKey, isWhole]);
 
   return (
     <div ref={list} className="stack">
@@ -49,7 +56,7 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
           {t('summary.onlyToCheck', { number: toCheck })}
         </Option>
       )}
-      {shown.map(({ part, steps }) => (
+      {(isWhole ? shown : shown.slice(inView, inView + 2)).map(({ part, steps }) => (
         <SummaryPart
           key={part.key}
           view={view}
