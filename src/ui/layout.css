@@ -68,6 +68,19 @@ ion-content {
   background: linear-gradient(var(--margin), var(--margin)) 12px 0 / 1px 100% no-repeat;
 }
 
+/* The second half of a double tap must not tick an option on the page that it opened, or answer an alert. */
+.sheet:has([data-screen], .option),
+ion-alert.app-alert > * {
+  animation: ignore-taps 350ms;
+}
+
+@keyframes ignore-taps {
+  from,
+  to {
+    pointer-events: none;
+  }
+}
+
 [dir='rtl'] .sheet {
   background-position-x: right 12px;
 }
@@ -254,6 +267,19 @@ ion-toast.app-toast::part(button) {
 .with-action > .button.quiet {
   flex: none;
   max-width: 40%;
+}
+
+.with-action.wrapping {
+  flex-wrap: wrap;
+}
+
+.with-action.wrapping > .row-text {
+  flex-basis: 8rem;
+}
+
+/* It stands above every question, which large text would push off the screen. */
+.running-title {
+  font-size: min(1em, 4.7vw);
 }
 
 .facts {
