@@ -8,6 +8,7 @@ import { screenAfter, screenBefore, screenIndexOf } from '../../utils/form/navig
 import { keyOf, positionOf } from '../../utils/form/scope';
 import { confirm, saveFailure } from '../dialogs';
 import { useWording } from '../useWording';
+import { showPreselectedBelow } from './preselectedBelow';
 import { useScreenEdits, type Shown } from './useScreenEdits';
 
 export type Route = (interview: Interview, index: number) => Screen | undefined;
@@ -60,6 +61,7 @@ export function useQuestionFlow(flow: Flow) {
         focusFirstError();
         return;
       }
+      if (accepts && showPreselectedBelow()) return;
       await save(current.changes(accepts), move);
       unsavedEdits.delete(memoryKey);
       setFailure(undefined);

@@ -100,9 +100,10 @@ export async function startForm(page, templateId) {
   await expect(page.locator('[data-screen]')).toBeVisible();
 }
 
-/** Taps Next and waits for whatever follows. */
+/** Reads to the end of the screen, taps Next and waits for whatever follows. */
 export async function next(page) {
   const screen = await page.locator('[data-screen]').getAttribute('data-screen');
+  await page.locator('.tools').evaluate((end) => end.scrollIntoView());
   await mainAction(page).click();
   await page.waitForFunction((left) => document.querySelector('[data-screen]')?.dataset.screen !== left, screen);
 }
