@@ -24,7 +24,7 @@ export const paths = {
   takeOver: (templateId: string, draftId: string) => `/form/${templateId}/take-over/${draftId}`,
   question: (draftId: string) => `/draft/${draftId}`,
   edit: (draftId: string, position?: Position) => `/draft/${draftId}/edit${query(position)}`,
-  overview: (draftId: string) => `/draft/${draftId}/overview`,
+  overview: (draftId: string, from?: Position) => `/draft/${draftId}/overview${query(from)}`,
   summary: (draftId: string, position?: Position) => `/draft/${draftId}/summary${query(position)}`,
   backUpOne: (draftId: string) => `/draft/${draftId}/backup`,
   handIn: (draftId: string) => `/draft/${draftId}/hand-in`,
@@ -53,6 +53,9 @@ export function useNavigation() {
 export const useRouteParam = (name: string): string => useParams<Record<string, string | undefined>>()[name] ?? '';
 
 export const useRoutePath = (): string => useLocation().pathname;
+
+/** Names one entry of the history: the same after Back, and new on each visit. */
+export const useVisitKey = (): string | undefined => useLocation().key;
 
 /** The question that the address names. */
 export function useRoutePosition(): Position | undefined {

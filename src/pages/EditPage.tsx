@@ -6,18 +6,21 @@ import type { Change } from '../interfaces/draft';
 import type { Move } from '../interfaces/interview';
 import { userData } from '../storage/appData';
 import { saveAnswers } from '../storage/draftActions';
-import { revealedScreenAfter } from '../utils/form/navigation';
+import { editScreenAfter, editScreenBefore } from '../utils/form/navigation';
 
 function Editing(opened: OpenedDraft) {
   const { draft, template } = opened;
   const navigation = useNavigation();
   const tapped = useRoutePosition();
   const [position, setPosition] = useState(tapped);
+  const [visited, setVisited] = useState(tapped ? [tapped] : []);
   const [before] = useState(opened.interview);
 
   async function save(changes: Change[], move?: Move): Promise<void> {
     const next = await saveAnswers(userData, draft.id, template, changes, move, { keepPosition: true });
-    if (next) setPosition(next);
+    if (!next) return;
+    setPosition(next);
+    setVisited([...visited, next]);
   }
   const toSummary = () => navigation.replace(paths.summary(draft.id, tapped));
   return (
@@ -25,8 +28,8 @@ function Editing(opened: OpenedDraft) {
       opened={opened}
       wanted={position}
       save={save}
-      forward={(interview, index) => revealedScreenAfter(interview, index, before)}
-      backward={() => undefined}
+      forward={(interview, index) => editScreenAfter(interview, index, before, visited)}
+      backward={(interview, index) => editScreenBefore(interview, index, visited)}
       onFinish={toSummary}
       onBackOut={toSummary}
     />

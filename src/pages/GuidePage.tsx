@@ -1,12 +1,12 @@
 import { openOutline } from 'ionicons/icons';
 import { openLink } from '../components/leaveTheApp';
-import { paths, useNavigation } from '../components/navigation';
+import { paths, useNavigation, useVisitKey } from '../components/navigation';
 import { UnsavedInterview } from '../components/question/UnsavedInterview';
 import { SourceList } from '../components/SourceList';
 import { SubPage } from '../components/SubPage';
 import { formTitle, useTemplate } from '../components/useTemplate';
 import { usePacks, useWording } from '../components/useWording';
-import type { Interview } from '../interfaces/interview';
+import type { AnswerIndex, Interview } from '../interfaces/interview';
 import { catalog, sourceById, sources } from '../storage/bundledContent';
 import { Block } from '../ui/Block';
 import { German } from '../ui/German';
@@ -14,9 +14,17 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { outcomesOf } from '../utils/form/outcomes';
 
-function Outcomes({ interview, onBack }: { interview: Interview; onBack: () => void }) {
+/** Held in memory for one visit, so that Back from a suggested form returns to the other suggestions. */
+const answersOfVisit = new Map<string | undefined, AnswerIndex>();
+
+interface Props {
+  interview: Interview;
+  onBack: () => void;
+  onOpenForm: (templateId: string) => void;
+}
+
+function Outcomes({ interview, onBack, onOpenForm }: Props) {
   const { t } = useWording();
-  const navigation = useNavigation();
   return (
     <SubPage title={t('guidePage.result')} onBack={onBack}>
       <p>{t('guidePage.caveat')}</p>
@@ -30,7 +38,7 @@ function Outcomes({ interview, onBack }: { interview: Interview; onBack: () => v
                 <Row
                   data-template-id={templateId}
                   title={formTitle(t, templateId)}
-                  onClick={() => navigation.replace(paths.form(templateId))}
+                  onClick={() => onOpenForm(templateId)}
                 >
                   {why}
                 </Row>
@@ -60,10 +68,24 @@ export function GuidePage() {
   const { t } = useWording();
   const navigation = useNavigation();
   const template = useTemplate(catalog.guideId);
+  const visit = useVisitKey();
   if (!usePacks('info') || !template) return null;
+
+  function openForm(templateId: string, answers: AnswerIndex): void {
+    answersOfVisit.clear();
+    answersOfVisit.set(visit, answers);
+    navigation.open(paths.form(templateId));
+  }
   return (
-    <UnsavedInterview template={template} title={t('guidePage.notStored')} onExit={navigation.home}>
-      {(interview, back) => <Outcomes interview={interview} onBack={back} />}
+    <UnsavedInterview
+      template={template}
+      title={t('guidePage.notStored')}
+      onExit={navigation.home}
+      finishedWith={answersOfVisit.get(visit)}
+    >
+      {(interview, back, answers) => (
+        <Outcomes interview={interview} onBack={back} onOpenForm={(id) => openForm(id, answers)} />
+      )}
     </UnsavedInterview>
   );
 }

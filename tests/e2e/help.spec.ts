@@ -12,7 +12,14 @@ test('the guide points to a form and stores nothing', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Free advice' })).toBeVisible();
   await page.locator('[data-template-id="grundsicherung"]').click();
   await expect(button(page, 'Start')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page)).toHaveText('Worth a look');
   expect(await keys()).toEqual(before);
+
+  await page.goBack();
+  await button(page, 'Which form do I need?').click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
 });
 
 test('the glossary is searched without umlauts, and a term in a text can be tapped', async ({ page }) => {

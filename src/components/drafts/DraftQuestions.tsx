@@ -43,7 +43,11 @@ export function DraftQuestions({ opened, wanted, ...flow }: Props) {
       <Button look="quiet" icon={logOutOutline} directional onClick={() => leave(() => navigation.home())}>
         {t('question.saveAndExit')}
       </Button>
-      <Button look="quiet" icon={listOutline} onClick={() => leave(() => navigation.replace(paths.overview(draft.id)))}>
+      <Button
+        look="quiet"
+        icon={listOutline}
+        onClick={() => leave(() => navigation.replace(paths.overview(draft.id, position)))}
+      >
         {t('overview.title')}
       </Button>
     </>

@@ -15,24 +15,27 @@ interface Props {
   template: FormTemplate;
   title: string;
   onExit: () => void;
+  /** Starts after the last question, with these answers. */
+  finishedWith?: AnswerIndex;
   /** The page after the last question. `back` returns to that question. */
-  children: (interview: Interview, back: () => void) => ReactNode;
+  children: (interview: Interview, back: () => void, answers: AnswerIndex) => ReactNode;
 }
 
 const startOf = (screen: Screen | undefined) => screen && positionOf(screen.steps[0]);
 
 /** Runs a template in memory. Nothing is stored. */
-export function UnsavedInterview({ template, title, onExit, children }: Props) {
+export function UnsavedInterview({ template, title, onExit, finishedWith, children }: Props) {
   const { t } = useWording();
   const interviewOf = (answers: AnswerIndex) => selectInterview(template, answers, today());
   const [{ answers, position }, setState] = useState((): { answers: AnswerIndex; position?: Position } => {
+    if (finishedWith) return { answers: finishedWith };
     const none = new Map();
     return { answers: none, position: startOf(interviewOf(none).screens[0]) };
   });
 
   if (!position) {
     const interview = interviewOf(answers);
-    return children(interview, () => setState({ answers, position: startOf(interview.screens.slice(-1)[0]) }));
+    return children(interview, () => setState({ answers, position: startOf(interview.screens.slice(-1)[0]) }), answers);
   }
 
   const save = (changes: Change[], move?: Move) => {

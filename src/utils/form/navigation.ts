@@ -31,12 +31,29 @@ export const firstOpenScreen = (interview: Interview): Screen | undefined =>
   screenAfter(interview, -1) ??
   interview.screens[0];
 
-/** The next screen after an index with an unanswered question that an edit has revealed or reopened. */
-export function revealedScreenAfter(interview: Interview, index: number, before: Interview): Screen | undefined {
+const wasVisited = ({ steps }: Screen, visited: readonly Position[]) =>
+  steps.some((step) => visited.some((position) => isAt(step, position)));
+
+/** Back during an edit retraces the screens that the edit has shown. */
+export const editScreenBefore = (
+  { screens }: Interview,
+  index: number,
+  visited: readonly Position[],
+): Screen | undefined => screens.filter((screen, at) => at < index && wasVisited(screen, visited)).pop();
+
+/** The next screen that an edit has shown already, or on which it has revealed or reopened a question. */
+export function editScreenAfter(
+  interview: Interview,
+  index: number,
+  before: Interview,
+  visited: readonly Position[],
+): Screen | undefined {
   const earlier = new Map(before.screens.flatMap((screen) => screen.steps.map((step) => [stepKey(step), step])));
   const isNew = (step: Step) => {
     const was = earlier.get(stepKey(step));
     return step.value === undefined && (!was || was.value !== undefined);
   };
-  return interview.screens.find((screen, at) => at > index && screen.steps.some(isNew));
+  return interview.screens.find(
+    (screen, at) => at > index && (screen.steps.some(isNew) || wasVisited(screen, visited)),
+  );
 }

@@ -1,0 +1,100 @@
+import { expect, test } from '@playwright/test';
+import {
+  alert,
+  button,
+  field,
+  heading,
+  householdDraft,
+  mainAction,
+  next,
+  openApp,
+  question,
+  stored,
+  storedValue,
+} from './support/app';
+
+const summaryRow = (page, key) => page.locator(`[data-answer="${key}"] .row`);
+
+async function openWidow(page, path, fields = {}) {
+  await openApp(page, { drafts: [await householdDraft('widow', 'grundsicherung', { id: 'd', ...fields })], path });
+}
+
+/** Taps the same spot again once `opened` is there. Animations stand still meanwhile, so a slow machine is no late tap. */
+async function doubleTap(page, target, opened) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Animation.setPlaybackRate', { playbackRate: 0 });
+  await tap();
+  await opened.waitFor();
+  await tap();
+  await browser.send('Animation.setPlaybackRate', { playbackRate: 1 });
+}
+
+test('a double tap on an answer in the Summary ticks nothing on its question', async ({ page }) => {
+  await openWidow(page, '/draft/d/summary');
+  const row = summaryRow(page, 'applicant/maritalStatus');
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await doubleTap(page, row, question(page, 'maritalStatus'));
+  await next(page);
+  expect(await storedValue(page, 'd', 'maritalStatus')).toBe('widowed');
+});
+
+test('a double tap neither closes an alert nor confirms twice', async ({ page }) => {
+  await openWidow(page, '/settings');
+  await doubleTap(page, button(page, 'Delete all data'), alert(page));
+  await doubleTap(page, button(alert(page), 'Continue'), alert(page).getByRole('button', { name: /^Delete/ }));
+  await button(alert(page), 'Cancel').click();
+  expect(await stored(page, 'drafts')).toHaveLength(1);
+});
+
+test('Next shows a preselected No below the fold before it stores it', async ({ page }) => {
+  const id = 'hasSponsor';
+  const mother = await householdDraft('single-mother', 'jobcenter-first', {
+    id: 'd',
+    currentQuestionId: id,
+    currentEntryId: 'applicant',
+  });
+  mother.answers = mother.answers.filter(({ questionId }) => questionId !== id);
+  await openApp(page, { drafts: [mother], path: '/draft/d' });
+  await expect(field(page, id).first()).not.toBeInViewport();
+  await mainAction(page).click();
+  await expect(field(page, id).first()).toBeInViewport();
+  expect(await storedValue(page, 'd', id)).toBeUndefined();
+  await mainAction(page).click();
+  await expect.poll(() => storedValue(page, 'd', id)).toBe('no');
+});
+
+test('Back and Next retrace the questions that an edit has revealed', async ({ page }) => {
+  await openWidow(page, '/draft/d/summary');
+  await summaryRow(page, 'applicant/otherIncome').click();
+  await field(page, 'otherIncome').selectOption('yes');
+  await next(page);
+  await field(page, 'otherIncomePayer').fill('Uncle');
+  await next(page);
+  await button(page, 'Back').click();
+  await expect(field(page, 'otherIncomePayer')).toHaveValue('Uncle');
+  await button(page, 'Back').click();
+  await expect(field(page, 'otherIncome')).toHaveValue('yes');
+  await next(page);
+  await expect(field(page, 'otherIncomePayer')).toHaveValue('Uncle');
+  await button(page, 'Back').click();
+  await field(page, 'otherIncome').selectOption('no');
+  await button(page, 'Back').click();
+  await expect(heading(page)).toHaveText('Summary');
+});
+
+test('Back from the Overview returns to where it was opened', async ({ page }) => {
+  await openWidow(page, '/draft/d', { currentQuestionId: 'otherIncome', currentEntryId: 'applicant' });
+  const overviewAndBack = async () => {
+    await button(page, 'Overview').click();
+    await expect(heading(page)).toHaveText('Overview');
+    await button(page, 'Back').click();
+  };
+  await overviewAndBack();
+  await expect(question(page, 'otherIncome')).toBeVisible();
+  await page.goto('/draft/d/summary');
+  await overviewAndBack();
+  await expect(heading(page)).toHaveText('Summary');
+});
