@@ -12,7 +12,7 @@ export function FormFacts({ template }: { template: FormTemplate }) {
   const facts = {
     issuer: t(`forms.${id}.issuer`, { defaultValue: issuer }),
     sections: String(new Set(template.sections.map((section) => section.id)).size),
-    questions: t('formPage.estimate', { number: screens.length }),
+    questions: t('formPage.estimate', { number: screens.flatMap((screen) => screen.steps).length }),
     edition,
     checkedOn: checkedOn && formatDate(checkedOn),
   };

@@ -54,7 +54,7 @@ export function HomePage() {
       </Button>
       {BENEFITS.map((benefit) => (
         <section key={benefit}>
-          <div className="with-action">
+          <div className="with-action wrapping">
             <h2 className="row-text">{t(`benefits.${benefit}`)}</h2>
             <Button
               look="quiet"

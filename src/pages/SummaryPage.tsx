@@ -66,7 +66,9 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   return (
     <SubPage title={t('summary.title')} onBack={navigation.home} subject={draft.status} {...{ bar, actions, alarm }}>
       <div className="stack tight">
-        <bdi>{draft.title}</bdi>
+        <p>
+          <bdi>{draft.title}</bdi>
+        </p>
         <span className={isComplete ? 'done' : 'ink'}>
           {t('common.percent', { percent })} · {t(isComplete ? 'drafts.complete' : 'drafts.draft')}
         </span>

@@ -67,6 +67,7 @@
 
 .button.quiet {
   justify-content: flex-start;
+  padding-block: 0.25em;
   font-size: max(0.9375em, min(0.875rem, 1em));
   text-align: start;
 }
@@ -170,6 +171,10 @@
   color: var(--pen);
   font-size: 1.125rem;
   font-weight: 500;
+}
+
+.input:focus-visible {
+  outline-offset: 0;
 }
 
 .input::placeholder {

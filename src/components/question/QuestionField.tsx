@@ -33,7 +33,7 @@ export function QuestionField({ step }: { step: Step }) {
   );
   const notes = (
     <>
-      {echo && (
+      {echo && (question.type !== 'number' || echo !== text) && (
         <p className="ink">
           <bdi dir={question.type === 'date' ? undefined : 'ltr'}>{echo}</bdi>
         </p>

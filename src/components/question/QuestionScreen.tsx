@@ -73,7 +73,9 @@ export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) 
   return (
     <Page bar={bar(leave)} actions={actions} alarm={alarm} subject={subject} engaged={engaged}>
       <div className="stack tight small">
-        <bdi className="muted">{title}</bdi>
+        <p className="muted running-title">
+          <bdi>{title}</bdi>
+        </p>
         <div className="cluster apart">
           <strong>{sectionTitle(t, screen.section)}</strong>
           <span>{t('common.percent', { percent: progress })}</span>
