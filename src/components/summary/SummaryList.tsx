@@ -11,12 +11,15 @@ import { doubtAbout, type SummaryView } from './SummaryRow';
 /** Beyond this many answers the sections start folded. */
 const MOST_ROWS_OPEN = 600;
 
+/** The filter outlasts an edit, so that the open questions can be worked through one by one. */
+const lastShown = { onlyToCheck: false };
+
 export const SummaryList = memo(function SummaryList({ view }: { view: SummaryView }) {
   const { t } = view.wording;
   const list = useRef<HTMLDivElement>(null);
   const edited = useRoutePosition();
   const editedKey = edited && keyOf(edited);
-  const [onlyToCheck, setOnlyToCheck] = useState(false);
+  const [isFiltered, setIsFiltered] = useState(edited !== undefined && lastShown.onlyToCheck);
 
   const all = useMemo(() => {
     const needsLook = (step: Step) => isMissing(step) || doubtAbout(view, step) !== undefined;
@@ -26,6 +29,8 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
     });
   }, [view]);
   const toCheck = all.reduce((sum, one) => sum + one.toCheck.length, 0);
+  const onlyToCheck = isFiltered && toCheck > 0;
+  useEffect(() => void (lastShown.onlyToCheck = onlyToCheck), [onlyToCheck]);
   const shown = all
     .map((one) => (onlyToCheck ? { ...one, steps: one.toCheck } : one))
     .filter(({ steps }) => steps.length > 0);
@@ -40,8 +45,8 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
 
   useEffect(() => {
     const frame = requestAnimationFrame(() => {
-      const row =
-        editedKey && list.current?.querySelector<HTMLElement>(`[data-answer="${CSS.escape(editedKey)}"] button`);
+      const find = (answer: string) => list.current?.querySelector<HTMLElement>(`${answer} button`);
+      const row = editedKey && (find(`[data-answer="${CSS.escape(editedKey)}"]`) ?? find('[data-answer]'));
       if (!row) return;
       row.focus({ preventScroll: true });
       row.scrollIntoView({ block: 'center' });
@@ -52,7 +57,7 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
   return (
     <div ref={list} className="stack">
       {toCheck > 0 && (
-        <Option checked={onlyToCheck} onCheck={setOnlyToCheck}>
+        <Option checked={onlyToCheck} onCheck={setIsFiltered}>
           {t('summary.onlyToCheck', { number: toCheck })}
         </Option>
       )}
