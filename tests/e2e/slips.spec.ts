@@ -59,7 +59,7 @@ test('Next shows a preselected No below the fold before it stores it', async ({ 
   mother.answers = mother.answers.filter(({ questionId }) => questionId !== id);
   await openApp(page, { drafts: [mother], path: '/draft/d' });
   await expect(field(page, id).first()).not.toBeInViewport();
-  await mainAction(page).click();
+  await doubleTap(page, mainAction(page), question(page, id));
   await expect(field(page, id).first()).toBeInViewport();
   expect(await storedValue(page, 'd', id)).toBeUndefined();
   await mainAction(page).click();
@@ -97,4 +97,30 @@ test('Back from the Overview returns to where it was opened', async ({ page }) =
   await page.goto('/draft/d/summary');
   await overviewAndBack();
   await expect(heading(page)).toHaveText('Summary');
+});
+
+test('the Summary keeps showing only what is missing, until nothing is', async ({ page }) => {
+  const widow = await householdDraft('widow', 'grundsicherung', { id: 'd' });
+  widow.answers = widow.answers.filter(({ questionId }) => !['gender', 'otherIncome'].includes(questionId));
+  await openApp(page, { drafts: [widow], path: '/draft/d/summary' });
+  await page.getByLabel('Show only what is missing').check();
+  await summaryRow(page, 'applicant/gender').click();
+  await page.getByRole('radio', { name: 'female' }).check();
+  await next(page);
+  await expect(page.locator('[data-answer]')).toHaveCount(1);
+  await expect(summaryRow(page, 'applicant/otherIncome')).toBeInViewport();
+  await summaryRow(page, 'applicant/otherIncome').click();
+  await next(page);
+  await expect(summaryRow(page, 'applicant/gender')).toContainText(/female/i);
+});
+
+test('someone without a first name completes a draft without inventing one', async ({ page }) => {
+  await openWidow(page, '/draft/d/edit?question=firstName&entry=applicant');
+  await expect(page.locator('.person')).toHaveCount(0);
+  await field(page, 'firstName').fill('');
+  await question(page, 'firstName').getByLabel('I do not have one').check();
+  await next(page);
+  await button(page, 'Mark complete').click();
+  await expect(page.getByText('nothing has been sent')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'About you – Krüger' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
-import type { AnswerIndex } from '../../interfaces/interview';
+import { APPLICANT } from '../../interfaces/condition';
+import type { AnswerIndex, Interview, Scope } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
@@ -41,6 +42,12 @@ function onEnter(event: KeyboardEvent<HTMLElement>, next: () => void): void {
   if (following) following.focus();
   else next();
 }
+
+/** Someone who applies alone need not be told whom a question is about. */
+const needsName = ({ entries }: Interview, scope: Scope) =>
+  scope.entryId === APPLICANT
+    ? [...entries.values()].some((other) => other !== scope && other.list === scope.list)
+    : scope.parent !== undefined;
 
 export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) {
   const { t, language } = useWording();
@@ -87,9 +94,7 @@ export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) 
       <ScreenContext value={{ interview, screen, edits, edit, showErrors, beside, earlier }}>
         <div key={subject} className="stack" data-screen={subject} onKeyDown={(event) => onEnter(event, next)}>
           <div className="stack tight">
-            {screen.scope.parent && interview.entries.size > 1 && (
-              <bdi className="person">{scopeName(t, screen.scope)}</bdi>
-            )}
+            {needsName(interview, screen.scope) && <bdi className="person">{scopeName(t, screen.scope)}</bdi>}
             <h1 id={HEADING_ID} tabIndex={-1}>
               <Worded terms text={(words) => screenLabel(words, screen)} />
             </h1>

@@ -1,3 +1,5 @@
+import { DOUBLE_TAP_MS } from '../../ui/ActionBar';
+
 /**
  * Scrolls to the first preselected answer that lies below the visible part of the screen, if there is one.
  * Next would otherwise store a No to a question that nobody has seen.
@@ -8,7 +10,10 @@ export function showPreselectedBelow(): boolean {
     const { top, height } = control.getBoundingClientRect();
     return top + height / 2 > fold;
   });
-  unseen?.closest('[data-preselected]')?.scrollIntoView({ block: 'start' });
-  unseen?.scrollIntoView({ block: 'nearest' });
-  return unseen !== undefined;
+  if (!unseen) return false;
+  unseen.closest('[data-preselected]')?.scrollIntoView({ block: 'start' });
+  unseen.scrollIntoView({ block: 'nearest' });
+  // Nor may the second half of a double tap pass it.
+  document.querySelector('ion-footer')?.animate({ pointerEvents: ['none', 'none'] }, DOUBLE_TAP_MS);
+  return true;
 }

@@ -43,6 +43,7 @@ export async function tour(page, settings, check) {
   await visit('names', '/draft/empty');
   await visit('people', edit('people'));
   await visit('yes-no', '/draft/widow/edit?question=otherIncome&entry=applicant');
+  await visit('long-word', '/draft/widow/edit?question=sozHealth&entry=applicant');
   await visit('tick-all', edit('incomeSources', 'applicant'), async () => {
     if (settings.language !== 'de') await page.locator('.tools [aria-pressed]').click();
   });
