@@ -3,7 +3,7 @@ import { DraftQuestions } from '../components/drafts/DraftQuestions';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
 import { paths, useNavigation, useRoutePosition } from '../components/navigation';
 import type { Change } from '../interfaces/draft';
-import type { Move } from '../interfaces/interview';
+import type { Move, Position } from '../interfaces/interview';
 import { userData } from '../storage/appData';
 import { saveAnswers } from '../storage/draftActions';
 import { editScreenAfter, editScreenBefore } from '../utils/form/navigation';
@@ -16,12 +16,12 @@ function Editing(opened: OpenedDraft) {
   const [visited, setVisited] = useState(tapped ? [tapped] : []);
   const [before] = useState(opened.interview);
 
-  async function save(changes: Change[], move?: Move): Promise<void> {
-    const next = await saveAnswers(userData, draft.id, template, changes, move, { keepPosition: true });
-    if (!next) return;
+  const onMoved = (next: Position) => {
     setPosition(next);
     setVisited([...visited, next]);
-  }
+  };
+  const save = (changes: Change[], move?: Move) =>
+    saveAnswers(userData, draft.id, template, changes, move, { keepPosition: true, onMoved });
   const toSummary = () => navigation.replace(paths.summary(draft.id, tapped));
   return (
     <DraftQuestions

@@ -17,10 +17,8 @@ function Questions(opened: OpenedDraft) {
       : { questionId: draft.currentQuestionId, entryId: draft.currentEntryId },
   );
 
-  async function save(changes: Change[], move?: Move): Promise<void> {
-    const next = await saveAnswers(userData, draft.id, template, changes, move);
-    if (next) setPosition(next);
-  }
+  const save = (changes: Change[], move?: Move) =>
+    saveAnswers(userData, draft.id, template, changes, move, { onMoved: setPosition });
   return (
     <DraftQuestions
       opened={opened}

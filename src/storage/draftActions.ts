@@ -47,30 +47,35 @@ export async function startDraft(
   return id;
 }
 
+interface Moving {
+  /** Leaves the draft's saved position as it is. */
+  keepPosition?: boolean;
+  onMoved?: (position: Position) => void;
+}
+
 /**
- * Saves changes and gives the position that `move` picked, which is saved too unless the old one is to be kept.
+ * Saves changes, and the position that `move` picks.
  * Only a real change, or a question that is open again, reopens a complete draft.
  */
-export async function saveAnswers(
+export function saveAnswers(
   data: UserData,
   draftId: string,
   template: FormTemplate,
   changes: Change[],
   move?: Move,
-  { keepPosition = !move } = {},
-): Promise<Position | undefined> {
-  let position: Position | undefined;
-  await data.updateAnswers(draftId, (draft, before) => {
+  { keepPosition = !move, onMoved }: Moving = {},
+) {
+  return data.updateAnswers(draftId, (draft, before) => {
     const answers = selectChanged(template, before, changes, draftId);
     const interview = selectInterview(template, answers, today());
     const progress = selectProgress(interview);
     const changed = answers !== before;
     const status = changed || progress < 100 ? 'draft' : draft.status;
     const updatedAt = changed ? new Date().toISOString() : draft.updatedAt;
-    position = move?.(interview);
-    return { answers, patch: { progress, status, updatedAt, ...(!keepPosition && at(position)) } };
+    const position = move?.(interview);
+    const patch = { progress, status, updatedAt, ...(!keepPosition && at(position)) };
+    return { answers, patch, onSaved: () => position && onMoved?.(position) };
   });
-  return position;
 }
 
 export function markComplete(data: UserData, draftId: string, template: FormTemplate) {

@@ -24,7 +24,12 @@ export interface UserState {
 export type DraftUpdate = (
   draft: FormDraft,
   answers: AnswerIndex,
-) => { answers: AnswerIndex; patch: Partial<FormDraft> };
+) => {
+  answers: AnswerIndex;
+  patch: Partial<FormDraft>;
+  /** Runs in the same turn as the change of `state`, so that a screen renders once for both. */
+  onSaved?: () => void;
+};
 
 export type UserData = ReturnType<typeof createUserData>;
 
@@ -145,13 +150,14 @@ export function createUserData(store: KeyValueStore, defaults: Settings, acrossT
         const draft = await findDraft(draftId);
         const record = tables.answers(draftId);
         const before = await record.read();
-        const { answers, patch } = update(draft, before);
+        const { answers, patch, onSaved } = update(draft, before);
         if (answers !== before) {
           // Stopped halfway, a draft may be reopened for nothing, but never stays complete with changed answers.
           if (draft.status === 'complete') await patchDraft(draftId, { status: 'draft' });
           await record.write(answers);
         }
         state.setState({ drafts: await patchDraft(draftId, patch), open: { draftId, answers } });
+        onSaved?.();
       }),
 
     deleteAll: () =>

@@ -32,7 +32,9 @@ export function PapersPreview({ papers, result: { answerSheet, forms, forPrintin
     >
       <p>{t('preview.check')}</p>
       {unfilled.length > 0 && (
-        <Notice tone="warning">{t('preview.sheetOnly', { papers: unfilled.map(({ id }) => id).join(', ') })}</Notice>
+        <Notice tone="warning">
+          {t('preview.sheetOnly', { papers: unfilled.map(({ title }) => title).join('; ') })}
+        </Notice>
       )}
       <BoxNotes papers={papers} notes={notes} />
       {forPrinting && (
