@@ -1,6 +1,7 @@
 import { missingSteps } from '../../src/utils/form/progress';
 import { questionsById } from '../../src/utils/form/items';
 import { stepKey } from '../../src/utils/form/scope';
+import { leafBoxes } from '../../src/utils/papers/fillBoxes';
 import {
   boxValues,
   householdIds,
@@ -8,7 +9,6 @@ import {
   runHousehold,
   type HouseholdRun,
 } from '../../tests/support/households';
-import { leafBoxes } from './checkPaper';
 import { content } from './diskContent';
 
 const householdsApplyingFor = (formId: string): string[] =>

@@ -1,4 +1,5 @@
 import type { Box, Paper, PerRow } from '../../src/interfaces/paper';
+import { leafBoxes } from '../../src/utils/papers/fillBoxes';
 import { ROOT, type Chain, type References } from './references';
 
 export type KnownFields = Record<string, { type: string; states?: string[] }>;
@@ -19,9 +20,6 @@ function bindingsOf(box: Box): Binding[] {
   const marks = [box.yes ?? { field: box.field, state: '0' }, box.no ?? { field: box.field, state: '1' }];
   return marks.map((mark) => ({ ...mark, types: MARK }));
 }
-
-export const leafBoxes = (boxes: Box[]): Exclude<Box, { boxes: Box[] }>[] =>
-  boxes.flatMap((box) => ('boxes' in box ? leafBoxes(box.boxes) : [box]));
 
 export const boundFields = (paper: Paper): Set<string> =>
   new Set(

@@ -1,6 +1,7 @@
 import type { Catalog } from '../../src/interfaces/catalog';
 import type { Paper } from '../../src/interfaces/paper';
-import { boundFields, leafBoxes } from './checkPaper';
+import { leafBoxes } from '../../src/utils/papers/fillBoxes';
+import { boundFields } from './checkPaper';
 import { content } from './diskContent';
 
 function row(paper: Paper): string {

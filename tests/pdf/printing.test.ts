@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { printPaper } from '../../src/utils/papers/printJob';
 import { informalLetter } from '../../src/utils/pdf/informalLetter';
+import { addOverflowPage } from '../../src/utils/pdf/overflowPage';
+import { newDocument } from '../../src/utils/pdf/press';
 import { runHousehold } from '../support/households';
 import { WHY_SKIPPED, bytesOf, hasForms, officialFile } from './support/forms';
 import { press, printBoxes, printRun, textBox, tickBox } from './support/print';
@@ -65,6 +67,15 @@ test.each([
   for (const part of ['Şükrü Yıldız', '00.00.1960', 'Weserstraße 7b', '12047 Berlin', benefit]) {
     expect(pages[0].text).toContain(part);
   }
+});
+
+test('the overflow page leaves a line for the part of a value that the user writes by hand', async () => {
+  const document = await newDocument('Test');
+  const paper = { id: 'P', title: 'Formular P' };
+  const boxes = [textBox('a', 'Weserstraße', { gap: 'onPaper', surplus: true })];
+  const job = { applicantName: 'Jörg Weiß', date: '05.01.2027' };
+  addOverflowPage(document, await press.typeface.embedIn(document), { job, paper, boxes }, press);
+  expect(await textOf(await document.save())).toMatch(/Weserstraße\s*___/);
 });
 
 if (!hasForms) test.skip(WHY_SKIPPED, () => undefined);

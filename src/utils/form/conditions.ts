@@ -15,6 +15,8 @@ export const YES_FOR_NOW = 2;
 export const YES = 3;
 export type Verdict = number;
 
+export const isCertain = (verdict: Verdict): boolean => verdict === YES || verdict === NO;
+
 const certainly = (holds: boolean): Verdict => (holds ? YES : NO);
 
 function matches(condition: FactCondition, step: Step, value: string, scope: Scope, today: string): boolean {

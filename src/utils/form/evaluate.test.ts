@@ -135,8 +135,12 @@ describe('lists', () => {
   });
 
   test('the only person is picked unasked, but never inherits a pick of someone who left', () => {
-    expect(interviewOf(template).root.steps.get('owner').value).toBe('applicant');
+    expect(interviewOf(template, { people: 'none' }).root.steps.get('owner').value).toBe('applicant');
     const alone = evaluate(template, answered(template, { people: 'none' }, answered(template, family)), '2027-01-05');
     expect(valueOf(alone, 'owner')).toBeUndefined();
+  });
+
+  test('nobody is picked unasked while it is open who else there is', () => {
+    expect(valueOf(interviewOf(template), 'owner')).toBeUndefined();
   });
 });

@@ -2,8 +2,8 @@ import { weakMapMemoize } from 'reselect';
 import { APPLICANT } from '../../interfaces/condition';
 import type { AnswerIndex, Interview, Scope, Screen, Step } from '../../interfaces/interview';
 import type { FormTemplate, Group, Item, Question, Section } from '../../interfaces/template';
-import { judge, NO_FOR_NOW, scopesFor, YES_FOR_NOW } from './conditions';
-import { fixedOptions, isQuestion, splitValues } from './items';
+import { isCertain, judge, NO, NO_FOR_NOW, YES_FOR_NOW } from './conditions';
+import { fixedOptions, flattenQuestions, isQuestion, splitValues } from './items';
 import { entriesOf } from './scope';
 import { validValue } from './storedValue';
 
@@ -22,31 +22,29 @@ interface Sharing {
 
 const NO_OPTIONS: readonly string[] = [];
 
-/** The questions that an item asks in its own scope. */
-const ownQuestionIds = weakMapMemoize((item: Item): string[] =>
-  isQuestion(item) ? [item.id] : item.questions.flatMap((part) => ('forEach' in part ? [] : ownQuestionIds(part))),
-);
+const questionIdsIn = weakMapMemoize(({ questions }: Group<Item>) => flattenQuestions(questions).map(({ id }) => id));
 
 function addEntry(interview: Interview, parent: Scope, entryId: string, position: number, list?: Question): Scope {
-  const entry: Scope = { entryId, list, position, parent, children: [], steps: new Map() };
+  const entry: Scope = { entryId, list, position, parent, children: [], steps: new Map(), awaited: new Set() };
   parent.children.push(entry);
   interview.entries.set(entryId, entry);
   return entry;
 }
 
-function offerOptions(interview: Interview, step: Step): void {
+/** Returns false while a missing answer could add or remove an option. */
+function offerOptions(interview: Interview, step: Step): boolean {
   const { question, scope } = step;
   const { optionRules, optionsFrom } = question;
   step.options = fixedOptions(question);
-  if (optionRules) {
-    const verdicts = step.options.map((option) => judge(interview, scope, optionRules[option]?.showIf));
-    step.undecidedOptions = step.options.filter((_, index) => verdicts[index] === NO_FOR_NOW);
-    step.options = step.options.filter((_, index) => (verdicts[index] ?? 0) >= YES_FOR_NOW);
-  }
-  if (optionsFrom) {
-    const entries = scopesFor(interview, interview.root, { forEach: optionsFrom.list, showIf: optionsFrom.where });
-    step.options = [...entries.map((entry) => entry.entryId ?? ''), ...step.options];
-  }
+  if (!optionRules && !optionsFrom) return true;
+  const { entries, complete } = entriesOf(interview, interview.root, optionsFrom?.list ?? []);
+  const judged = [
+    ...entries.map((entry) => ({ option: entry.entryId ?? '', verdict: judge(interview, entry, optionsFrom?.where) })),
+    ...step.options.map((option) => ({ option, verdict: judge(interview, scope, optionRules?.[option]?.showIf) })),
+  ];
+  step.options = judged.filter(({ verdict }) => verdict >= YES_FOR_NOW).map(({ option }) => option);
+  step.undecidedOptions = judged.filter(({ verdict }) => verdict === NO_FOR_NOW).map(({ option }) => option);
+  return complete && judged.every(({ verdict }) => isCertain(verdict));
 }
 
 function show({ interview, section }: Walk, step: Step, sharing: Sharing): void {
@@ -84,24 +82,46 @@ function ask(walk: Walk, question: Question, scope: Scope, sharing: Sharing = { 
     undecidedOptions: undefined,
     entries: undefined,
   };
-  if (question.type === 'yesno' || question.type === 'choice' || question.type === 'multi')
-    offerOptions(interview, step);
-  if (step.options?.length === 0) return;
+  const hasOptions = question.type === 'yesno' || question.type === 'choice' || question.type === 'multi';
+  const isOfferFinal = hasOptions && offerOptions(interview, step);
+  if (step.options?.length === 0) {
+    if (!isOfferFinal) postpone(interview, question, scope);
+    return;
+  }
   if (stored) step.value = validValue(question, stored, step.options ?? NO_OPTIONS, interview.today);
   scope.steps.set(question.id, step);
 
   // A stored pick of someone who has left is asked again, so that their account never passes to whoever remains.
   const onlyPick = question.optionsFrom && question.type === 'choice' && step.options?.length === 1 && step.options[0];
-  if (onlyPick && !stored && interview.entries.has(onlyPick)) step.value = onlyPick;
+  if (onlyPick && isOfferFinal && !stored && interview.entries.has(onlyPick)) step.value = onlyPick;
   else show(walk, step, sharing);
   if (question.type === 'list') askEntries(walk, step, sharing);
 }
 
+/** The scopes for which a group is visited. */
+function scopesOf(interview: Interview, group: Group<Item>, scope: Scope): Scope[] {
+  if (!group.forEach) return [scope];
+  const { entries, complete } = entriesOf(interview, scope, group.forEach);
+  if (!complete) for (const id of questionIdsIn(group)) scope.awaited.add(id);
+  return entries;
+}
+
+/** Notes all that an item would ask, so that none of it counts as a No while a missing answer hides it. */
+function postpone(interview: Interview, item: Item, scope: Scope): void {
+  if (isQuestion(item)) {
+    if (!scope.steps.has(item.id)) scope.steps.set(item.id, undefined);
+    return;
+  }
+  for (const part of item.questions) {
+    for (const entry of isQuestion(part) ? [scope] : scopesOf(interview, part, scope)) {
+      if (entry === scope || judge(interview, entry, part.showIf) > NO) postpone(interview, part, entry);
+    }
+  }
+}
+
 function isShown({ interview }: Walk, item: Item, scope: Scope): boolean {
   const verdict = judge(interview, scope, item.showIf);
-  if (verdict === NO_FOR_NOW) {
-    for (const id of ownQuestionIds(item)) if (!scope.steps.has(id)) scope.steps.set(id, undefined);
-  }
+  if (verdict === NO_FOR_NOW) postpone(interview, item, scope);
   return verdict >= YES_FOR_NOW;
 }
 
@@ -110,7 +130,7 @@ function visit(walk: Walk, item: Item, scope: Scope, sharing?: Sharing): void {
     if (!scope.steps.get(item.id) && isShown(walk, item, scope)) ask(walk, item, scope, sharing);
     return;
   }
-  for (const entry of item.forEach ? entriesOf(walk.interview, scope, item.forEach).entries : [scope]) {
+  for (const entry of scopesOf(walk.interview, item, scope)) {
     if (!isShown(walk, item, entry)) continue;
     const shared = sharing ?? (item.screen === undefined ? undefined : { id: item.screen, scope: entry });
     for (const part of item.questions) visit(walk, part, entry, shared);
@@ -125,7 +145,7 @@ const asGroup = weakMapMemoize(({ forEach, showIf, questions }: Section): Group<
 
 /** Walks a template once, in order, and decides what is asked. Nothing else decides visibility. */
 export function evaluate(template: FormTemplate, answers: AnswerIndex, today: string): Interview {
-  const root: Scope = { position: 1, children: [], steps: new Map() };
+  const root: Scope = { position: 1, children: [], steps: new Map(), awaited: new Set() };
   const interview: Interview = { template, today, root, entries: new Map(), screens: [] };
   addEntry(interview, root, APPLICANT, 1);
   for (const section of template.sections) visit({ interview, answers, section }, asGroup(section), root);

@@ -3,32 +3,48 @@ import type { FilledBox } from '../../interfaces/filledPaper';
 import type { Interview, Scope } from '../../interfaces/interview';
 import type { ValueRule } from '../../interfaces/paper';
 import type { Wording } from '../../interfaces/ports';
-import { holds, isOpen, judge, NO, YES } from '../form/conditions';
+import { holds, isCertain, isOpen, judge, YES } from '../form/conditions';
 import { questionsById, splitValues } from '../form/items';
 import { entriesOf, entryFor, findStep } from '../form/scope';
 import { valueText } from '../text/answerText';
 import { formatAmount, formatDate, formatNumber } from '../text/format';
 
-/** What is needed to work out one box, and the gap found on the way. */
+/** What is needed to work out one box, and the gaps found on the way. */
 export interface Reading {
   interview: Interview;
   german: Wording;
   copyNumber: number;
-  gap?: FilledBox['gap'];
+  /** Every required question is answered, so what is still undecided rests on an optional one. */
+  isFinished: boolean;
+  gaps: Set<NonNullable<FilledBox['gap']>>;
+}
+
+/** Works out a part of a box by itself, and tells whether that part has a gap. */
+function apart(reading: Reading, compute: (own: Reading) => string): { text: string; hasGap: boolean } {
+  const own: Reading = { ...reading, gaps: new Set() };
+  const text = compute(own);
+  for (const gap of own.gaps) reading.gaps.add(gap);
+  return { text, hasGap: own.gaps.size > 0 };
+}
+
+/** Instead of picking a person, the user chose to write them on the paper. */
+export function isPickedByHand(scope: Scope, questionId: string): boolean {
+  const step = findStep(scope, questionId);
+  return step?.question.optionsFrom !== undefined && step.value === 'onPaper';
 }
 
 /** True or false only once every answer that the conditions rest on is there. */
 export function decide(reading: Reading, scope: Scope, conditions: Condition[]): boolean | undefined {
   const verdict = judge(reading.interview, scope, conditions);
-  if (verdict === YES || verdict === NO) return verdict === YES;
-  reading.gap = 'missing';
+  if (isCertain(verdict)) return verdict === YES;
+  reading.gaps.add('missing');
   return undefined;
 }
 
 function storedValue(reading: Reading, scope: Scope, questionId: string): string {
   const step = findStep(scope, questionId);
-  if (isOpen(scope, questionId) && step?.question.required !== false) reading.gap = 'missing';
-  if (step?.value === '' && step.stored?.waiver === 'onPaper') reading.gap ??= 'onPaper';
+  if (isOpen(scope, questionId) && step?.question.required !== false) reading.gaps.add('missing');
+  if (step?.value === '' && step.stored?.waiver === 'onPaper') reading.gaps.add('onPaper');
   return step?.value ?? '';
 }
 
@@ -50,16 +66,23 @@ function joinParts(reading: Reading, scope: Scope, rules: ValueRule[], separator
 
 function matching(reading: Reading, scope: Scope, lists: ListRef, where: Condition[] = []): Scope[] {
   const { entries, complete } = entriesOf(reading.interview, scope, lists);
-  if (!complete) reading.gap = 'missing';
+  if (!complete) reading.gaps.add('missing');
   return entries.filter((entry) => decide(reading, entry, where) ?? holds(reading.interview, entry, where));
 }
 
 /** A count or total from which something is missing would be wrong, so it stays empty. */
 function whole(reading: Reading, compute: (own: Reading) => string): string {
-  const own: Reading = { ...reading, gap: undefined };
-  const text = compute(own);
-  reading.gap ??= own.gap;
-  return own.gap ? '' : text;
+  const { text, hasGap } = apart(reading, compute);
+  return hasGap ? '' : text;
+}
+
+/** A value that is missing or written by hand must not let the next one stand in for it. */
+function firstOf(reading: Reading, scope: Scope, rules: ValueRule[]): string {
+  for (const rule of rules) {
+    const { text, hasGap } = apart(reading, (own) => boxValue(own, scope, rule));
+    if (text || hasGap) return text;
+  }
+  return '';
 }
 
 function total(reading: Reading, scopes: Scope[], questionIds: string[]): string {
@@ -84,13 +107,7 @@ export function boxValue(reading: Reading, scope: Scope, rule: ValueRule): strin
     if (rule.as === 'compact') return answer(reading, scope, rule.questionId).replace(/\s/g, '');
     return formatDate(storedValue(reading, scope, rule.questionId).slice(0, rule.as === 'year' ? 4 : 7));
   }
-  if ('first' in rule) {
-    // A value that is missing or written by hand must not let the next one stand in for it.
-    const own: Reading = { ...reading, gap: undefined };
-    const text = rule.first.reduce<string>((found, part) => found || (own.gap ? '' : boxValue(own, scope, part)), '');
-    reading.gap ??= own.gap;
-    return text;
-  }
+  if ('first' in rule) return firstOf(reading, scope, rule.first);
   if ('when' in rule) {
     const decision = decide(reading, scope, rule.when);
     const chosen = decision === undefined ? undefined : decision ? rule.then : rule.else;
@@ -98,7 +115,8 @@ export function boxValue(reading: Reading, scope: Scope, rule: ValueRule): strin
   }
   if ('for' in rule) {
     const entry = entryFor(reading.interview, scope, rule.for);
-    if (isOpen(scope, rule.for)) reading.gap = 'missing';
+    if (isOpen(scope, rule.for)) reading.gaps.add('missing');
+    if (isPickedByHand(scope, rule.for)) reading.gaps.add('onPaper');
     return entry ? boxValue(reading, entry, rule.value) : '';
   }
   if ('each' in rule) {

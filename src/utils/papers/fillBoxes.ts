@@ -1,9 +1,10 @@
+import type { Condition, ListRef } from '../../interfaces/condition';
 import type { FieldWrite, FilledBox } from '../../interfaces/filledPaper';
 import type { Scope } from '../../interfaces/interview';
 import type { Box, BoxGroup, PerRow, TextBox, TickBox, YesNoBox } from '../../interfaces/paper';
-import { holds, scopesFor } from '../form/conditions';
-import { entryFor } from '../form/scope';
-import { boxValue, decide, type Reading } from './boxValue';
+import { isCertain, isOpen, judge, YES_FOR_NOW } from '../form/conditions';
+import { entriesOf, entryFor } from '../form/scope';
+import { boxValue, decide, isPickedByHand, type Reading } from './boxValue';
 
 interface Row {
   index: number;
@@ -11,6 +12,9 @@ interface Row {
 }
 
 type Content = Pick<FilledBox, 'value' | 'writes'>;
+
+export const leafBoxes = (boxes: Box[]): Exclude<Box, BoxGroup>[] =>
+  boxes.flatMap((box) => ('boxes' in box ? leafBoxes(box.boxes) : [box]));
 
 function inRow(names: PerRow | undefined, row: Row | undefined): string | undefined {
   if (row?.surplus) return undefined;
@@ -48,23 +52,65 @@ function fillYesNo(reading: Reading, scope: Scope, box: YesNoBox, row: Row | und
 
 function fillTicks(reading: Reading, scope: Scope, box: TickBox, row: Row | undefined): Content {
   const ticked = box.ticks.filter(({ when }) => decide(reading, scope, when));
-  return { value: ticked.map(({ caption }) => caption).join(', '), writes: ticked.flatMap((mark) => tick(mark, row)) };
+  const conditions = ticked.length === 0 ? box.ticks.flatMap(({ when }) => when) : [];
+  if (conditions.some((one) => 'questionId' in one && isPickedByHand(scope, one.questionId)))
+    reading.gaps.add('onPaper');
+  const writes = ticked.flatMap((mark) => tick(mark, row));
+  // If one tick has no known field, the whole box is listed for handwriting.
+  return {
+    value: ticked.map(({ caption }) => caption).join(', '),
+    writes: writes.length < ticked.length ? [] : writes,
+  };
+}
+
+/** Boxes that stay empty and are listed, because it is not known whether they apply or whom they are about. */
+const leftOpen = (boxes: Box[], gap: FilledBox['gap'], row: Row | undefined): FilledBox[] =>
+  leafBoxes(boxes).map(({ item, caption }) => ({
+    item,
+    caption,
+    row: row && row.index + 1,
+    gap,
+    value: '',
+    writes: [],
+  }));
+
+/** Undefined while a required answer that the conditions may rest on is missing. */
+function applies({ interview, isFinished }: Reading, scope: Scope, conditions?: Condition[]): boolean | undefined {
+  const verdict = judge(interview, scope, conditions);
+  return isFinished || isCertain(verdict) ? verdict >= YES_FOR_NOW : undefined;
+}
+
+function fillTable(reading: Reading, scope: Scope, lists: ListRef, { where, capacity, boxes }: BoxGroup): FilledBox[] {
+  const { entries, complete } = entriesOf(reading.interview, scope, lists);
+  const decisions = entries.map((entry) => applies(reading, entry, where));
+  const rows = entries
+    .filter((_, index) => decisions[index])
+    .flatMap((entry, index) => fillBoxes(reading, entry, boxes, { index, surplus: index >= (capacity ?? Infinity) }));
+  const mayGrow = decisions.includes(undefined) || !(complete || reading.isFinished);
+  return mayGrow ? [...rows, ...leftOpen(boxes, 'missing', undefined)] : rows;
 }
 
 function fillGroup(reading: Reading, scope: Scope, group: BoxGroup, row: Row | undefined): FilledBox[] {
-  const entry = group.for === undefined ? scope : entryFor(reading.interview, scope, group.for);
-  if (!entry) return [];
-  if (!group.rows) return fillBoxes(reading, entry, group.boxes, row);
-  return scopesFor(reading.interview, entry, { forEach: group.rows, showIf: group.where }).flatMap((rowScope, index) =>
-    fillBoxes(reading, rowScope, group.boxes, { index, surplus: index >= (group.capacity ?? Infinity) }),
-  );
+  if (group.for !== undefined) {
+    const entry = entryFor(reading.interview, scope, group.for);
+    if (entry) return fillGroup(reading, entry, { ...group, for: undefined }, row);
+    if (isPickedByHand(scope, group.for)) return leftOpen(group.boxes, 'onPaper', row);
+    return isOpen(scope, group.for) && !reading.isFinished ? leftOpen(group.boxes, 'missing', row) : [];
+  }
+  return group.rows ? fillTable(reading, scope, group.rows, group) : fillBoxes(reading, scope, group.boxes, row);
+}
+
+function gapOf({ gaps, isFinished }: Reading): FilledBox['gap'] {
+  if (gaps.has('missing') && !isFinished) return 'missing';
+  return gaps.has('onPaper') ? 'onPaper' : undefined;
 }
 
 export function fillBoxes(reading: Reading, scope: Scope, boxes: Box[], row?: Row): FilledBox[] {
   return boxes.flatMap((box): FilledBox | FilledBox[] => {
-    if (!holds(reading.interview, scope, box.showIf)) return [];
+    const isShown = applies(reading, scope, box.showIf);
+    if (!isShown) return isShown === undefined ? leftOpen([box], 'missing', row) : [];
     if ('boxes' in box) return fillGroup(reading, scope, box, row);
-    const own: Reading = { ...reading, gap: undefined };
+    const own: Reading = { ...reading, gaps: new Set() };
     const content =
       'text' in box
         ? fillText(own, scope, box, row)
@@ -76,7 +122,7 @@ export function fillBoxes(reading: Reading, scope: Scope, boxes: Box[], row?: Ro
       caption: box.caption,
       row: row && row.index + 1,
       surplus: row?.surplus ? true : undefined,
-      gap: own.gap,
+      gap: gapOf(own),
       ...content,
     };
   });

@@ -10,9 +10,8 @@ const template = templateOf([
   ask('taxId', 'text', { waivers: ['onPaper'] }),
   ask('accounts', 'list', { questions: [ask('balance', 'currency')] }),
 ]);
-const fill = (box, values) =>
-  fillPapers(interviewOf(template, values), [{ id: 'P', boxes: [{ item: '1', caption: 'c', ...box }] }], german)[0]
-    .boxes;
+const fill = (box, values, form = template) =>
+  fillPapers(interviewOf(form, values), [{ id: 'P', boxes: [{ item: '1', caption: 'c', ...box }] }], german)[0].boxes;
 
 test.each([
   [{ gate: 'yes', followUp: 'yes' }, 'Ja', ['0']],
@@ -65,4 +64,29 @@ test('a total is exact, and stays empty while a part is missing', () => {
   const box = { text: { sum: ['balance'], over: 'accounts' } };
   expect(fill(box, { accounts: 'a,b', 'a/balance': '0.10', 'b/balance': '0.20' })[0].value).toBe('0,30');
   expect(fill(box, { accounts: 'a,b', 'a/balance': '0.10' })[0]).toMatchObject({ value: '', gap: 'missing' });
+});
+
+test('a part to be written by hand stays listed beside an optional question that was left out', () => {
+  const own = templateOf([ask('name', 'text', { waivers: ['onPaper'] }), ask('extra', 'yesno', { required: false })]);
+  const box = { text: { join: ['name', { when: when('extra'), then: { literal: 'x' } }] } };
+  expect(fill(box, { name: { value: '', waiver: 'onPaper' } }, own)[0].gap).toBe('onPaper');
+});
+
+test('a tick without a known field is not lost beside one that has a field', () => {
+  const ticks = [
+    { caption: 'a', when: when('gate'), field: 'box' },
+    { caption: 'b', when: when('followUp') },
+  ];
+  expect(fill({ ticks }, { gate: 'yes', followUp: 'yes' })[0]).toMatchObject({ value: 'a, b', writes: [] });
+});
+
+test('what is asked for each entry behind an unanswered question is not taken for a No', () => {
+  const own = templateOf([
+    ask('accounts', 'list'),
+    ask('gate', 'yesno'),
+    { showIf: when('gate'), questions: [{ forEach: 'accounts', questions: [ask('joint', 'yesno')] }] },
+  ]);
+  const box = { yesNo: [{ some: 'accounts', where: when('joint') }], field: 'radio' };
+  expect(fill(box, { accounts: 'a' }, own)[0]).toMatchObject({ value: '', gap: 'missing' });
+  expect(fill(box, { accounts: 'a', gate: 'no' }, own)[0].value).toBe('Nein');
 });

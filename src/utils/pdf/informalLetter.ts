@@ -1,7 +1,7 @@
 import type { BoxNote, PdfFile, PrintPaper } from '../../interfaces/printing';
 import { save } from './formFields';
 import { PageWriter, TEXT_WIDTH } from './pageWriter';
-import { gapsIn, newDocument, printableOrLine, type Press } from './press';
+import { gapsIn, newDocument, valueOrLine, type Press } from './press';
 
 const SIZE = 11.5;
 const CAPTION_WIDTH = 130;
@@ -23,11 +23,10 @@ export async function informalLetter(paper: PrintPaper, press: Press): Promise<{
     writer.write({ text: caption, size: 9, muted: true });
   };
 
-  for (const { caption, value, gap } of paper.boxes) {
-    const known = gap ? `${printableOrLine(undefined, press)} ${value}` : value;
+  for (const box of paper.boxes) {
     writer.write(
-      { text: caption, size: SIZE, width: CAPTION_WIDTH, muted: true },
-      { text: printableOrLine(known, press), size: SIZE, x: CAPTION_WIDTH, width: TEXT_WIDTH - CAPTION_WIDTH },
+      { text: box.caption, size: SIZE, width: CAPTION_WIDTH, muted: true },
+      { text: valueOrLine(box, press), size: SIZE, x: CAPTION_WIDTH, width: TEXT_WIDTH - CAPTION_WIDTH },
     );
     writer.skip(4);
   }

@@ -2,7 +2,7 @@ import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 import type { FilledBox } from '../../interfaces/filledPaper';
 import type { PrintJob, PrintPaper } from '../../interfaces/printing';
 import { PageWriter } from './pageWriter';
-import { numberPages, paperHeading, printableOrLine, writeBoxRow, type Press } from './press';
+import { numberPages, paperHeading, printableOrLine, valueOrLine, writeBoxRow, type Press } from './press';
 
 interface Overflow {
   job: PrintJob;
@@ -20,6 +20,6 @@ export function addOverflowPage(document: PDFDocument, font: PDFFont, { job, pap
   ]);
   writer.write({ text: words.overflow.intro, size: 11, muted: true });
   writer.rule(6);
-  for (const box of boxes) writeBoxRow(writer, box, printableOrLine(box.value, press), press);
+  for (const box of boxes) writeBoxRow(writer, box, valueOrLine(box, press), press);
   numberPages(writer, press, job.date);
 }

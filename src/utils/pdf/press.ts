@@ -18,6 +18,12 @@ const GUTTER = 10;
 export const printableOrLine = (text: string | undefined, { typeface }: Press): string =>
   text && typeface.canPrint(text) ? text : LINE_TO_WRITE_ON;
 
+/** A box's value, with a line for whatever the user has to add to it. */
+export function valueOrLine({ value, gap }: FilledBox, press: Press): string {
+  const known = printableOrLine(value, press);
+  return gap && known === value ? `${value} ${LINE_TO_WRITE_ON}` : known;
+}
+
 /** What the user has to add, whichever way the paper is filled in. */
 export const gapsIn = ({ key, boxes }: PrintPaper, { typeface }: Press): BoxNote[] =>
   boxes.flatMap((box): BoxNote | [] => {
