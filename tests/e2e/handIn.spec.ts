@@ -4,10 +4,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { WHY_SKIPPED, hasForms, officialFiles } from '../pdf/support/forms';
 import { readPages, textOf, valuesOf } from '../pdf/support/readPdf';
 import { blankFile } from '../pdf/support/standIns';
-import { accepted, finishedDraft, startWith } from './support/finishedDraft';
+import { button, householdDraft, openApp } from './support/app';
 
-const HAND_IN = '/draft/household/hand-in';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+async function openFinished(page, household, screen = 'hand-in') {
+  const draft = await householdDraft(household, 'jobcenter-first', { id: 'household', status: 'complete' });
+  await openApp(page, { drafts: [draft], path: `/draft/household/${screen}` });
+}
 
 function file(name, bytes) {
   const path = test.info().outputPath(name);
@@ -48,7 +50,7 @@ const expectAccessible = async (page) => expect((await new AxeBuilder({ page }).
 test('without blanks there is an answer sheet, ticks are kept, and PDF code loads only on demand', async ({ page }) => {
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));
-  await startWith(page, '/draft/household/summary', await finishedDraft('single', 'jobcenter-first'));
+  await openFinished(page, 'single', 'summary');
   await page.getByRole('button', { name: /^Hand in/ }).click();
   await expect(page.getByText('Nothing has been sent yet')).toBeVisible();
   await expectAccessible(page);
@@ -73,7 +75,7 @@ test('without blanks there is an answer sheet, ticks are kept, and PDF code load
 });
 
 test('the informal letter takes three screens and stores nothing', async ({ page }) => {
-  await startWith(page, '/form/jobcenter-first', accepted);
+  await openApp(page, { path: '/form/jobcenter-first' });
   await page.getByRole('button', { name: /short letter/ }).click();
   const screens = [
     { firstName: 'Олена', lastName: 'Yıldız' },
@@ -96,7 +98,7 @@ test.describe('with the official forms', () => {
   test.skip(!hasForms, WHY_SKIPPED);
 
   test('a family goes from a finished draft through picked blanks to downloaded forms', async ({ page }) => {
-    await startWith(page, HAND_IN, await finishedDraft('couple-two-children', 'jobcenter-first'));
+    await openFinished(page, 'couple-two-children');
     const ids = ['VM', 'KI', 'HA', 'EK', 'WEP', 'KDU'];
     await choose(
       page,
@@ -125,7 +127,7 @@ test.describe('with the official forms', () => {
   });
 
   test('each file that cannot be used gets its own message, and a good one beside them is kept', async ({ page }) => {
-    await startWith(page, HAND_IN, await finishedDraft('single', 'jobcenter-first'));
+    await openFinished(page, 'single');
     const main = await blankFile('HA');
     const files = [
       ['huge.pdf', Buffer.alloc(25_000_001), 'larger than 25 MB'],

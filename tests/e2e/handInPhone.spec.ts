@@ -4,11 +4,10 @@ import { createServer } from 'node:http';
 import { WHY_SKIPPED, hasForms, recordOf } from '../pdf/support/forms';
 import { textOf } from '../pdf/support/readPdf';
 import { blankFile } from '../pdf/support/standIns';
-import { finishedDraft, startWith } from './support/finishedDraft';
+import { button, householdDraft, NOW, storedValues } from './support/app';
 import { emulatePhone, platforms } from './support/phone';
 
 const pathOf = (id) => new URL(recordOf(id).url).pathname;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Stands in for the authority: the main form has moved, and the annex fails once. */
 async function startAuthority() {
@@ -43,12 +42,10 @@ for (const platform of platforms) {
     const { server, requested, origin } = await startAuthority();
     try {
       const phone = await emulatePhone(page, platform, { CapacitorHttp: httpClient(origin, platform) });
-      await startWith(
-        page,
-        '/draft/household/hand-in',
-        await finishedDraft('couple-two-children', 'kindergeld'),
-        phone,
-      );
+      const draft = await householdDraft('couple-two-children', 'kindergeld', { id: 'household', status: 'complete' });
+      for (const entry of Object.entries(storedValues([draft]))) phone.preferences.set(...entry);
+      await page.clock.setFixedTime(NOW);
+      await page.goto('/draft/household/hand-in');
 
       phone.confirm = () => false;
       await button(page, 'Download the blank forms').click();

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { content } from '../../../scripts/content/diskContent';
+import { DISCLAIMER_VERSION } from '../../../src/interfaces/settings';
 import { listAnswers } from '../../../src/utils/form/answers';
 import { progressOf } from '../../../src/utils/form/progress';
 import { runHousehold, TODAY } from '../../support/households';
@@ -8,7 +9,7 @@ export const NOW = `${TODAY}T10:00:00.000Z`;
 
 export const acceptedSettings = {
   disclaimerAcceptedAt: NOW,
-  disclaimerVersion: 1,
+  disclaimerVersion: DISCLAIMER_VERSION,
   translateTarget: 'uk',
   voiceEnabled: true,
 };
