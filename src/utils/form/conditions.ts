@@ -1,84 +1,10 @@
-import type { Condition, FactCondition, ListRef, Repeat } from '../../interfaces/condition';
-import type { Interview, Scope, Step } from '../../interfaces/interview';
-import { NONE } from '../../interfaces/question';
-import { ageInMonths } from './age';
-import { defaultOf, splitValues } from './items';
-import { belongsTo, entriesOf, entryFor, isApplicant, scopeAsking } from './scope';
-
-/**
- * A verdict that rests on a missing answer is only "for now". That is enough to show or hide a question, but never to
- * tick a box. In this order, "and" is the minimum, "or" the maximum and "not" the mirror image.
- */
-export const NO = 0;
-export const NO_FOR_NOW = 1;
-export const YES_FOR_NOW = 2;
-export const YES = 3;
-export type Verdict = number;
-
-export const isCertain = (verdict: Verdict): boolean => verdict === YES || verdict === NO;
-
-const certainly = (holds: boolean): Verdict => (holds ? YES : NO);
-
-function matches(condition: FactCondition, step: Step, value: string, scope: Scope, today: string): boolean {
-  const has = (wanted: string) =>
-    value === wanted || (step.question.type === 'multi' && splitValues(value).includes(wanted));
-  if ('equals' in condition) return has(condition.equals);
-  if ('oneOf' in condition) return condition.oneOf.some(has);
-  if ('picksEntry' in condition) return belongsTo(scope, has);
-  if ('above' in condition) return value !== '' && Number(value) > condition.above;
-  if ('waived' in condition) return value === '' && step.stored?.waiver === condition.waived;
-  if ('filled' in condition) {
-    if (value === '') return step.stored?.waiver === 'onPaper';
-    return value !== NONE || step.question.type === 'text';
-  }
-  const months = ageInMonths(value, today);
-  return value !== '' && months >= (condition.age.from ?? 0) * 12 && months < (condition.age.under ?? Infinity) * 12;
-}
-
-function judgeFact(interview: Interview, scope: Scope, condition: FactCondition): Verdict {
-  const asking = scopeAsking(scope, condition.questionId);
-  if (!asking) return NO;
-  const step = asking.steps.get(condition.questionId);
-  if (!step) return NO_FOR_NOW;
-  if (step.value !== undefined) {
-    if (matches(condition, step, step.value, scope, interview.today)) return YES;
-    return step.undecidedOptions?.some((option) => matches(condition, step, option, scope, interview.today))
-      ? NO_FOR_NOW
-      : NO;
-  }
-  if (!step.question.required && ('filled' in condition || 'waived' in condition)) return NO;
-  const preset = defaultOf(step.question);
-  return preset !== undefined && matches(condition, step, preset, scope, interview.today) ? YES_FOR_NOW : NO_FOR_NOW;
-}
-
-function judgeSome(interview: Interview, scope: Scope, lists: ListRef, where?: Condition[], atLeast = 1): Verdict {
-  const { entries, complete } = entriesOf(interview, scope, lists);
-  const verdicts: Verdict[] = [];
-  let certain = 0;
-  for (const entry of entries) {
-    const verdict = judge(interview, entry, where);
-    if (verdict === YES && ++certain === atLeast) return YES;
-    verdicts.push(verdict);
-  }
-  return Math.max(verdicts.sort((a, b) => b - a)[atLeast - 1] ?? NO, complete ? NO : NO_FOR_NOW);
-}
-
-function judgeOne(interview: Interview, scope: Scope, condition: Condition): Verdict {
-  if ('questionId' in condition) return judgeFact(interview, scope, condition);
-  if ('is' in condition) return judge(interview, scope, interview.template.conditions[condition.is]);
-  if ('not' in condition) return YES - judgeOne(interview, scope, condition.not);
-  if ('isApplicant' in condition) return certainly(isApplicant(scope));
-  if ('all' in condition) return judge(interview, scope, condition.all);
-  if ('some' in condition) return judgeSome(interview, scope, condition.some, condition.where, condition.atLeast);
-  if ('any' in condition) {
-    let verdict = NO;
-    for (const part of condition.any) if (verdict < YES) verdict = Math.max(verdict, judgeOne(interview, scope, part));
-    return verdict;
-  }
-  const entry = entryFor(interview, scope, condition.for);
-  if (entry) return judge(interview, entry, condition.where);
-  return isOpen(scope, condition.for) ? NO_FOR_NOW : NO;
-}
+import { weakMapMemoize } from 'reselect';
+import type { Condition, ListRef, Repeat } from '../../interfaces/condition';
+import type { Interview, Scope } from '../../interfaces/interview';
+import type { FormTemplate } from '../../interfaces/template';
+import { factJudge } from './factCondition';
+import { entriesOf, entryFor, isApplicant, scopeAsking } from './scope';
+import { NO, NO_FOR_NOW, YES, YES_FOR_NOW, type Judge, type Verdict } from './verdict';
 
 /** Whether a question still waits for its answer, or for one that decides if it is asked. */
 export function isOpen(scope: Scope, questionId: string): boolean {
@@ -86,12 +12,76 @@ export function isOpen(scope: Scope, questionId: string): boolean {
   return asking !== undefined && asking.steps.get(questionId)?.value === undefined;
 }
 
-export function judge(interview: Interview, scope: Scope, conditions: Condition[] | undefined): Verdict {
-  let verdict = YES;
-  if (conditions)
-    for (const part of conditions) if (verdict > NO) verdict = Math.min(verdict, judgeOne(interview, scope, part));
-  return verdict;
+/** Stops at the first part whose verdict is `decisive`. */
+function combine(parts: Judge[], pick: typeof Math.min, decisive: Verdict): Judge {
+  if (parts.length === 1 && parts[0]) return parts[0];
+  return (interview, scope) => {
+    let verdict = YES - decisive;
+    for (const part of parts) {
+      verdict = pick(verdict, part(interview, scope));
+      if (verdict === decisive) break;
+    }
+    return verdict;
+  };
 }
+
+function someJudge(lists: ListRef, where: Judge, atLeast = 1): Judge {
+  return (interview, scope) => {
+    const { entries, complete } = entriesOf(interview, scope, lists);
+    const verdicts: Verdict[] = [];
+    let certain = 0;
+    for (const entry of entries) {
+      const verdict = where(interview, entry);
+      if (verdict === YES && ++certain === atLeast) return YES;
+      if (verdict > NO) verdicts.push(verdict);
+    }
+    return Math.max(verdicts.sort((a, b) => b - a)[atLeast - 1] ?? NO, complete ? NO : NO_FOR_NOW);
+  };
+}
+
+function judgeOfOne(template: FormTemplate, condition: Condition): Judge {
+  if ('questionId' in condition) return factJudge(condition);
+  if ('is' in condition) return judgeOf(template, template.conditions[condition.is]);
+  if ('all' in condition) return judgeOf(template, condition.all);
+  if ('any' in condition)
+    return combine(
+      condition.any.map((part) => judgeOfOne(template, part)),
+      Math.max,
+      YES,
+    );
+  if ('isApplicant' in condition) return (_, scope) => (isApplicant(scope) ? YES : NO);
+  if ('not' in condition) {
+    const opposite = judgeOfOne(template, condition.not);
+    return (interview, scope) => YES - opposite(interview, scope);
+  }
+  const where = judgeOf(template, condition.where);
+  if ('some' in condition) return someJudge(condition.some, where, condition.atLeast);
+  return (interview, scope) => {
+    const entry = entryFor(interview, scope, condition.for);
+    if (entry) return where(interview, entry);
+    return isOpen(scope, condition.for) ? NO_FOR_NOW : NO;
+  };
+}
+
+// Templates share condition arrays, but each has its own named conditions.
+const judgesOf = weakMapMemoize<(template: FormTemplate) => WeakMap<Condition[], Judge>>(() => new WeakMap());
+
+function judgeOf(template: FormTemplate, conditions: Condition[] = []): Judge {
+  const judges = judgesOf(template);
+  let known = judges.get(conditions);
+  if (!known) {
+    known = combine(
+      conditions.map((part) => judgeOfOne(template, part)),
+      Math.min,
+      NO,
+    );
+    judges.set(conditions, known);
+  }
+  return known;
+}
+
+export const judge = (interview: Interview, scope: Scope, conditions: Condition[] | undefined): Verdict =>
+  conditions ? judgeOf(interview.template, conditions)(interview, scope) : YES;
 
 export const holds = (interview: Interview, scope: Scope, conditions: Condition[] | undefined): boolean =>
   judge(interview, scope, conditions) >= YES_FOR_NOW;

@@ -2,7 +2,8 @@ import type { Condition, ListRef } from '../../interfaces/condition';
 import type { FieldWrite, FilledBox } from '../../interfaces/filledPaper';
 import type { Scope } from '../../interfaces/interview';
 import type { Box, BoxGroup, PerRow, TextBox, TickBox, YesNoBox } from '../../interfaces/paper';
-import { isCertain, isOpen, judge, YES_FOR_NOW } from '../form/conditions';
+import { isOpen, judge } from '../form/conditions';
+import { isCertain, YES_FOR_NOW } from '../form/verdict';
 import { entriesOf, entryFor } from '../form/scope';
 import { boxValue, decide, isPickedByHand, type Reading } from './boxValue';
 

@@ -1,0 +1,51 @@
+import type { FactCondition } from '../../interfaces/condition';
+import type { Scope, Step } from '../../interfaces/interview';
+import { NONE } from '../../interfaces/question';
+import { ageInMonths } from './age';
+import { defaultOf, splitValues } from './items';
+import { belongsTo, scopeAsking } from './scope';
+import { NO, NO_FOR_NOW, YES, YES_FOR_NOW, type Judge } from './verdict';
+
+type Match = (step: Step, value: string, scope: Scope, today: string) => boolean;
+
+const has = (step: Step, value: string, wanted: string) =>
+  value === wanted || (value.includes(wanted) && step.question.type === 'multi' && splitValues(value).includes(wanted));
+
+function matchOf(condition: FactCondition): Match {
+  if ('equals' in condition || 'oneOf' in condition) {
+    const wanted = 'equals' in condition ? [condition.equals] : condition.oneOf;
+    return (step, value) => wanted.some((option) => has(step, value, option));
+  }
+  if ('picksEntry' in condition) return (step, value, scope) => belongsTo(scope, (id) => has(step, value, id));
+  if ('above' in condition) return (_, value) => value !== '' && Number(value) > condition.above;
+  if ('waived' in condition) return (step, value) => value === '' && step.stored?.waiver === condition.waived;
+  if ('filled' in condition) {
+    return (step, value) =>
+      value === '' ? step.stored?.waiver === 'onPaper' : value !== NONE || step.question.type === 'text';
+  }
+  const { from = 0, under = Infinity } = condition.age;
+  return (_, value, __, today) => {
+    const years = ageInMonths(value, today) / 12;
+    return value !== '' && years >= from && years < under;
+  };
+}
+
+/** Judges a condition on one question's answer. */
+export function factJudge(condition: FactCondition): Judge {
+  const { questionId } = condition;
+  const matches = matchOf(condition);
+  const asksIfGiven = 'filled' in condition || 'waived' in condition;
+  return ({ today }, scope) => {
+    const asking = scopeAsking(scope, questionId);
+    if (!asking) return NO;
+    const step = asking.steps.get(questionId);
+    if (!step) return NO_FOR_NOW;
+    if (step.value !== undefined) {
+      if (matches(step, step.value, scope, today)) return YES;
+      return step.undecidedOptions?.some((option) => matches(step, option, scope, today)) ? NO_FOR_NOW : NO;
+    }
+    if (asksIfGiven && !step.question.required) return NO;
+    const preset = defaultOf(step.question);
+    return preset !== undefined && matches(step, preset, scope, today) ? YES_FOR_NOW : NO_FOR_NOW;
+  };
+}
