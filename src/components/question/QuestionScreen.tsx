@@ -19,6 +19,7 @@ import { Fields } from './Fields';
 import { QuestionTools } from './QuestionTools';
 import { HEADING_ID, ScreenContext } from './ScreenContext';
 import { useQuestionFlow, type Flow } from './useQuestionFlow';
+import { useWarmFormats } from './useWarmFormats';
 import { Worded } from './Worded';
 
 interface Props extends Flow {
@@ -56,6 +57,7 @@ export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) 
   const [showsGerman, setShowsGerman] = useState(false);
   const beside = useGerman(flow.template.library, showsGerman && language !== GERMAN);
   useHardwareBack(back);
+  useWarmFormats();
   if (!screen) return null;
 
   const subject = keyOf(flow.position);

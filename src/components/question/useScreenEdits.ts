@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { Change, Waiver } from '../../interfaces/draft';
 import type { AnswerIndex, Position, Step } from '../../interfaces/interview';
 import type { FormTemplate } from '../../interfaces/template';
@@ -19,6 +19,7 @@ export interface Shown {
 }
 
 const NO_EDITS: Edits = new Map();
+const LOOK_AHEAD_AFTER_MS = 100;
 
 /** Holds what is typed on the current screen, and shows the interview as it would be with that saved. */
 export function useScreenEdits({ template, answers, position, draftId = '' }: Shown, restored: Edits = NO_EDITS) {
@@ -51,6 +52,15 @@ export function useScreenEdits({ template, answers, position, draftId = '' }: Sh
     const shown = after.screens[screenIndexOf(after, position)] ?? screen;
     return changesOf(acceptShown(shown, settled, after.today, language).values());
   }
+
+  // Next on an untouched screen stores its defaults. What follows from them is worked out while it is being read.
+  const lookAhead = useEffectEvent(() => {
+    if (edits.size === 0) selectInterview(template, selectChanged(template, answers, changes(true), draftId), today());
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => lookAhead(), LOOK_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [key]);
 
   const revealErrors = () => setState((now) => ({ ...now, showErrors: true }));
   return { interview, screen, edits, edit, changes, showErrors: state.showErrors, revealErrors };
