@@ -158,9 +158,13 @@ ion-alert.app-alert > * {
   contain-intrinsic-size: auto 100px;
 }
 
-/* Such rows clip what they paint. */
+/* Such rows clip what they paint, so the focus ring stays within them. */
 .rows.long :focus-visible {
   outline-offset: -3px;
+}
+
+.rows.long .row:focus-visible {
+  padding-inline: 8px;
 }
 
 .sans {
