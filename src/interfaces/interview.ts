@@ -1,5 +1,5 @@
 import type { Answer } from './draft';
-import type { FormTemplate, Question, Section } from './template';
+import type { FormTemplate, Question, Section, Together } from './template';
 
 /** Answers by entry id (empty for the application as a whole), then by question id. */
 export type AnswerIndex = ReadonlyMap<string, ReadonlyMap<string, Answer>>;
@@ -34,11 +34,21 @@ export interface Step {
   entries: Scope[] | undefined;
 }
 
+/** The entries that one screen asks at once. */
+export interface Gathering {
+  mode: Together;
+  /** The first question of the group. */
+  leadId: string;
+  members: Scope[];
+}
+
 export interface Screen {
   section: Section;
   scope: Scope;
   /** Names the heading and help that several questions share. */
   sharedId: string | undefined;
+  /** With a single member, the screen's scope is that member. */
+  together?: Gathering;
   steps: [Step, ...Step[]];
 }
 

@@ -29,13 +29,21 @@ export type Format = v.InferOutput<typeof formatSchema>;
 const fieldLabelSchema = v.union([v.string(), v.record(v.string(), v.string())]);
 export type FieldLabel = v.InferOutput<typeof fieldLabelSchema>;
 
+const pictureSchema = v.picklist(['taxId', 'pensionNumber', 'iban', 'bgNumber', 'permit']);
+export type Picture = v.InferOutput<typeof pictureSchema>;
+
 /** A fact, as the question library defines it. */
 export const factSchema = v.strictObject({
   type: v.picklist(['yesno', 'choice', 'text', 'number', 'date', 'currency', 'multi', 'list']),
   label: v.optional(v.string()),
   help: v.optional(v.string()),
   options: v.optional(v.array(v.union([v.string(), v.strictObject({ value: v.string(), label: v.string() })]))),
-  optionsFrom: v.optional(v.strictObject({ list: listRefSchema, where: v.optional(conditionsSchema) })),
+  optionsFrom: v.optional(
+    v.strictObject({ list: listRefSchema, where: v.optional(conditionsSchema), notSelf: v.optional(v.boolean()) }),
+  ),
+  /** Options that unfold from one line, by the name of that line. */
+  optionGroups: v.optional(v.record(v.string(), v.array(v.string()))),
+  picture: v.optional(pictureSchema),
   default: v.optional(v.string()),
   min: v.optional(v.number()),
   max: v.optional(v.number()),

@@ -4,9 +4,16 @@ import { askingSchema, factSchema, type Asking, type FactDefinition } from './qu
 
 export const BENEFITS = ['citizen', 'social', 'child'] as const;
 
+export const CHAPTERS = ['people', 'life', 'family', 'money', 'home'] as const;
+
+/** How one screen asks all the entries of a list: who it applies to, whether it is the same for all, or each in turn. */
+const togetherSchema = v.picklist(['anyone', 'same', 'each']);
+export type Together = v.InferOutput<typeof togetherSchema>;
+
 /** Questions that share a condition, repeat together or, with `screen`, share one screen. */
 export interface Group<Item> extends Repeat {
   screen?: string;
+  together?: Together;
   questions: Item[];
 }
 
@@ -20,7 +27,12 @@ const itemsSchema: v.GenericSchema<ItemFile[]> = v.array(
           ...askingSchema.entries,
           questions: v.optional(itemsSchema),
         })
-      : v.strictObject({ ...repeatEntries, screen: v.optional(v.string()), questions: itemsSchema }),
+      : v.strictObject({
+          ...repeatEntries,
+          screen: v.optional(v.string()),
+          together: v.optional(togetherSchema),
+          questions: itemsSchema,
+        }),
   ),
 );
 
@@ -29,6 +41,7 @@ export const sectionFileSchema = v.strictObject({
   id: v.string(),
   title: v.optional(v.string()),
   order: v.optional(v.number()),
+  chapter: v.optional(v.picklist(CHAPTERS)),
   questions: itemsSchema,
 });
 export type SectionFile = v.InferOutput<typeof sectionFileSchema>;

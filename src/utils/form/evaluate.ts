@@ -1,11 +1,11 @@
 import { weakMapMemoize } from 'reselect';
 import { APPLICANT } from '../../interfaces/condition';
-import type { AnswerIndex, Interview, Scope, Screen, Step } from '../../interfaces/interview';
-import type { FormTemplate, Group, Item, Question, Section } from '../../interfaces/template';
+import type { AnswerIndex, Gathering, Interview, Scope, Screen, Step } from '../../interfaces/interview';
+import type { FormTemplate, Group, Item, Question, Section, Together } from '../../interfaces/template';
 import { judge } from './conditions';
 import { isCertain, NO, NO_FOR_NOW, YES_FOR_NOW } from './verdict';
 import { fixedOptions, flattenQuestions, isQuestion, splitValues } from './items';
-import { entriesOf } from './scope';
+import { belongsTo, entriesOf } from './scope';
 import { validValue } from './storedValue';
 
 interface Walk {
@@ -19,6 +19,7 @@ interface Sharing {
   id: string | undefined;
   scope: Scope;
   screen?: Screen;
+  together?: Gathering;
 }
 
 const NO_OPTIONS: readonly string[] = [];
@@ -40,7 +41,9 @@ function offerOptions(interview: Interview, step: Step): boolean {
   if (!optionRules && !optionsFrom) return true;
   const { entries, complete } = entriesOf(interview, interview.root, optionsFrom?.list ?? []);
   const judged = [
-    ...entries.map((entry) => ({ option: entry.entryId ?? '', verdict: judge(interview, entry, optionsFrom?.where) })),
+    ...entries
+      .filter((entry) => !optionsFrom?.notSelf || !belongsTo(scope, (id) => id === entry.entryId))
+      .map((entry) => ({ option: entry.entryId ?? '', verdict: judge(interview, entry, optionsFrom?.where) })),
     ...step.options.map((option) => ({ option, verdict: judge(interview, scope, optionRules?.[option]?.showIf) })),
   ];
   step.options = judged.filter(({ verdict }) => verdict >= YES_FOR_NOW).map(({ option }) => option);
@@ -53,7 +56,7 @@ function show({ interview, section }: Walk, step: Step, sharing: Sharing): void 
     sharing.screen.steps.push(step);
     return;
   }
-  sharing.screen = { section, scope: sharing.scope, sharedId: sharing.id, steps: [step] };
+  sharing.screen = { section, scope: sharing.scope, sharedId: sharing.id, together: sharing.together, steps: [step] };
   interview.screens.push(sharing.screen);
 }
 
@@ -126,9 +129,27 @@ function isShown({ interview }: Walk, item: Item, scope: Scope): boolean {
   return verdict >= YES_FOR_NOW;
 }
 
+/** One screen for all the entries. Those of whom it asks something are its members. */
+function visitTogether(walk: Walk, group: Group<Item>, mode: Together, scope: Scope): void {
+  const together: Gathering = { mode, leadId: questionIdsIn(group)[0] ?? '', members: [] };
+  const sharing: Sharing = { id: group.screen, scope, together };
+  for (const entry of scopesOf(walk.interview, group, scope)) {
+    if (!isShown(walk, group, entry)) continue;
+    const askedBefore = sharing.screen?.steps.length;
+    for (const part of group.questions) visit(walk, part, entry, sharing);
+    if (sharing.screen?.steps.length !== askedBefore) together.members.push(entry);
+  }
+  const [first, second] = together.members;
+  if (sharing.screen && first && !second) sharing.screen.scope = first;
+}
+
 function visit(walk: Walk, item: Item, scope: Scope, sharing?: Sharing): void {
   if (isQuestion(item)) {
     if (!scope.steps.get(item.id) && isShown(walk, item, scope)) ask(walk, item, scope, sharing);
+    return;
+  }
+  if (item.together && !sharing) {
+    visitTogether(walk, item, item.together, scope);
     return;
   }
   for (const entry of scopesOf(walk.interview, item, scope)) {

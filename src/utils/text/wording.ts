@@ -18,11 +18,21 @@ export const questionLabel = (t: Translate, question: Question, scope?: Scope): 
 export const questionHelp = (t: Translate, question: Question): string =>
   optional(t, `questions.${question.id}.help`, question.help);
 
-export const screenLabel = (t: Translate, { sharedId, scope, steps }: Screen): string =>
-  sharedId ? label(t, `screens.${sharedId}`, scope) : questionLabel(t, steps[0].question, scope);
+export function screenLabel(t: Translate, { sharedId, scope, steps, together }: Screen): string {
+  if (!sharedId) return questionLabel(t, steps[0].question, scope);
+  const key = `screens.${sharedId}`;
+  if (!together) return label(t, key, scope);
+  if (together.members.length > 1) return t(`${key}.label`);
+  const forOne = optional(t, `${key}.${isApplicant(scope) ? 'labelYou' : 'labelOne'}`);
+  // "Does anyone work?" cannot be put to one person.
+  return forOne || (together.mode === 'anyone' ? questionLabel(t, steps[0].question, scope) : t(`${key}.label`));
+}
 
 export const screenHelp = (t: Translate, { sharedId, steps }: Screen): string =>
   sharedId ? optional(t, `screens.${sharedId}.help`) : questionHelp(t, steps[0].question);
+
+/** Where to find an answer, and examples. */
+export const questionMore = (t: Translate, question: Question): string => optional(t, `questions.${question.id}.more`);
 
 export const sectionTitle = (t: Translate, section: Section): string =>
   optional(t, `sections.${section.id}`, section.title);
