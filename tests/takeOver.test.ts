@@ -70,7 +70,9 @@ test.each(pairs)('%s: from %s to %s gives the same boxes as typing afresh', asyn
 
 test.each(FORMS)('%s lets no amount, period or declaration be taken over', async (form) => {
   const { sections } = await content.template(form);
-  const flagged = flattenQuestions(sections.flatMap(({ questions }) => questions)).filter((one) => one.takeOver);
+  const flagged = flattenQuestions(sections.flatMap(({ questions }) => questions)).filter(
+    (one) => one.lasts === 'always',
+  );
   const isAskedAgain = ({ type, format, allowFuture, options }) =>
     ['currency', 'number', 'yesno', 'multi'].includes(type) ||
     format === 'month' ||

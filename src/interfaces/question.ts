@@ -51,7 +51,8 @@ export const factSchema = v.strictObject({
   format: v.optional(formatSchema),
   allowFuture: v.optional(v.boolean()),
   waivers: v.optional(v.array(waiverSchema)),
-  takeOver: v.optional(v.boolean()),
+  /** How long an answer holds: for good, for one application only or, if absent, until life changes. */
+  lasts: v.optional(v.picklist(['always', 'never'])),
   atLeast: v.optional(v.string()),
   atMost: v.optional(v.string()),
   includesApplicant: v.optional(v.boolean()),
@@ -62,7 +63,8 @@ export type FactDefinition = v.InferOutput<typeof factSchema>;
 /** What a template adds when it asks a fact. */
 export const askingSchema = v.strictObject({
   id: v.string(),
-  formFieldLabel: fieldLabelSchema,
+  /** Only for a question that no box reads; otherwise it follows from the boxes. */
+  formFieldLabel: v.optional(fieldLabelSchema),
   required: v.boolean(),
   showIf: v.optional(conditionsSchema),
   optionRules: v.optional(

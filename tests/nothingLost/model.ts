@@ -8,11 +8,11 @@ export const noteOf = (version) => `note${version}`;
 /** Each version drops the note of the one before, and asks for a new one. */
 const formOf = (version) => ({
   ...templateOf(
-    [ask('people', 'list', { includesApplicant: true, takeOver: true })],
+    [ask('people', 'list', { includesApplicant: true, lasts: 'always' })],
     {
       forEach: 'people',
       questions: [
-        ask('name', 'text', { takeOver: true }),
+        ask('name', 'text', { lasts: 'always' }),
         ask('works', 'yesno'),
         ask('employer', 'text', { showIf: when('works') }),
       ],
@@ -21,7 +21,7 @@ const formOf = (version) => ({
       ask('rents', 'yesno'),
       ask('sublets', 'yesno', { showIf: when('rents') }),
       ask('subtenant', 'text', { showIf: when('sublets') }),
-      ask('landlord', 'text', { showIf: when('rents'), takeOver: true }),
+      ask('landlord', 'text', { showIf: when('rents'), lasts: 'always' }),
       ask(noteOf(version), 'text'),
     ],
   ),

@@ -7,7 +7,7 @@ import { keyOf } from '../form/scope';
 import { EVERYTHING, takenAnswers } from './choice';
 import { offerOf } from './offer';
 
-const fact = (id, more = {}) => ask(id, 'text', { takeOver: true, ...more });
+const fact = (id, more = {}) => ask(id, 'text', { lasts: 'always', ...more });
 const optional = (id, more = {}) => fact(id, { required: false, ...more });
 
 /** The new draft's values, and the first question of each screen that Next stops at. */
@@ -24,7 +24,7 @@ function takeOver(source, values, { target = source, ...choice } = {}) {
 describe('a household', () => {
   const form = templateOf(
     [fact('city')],
-    [ask('people', 'list', { takeOver: true, questions: [fact('name')] }), ask('rent', 'currency')],
+    [ask('people', 'list', { lasts: 'always', questions: [fact('name')] }), ask('rent', 'currency')],
   );
   const values = { city: 'Ulm', people: 'ada,bo', 'ada/name': 'Ada', 'bo/name': 'Bo', rent: '500.00' };
 

@@ -4,7 +4,7 @@ import { stepKey } from '../form/scope';
 import { offerOf } from './offer';
 import { visibleAnswers } from './visibleAnswers';
 
-const fact = (id, more = {}) => ask(id, 'text', { takeOver: true, ...more });
+const fact = (id, more = {}) => ask(id, 'text', { lasts: 'always', ...more });
 
 function offered(source, values, target = source) {
   const { lists, groups } = offerOf(interviewOf(source, values), target);
@@ -29,7 +29,7 @@ describe('an offer', () => {
   });
 
   test('holds what the target asks after an answer still to come, but not what it hides for good', () => {
-    const kind = ask('kind', 'choice', { takeOver: true, options: ['a', 'b'] });
+    const kind = ask('kind', 'choice', { lasts: 'always', options: ['a', 'b'] });
     const source = templateOf([kind, fact('later'), fact('never')]);
     const target = templateOf([
       kind,
@@ -61,7 +61,7 @@ describe('an offer', () => {
   });
 
   test('groups by person, and the rest by section', () => {
-    const people = ask('people', 'list', { takeOver: true, questions: [fact('name')] });
+    const people = ask('people', 'list', { lasts: 'always', questions: [fact('name')] });
     const form = templateOf([fact('city'), people], [fact('iban'), { forEach: 'people', questions: [fact('taxId')] }]);
     const values = { city: 'Ulm', people: 'ada', 'ada/name': 'Ada', iban: 'DE1', 'ada/taxId': '1' };
     const { groups } = offerOf(interviewOf(form, values), form);

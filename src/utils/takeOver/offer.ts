@@ -31,9 +31,11 @@ const staysBlank = ({ question, stored }: Step, screen: Screen): boolean =>
 
 /** Both forms let the fact be taken over, and the target accepts the value. A waiver has no value, so it never passes. */
 function candidates({ screens, today }: Interview, target: FormTemplate) {
-  const wanted = flattenQuestions(target.sections.flatMap(({ questions }) => questions)).filter((one) => one.takeOver);
+  const wanted = flattenQuestions(target.sections.flatMap(({ questions }) => questions)).filter(
+    (one) => one.lasts === 'always',
+  );
   const fits = (step: Step, screen: Screen) => {
-    const question = step.question.takeOver && wanted.find(({ id }) => id === step.question.id);
+    const question = step.question.lasts === 'always' && wanted.find(({ id }) => id === step.question.id);
     if (!question) return false;
     const { value, stored } = step;
     return value && stored ? !!validValue(question, stored, fixedOptions(question), today) : staysBlank(step, screen);

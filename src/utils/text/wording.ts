@@ -63,7 +63,7 @@ export function optionLabel(t: Translate, interview: Interview, { question }: St
   return worded || t(value === NONE ? 'answers.noneOfThese' : `answers.${value}`);
 }
 
-export function fieldLabel(interview: Interview, scope: Scope, labels: FieldLabel): string {
+export function fieldLabel(interview: Interview, scope: Scope, labels: FieldLabel = ''): string {
   if (typeof labels === 'string') return labels;
   const entries = Object.entries(labels);
   return (entries.find(([name]) => holds(interview, scope, [{ is: name }])) ?? entries[0])?.[1] ?? '';

@@ -1,0 +1,7 @@
+import type { Migration } from '../../../interfaces/migration';
+
+const RENAMED: Record<string, string> = {};
+
+export const migrateHome: Migration = (draft) => {
+  for (const [from, to] of Object.entries(RENAMED)) draft.rename(from, to);
+};
