@@ -71,7 +71,7 @@ export default defineConfig(
   layer('storage', ['src/storage/**/*.ts'], react),
   layer('ui', ['src/ui/**/*.{ts,tsx}'], capacitor, router),
   layer('components', ['src/components/**/*.{ts,tsx}'], capacitor, router),
-  layer('components', ['src/components/navigation.ts'], capacitor),
+  layer('components', ['src/components/navigation/index.ts'], capacitor),
   layer('pages', ['src/pages/**/*.{ts,tsx}'], capacitor, router),
   layer('pages', ['src/pages/Routes.tsx'], capacitor),
 );

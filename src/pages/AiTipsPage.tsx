@@ -1,8 +1,8 @@
 import { copyOutline } from 'ionicons/icons';
-import { copy } from '../components/dialogs';
-import { ReadAloud } from '../components/ReadAloud';
-import { SubPage } from '../components/SubPage';
-import { usePacks, useWording } from '../components/useWording';
+import { copy } from '../components/shell/dialogs';
+import { ReadAloud } from '../components/language/ReadAloud';
+import { SubPage } from '../components/shell/SubPage';
+import { usePacks, useWording } from '../components/state/useWording';
 import { textsBelow } from '../storage/texts';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { IonApp } from '@ionic/react';
 import { useLayoutEffect } from 'react';
-import { useSettings } from '../components/useUserState';
-import { useWording } from '../components/useWording';
+import { useSettings } from '../components/state/useUserState';
+import { useWording } from '../components/state/useWording';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { languageOf } from '../utils/text/languages';
 import { FailurePage } from './FailurePage';

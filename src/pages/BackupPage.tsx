@@ -1,9 +1,9 @@
 import { BackupChoices } from '../components/backup/BackupChoices';
 import { MakeBackup } from '../components/backup/MakeBackup';
-import { MissingPage } from '../components/MissingPage';
+import { MissingPage } from '../components/shell/MissingPage';
 import { paths, useRouteParam, useRoutePath } from '../components/navigation';
-import { useUserState } from '../components/useUserState';
-import { usePacks } from '../components/useWording';
+import { useUserState } from '../components/state/useUserState';
+import { usePacks } from '../components/state/useWording';
 
 export function BackupPage() {
   const path = useRoutePath();

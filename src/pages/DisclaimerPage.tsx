@@ -1,7 +1,7 @@
-import { Disclaimer } from '../components/Disclaimer';
+import { Disclaimer } from '../components/about/Disclaimer';
 import { paths } from '../components/navigation';
-import { SubPage } from '../components/SubPage';
-import { useWording } from '../components/useWording';
+import { SubPage } from '../components/shell/SubPage';
+import { useWording } from '../components/state/useWording';
 
 export function DisclaimerPage() {
   const { t } = useWording();

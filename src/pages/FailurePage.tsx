@@ -1,6 +1,6 @@
 import { paths } from '../components/navigation';
-import { useHardwareBack } from '../components/useHardwareBack';
-import { useWording } from '../components/useWording';
+import { useHardwareBack } from '../components/navigation/useHardwareBack';
+import { useWording } from '../components/state/useWording';
 import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';
 import { leaveApp } from '../utils/device/lifecycle';

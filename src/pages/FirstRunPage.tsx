@@ -1,10 +1,10 @@
-import { DamageNotice } from '../components/DamageNotice';
-import { saved } from '../components/dialogs';
-import { Disclaimer } from '../components/Disclaimer';
-import { LanguagePicker } from '../components/LanguagePicker';
+import { DamageNotice } from '../components/shell/DamageNotice';
+import { saved } from '../components/shell/dialogs';
+import { Disclaimer } from '../components/about/Disclaimer';
+import { LanguagePicker } from '../components/language/LanguagePicker';
 import { paths, useNavigation } from '../components/navigation';
-import { useHardwareBack } from '../components/useHardwareBack';
-import { useWording } from '../components/useWording';
+import { useHardwareBack } from '../components/navigation/useHardwareBack';
+import { useWording } from '../components/state/useWording';
 import { DISCLAIMER_VERSION } from '../interfaces/settings';
 import { userData } from '../storage/appData';
 import { Button } from '../ui/Button';

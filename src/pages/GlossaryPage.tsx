@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { SubPage } from '../components/SubPage';
-import { usePacks, useWording } from '../components/useWording';
+import { SubPage } from '../components/shell/SubPage';
+import { usePacks, useWording } from '../components/state/useWording';
 import type { GlossaryTerm } from '../interfaces/catalog';
 import { glossary } from '../storage/bundledContent';
 import { Field } from '../ui/Field';

@@ -1,11 +1,11 @@
 import { openOutline } from 'ionicons/icons';
-import { openLink } from '../components/leaveTheApp';
+import { openLink } from '../components/links/leaveTheApp';
 import { paths, useNavigation, useVisitKey } from '../components/navigation';
 import { UnsavedInterview } from '../components/question/UnsavedInterview';
-import { SourceList } from '../components/SourceList';
-import { SubPage } from '../components/SubPage';
-import { formTitle, useTemplate } from '../components/useTemplate';
-import { usePacks, useWording } from '../components/useWording';
+import { SourceList } from '../components/links/SourceList';
+import { SubPage } from '../components/shell/SubPage';
+import { formTitle, useTemplate } from '../components/state/useTemplate';
+import { usePacks, useWording } from '../components/state/useWording';
 import type { AnswerIndex, Interview } from '../interfaces/interview';
 import { catalog, sourceById, sources } from '../storage/bundledContent';
 import { Block } from '../ui/Block';

@@ -6,13 +6,13 @@ import {
   libraryOutline,
   settingsOutline,
 } from 'ionicons/icons';
-import { DamageNotice } from '../components/DamageNotice';
+import { DamageNotice } from '../components/shell/DamageNotice';
 import { DueNotices } from '../components/dates/DueNotices';
 import { DraftList } from '../components/drafts/DraftList';
 import { paths, useNavigation } from '../components/navigation';
-import { useHardwareBack } from '../components/useHardwareBack';
-import { formTitle } from '../components/useTemplate';
-import { useWording } from '../components/useWording';
+import { useHardwareBack } from '../components/navigation/useHardwareBack';
+import { formTitle } from '../components/state/useTemplate';
+import { useWording } from '../components/state/useWording';
 import { BENEFITS } from '../interfaces/template';
 import { catalog } from '../storage/bundledContent';
 import { Block } from '../ui/Block';

@@ -1,9 +1,9 @@
 import { checkmarkCircle, ellipseOutline } from 'ionicons/icons';
-import { saved } from '../components/dialogs';
+import { saved } from '../components/shell/dialogs';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
 import { paths, useNavigation, useRoutePosition } from '../components/navigation';
-import { SubPage } from '../components/SubPage';
-import { useWording } from '../components/useWording';
+import { SubPage } from '../components/shell/SubPage';
+import { useWording } from '../components/state/useWording';
 import { userData } from '../storage/appData';
 import { at } from '../storage/draftActions';
 import { Button } from '../ui/Button';

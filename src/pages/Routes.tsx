@@ -1,10 +1,10 @@
 import { IonReactRouter } from '@ionic/react-router';
 import type { ComponentType } from 'react';
 import { Route, Switch } from 'react-router-dom';
-import { MissingPage } from '../components/MissingPage';
+import { MissingPage } from '../components/shell/MissingPage';
 import { paths, useRoutePath } from '../components/navigation';
-import { useLoaded } from '../components/useLoaded';
-import { useUserState } from '../components/useUserState';
+import { useLoaded } from '../components/state/useLoaded';
+import { useUserState } from '../components/state/useUserState';
 import { DISCLAIMER_VERSION } from '../interfaces/settings';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { AiTipsPage } from './AiTipsPage';

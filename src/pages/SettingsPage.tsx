@@ -1,10 +1,10 @@
 import { archiveOutline, informationCircleOutline } from 'ionicons/icons';
-import { confirm, saved, toast } from '../components/dialogs';
-import { LanguagePicker } from '../components/LanguagePicker';
+import { confirm, saved, toast } from '../components/shell/dialogs';
+import { LanguagePicker } from '../components/language/LanguagePicker';
 import { paths, useNavigation } from '../components/navigation';
-import { SubPage } from '../components/SubPage';
-import { useSettings } from '../components/useUserState';
-import { useWording } from '../components/useWording';
+import { SubPage } from '../components/shell/SubPage';
+import { useSettings } from '../components/state/useUserState';
+import { useWording } from '../components/state/useWording';
 import { TEXT_SIZES, type Settings } from '../interfaces/settings';
 import { deleteAllData, userData } from '../storage/appData';
 import { catalog } from '../storage/bundledContent';

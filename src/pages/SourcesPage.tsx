@@ -1,6 +1,6 @@
-import { SourceList } from '../components/SourceList';
-import { SubPage } from '../components/SubPage';
-import { usePacks, useWording } from '../components/useWording';
+import { SourceList } from '../components/links/SourceList';
+import { SubPage } from '../components/shell/SubPage';
+import { usePacks, useWording } from '../components/state/useWording';
 import { sources } from '../storage/bundledContent';
 import { Block } from '../ui/Block';
 import { Notice } from '../ui/Notice';

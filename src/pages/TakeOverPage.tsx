@@ -1,9 +1,9 @@
 import { OpenDraft } from '../components/drafts/OpenDraft';
-import { MissingPage } from '../components/MissingPage';
+import { MissingPage } from '../components/shell/MissingPage';
 import { useRouteParam } from '../components/navigation';
 import { OfferReview } from '../components/takeOver/OfferReview';
 import { SourcePicker } from '../components/takeOver/SourcePicker';
-import { catalogEntry, useTemplate } from '../components/useTemplate';
+import { catalogEntry, useTemplate } from '../components/state/useTemplate';
 
 function Review({ templateId }: { templateId: string }) {
   const target = useTemplate(templateId);

@@ -1,11 +1,11 @@
-import { MissingPage } from '../components/MissingPage';
+import { MissingPage } from '../components/shell/MissingPage';
 import { useRouteParam } from '../components/navigation';
-import { ReadAloud } from '../components/ReadAloud';
-import { SourceButton } from '../components/SourceButton';
-import { SourceList } from '../components/SourceList';
-import { SubPage } from '../components/SubPage';
-import { usePacks, useWording } from '../components/useWording';
-import { WithTerms } from '../components/WithTerms';
+import { ReadAloud } from '../components/language/ReadAloud';
+import { SourceButton } from '../components/links/SourceButton';
+import { SourceList } from '../components/links/SourceList';
+import { SubPage } from '../components/shell/SubPage';
+import { usePacks, useWording } from '../components/state/useWording';
+import { WithTerms } from '../components/language/WithTerms';
 import { sourceById, topics } from '../storage/bundledContent';
 import { Block } from '../ui/Block';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,6 @@
 import { setupIonicReact } from '@ionic/react';
 import { createRoot } from 'react-dom/client';
-import { loadOverlays, toast } from '../components/dialogs';
+import { loadOverlays, toast } from '../components/shell/dialogs';
 import { userData } from '../storage/appData';
 import { Refusal } from '../storage/errors';
 import { keepRemindersInStep } from '../storage/reminders';

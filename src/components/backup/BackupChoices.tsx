@@ -4,9 +4,9 @@ import { FilePicker } from '../../ui/FilePicker';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { paths, useNavigation } from '../navigation';
-import { SubPage } from '../SubPage';
-import { useUserState } from '../useUserState';
-import { useWording } from '../useWording';
+import { SubPage } from '../shell/SubPage';
+import { useUserState } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 import { UnlockBackup } from './UnlockBackup';
 import { useBackupTask } from './useBackupTask';
 

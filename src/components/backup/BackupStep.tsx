@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { paths } from '../navigation';
-import { SubPage } from '../SubPage';
-import { useWording } from '../useWording';
+import { SubPage } from '../shell/SubPage';
+import { useWording } from '../state/useWording';
 
 interface Props {
   title: string;

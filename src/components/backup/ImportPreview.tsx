@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { userData } from '../../storage/appData';
 import { importDrafts, type Arrival } from '../../storage/backup/importDrafts';
 import { formatDay } from '../../utils/text/format';
-import { saveFailure, toast } from '../dialogs';
+import { saveFailure, toast } from '../shell/dialogs';
 import { useNavigation } from '../navigation';
-import { formTitle } from '../useTemplate';
-import { useWording } from '../useWording';
+import { formTitle } from '../state/useTemplate';
+import { useWording } from '../state/useWording';
 import { BackupStep } from './BackupStep';
 
 /** What the file holds and what would become of each draft. Nothing is stored before the user agrees. */

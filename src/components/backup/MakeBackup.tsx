@@ -6,7 +6,7 @@ import { isSamePassword, isTooShort, SHORTEST_PASSWORD } from '../../storage/bac
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
 import { shareFiles, type ExportFile } from '../../utils/device/shareFiles';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { BackupStep } from './BackupStep';
 import { PasswordField } from './PasswordField';
 import { useBackupTask } from './useBackupTask';

@@ -3,7 +3,7 @@ import { userData } from '../../storage/appData';
 import { openBackupFile } from '../../storage/backup/backupFile';
 import { planImport, type Arrival } from '../../storage/backup/importDrafts';
 import { Option } from '../../ui/Option';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { BackupStep } from './BackupStep';
 import { ImportPreview } from './ImportPreview';
 import { PasswordField } from './PasswordField';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LARGEST_BACKUP_MB, type OrProblem, type Problem } from '../../storage/backup/format';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 
 interface Task<Result> {
   isBusy?: boolean;

@@ -4,8 +4,8 @@ import { TextInput } from '../../ui/TextInput';
 import { dateInWords } from '../../utils/input/monthNames';
 import { readDate } from '../../utils/input/readDate';
 import { formatDate, today } from '../../utils/text/format';
-import { saveFailure } from '../dialogs';
-import { useWording } from '../useWording';
+import { saveFailure } from '../shell/dialogs';
+import { useWording } from '../state/useWording';
 
 interface Props {
   label: string;

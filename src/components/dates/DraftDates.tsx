@@ -6,7 +6,7 @@ import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { isPhone } from '../../utils/device/platform';
 import { formatDate } from '../../utils/text/format';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { DateField } from './DateField';
 import { ReminderOption } from './ReminderOption';
 import { RenewButton } from './RenewButton';

@@ -5,11 +5,11 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { dueDrafts, renewalOf, type EndingDraft } from '../../utils/dates/due';
 import { formatDate, today } from '../../utils/text/format';
-import { confirm, saved } from '../dialogs';
-import { useLoaded } from '../useLoaded';
-import { catalogEntry } from '../useTemplate';
-import { useUserState } from '../useUserState';
-import { useWording } from '../useWording';
+import { confirm, saved } from '../shell/dialogs';
+import { useLoaded } from '../state/useLoaded';
+import { catalogEntry } from '../state/useTemplate';
+import { useUserState } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 import { RenewButton } from './RenewButton';
 
 function DueNotice({ draft }: { draft: EndingDraft }) {

@@ -9,9 +9,9 @@ import { remindersOf } from '../../utils/dates/due';
 import { openAppSettings } from '../../utils/device/appSettings';
 import { askToNotify } from '../../utils/device/reminders';
 import { formatDay } from '../../utils/text/format';
-import { saved, toast } from '../dialogs';
-import { useUserState } from '../useUserState';
-import { useWording } from '../useWording';
+import { saved, toast } from '../shell/dialogs';
+import { useUserState } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 
 async function askPermission(): Promise<boolean> {
   const allowed = await askToNotify().catch(() => false);

@@ -3,8 +3,8 @@ import type { FormDraft } from '../../interfaces/draft';
 import { Button } from '../../ui/Button';
 import { renewalOf } from '../../utils/dates/due';
 import { paths, useNavigation } from '../navigation';
-import { useUserState } from '../useUserState';
-import { useWording } from '../useWording';
+import { useUserState } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 
 interface Props {
   draft: FormDraft;

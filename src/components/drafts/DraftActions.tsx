@@ -3,8 +3,8 @@ import type { FormDraft } from '../../interfaces/draft';
 import { deleteDraft, userData } from '../../storage/appData';
 import { Button } from '../../ui/Button';
 import { readTitle, titleExcess } from '../../utils/text/draftTitle';
-import { confirm, saved } from '../dialogs';
-import { useWording } from '../useWording';
+import { confirm, saved } from '../shell/dialogs';
+import { useWording } from '../state/useWording';
 import { TitleField } from './TitleField';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
-import { useUserState } from '../useUserState';
-import { useWording } from '../useWording';
+import { useUserState } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 import { DraftRow } from './DraftRow';
 
 const SHOWN_AT_FIRST = 4;

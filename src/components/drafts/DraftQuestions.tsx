@@ -7,7 +7,7 @@ import { positionOf } from '../../utils/form/scope';
 import { paths, useNavigation } from '../navigation';
 import { QuestionScreen } from '../question/QuestionScreen';
 import type { Flow } from '../question/useQuestionFlow';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import type { OpenedDraft } from './OpenDraft';
 import { TemplateUpdateNotice } from './TemplateUpdateNotice';
 import { useEarlierAnswers } from './useEarlierAnswers';

@@ -9,8 +9,8 @@ import { evaluate } from '../../utils/form/evaluate';
 import { selectProgress } from '../../utils/form/selectors';
 import { formatDay, today } from '../../utils/text/format';
 import { paths, useNavigation } from '../navigation';
-import { formTitle } from '../useTemplate';
-import { useWording } from '../useWording';
+import { formTitle } from '../state/useTemplate';
+import { useWording } from '../state/useWording';
 import { DraftActions } from './DraftActions';
 
 /** The figure saved with the draft; it is optional in the stored format, so it may have to be worked out. */

@@ -8,12 +8,12 @@ import { Refusal } from '../../storage/errors';
 import { Button } from '../../ui/Button';
 import { selectInterview, selectProgress } from '../../utils/form/selectors';
 import { today } from '../../utils/text/format';
-import { MissingPage } from '../MissingPage';
+import { MissingPage } from '../shell/MissingPage';
 import { useRouteParam } from '../navigation';
-import { SubPage } from '../SubPage';
-import { catalogEntry, useTemplate } from '../useTemplate';
-import { useUserState } from '../useUserState';
-import { useWording } from '../useWording';
+import { SubPage } from '../shell/SubPage';
+import { catalogEntry, useTemplate } from '../state/useTemplate';
+import { useUserState } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 
 export interface OpenedDraft {
   draft: FormDraft;

@@ -3,8 +3,8 @@ import { acceptTemplateUpdate } from '../../storage/draftActions';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { unknownAnswers } from '../../utils/form/templateUpdate';
-import { confirm, saved } from '../dialogs';
-import { useWording } from '../useWording';
+import { confirm, saved } from '../shell/dialogs';
+import { useWording } from '../state/useWording';
 import type { OpenedDraft } from './OpenDraft';
 
 export function TemplateUpdateNotice({ draft, template, answers }: OpenedDraft) {

@@ -1,7 +1,7 @@
 import { Field } from '../../ui/Field';
 import { TextInput } from '../../ui/TextInput';
 import { titleExcess } from '../../utils/text/draftTitle';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 
 interface Props {
   title: string;

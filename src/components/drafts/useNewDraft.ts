@@ -5,10 +5,10 @@ import { userData } from '../../storage/appData';
 import { startDraft } from '../../storage/draftActions';
 import { readTitle, titleExcess, uniqueTitle } from '../../utils/text/draftTitle';
 import { formatDate, today } from '../../utils/text/format';
-import { saved } from '../dialogs';
+import { saved } from '../shell/dialogs';
 import { paths, useNavigation } from '../navigation';
-import { formTitle } from '../useTemplate';
-import { useWording } from '../useWording';
+import { formTitle } from '../state/useTemplate';
+import { useWording } from '../state/useWording';
 
 /** The title of a draft to be, and `start`, which stores it once and opens its first question. */
 export function useNewDraft(template: FormTemplate) {

@@ -2,7 +2,7 @@ import type { FilledPaper } from '../../interfaces/filledPaper';
 import type { BoxNote } from '../../interfaces/printing';
 import { German } from '../../ui/German';
 import { scopeName } from '../../utils/text/wording';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 
 const KINDS: BoxNote['kind'][] = ['unprintable', 'noField', 'missing', 'onPaper', 'overflow'];
 const LONGEST_OPEN_LIST = 8;

@@ -4,8 +4,8 @@ import { Button } from '../../ui/Button';
 import { FilePicker } from '../../ui/FilePicker';
 import { Notice } from '../../ui/Notice';
 import { isPhone } from '../../utils/device/platform';
-import { confirm } from '../dialogs';
-import { useWording } from '../useWording';
+import { confirm } from '../shell/dialogs';
+import { useWording } from '../state/useWording';
 import type { Blanks, Receipt } from './useBlanks';
 import { Working } from './Working';
 

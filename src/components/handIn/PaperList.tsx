@@ -4,8 +4,8 @@ import type { Paper } from '../../interfaces/paper';
 import { Button } from '../../ui/Button';
 import { German } from '../../ui/German';
 import { scopeName } from '../../utils/text/wording';
-import { openLink } from '../leaveTheApp';
-import { useWording } from '../useWording';
+import { openLink } from '../links/leaveTheApp';
+import { useWording } from '../state/useWording';
 import type { Blanks } from './useBlanks';
 
 export const distinctPapers = (copies: FilledPaper[]): Paper[] => [...new Set(copies.map(({ paper }) => paper))];

@@ -3,7 +3,7 @@ import type { FilledPaper } from '../../interfaces/filledPaper';
 import type { PrintResult } from '../../interfaces/printing';
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { BoxNotes } from './BoxNotes';
 import { distinctPapers } from './PaperList';
 import { PdfPreview } from './PdfPreview';

@@ -6,8 +6,8 @@ import { Notice } from '../../ui/Notice';
 import '../../ui/preview.css';
 import { isPhone } from '../../utils/device/platform';
 import { removeExportedFiles, shareFiles } from '../../utils/device/shareFiles';
-import { SubPage } from '../SubPage';
-import { useWording } from '../useWording';
+import { SubPage } from '../shell/SubPage';
+import { useWording } from '../state/useWording';
 import { PdfPages } from './PdfPages';
 
 interface Props {

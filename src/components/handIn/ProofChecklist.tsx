@@ -5,8 +5,8 @@ import { userData } from '../../storage/appData';
 import { Block } from '../../ui/Block';
 import { Option } from '../../ui/Option';
 import { scopeName } from '../../utils/text/wording';
-import { saved } from '../dialogs';
-import { useWording } from '../useWording';
+import { saved } from '../shell/dialogs';
+import { useWording } from '../state/useWording';
 
 export function ProofChecklist({ draft, proofs }: { draft: FormDraft; proofs: NeededProof[] }) {
   const { t } = useWording();

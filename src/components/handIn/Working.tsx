@@ -1,6 +1,6 @@
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 
 /** `done` runs from 0 to 1. */
 export function Working({ label, done }: { label: string; done: number }) {

@@ -6,8 +6,8 @@ import type { Wording } from '../../interfaces/ports';
 import { content } from '../../storage/bundledContent';
 import { fillPapers } from '../../utils/papers/fillPapers';
 import { needed } from '../../utils/papers/neededPapers';
-import { useLoaded } from '../useLoaded';
-import { useGerman, usePacks } from '../useWording';
+import { useLoaded } from '../state/useLoaded';
+import { useGerman, usePacks } from '../state/useWording';
 
 export interface Application {
   interview: Interview;

@@ -4,9 +4,9 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { openAppSettings } from '../../utils/device/appSettings';
 import { isPhone } from '../../utils/device/platform';
-import { confirm, saved, toast } from '../dialogs';
-import { useSettings } from '../useUserState';
-import { useWording } from '../useWording';
+import { confirm, saved, toast } from '../shell/dialogs';
+import { useSettings } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 import { useDictation } from './useDictation';
 
 interface Props {

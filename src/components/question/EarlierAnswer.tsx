@@ -1,7 +1,7 @@
 import type { Step } from '../../interfaces/interview';
 import { validValue } from '../../utils/form/storedValue';
 import { answerText } from '../../utils/text/answerText';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
 
 /** What was answered in the draft that this one took over from. It is a hint only, and never filled in. */

@@ -3,7 +3,7 @@ import type { Scope, Step } from '../../interfaces/interview';
 import { defaultOf } from '../../utils/form/items';
 import { belongsTo, stepKey } from '../../utils/form/scope';
 import { scopeName } from '../../utils/text/wording';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { EntryList } from './EntryList';
 import { OnPaperOption } from './OnPaperOption';
 import { QuestionField } from './QuestionField';

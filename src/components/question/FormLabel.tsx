@@ -1,7 +1,7 @@
 import type { Step } from '../../interfaces/interview';
 import { German } from '../../ui/German';
 import { fieldLabel } from '../../utils/text/wording';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
 
 /** Where the answer goes on the official form. */

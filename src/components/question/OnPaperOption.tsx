@@ -2,7 +2,7 @@ import type { Step } from '../../interfaces/interview';
 import { Option } from '../../ui/Option';
 import { shownText, shownWaiver } from '../../utils/form/edits';
 import { stepKey } from '../../utils/form/scope';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
 
 /** One tick for all the empty fields of a screen or entry. It never clears what has been typed. */

@@ -6,7 +6,7 @@ import { Option } from '../../ui/Option';
 import { Select } from '../../ui/Select';
 import { countryName } from '../../utils/text/format';
 import { optionLabel } from '../../utils/text/wording';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { countryOptions } from './countries';
 import { useScreen } from './ScreenContext';
 import { Worded } from './Worded';

@@ -5,7 +5,7 @@ import { shownText, shownWaiver } from '../../utils/form/edits';
 import { isApplicant, stepKey } from '../../utils/form/scope';
 import { echoOf, isTyped, readInput } from '../../utils/input/readInput';
 import { questionHelp, questionLabel } from '../../utils/text/wording';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { EarlierAnswer } from './EarlierAnswer';
 import { FormLabel } from './FormLabel';
 import { PickInput } from './PickInput';

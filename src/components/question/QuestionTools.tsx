@@ -2,9 +2,9 @@ import { languageOutline, readerOutline } from 'ionicons/icons';
 import { Button } from '../../ui/Button';
 import { screenFieldLabels, screenText } from '../../utils/text/screenText';
 import { GERMAN } from '../../utils/text/translator';
-import { LanguagePicker } from '../LanguagePicker';
-import { translateBundled } from '../leaveTheApp';
-import { useWording } from '../useWording';
+import { LanguagePicker } from '../language/LanguagePicker';
+import { translateBundled } from '../links/leaveTheApp';
+import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
 
 interface Props {

@@ -8,8 +8,8 @@ import { Button } from '../../ui/Button';
 import type { ControlProps } from '../../ui/Field';
 import { TextInput } from '../../ui/TextInput';
 import { isFigures } from '../../utils/input/readInput';
-import { translateOwnText } from '../leaveTheApp';
-import { useWording } from '../useWording';
+import { translateOwnText } from '../links/leaveTheApp';
+import { useWording } from '../state/useWording';
 import { Dictation } from './Dictation';
 import { useScreen } from './ScreenContext';
 

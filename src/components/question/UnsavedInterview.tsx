@@ -8,7 +8,7 @@ import { applyChanges } from '../../utils/form/answers';
 import { positionOf } from '../../utils/form/scope';
 import { selectInterview } from '../../utils/form/selectors';
 import { today } from '../../utils/text/format';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { QuestionScreen } from './QuestionScreen';
 
 interface Props {

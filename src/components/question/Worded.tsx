@@ -1,7 +1,7 @@
 import type { Translate } from '../../interfaces/ports';
 import { German } from '../../ui/German';
-import { useWording } from '../useWording';
-import { WithTerms } from '../WithTerms';
+import { useWording } from '../state/useWording';
+import { WithTerms } from '../language/WithTerms';
 import { useScreen } from './ScreenContext';
 
 interface Props {

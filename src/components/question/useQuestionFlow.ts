@@ -6,8 +6,8 @@ import { onBackground } from '../../utils/device/lifecycle';
 import { invalidSteps } from '../../utils/form/edits';
 import { screenAfter, screenBefore, screenIndexOf } from '../../utils/form/navigation';
 import { keyOf, positionOf } from '../../utils/form/scope';
-import { confirm, saveFailure } from '../dialogs';
-import { useWording } from '../useWording';
+import { confirm, saveFailure } from '../shell/dialogs';
+import { useWording } from '../state/useWording';
 import { showPreselectedBelow } from './preselectedBelow';
 import { useScreenEdits, type Shown } from './useScreenEdits';
 

@@ -7,7 +7,7 @@ import { screenIndexOf } from '../../utils/form/navigation';
 import { keyOf } from '../../utils/form/scope';
 import { selectChanged, selectInterview } from '../../utils/form/selectors';
 import { today } from '../../utils/text/format';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 
 export interface Shown {
   template: FormTemplate;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { dateInWords } from '../../utils/input/monthNames';
 import { formatAmount, today } from '../../utils/text/format';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { countryOptions } from './countries';
 
 const PAUSE_MS = 150;

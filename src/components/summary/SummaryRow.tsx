@@ -10,7 +10,7 @@ import { inputText, isFigures, isTyped, readInput } from '../../utils/input/read
 import { answerText } from '../../utils/text/answerText';
 import { languageOf } from '../../utils/text/languages';
 import { fieldLabel, questionLabel } from '../../utils/text/wording';
-import { copy } from '../dialogs';
+import { copy } from '../shell/dialogs';
 
 export interface SummaryView {
   interview: Interview;

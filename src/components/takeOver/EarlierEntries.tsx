@@ -4,7 +4,7 @@ import { questionsById, splitValues } from '../../utils/form/items';
 import { answerText } from '../../utils/text/answerText';
 import { questionLabel } from '../../utils/text/wording';
 import { useScreen } from '../question/ScreenContext';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 
 /** The earlier entries of a list that is asked again, such as jobs. They are a hint only, and never filled in. */
 export function EarlierEntries({ step }: { step: Step }) {

@@ -14,9 +14,9 @@ import type { OpenedDraft } from '../drafts/OpenDraft';
 import { TitleField } from '../drafts/TitleField';
 import { useNewDraft } from '../drafts/useNewDraft';
 import { paths } from '../navigation';
-import { SubPage } from '../SubPage';
-import { formTitle } from '../useTemplate';
-import { useWording } from '../useWording';
+import { SubPage } from '../shell/SubPage';
+import { formTitle } from '../state/useTemplate';
+import { useWording } from '../state/useWording';
 import { OfferedGroup } from './OfferedGroup';
 
 /** Shows all that would be taken over. Nothing is stored before the user confirms. */

@@ -4,7 +4,7 @@ import { isFigures } from '../../utils/input/readInput';
 import type { OfferGroup } from '../../utils/takeOver/offer';
 import { answerText } from '../../utils/text/answerText';
 import { questionLabel, scopeName, sectionTitle } from '../../utils/text/wording';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 
 interface Props {
   source: Interview;

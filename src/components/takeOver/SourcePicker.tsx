@@ -1,9 +1,9 @@
 import { Row } from '../../ui/Row';
 import { formatDay } from '../../utils/text/format';
 import { paths, useNavigation } from '../navigation';
-import { SubPage } from '../SubPage';
-import { formTitle } from '../useTemplate';
-import { useWording } from '../useWording';
+import { SubPage } from '../shell/SubPage';
+import { formTitle } from '../state/useTemplate';
+import { useWording } from '../state/useWording';
 import { useSources } from './useSources';
 
 export function SourcePicker({ templateId }: { templateId: string }) {

@@ -1,7 +1,7 @@
 import { duplicateOutline } from 'ionicons/icons';
 import { Button } from '../../ui/Button';
 import { paths, useNavigation } from '../navigation';
-import { useWording } from '../useWording';
+import { useWording } from '../state/useWording';
 import { useSources } from './useSources';
 
 /** The second way to begin a form, once there is a draft to take answers from. */

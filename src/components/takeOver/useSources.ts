@@ -1,6 +1,6 @@
 import type { FormDraft } from '../../interfaces/draft';
-import { catalogEntry } from '../useTemplate';
-import { useUserState } from '../useUserState';
+import { catalogEntry } from '../state/useTemplate';
+import { useUserState } from '../state/useUserState';
 
 /** The drafts that answers can be taken from, last edited first. */
 export function useSources(): FormDraft[] {

@@ -1,7 +1,7 @@
-import type { FormTemplate } from '../interfaces/template';
-import { selectInterview } from '../utils/form/selectors';
-import { formatDate, today } from '../utils/text/format';
-import { useWording } from './useWording';
+import type { FormTemplate } from '../../interfaces/template';
+import { selectInterview } from '../../utils/form/selectors';
+import { formatDate, today } from '../../utils/text/format';
+import { useWording } from '../state/useWording';
 
 const NO_ANSWERS = new Map();
 

@@ -1,8 +1,8 @@
 import { openOutline } from 'ionicons/icons';
-import { sourceById } from '../storage/bundledContent';
-import { Button } from '../ui/Button';
+import { sourceById } from '../../storage/bundledContent';
+import { Button } from '../../ui/Button';
 import { openLink } from './leaveTheApp';
-import { useWording } from './useWording';
+import { useWording } from '../state/useWording';
 
 export function SourceButton({ sourceId, look = 'quiet' }: { sourceId?: string; look?: 'primary' | 'quiet' }) {
   const { t } = useWording();

@@ -1,9 +1,9 @@
 import { memo, type KeyboardEvent } from 'react';
-import type { GlossaryTerm } from '../interfaces/catalog';
-import { glossary } from '../storage/bundledContent';
-import { currentWording } from '../storage/texts';
-import { markTerms } from '../utils/text/glossary';
-import { inform } from './dialogs';
+import type { GlossaryTerm } from '../../interfaces/catalog';
+import { glossary } from '../../storage/bundledContent';
+import { currentWording } from '../../storage/texts';
+import { markTerms } from '../../utils/text/glossary';
+import { inform } from '../shell/dialogs';
 
 const explain = ({ id, term }: GlossaryTerm) => inform(term, currentWording.getState().t(`glossary.${id}`));
 

@@ -1,10 +1,10 @@
 import { globeOutline } from 'ionicons/icons';
-import { userData } from '../storage/appData';
-import type { ControlProps } from '../ui/Field';
-import { Select } from '../ui/Select';
-import { LANGUAGES } from '../utils/text/languages';
-import { saved } from './dialogs';
-import { useWording } from './useWording';
+import { userData } from '../../storage/appData';
+import type { ControlProps } from '../../ui/Field';
+import { Select } from '../../ui/Select';
+import { LANGUAGES } from '../../utils/text/languages';
+import { saved } from '../shell/dialogs';
+import { useWording } from '../state/useWording';
 
 const options = LANGUAGES.map(({ code, name }) => ({ value: code, label: name, lang: code }));
 

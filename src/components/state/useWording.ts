@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import type { Wording } from '../interfaces/ports';
-import { currentWording, loadPacks, loadWording } from '../storage/texts';
-import { GERMAN } from '../utils/text/translator';
+import type { Wording } from '../../interfaces/ports';
+import { currentWording, loadPacks, loadWording } from '../../storage/texts';
+import { GERMAN } from '../../utils/text/translator';
 import { useLoaded } from './useLoaded';
 
 export const useWording = (): Wording => useStore(currentWording);

@@ -1,12 +1,12 @@
-import { isStoreFull, Refusal } from '../storage/errors';
-import { currentWording } from '../storage/texts';
-import { MAX_DRAFTS } from '../storage/userData';
-import type { AlertText, ToastAction } from '../ui/overlays';
-import { copyText } from '../utils/device/clipboard';
-import { confirmNatively } from '../utils/device/dialog';
-import { isPhone } from '../utils/device/platform';
+import { isStoreFull, Refusal } from '../../storage/errors';
+import { currentWording } from '../../storage/texts';
+import { MAX_DRAFTS } from '../../storage/userData';
+import type { AlertText, ToastAction } from '../../ui/overlays';
+import { copyText } from '../../utils/device/clipboard';
+import { confirmNatively } from '../../utils/device/dialog';
+import { isPhone } from '../../utils/device/platform';
 
-export const loadOverlays = () => import('../ui/overlays');
+export const loadOverlays = () => import('../../ui/overlays');
 
 const text = () => currentWording.getState().t;
 

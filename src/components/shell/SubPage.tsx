@@ -1,11 +1,11 @@
 import { chevronBack } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { Button } from '../ui/Button';
-import { Page, type PageProps } from '../ui/Page';
+import { Button } from '../../ui/Button';
+import { Page, type PageProps } from '../../ui/Page';
 import { DamageNotice } from './DamageNotice';
-import { paths, useNavigation } from './navigation';
-import { useHardwareBack } from './useHardwareBack';
-import { useWording } from './useWording';
+import { paths, useNavigation } from '../navigation';
+import { useHardwareBack } from '../navigation/useHardwareBack';
+import { useWording } from '../state/useWording';
 
 interface Props extends PageProps {
   title: ReactNode;

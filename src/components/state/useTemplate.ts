@@ -1,7 +1,7 @@
-import type { Translate } from '../interfaces/ports';
-import type { FormTemplate, TemplateFile } from '../interfaces/template';
-import { catalog, content } from '../storage/bundledContent';
-import { loadPacks } from '../storage/texts';
+import type { Translate } from '../../interfaces/ports';
+import type { FormTemplate, TemplateFile } from '../../interfaces/template';
+import { catalog, content } from '../../storage/bundledContent';
+import { loadPacks } from '../../storage/texts';
 import { useLoaded } from './useLoaded';
 
 /** A template with its texts in the user's language. */

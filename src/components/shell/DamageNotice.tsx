@@ -1,9 +1,9 @@
-import { userData } from '../storage/appData';
-import { isSealed } from '../storage/deviceStore';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { useUserState } from './useUserState';
-import { useWording } from './useWording';
+import { userData } from '../../storage/appData';
+import { isSealed } from '../../storage/deviceStore';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { useUserState } from '../state/useUserState';
+import { useWording } from '../state/useWording';
 
 export function DamageNotice() {
   const { t } = useWording();

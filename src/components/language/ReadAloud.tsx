@@ -1,11 +1,11 @@
 import { stopCircleOutline, volumeHighOutline } from 'ionicons/icons';
 import { useEffect, useState } from 'react';
-import { Button } from '../ui/Button';
-import { hasVoice, speak, stopSpeaking } from '../utils/device/speaker';
-import { languageOf } from '../utils/text/languages';
-import { toast } from './dialogs';
-import { useLoaded } from './useLoaded';
-import { useWording } from './useWording';
+import { Button } from '../../ui/Button';
+import { hasVoice, speak, stopSpeaking } from '../../utils/device/speaker';
+import { languageOf } from '../../utils/text/languages';
+import { toast } from '../shell/dialogs';
+import { useLoaded } from '../state/useLoaded';
+import { useWording } from '../state/useWording';
 
 /** `text` gives bundled text only. Hidden where the device has no voice for the language. */
 export function ReadAloud({ text }: { text: () => string }) {

@@ -1,11 +1,11 @@
-import { userData } from '../storage/appData';
-import { currentWording } from '../storage/texts';
-import { openUrl } from '../utils/device/browser';
-import { copyText } from '../utils/device/clipboard';
-import { isOnline } from '../utils/device/network';
-import { GERMAN } from '../utils/text/translator';
-import { translatorUrl } from '../utils/text/webTranslator';
-import { confirm, copy, saved, toast } from './dialogs';
+import { userData } from '../../storage/appData';
+import { currentWording } from '../../storage/texts';
+import { openUrl } from '../../utils/device/browser';
+import { copyText } from '../../utils/device/clipboard';
+import { isOnline } from '../../utils/device/network';
+import { GERMAN } from '../../utils/text/translator';
+import { translatorUrl } from '../../utils/text/webTranslator';
+import { confirm, copy, saved, toast } from '../shell/dialogs';
 
 const open = (url: string) => openUrl(url).catch(() => toast(currentWording.getState().t('links.failed')));
 

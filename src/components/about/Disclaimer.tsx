@@ -1,9 +1,9 @@
-import { Block } from '../ui/Block';
-import { Prose } from '../ui/Prose';
-import { isPhone } from '../utils/device/platform';
-import { GERMAN } from '../utils/text/translator';
-import { ReadAloud } from './ReadAloud';
-import { useWording } from './useWording';
+import { Block } from '../../ui/Block';
+import { Prose } from '../../ui/Prose';
+import { isPhone } from '../../utils/device/platform';
+import { GERMAN } from '../../utils/text/translator';
+import { ReadAloud } from '../language/ReadAloud';
+import { useWording } from '../state/useWording';
 
 export function Disclaimer() {
   const { t, language } = useWording();

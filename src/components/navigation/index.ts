@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useHistory, useLocation, useParams } from 'react-router-dom';
-import type { Position } from '../interfaces/interview';
+import type { Position } from '../../interfaces/interview';
 
 const query = (position: Position | undefined) =>
   position

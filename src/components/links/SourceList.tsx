@@ -1,9 +1,9 @@
 import { openOutline } from 'ionicons/icons';
-import type { Source } from '../interfaces/catalog';
-import { German } from '../ui/German';
-import { Row } from '../ui/Row';
+import type { Source } from '../../interfaces/catalog';
+import { German } from '../../ui/German';
+import { Row } from '../../ui/Row';
 import { openLink } from './leaveTheApp';
-import { useWording } from './useWording';
+import { useWording } from '../state/useWording';
 
 /** Needs the text pack `info`. */
 export function SourceList({ sources }: { sources: readonly Source[] }) {

@@ -1,7 +1,7 @@
-import { Button } from '../ui/Button';
-import { useNavigation } from './navigation';
+import { Button } from '../../ui/Button';
+import { useNavigation } from '../navigation';
 import { SubPage } from './SubPage';
-import { useWording } from './useWording';
+import { useWording } from '../state/useWording';
 
 export function MissingPage({ reason = 'page' }: { reason?: 'page' | 'draft' | 'form' }) {
   const { t } = useWording();
