@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { catalogSchema, sourceSchema, termSchema, topicSchema } from '../../src/interfaces/catalog';
-import { boxesSchema, paperFileSchema } from '../../src/interfaces/paper';
+import { amountsSchema } from '../../src/interfaces/amounts';
+import { paperFileSchema } from '../../src/interfaces/paper';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { libraryFileSchema } from '../../src/interfaces/question';
 import { neededSchema, sectionFileSchema, templateFileSchema } from '../../src/interfaces/template';
@@ -15,7 +16,7 @@ const SCHEMAS: [RegExp, v.GenericSchema][] = [
   [/^sections\//, sectionFileSchema],
   [/^proofs\//, v.array(neededSchema)],
   [/^papers\/.*\/paper/, paperFileSchema],
-  [/^papers\/.*\/boxes/, boxesSchema],
+  [/^amounts/, amountsSchema],
 ];
 
 /** Nested texts by their dotted key. */

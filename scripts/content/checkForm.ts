@@ -21,7 +21,7 @@ export async function checkForm(files: ContentFiles, id: string): Promise<string
 
   checkQuestions(template, references, t);
 
-  for (const paper of await content.papers(template)) {
+  for (const paper of template.papers) {
     const [blank] = await content.fileOrFolder<{ fields: KnownFields }>(`blanks/${paper.id}`);
     checkPaper(paper, blank?.fields ?? {}, references);
     ['about', 'sign'].forEach((part) => needText(`papers.${paper.id}.${part}`));

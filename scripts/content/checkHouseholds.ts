@@ -61,7 +61,7 @@ export async function unreached(formId: string, runs: HouseholdRun[]): Promise<s
   );
   const all = [
     ...[...questionsById(template).keys()].map((id) => `question ${id}`),
-    ...(await content.papers(template)).flatMap((paper) =>
+    ...template.papers.flatMap((paper) =>
       leafBoxes(paper.boxes).map(({ item, caption }) => `box ${paper.id} ${item} ${caption}`),
     ),
   ];

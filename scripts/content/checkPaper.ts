@@ -1,4 +1,5 @@
-import type { Box, Paper, PerRow } from '../../src/interfaces/paper';
+import * as v from 'valibot';
+import { boxesSchema, type Box, type Paper, type PerRow } from '../../src/interfaces/paper';
 import { leafBoxes } from '../../src/utils/papers/fillBoxes';
 import { ROOT, type Chain, type References } from './references';
 
@@ -61,6 +62,11 @@ export function checkPaper(paper: Paper, fields: KnownFields, references: Refere
       for (const part of box.boxes) checkBox(part, inner, box.capacity ?? capacity);
     }
   }
+
+  // The shape is checked here, since a file's blocks are boxes only once they have their parameters.
+  const { issues = [] } = v.safeParse(boxesSchema, paper.boxes);
+  for (const issue of issues) report(`${paper.id}: ${v.getDotPath(issue) ?? ''}: ${issue.message}`);
+  if (issues.length > 0) return;
 
   const chain = references.repeat(paper.forEach, paper.showIf, ROOT, paper.id);
   for (const box of paper.boxes) checkBox(box, chain);

@@ -1,5 +1,5 @@
 import type { Translate } from '../../src/interfaces/ports';
-import { NONE, type FieldLabel } from '../../src/interfaces/question';
+import { NONE } from '../../src/interfaces/question';
 import type { FormTemplate, Group, Item, Question } from '../../src/interfaces/template';
 import { fixedOptions, isQuestion, questionsById } from '../../src/utils/form/items';
 import { questionLabel, sectionTitle } from '../../src/utils/text/wording';
@@ -54,10 +54,6 @@ export function checkQuestions(template: FormTemplate, references: References, t
     for (const { showIf } of [question, ...rules]) references.conditions(showIf, chain, id);
     if (optionsFrom) references.repeat(optionsFrom.list, optionsFrom.where, chain, id);
     references.ask(question, owners, chain);
-    const labels: (FieldLabel | undefined)[] = [question, ...rules].map((one) => one.formFieldLabel);
-    for (const name of labels.flatMap((label) => (typeof label === 'object' ? Object.keys(label) : []))) {
-      if (!template.conditions[name]) report(`${id}: no condition is named ${name}`);
-    }
     for (const item of question.questions ?? []) {
       checkItem(item, { chain: references.chainOf(id, id), owners: [id], shared: true });
     }

@@ -20,6 +20,6 @@ function row(paper: Paper): string {
 /** The rows of the table in docs/forms.md. */
 export async function coverageRows(): Promise<string[]> {
   const { forms } = await content.file<Catalog>('catalog');
-  const papers = await Promise.all(forms.map(async ({ id }) => content.papers(await content.template(id))));
+  const papers = await Promise.all(forms.map(async ({ id }) => (await content.template(id)).papers));
   return [...new Set(papers.flat().map(row))];
 }

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import type { ContentFiles, Wording } from '../../src/interfaces/ports';
+import amounts from '../../src/storage/content/amounts.json';
 import { createContentLoader, type ContentLoader } from '../../src/storage/contentLoader';
 import { addTexts, createTranslator } from '../../src/utils/text/translator';
 
@@ -25,7 +26,7 @@ export async function wordingFor(
   packs: string[] = [],
   from: ContentLoader = content,
 ): Promise<Wording> {
-  const translator = createTranslator();
+  const translator = createTranslator(amounts);
   for (const pack of ['app', ...packs]) addTexts(translator, language, await from.texts(language, pack));
   return { language, t: translator.getFixedT(language) };
 }

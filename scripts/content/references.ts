@@ -65,6 +65,7 @@ export class References {
     const unfit =
       ('age' in condition && question.type !== 'date') ||
       ('waived' in condition && !question.waivers?.includes(condition.waived)) ||
+      ('underAmount' in condition && !this.template.amounts.amounts[condition.underAmount]) ||
       ('picksEntry' in condition && !question.optionsFrom);
     if (unfit) this.report(`${place}: the condition does not fit ${question.id}`);
   }

@@ -11,6 +11,7 @@ export type FactCondition = { questionId: string } & (
   | { equals: string }
   | { oneOf: string[] }
   | { above: number }
+  | { underAmount: string }
   | { filled: true }
   | { waived: Waiver }
   | { age: { from?: number; under?: number } }
@@ -36,6 +37,7 @@ const conditionSchema: v.GenericSchema<Condition> = v.lazy(() =>
     v.strictObject({ questionId, equals: v.string() }),
     v.strictObject({ questionId, oneOf: v.array(v.string()) }),
     v.strictObject({ questionId, above: v.number() }),
+    v.strictObject({ questionId, underAmount: v.string() }),
     v.strictObject({ questionId, filled: v.literal(true) }),
     v.strictObject({ questionId, waived: waiverSchema }),
     v.strictObject({

@@ -113,6 +113,8 @@ export const paperFileSchema = v.strictObject({
   ...repeatEntries,
   id: v.string(),
   title: v.string(),
+  /** What the paper calls itself in short, where that is not its id. */
+  shortName: v.optional(v.string()),
   edition: v.string(),
   evidence: v.picklist(['seen', 'earlierEditionSeen', 'described', 'namedOnly']),
   url: v.optional(v.string()),

@@ -25,10 +25,6 @@ const formatSchema = v.picklist([
 ]);
 export type Format = v.InferOutput<typeof formatSchema>;
 
-/** One label, or one per named condition where the same fact stands on different papers. */
-const fieldLabelSchema = v.union([v.string(), v.record(v.string(), v.string())]);
-export type FieldLabel = v.InferOutput<typeof fieldLabelSchema>;
-
 const pictureSchema = v.picklist(['taxId', 'pensionNumber', 'iban', 'bgNumber', 'permit']);
 export type Picture = v.InferOutput<typeof pictureSchema>;
 
@@ -64,15 +60,10 @@ export type FactDefinition = v.InferOutput<typeof factSchema>;
 export const askingSchema = v.strictObject({
   id: v.string(),
   /** Only for a question that no box reads; otherwise it follows from the boxes. */
-  formFieldLabel: v.optional(fieldLabelSchema),
+  formFieldLabel: v.optional(v.string()),
   required: v.boolean(),
   showIf: v.optional(conditionsSchema),
-  optionRules: v.optional(
-    v.record(
-      v.string(),
-      v.strictObject({ showIf: v.optional(conditionsSchema), formFieldLabel: v.optional(fieldLabelSchema) }),
-    ),
-  ),
+  optionRules: v.optional(v.record(v.string(), v.strictObject({ showIf: v.optional(conditionsSchema) }))),
 });
 export type Asking = v.InferOutput<typeof askingSchema>;
 

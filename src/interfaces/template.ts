@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import type { Amounts } from './amounts';
+import type { Paper } from './paper';
 import { conditionsSchema, repeatEntries, type Condition, type Repeat } from './condition';
 import { askingSchema, factSchema, type Asking, type FactDefinition } from './question';
 
@@ -92,7 +94,9 @@ export interface Section extends Omit<SectionFile, 'questions'> {
 }
 
 /** A template with its sections and library facts filled in. */
-export interface FormTemplate extends Omit<TemplateFile, 'sections'> {
+export interface FormTemplate extends Omit<TemplateFile, 'sections' | 'papers'> {
   sections: Section[];
+  papers: Paper[];
+  amounts: Amounts;
   conditions: Record<string, Condition[]>;
 }

@@ -36,7 +36,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   const [firstMissing] = missing;
   const percent = selectProgress(interview);
   const isComplete = draft.status === 'complete';
-  const canHandIn = template.papers !== undefined;
+  const canHandIn = template.papers.length > 0;
   const handIn = () => navigation.open(paths.handIn(draft.id));
   const complete = () => (firstMissing ? setRefused(true) : void saved(markComplete(userData, draft.id, template)));
 

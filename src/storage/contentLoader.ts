@@ -1,8 +1,10 @@
-import type { Box, Paper, PaperFile } from '../interfaces/paper';
+import type { Paper, PaperFile } from '../interfaces/paper';
 import type { ContentFiles } from '../interfaces/ports';
 import type { LibraryFile } from '../interfaces/question';
 import type { FormTemplate, Needed, SectionFile, TemplateFile } from '../interfaces/template';
 import { assembleTemplate } from '../utils/form/assembleTemplate';
+import { expandBlocks, type BoxFile } from '../utils/papers/boxBlocks';
+import amounts from './content/amounts.json';
 
 export type ContentLoader = ReturnType<typeof createContentLoader>;
 
@@ -30,7 +32,8 @@ export function createContentLoader(filesNear: (prefix: string) => ContentFiles)
 
   async function template(id: string): Promise<FormTemplate> {
     const own = await file<TemplateFile>(`forms/${id}`);
-    const [library, sections] = await Promise.all([
+    const [papers, library, sections] = await Promise.all([
+      Promise.all((own.papers ?? []).map(paper)),
       Promise.all((own.library ?? []).map((pack) => startingWith<LibraryFile>(`library/${pack}/`))),
       Promise.all(
         own.sections.map(async (section) =>
@@ -38,24 +41,28 @@ export function createContentLoader(filesNear: (prefix: string) => ContentFiles)
         ),
       ),
     ]);
-    return assembleTemplate(own, sections.flat(), library.flat());
+    return assembleTemplate(own, sections.flat(), library.flat(), { papers, amounts });
   }
 
   async function paper(reference: string | Needed): Promise<Paper> {
     const id = typeof reference === 'string' ? reference : reference.id;
     const [own, boxes] = await Promise.all([
       file<PaperFile>(`papers/${id}/paper`),
-      startingWith<Box[]>(`papers/${id}/boxes`),
+      startingWith<BoxFile[]>(`papers/${id}/boxes`),
     ]);
     const repeat = typeof reference === 'string' ? own : reference;
-    return { ...own, forEach: repeat.forEach, showIf: repeat.showIf, boxes: boxes.flat() };
+    return {
+      ...own,
+      forEach: repeat.forEach,
+      showIf: repeat.showIf,
+      boxes: await expandBlocks(boxes.flat(), (name) => file(`blocks/${name}`)),
+    };
   }
 
   return {
     file,
     fileOrFolder,
     template,
-    papers: (form: FormTemplate): Promise<Paper[]> => Promise.all((form.papers ?? []).map(paper)),
     proofs: async (form: FormTemplate): Promise<Needed[]> =>
       (await Promise.all((form.proofs ?? []).map((name) => fileOrFolder<Needed[]>(`proofs/${name}`)))).flat(2),
     texts: (language: string, pack: string): Promise<unknown[]> => startingWith(`text/${language}/${pack}/`),

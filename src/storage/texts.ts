@@ -3,8 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Wording } from '../interfaces/ports';
 import { addTexts, createTranslator, GERMAN } from '../utils/text/translator';
 import { content } from './bundledContent';
+import amounts from './content/amounts.json';
 
-const translator = createTranslator();
+const translator = createTranslator(amounts);
 const loaded = new Set<string>();
 const packsInUse = new Set(['app']);
 let wanted = GERMAN;

@@ -43,7 +43,7 @@ function unannounced(changed, full) {
 describe.each(forms)('$id', async ({ id }) => {
   const runs = await runAll(id);
   const { template, german } = runs[0];
-  const [papers, proofs] = await Promise.all([content.papers(template), content.proofs(template)]);
+  const [papers, proofs] = await Promise.all([template.papers, content.proofs(template)]);
   const answeredSteps = ({ interview }) => stepsOf(interview).filter((step) => step.stored);
   const changedRun = (run, changes) =>
     evaluate(template, applyChanges(template, visibleAnswers(run.interview), changes, 'draft'), TODAY);

@@ -29,9 +29,7 @@ async function journey(page, householdId, templateId, language, spell) {
   const interview = evaluate(expected.template, indexAnswers(await stored(page, `answers:${draft.id}`)), TODAY);
   const german = await wordingFor('de', expected.template.library);
   expect(screens).toBe(expected.shown.length);
-  expect(printed(fillPapers(interview, await content.papers(expected.template), german))).toEqual(
-    printed(expected.filled),
-  );
+  expect(printed(fillPapers(interview, expected.template.papers, german))).toEqual(printed(expected.filled));
 }
 
 for (const [householdId, templateId, language] of [

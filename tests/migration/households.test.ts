@@ -16,7 +16,7 @@ const forms = {};
 for (const id of new Set(recorded.map(({ form }) => form))) {
   const template = await content.template(id);
   const german = await wordingFor('de', template.library);
-  forms[id] = { template, german, papers: await content.papers(template), proofs: await content.proofs(template) };
+  forms[id] = { template, german, papers: template.papers, proofs: await content.proofs(template) };
 }
 
 function open(run, count) {

@@ -84,7 +84,7 @@ export async function runHousehold(id: string, templateId: string, start?: Answe
     household,
     template,
     german,
-    filled: fillPapers(run.interview, await content.papers(template), german),
+    filled: fillPapers(run.interview, template.papers, german),
     proofs: needed(run.interview, await content.proofs(template)),
   };
 }

@@ -25,6 +25,7 @@ export const templateOf = (...sections) =>
       ...(Array.isArray(one) ? { questions: one } : one),
     })),
     [],
+    { papers: [], amounts: { year: 2026, amounts: {} } },
   );
 
 /** `values` are by question id, or by `entryId/questionId`. */

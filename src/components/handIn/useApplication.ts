@@ -24,7 +24,7 @@ export function useApplication(interview: Interview): Application | undefined {
   const isWorded = usePacks('handIn');
   const german = useGerman(template.library);
   const loaded = useLoaded(`papers ${template.id}`, () =>
-    Promise.all([content.papers(template), content.proofs(template), content.fileOrFolder<BlankRecord>('blanks')]),
+    Promise.all([template.papers, content.proofs(template), content.fileOrFolder<BlankRecord>('blanks')]),
   );
   return useMemo(() => {
     if (!isWorded || !german || !loaded) return undefined;

@@ -1,13 +1,13 @@
 import type { Step } from '../../interfaces/interview';
 import { German } from '../../ui/German';
-import { fieldLabel } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
+import { fieldLabel } from '../../utils/papers/fieldLabels';
 
 /** Where the answer goes on the official form. */
 export function FormLabel({ step }: { step: Step }) {
   const { t } = useWording();
-  const label = fieldLabel(useScreen().interview, step.scope, step.question.formFieldLabel);
+  const label = fieldLabel(useScreen().interview, step);
   return (
     label && (
       <p className="muted small">

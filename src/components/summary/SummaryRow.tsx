@@ -5,12 +5,12 @@ import { Button } from '../../ui/Button';
 import { German } from '../../ui/German';
 import { contradictionOf } from '../../utils/form/contradictions';
 import { stepKey } from '../../utils/form/scope';
-import { itemsBehind } from '../../utils/form/summary';
 import { inputText, isFigures, isTyped, readInput } from '../../utils/input/readInput';
 import { answerText } from '../../utils/text/answerText';
 import { languageOf } from '../../utils/text/languages';
-import { fieldLabel, questionLabel } from '../../utils/text/wording';
+import { questionLabel } from '../../utils/text/wording';
 import { copy } from '../shell/dialogs';
+import { fieldLabel, itemsBehind } from '../../utils/papers/fieldLabels';
 
 export interface SummaryView {
   interview: Interview;
@@ -66,7 +66,7 @@ export function SummaryRow({ view, step, context }: { view: SummaryView; step: S
           {doubt && <span className="hint">{doubt}</span>}
           <span className="muted small">
             <German>
-              {fieldLabel(interview, step.scope, step.question.formFieldLabel)}
+              {fieldLabel(interview, step)}
               {inGerman !== answer && `: ${inGerman}`}
             </German>
           </span>

@@ -2,7 +2,12 @@ import type { LibraryFile } from '../../interfaces/question';
 import type { FormTemplate, Item, ItemFile, SectionFile, TemplateFile } from '../../interfaces/template';
 
 /** Puts a template's sections in order and completes each question from the library. */
-export function assembleTemplate(file: TemplateFile, sections: SectionFile[], library: LibraryFile[]): FormTemplate {
+export function assembleTemplate(
+  file: TemplateFile,
+  sections: SectionFile[],
+  library: LibraryFile[],
+  { papers, amounts }: Pick<FormTemplate, 'papers' | 'amounts'>,
+): FormTemplate {
   const facts = new Map(library.flatMap((part) => Object.entries(part.questions ?? {})));
   const conditions = Object.fromEntries(library.flatMap((part) => Object.entries(part.conditions ?? {})));
 
@@ -16,6 +21,8 @@ export function assembleTemplate(file: TemplateFile, sections: SectionFile[], li
 
   return {
     ...file,
+    papers,
+    amounts,
     conditions,
     sections: sections
       .map((section, index) => ({ order: index, ...section, questions: section.questions.map(complete) }))

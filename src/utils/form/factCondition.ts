@@ -1,12 +1,13 @@
 import type { FactCondition } from '../../interfaces/condition';
-import type { Scope, Step } from '../../interfaces/interview';
+import type { Interview, Scope, Step } from '../../interfaces/interview';
 import { NONE } from '../../interfaces/question';
+import { amountOn } from '../dates/amounts';
 import { ageInMonths } from './age';
 import { defaultOf, splitValues } from './items';
 import { belongsTo, scopeAsking } from './scope';
 import { NO, NO_FOR_NOW, YES, YES_FOR_NOW, type Judge } from './verdict';
 
-type Match = (step: Step, value: string, scope: Scope, today: string) => boolean;
+type Match = (step: Step, value: string, scope: Scope, interview: Interview) => boolean;
 
 const has = (step: Step, value: string, wanted: string) =>
   value === wanted || (value.includes(wanted) && step.question.type === 'multi' && splitValues(value).includes(wanted));
@@ -18,13 +19,17 @@ function matchOf(condition: FactCondition): Match {
   }
   if ('picksEntry' in condition) return (step, value, scope) => belongsTo(scope, (id) => has(step, value, id));
   if ('above' in condition) return (_, value) => value !== '' && Number(value) > condition.above;
+  if ('underAmount' in condition) {
+    return (_, value, __, { template, today }) =>
+      value !== '' && Number(value) < amountOn(template.amounts, condition.underAmount, today);
+  }
   if ('waived' in condition) return (step, value) => value === '' && step.stored?.waiver === condition.waived;
   if ('filled' in condition) {
     return (step, value) =>
       value === '' ? step.stored?.waiver === 'onPaper' : value !== NONE || step.question.type === 'text';
   }
   const { from = 0, under = Infinity } = condition.age;
-  return (_, value, __, today) => {
+  return (_, value, __, { today }) => {
     const years = ageInMonths(value, today) / 12;
     return value !== '' && years >= from && years < under;
   };
@@ -35,17 +40,17 @@ export function factJudge(condition: FactCondition): Judge {
   const { questionId } = condition;
   const matches = matchOf(condition);
   const asksIfGiven = 'filled' in condition || 'waived' in condition;
-  return ({ today }, scope) => {
+  return (interview, scope) => {
     const asking = scopeAsking(scope, questionId);
     if (!asking) return NO;
     const step = asking.steps.get(questionId);
     if (!step) return NO_FOR_NOW;
     if (step.value !== undefined) {
-      if (matches(step, step.value, scope, today)) return YES;
-      return step.undecidedOptions?.some((option) => matches(step, option, scope, today)) ? NO_FOR_NOW : NO;
+      if (matches(step, step.value, scope, interview)) return YES;
+      return step.undecidedOptions?.some((option) => matches(step, option, scope, interview)) ? NO_FOR_NOW : NO;
     }
     if (asksIfGiven && !step.question.required) return NO;
     const preset = defaultOf(step.question);
-    return preset !== undefined && matches(step, preset, scope, today) ? YES_FOR_NOW : NO_FOR_NOW;
+    return preset !== undefined && matches(step, preset, scope, interview) ? YES_FOR_NOW : NO_FOR_NOW;
   };
 }

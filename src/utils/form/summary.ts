@@ -3,9 +3,9 @@ import type { Interview, Scope, Screen, Step } from '../../interfaces/interview'
 import type { Wording } from '../../interfaces/ports';
 import type { Section } from '../../interfaces/template';
 import { answerText } from '../text/answerText';
-import { fieldLabel, scopeName, sectionTitle } from '../text/wording';
-import { splitValues } from './items';
+import { questionLabel, scopeName, sectionTitle } from '../text/wording';
 import { isMissing } from './progress';
+import { fieldLabel, itemsBehind, formPlace } from '../papers/fieldLabels';
 
 /** A section, for one entry if it repeats. */
 export interface Part {
@@ -38,15 +38,12 @@ export const listedSteps = (part: Part): Step[] =>
 export const partTitle = ({ t }: Wording, { section, scope }: Part): string =>
   [sectionTitle(t, section), scopeName(t, scope)].filter(Boolean).join(' – ');
 
-/** The paper's own yes/no items behind a tick-all answer or a choice. */
-export function itemsBehind(interview: Interview, step: Step): { label: string; ticked: boolean }[] {
-  if (step.value === undefined) return [];
-  return (step.options ?? []).flatMap((option) => {
-    const label = step.question.optionRules?.[option]?.formFieldLabel;
-    return label
-      ? { label: fieldLabel(interview, step.scope, label), ticked: splitValues(step.value).includes(option) }
-      : [];
-  });
+/** Where a box's caption and the answer would not read right together, the question stands in for the caption. */
+function copyLabel(german: Wording, interview: Interview, step: Step): string {
+  const { items, isVerbatim } = formPlace(interview, step);
+  return isVerbatim
+    ? fieldLabel(interview, step)
+    : [items, questionLabel(german.t, step.question, step.scope)].filter(Boolean).join(' · ');
 }
 
 function copyLines(german: Wording, interview: Interview, part: Part): string[] {
@@ -54,7 +51,7 @@ function copyLines(german: Wording, interview: Interview, part: Part): string[] 
   return listedSteps(part).flatMap((step) => {
     if (step.value === undefined) return [];
     const lines = [
-      `${fieldLabel(interview, step.scope, step.question.formFieldLabel)}: ${answerText(german, interview, step)}`,
+      `${copyLabel(german, interview, step)}: ${answerText(german, interview, step)}`,
       ...itemsBehind(interview, step).map(
         ({ label, ticked }) => `${label}: ${german.t(ticked ? 'answers.yes' : 'answers.no')}`,
       ),

@@ -2,7 +2,8 @@ import type { Interview, Screen } from '../../interfaces/interview';
 import type { Translate } from '../../interfaces/ports';
 import { NONE } from '../../interfaces/question';
 import { fixedOptions } from '../form/items';
-import { fieldLabel, optionLabel, questionHelp, questionLabel, screenHelp, screenLabel } from './wording';
+import { optionLabel, questionHelp, questionLabel, screenHelp, screenLabel } from './wording';
+import { fieldLabel } from '../papers/fieldLabels';
 
 const lines = (texts: string[]) => [...new Set(texts)].filter(Boolean).join('\n');
 
@@ -22,4 +23,4 @@ export function screenText(t: Translate, interview: Interview, screen: Screen): 
 }
 
 export const screenFieldLabels = (interview: Interview, screen: Screen): string =>
-  lines(screen.steps.map(({ scope, question }) => fieldLabel(interview, scope, question.formFieldLabel)));
+  lines(screen.steps.map((step) => fieldLabel(interview, step)));

@@ -1,8 +1,7 @@
 import type { Interview, Scope, Screen, Step } from '../../interfaces/interview';
 import type { Translate } from '../../interfaces/ports';
-import { NONE, type FieldLabel } from '../../interfaces/question';
+import { NONE } from '../../interfaces/question';
 import type { Question, Section } from '../../interfaces/template';
-import { holds } from '../form/conditions';
 import { isApplicant } from '../form/scope';
 
 const optional = (t: Translate, key: string, own = '') => t(key, { defaultValue: own });
@@ -61,10 +60,4 @@ export function optionLabel(t: Translate, interview: Interview, { question }: St
   const own = question.options?.find((option) => typeof option !== 'string' && option.value === value);
   const worded = optional(t, `questions.${question.id}.options.${value}`, typeof own === 'object' ? own.label : '');
   return worded || t(value === NONE ? 'answers.noneOfThese' : `answers.${value}`);
-}
-
-export function fieldLabel(interview: Interview, scope: Scope, labels: FieldLabel = ''): string {
-  if (typeof labels === 'string') return labels;
-  const entries = Object.entries(labels);
-  return (entries.find(([name]) => holds(interview, scope, [{ is: name }])) ?? entries[0])?.[1] ?? '';
 }

@@ -1,0 +1,12 @@
+import * as v from 'valibot';
+
+/** The legal amounts, each with its source and its values by the first day on which they applied. */
+export const amountsSchema = v.strictObject({
+  /** The latest year whose amounts are confirmed. */
+  year: v.number(),
+  amounts: v.record(
+    v.string(),
+    v.strictObject({ source: v.string(), from: v.record(v.pipe(v.string(), v.isoDate()), v.number()) }),
+  ),
+});
+export type Amounts = v.InferOutput<typeof amountsSchema>;

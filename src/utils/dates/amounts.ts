@@ -1,0 +1,22 @@
+import type { Amounts } from '../../interfaces/amounts';
+
+/** The value that applies on a day. Before the table's first day that is its first value. */
+export function amountOn({ amounts }: Amounts, id: string, day: string): number {
+  const values = Object.entries(amounts[id]?.from ?? {}).sort();
+  const value = (values.filter(([from]) => from <= day).pop() ?? values[0])?.[1];
+  if (value === undefined) throw new Error(`No amount is named ${id}`);
+  return value;
+}
+
+function written(amount: number): string {
+  const [whole = '', cents] = amount.toFixed(Number.isInteger(amount) ? 0 : 2).split('.');
+  return [whole.replace(/\B(?=(\d{3})+$)/g, '.'), cents].filter(Boolean).join(',');
+}
+
+/** What any text can name as `{{amount.<id>}}` and `{{amountYear}}`, written as on German papers. */
+export const amountPlaceholders = (table: Amounts) => ({
+  amountYear: table.year,
+  amount: Object.fromEntries(
+    Object.keys(table.amounts).map((id) => [id, written(amountOn(table, id, `${table.year}-12-31`))]),
+  ),
+});

@@ -1,0 +1,95 @@
+import { weakMapMemoize } from 'reselect';
+import type { Interview, Scope, Step } from '../../interfaces/interview';
+import { judge } from '../form/conditions';
+import { entriesOf, entryFor, scopeAsking } from '../form/scope';
+import { isCertain, NO, YES } from '../form/verdict';
+import { readsByQuestion, USES, type BoxRead, type Turn } from './boxReads';
+
+/** Where an answer goes on the papers. */
+export interface FormPlace {
+  /** Such as `HA 18` or `HA 35–48`. Empty if no paper reads the answer. */
+  items: string;
+  /** The box's printed words, if the answer goes into one box. */
+  caption?: string;
+  /** The caption and the answer, read together, say what the paper says. */
+  isVerbatim: boolean;
+}
+
+function take(interview: Interview, scope: Scope, turn: Turn): Scope[] {
+  if ('to' in turn) return [entryFor(interview, scope, turn.to) ?? []].flat();
+  const scopes = 'each' in turn ? entriesOf(interview, scope, turn.each).entries : [scope];
+  return scopes.filter((one) => judge(interview, one, turn.where) !== NO);
+}
+
+// Ways share their beginnings, and a turn always follows the same earlier ones.
+const reachedIn = weakMapMemoize<(interview: Interview) => Map<Turn, Scope[]>>(() => new Map());
+
+function follow(interview: Interview, way: Turn[]): Scope[] {
+  const reached = reachedIn(interview);
+  let scopes = [interview.root];
+  for (const turn of way) {
+    scopes = reached.get(turn) ?? [...new Set(scopes.flatMap((scope) => take(interview, scope, turn)))];
+    reached.set(turn, scopes);
+  }
+  return scopes;
+}
+
+const isAbout = ({ question, scope }: Step, other: Scope) => scopeAsking(other, question.id) === scope;
+
+/** The closest reads of an answer, on the first paper that has one. */
+function closestReads(interview: Interview, step: Step): BoxRead[] {
+  const all = readsByQuestion(interview.template).get(step.question.id) ?? [];
+  for (const use of USES) {
+    const own = all.filter((read) => read.use === use && follow(interview, read.way).some((one) => isAbout(step, one)));
+    if (own.length > 0) return own.filter(({ paper }) => paper === own[0]?.paper);
+  }
+  return [];
+}
+
+function itemRange(items: string[]): string {
+  const sorted = [...new Set(items)].sort((a, b) => a.localeCompare(b, 'de', { numeric: true }));
+  return sorted.length > 2 ? `${sorted[0] ?? ''}–${sorted[sorted.length - 1] ?? ''}` : sorted.join(', ');
+}
+
+function isVerbatim({ box, use }: BoxRead, { question }: Step): boolean {
+  if (!box || use !== 'mark') return use === 'wholeText';
+  if (!('yesNo' in box)) return question.type === 'choice' || question.type === 'multi';
+  return box.yesNo.every((condition) => 'equals' in condition && condition.equals === 'yes');
+}
+
+export function formPlace(interview: Interview, step: Step): FormPlace {
+  const { formFieldLabel } = step.question;
+  if (formFieldLabel) return { items: formFieldLabel, isVerbatim: true };
+  const reads = closestReads(interview, step);
+  const [first] = reads;
+  if (!first) return { items: '', isVerbatim: false };
+  const isDirect = USES.indexOf(first.use) <= USES.indexOf('mark');
+  const named = first.use === 'mark' ? reads : [first];
+  const isOneBox = isDirect && named.every(({ box }) => box === first.box);
+  return {
+    items:
+      `${first.paper.shortName ?? first.paper.id} ${itemRange(named.flatMap(({ box }) => box?.item ?? []))}`.trim(),
+    caption: isOneBox ? first.box?.caption : undefined,
+    isVerbatim: isOneBox && isVerbatim(first, step),
+  };
+}
+
+/** The paper, the item and its printed words: `HA 18 · IBAN`. */
+export function fieldLabel(interview: Interview, step: Step): string {
+  const { items, caption } = formPlace(interview, step);
+  return [items, caption].filter(Boolean).join(' · ');
+}
+
+/** The paper's own yes/no items that an answer decides, where they are not simply that answer. */
+export function itemsBehind(interview: Interview, step: Step): { label: string; ticked: boolean }[] {
+  if (step.value === undefined || formPlace(interview, step).isVerbatim) return [];
+  const items = new Map<string, boolean>();
+  for (const { paper, box, use, wayToBox } of closestReads(interview, step)) {
+    if (use !== 'mark' || !box || !('yesNo' in box)) continue;
+    const scope = follow(interview, wayToBox).find((one) => isAbout(step, one));
+    const verdict = scope && judge(interview, scope, box.yesNo);
+    if (verdict === undefined || !isCertain(verdict)) continue;
+    items.set(`${paper.shortName ?? paper.id} ${box.item} · ${box.caption}`, verdict === YES);
+  }
+  return [...items].map(([label, ticked]) => ({ label, ticked }));
+}
