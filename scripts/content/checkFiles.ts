@@ -5,6 +5,7 @@ import { paperFileSchema } from '../../src/interfaces/paper';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { libraryFileSchema } from '../../src/interfaces/question';
 import { neededSchema, sectionFileSchema, templateFileSchema } from '../../src/interfaces/template';
+import { checkRules } from './checkRules';
 
 const SCHEMAS: [RegExp, v.GenericSchema][] = [
   [/^catalog/, catalogSchema],
@@ -50,5 +51,5 @@ export async function checkFiles(files: ContentFiles): Promise<string[]> {
       definedIn.set(id, path);
     }
   }
-  return problems;
+  return [...problems, ...(await checkRules(files))];
 }

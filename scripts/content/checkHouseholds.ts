@@ -1,5 +1,6 @@
 import { missingSteps } from '../../src/utils/form/progress';
 import { questionsById } from '../../src/utils/form/items';
+import { brokenRules } from '../../src/utils/form/rules';
 import { stepKey } from '../../src/utils/form/scope';
 import { leafBoxes } from '../../src/utils/papers/fillBoxes';
 import {
@@ -35,6 +36,9 @@ export function checkRun(run: HouseholdRun): string[] {
   return [
     ...missingSteps(run.interview.screens).map((step) => `no valid answer for ${stepKey(step)}`),
     ...steps.filter((step) => step.stored && step.value === undefined).map((step) => `invalid: ${stepKey(step)}`),
+    ...steps
+      .flatMap((step) => brokenRules(run.interview, step))
+      .map(({ step, textKey }) => `${stepKey(step)} breaks ${textKey}`),
     ...repeated(steps.map(stepKey)).map((key) => `asked twice: ${key}`),
     ...(run.shown.length > maxScreens ? [`${run.shown.length} screens, at most ${maxScreens} expected`] : []),
     ...keys.filter((key) => !papers.includes(key)).map((key) => `unexpected paper ${key}`),

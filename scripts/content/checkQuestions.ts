@@ -83,6 +83,9 @@ export function checkQuestions(template: FormTemplate, references: References, t
     else checkGroup(item, place, `group ${item.screen ?? item.questions.find(isQuestion)?.id ?? ''}`);
   }
 
+  for (const [id, { at }] of Object.entries(template.rules ?? {})) {
+    if ([at].flat().some((questionId) => questionsById(template).has(questionId))) needText(`rules.${id}`);
+  }
   for (const section of template.sections) {
     if (!sectionTitle(t, section)) report(`missing text sections.${section.id}`);
     checkGroup(section, { chain: ROOT, owners: ROOT, shared: false }, `section ${section.id}`);

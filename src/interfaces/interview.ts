@@ -34,6 +34,17 @@ export interface Step {
   entries: Scope[] | undefined;
 }
 
+/** Why an answer needs a check. */
+export interface Doubt {
+  step: Step;
+  textKey: string;
+  values?: Record<string, string | number>;
+  /** The answer that it was compared with. */
+  other?: Step;
+  /** The application cannot be marked complete. */
+  blocks: boolean;
+}
+
 /** The entries that one screen asks at once. */
 export interface Gathering {
   mode: Together;

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import { conditionsSchema, listRefSchema } from './condition';
 import { waiverSchema } from './draft';
+import { rulesSchema } from './rule';
 
 /** The value of a tick-all question with nothing ticked, and of a list with no entries. */
 export const NONE = 'none';
 
 const formatSchema = v.picklist([
   'name',
+  'street',
   'longText',
   'reference',
   'iban',
@@ -70,5 +72,6 @@ export type Asking = v.InferOutput<typeof askingSchema>;
 export const libraryFileSchema = v.strictObject({
   questions: v.optional(v.record(v.string(), factSchema)),
   conditions: v.optional(v.record(v.string(), conditionsSchema)),
+  rules: rulesSchema,
 });
 export type LibraryFile = v.InferOutput<typeof libraryFileSchema>;

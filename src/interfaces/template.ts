@@ -3,6 +3,7 @@ import type { Amounts } from './amounts';
 import type { Paper } from './paper';
 import { conditionsSchema, repeatEntries, type Condition, type Repeat } from './condition';
 import { askingSchema, factSchema, type Asking, type FactDefinition } from './question';
+import { rulesSchema } from './rule';
 
 export const BENEFITS = ['citizen', 'social', 'child'] as const;
 
@@ -44,6 +45,7 @@ export const sectionFileSchema = v.strictObject({
   title: v.optional(v.string()),
   order: v.optional(v.number()),
   chapter: v.optional(v.picklist(CHAPTERS)),
+  rules: rulesSchema,
   questions: itemsSchema,
 });
 export type SectionFile = v.InferOutput<typeof sectionFileSchema>;
@@ -59,6 +61,7 @@ export const templateFileSchema = v.strictObject({
   issuer: v.optional(v.string()),
   sourceId: v.optional(v.string()),
   version: v.number(),
+  rules: rulesSchema,
   library: v.optional(v.array(v.string())),
   sections: v.array(v.union([v.string(), sectionFileSchema])),
   papers: v.optional(v.array(v.union([v.string(), neededSchema]))),

@@ -40,7 +40,7 @@ export function QuestionField({ step }: { step: Step }) {
       )}
       {warning && (
         <p key={text} className={own ? 'hint patient' : 'hint'} role="status">
-          {t(`input.${warning.key}`)}
+          {t(`input.${warning.key}`, warning.values)}
         </p>
       )}
       <EarlierAnswer step={step} />

@@ -3,9 +3,9 @@ import type { Interview, Step } from '../../interfaces/interview';
 import type { Wording } from '../../interfaces/ports';
 import { Button } from '../../ui/Button';
 import { German } from '../../ui/German';
-import { contradictionOf } from '../../utils/form/contradictions';
+import { doubtsAbout, doubtText } from '../../utils/form/doubts';
 import { stepKey } from '../../utils/form/scope';
-import { inputText, isFigures, isTyped, readInput } from '../../utils/input/readInput';
+import { isFigures, isTyped } from '../../utils/input/readInput';
 import { answerText } from '../../utils/text/answerText';
 import { languageOf } from '../../utils/text/languages';
 import { questionLabel } from '../../utils/text/wording';
@@ -20,17 +20,8 @@ export interface SummaryView {
 }
 
 /** Why an answer deserves a second look. */
-export function doubtAbout({ interview, wording: { t, language } }: SummaryView, step: Step): string | undefined {
-  const { question, value } = step;
-  const contradiction = contradictionOf(step);
-  if (contradiction) {
-    const key = `summary.${contradiction.kind}${question.type === 'date' ? 'Date' : 'Amount'}`;
-    return t(key, { other: questionLabel(t, contradiction.other.question, step.scope) });
-  }
-  const checked = value && question.type === 'text' && question.format;
-  const warning = checked && readInput(question, inputText(question, value), interview.today, language).warning;
-  return warning ? t(`input.${warning.key}`) : undefined;
-}
+export const doubtAbout = ({ interview, wording: { t } }: SummaryView, step: Step): string | undefined =>
+  doubtsAbout(interview, step).map((doubt) => doubtText(t, doubt))[0];
 
 /** Figures run left to right, the app's own words as its language does, and the user's words as they begin. */
 function directionOf({ question, value }: Step, language: string): string {

@@ -24,6 +24,7 @@ export function assembleTemplate(
     papers,
     amounts,
     conditions,
+    rules: Object.fromEntries([...library, ...sections, file].flatMap((part) => Object.entries(part.rules ?? {}))),
     sections: sections
       .map((section, index) => ({ order: index, ...section, questions: section.questions.map(complete) }))
       .sort((a, b) => a.order - b.order),

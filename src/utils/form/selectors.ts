@@ -1,8 +1,9 @@
-import { createSelector, lruMemoize } from 'reselect';
-import type { Interview } from '../../interfaces/interview';
+import { createSelector, lruMemoize, weakMapMemoize } from 'reselect';
+import type { Interview, Step } from '../../interfaces/interview';
 import { applyChanges } from './answers';
 import { evaluate } from './evaluate';
-import { missingSteps, progressOf } from './progress';
+import { isMissing, progressOf } from './progress';
+import { isBlocked } from './rules';
 
 /** The screen and the save ask for the same answers in turn, so a few recent results are kept. */
 export const selectInterview = lruMemoize(evaluate, { maxSize: 3 });
@@ -16,4 +17,8 @@ export const selectChanged = lruMemoize(applyChanges, { equalityCheck: sameChang
 const screensOf = (interview: Interview) => interview.screens;
 
 export const selectProgress = createSelector([screensOf], progressOf);
-export const selectMissing = createSelector([screensOf], missingSteps);
+
+/** What keeps a draft from being complete: required questions without an answer, and answers that a rule blocks. */
+export const selectMissing = weakMapMemoize((interview: Interview): Step[] =>
+  interview.screens.flatMap((screen) => screen.steps.filter((step) => isMissing(step) || isBlocked(interview, step))),
+);

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from 'reselect';
-import { languageOf } from '../text/languages';
+import { languageOf, LANGUAGES } from '../text/languages';
 
 const MONTHS = Array.from({ length: 12 }, (_, month) => Date.UTC(2001, month, 1));
 
@@ -11,7 +11,17 @@ const dateFormat = (language: string, options: Intl.DateTimeFormatOptions) =>
     ...options,
   });
 
-const plain = (word: string) => word.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replace('ae', 'a');
+/** Without accents and the Arabic article, and with one form of the letters that Arabic and Persian keyboards type differently. */
+const plain = (word: string) =>
+  word
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replace('ae', 'a')
+    .replace(/ı/g, 'i')
+    .replace(/ی/g, 'ي')
+    .replace(/ک/g, 'ك')
+    .replace(' ال', ' ');
 
 /** Each month on its own and as it is declined after a day, which differs in Slavic languages. */
 const spellings = weakMapMemoize((language: string): string[][] => {
@@ -23,16 +33,27 @@ const spellings = weakMapMemoize((language: string): string[][] => {
   );
 });
 
-/** The month that a word, or its first three letters or more, names in the user's language, German or English. */
+/** Names in use in Syria and Afghanistan, and in Austria. A phone's `Intl` data need not have them. */
+const REGIONAL = [
+  'كانون الثاني,شباط,آذار,نيسان,أيار,حزيران,تموز,آب,أيلول,تشرين الأول,تشرين الثاني,كانون الأول',
+  'جنوری,فبروری,مارچ,اپریل,می,جون,جولای,اگست,سپتمبر,اکتوبر,نومبر,دسمبر',
+  'Jänner,Feber',
+].map((names) => names.split(',').map((name) => [plain(name)]));
+
+function monthsIn(calendars: string[][][], fits: (name: string) => boolean): number[] {
+  return [
+    ...new Set(calendars.flatMap((months) => months.flatMap((names, index) => (names.some(fits) ? index + 1 : [])))),
+  ];
+}
+
+/** The month that a word, or its first three letters or more, names in any of the app's languages. The user's comes first. */
 export function monthNamed(word: string, language: string): number | undefined {
   const start = plain(word);
-  for (const names of [language, 'de', 'en'].map((one) => spellings(one))) {
-    const months = names.flatMap((forms, index) =>
-      forms.some((form) => form === start || (start.length >= 3 && form.startsWith(start))) ? index + 1 : [],
-    );
-    if (months.length === 1) return months[0];
-  }
-  return undefined;
+  const only = (calendars: string[][][]) =>
+    [(name: string) => name === start, (name: string) => start.length >= 3 && name.startsWith(start)]
+      .map((fits) => monthsIn(calendars, fits))
+      .find((months) => months.length === 1)?.[0];
+  return only([spellings(language)]) ?? only([...LANGUAGES.map(({ code }) => spellings(code)), ...REGIONAL]);
 }
 
 const wordFormat = weakMapMemoize((language: string, withDay: boolean) =>

@@ -26,8 +26,10 @@ test.each([
   ['29.02.2023', 'noSuchDate'],
   ['03/25/1985', 'noSuchDate'],
   ['00.00.1980', 'noSuchDate'],
-  ['14.3.55', 'fourDigitYear'],
-  ['140355', 'fourDigitYear'],
+  ['14.3.198', 'fourDigitYear'],
+  ['14.3.5', 'fourDigitYear'],
+  ['1.9.27', 'future'],
+  ['۱۲ حمل ۱۳۶۴', 'otherCalendar'],
   ['12.07.1364', 'otherCalendar'],
   ['06.01.2027', 'future'],
   ['1985', 'notADate'],
@@ -35,6 +37,35 @@ test.each([
   ['1 Ju 1985', 'notADate'],
   ['gestern', 'notADate'],
 ])('%s is refused as %s', (typed, key) => expect(read(typed).error.key).toBe(key));
+
+test.each([
+  ['14.3.55', { format: 'birthDate' }, '1955-03-14'],
+  ['140355', { format: 'birthDate' }, '1955-03-14'],
+  ['14.3.12', { format: 'birthDate' }, '2012-03-14'],
+  ['14.3.27', { format: 'birthDate' }, '1927-03-14'],
+  ['1.9.25', {}, '2025-09-01'],
+  ['1.9.89', {}, '1989-09-01'],
+  ['31.01.27', { allowFuture: true }, '2027-01-31'],
+  ['3/25', { format: 'month' }, '2025-03'],
+])('%s with %j gets its century', (typed, settings, value) => expect(read(typed, settings)).toEqual({ value }));
+
+test('a birth year that fits two centuries is asked back', () => {
+  const { error } = read('14.3.20', { format: 'birthDate' });
+  expect(error).toEqual({ key: 'whichCentury', values: { early: '1920', late: '2020' } });
+});
+
+test.each([
+  ['1 марта 1985 года', '1985-03-01'],
+  ['15 حزيران 1985', '1985-06-15'],
+  ['۱۵ مارچ ۱۹۸۵', '1985-03-15'],
+  ['2 تشرين الثاني 1985', '1985-11-02'],
+  ['2 كانون اول 1985', '1985-12-02'],
+  ['2 اذار 1985', '1985-03-02'],
+  ['7 листопада 1985 р.', '1985-11-07'],
+  ['7 ARALIK 1985', '1985-12-07'],
+])('%s is read whichever language is set', (typed, value) => {
+  for (const { code } of LANGUAGES) expect(read(typed, {}, code)).toEqual({ value });
+});
 
 test('a birth date may lack its day, or its day and month', () => {
   for (const typed of ['00.00.1980', '00.05.1980'])
@@ -70,7 +101,7 @@ test('every date reads back from its digits, and from its words in every languag
     fc.property(dates, fc.constantFrom(...LANGUAGES), (date, { code }) => {
       const value = date.toISOString().slice(0, 10);
       for (const typed of [formatDate(value), formatDate(value).replaceAll('.', ''), value, dateInWords(value, code)]) {
-        expect(read(typed, {}, code), typed).toEqual({ value });
+        for (const set of [code, 'de']) expect(read(typed, {}, set), typed).toEqual({ value });
       }
     }),
     { seed: 3, numRuns: 400 },

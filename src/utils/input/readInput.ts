@@ -13,7 +13,8 @@ export const isTyped = (question: Question): boolean =>
 
 /** Figures and identifiers, which read left to right in every language. */
 export const isFigures = (question: Question): boolean =>
-  isTyped(question) && (question.type !== 'text' || ![undefined, 'name', 'longText'].includes(question.format));
+  isTyped(question) &&
+  (question.type !== 'text' || ![undefined, 'name', 'street', 'longText'].includes(question.format));
 
 export function readInput(question: Question, typed: string, today: string, language: string): InputReading {
   if (!isTyped(question)) return { value: typed };

@@ -29,6 +29,10 @@ test.each([
   ['iban', 'de40\u00a01234 5678 0000 1234 56', 'DE40123456780000123456'],
   ['iban', 'IBAN: GR16 0110 1050 0000 1054 7023 795', 'GR1601101050000010547023795'],
   ['postcode', '04109', '04109'],
+  ['postcode', '12043 Berlin', '12043'],
+  ['iban', 'NL91 ABNA O417 1643 00', 'NL91ABNA0417164300'],
+  ['pensionNumber', '15 O7O649 \u0421 103', '15070649C103'],
+  ['street', 'Pfarrstraße', 'Pfarrstraße'],
   ['postcode', '٠٤١٠٩', '04109'],
   ['reference', '12a', '12a'],
   ['reference', '١٢a', '12a'],
@@ -40,18 +44,43 @@ test.each([
 ])('%s %j is %j', (format, typed, value) => expect(read(typed, format)).toEqual({ value }));
 
 test.each([
-  ['iban', 'DE40123456780000123457'],
-  ['taxId', '86095742718'],
-  ['taxId', '36574261890'],
-  ['pensionNumber', '15070649C104'],
-])('%s %s warns and is kept', (format, value) =>
-  expect(read(value, format)).toEqual({ value, warning: expect.anything() }),
+  ['iban', 'DE40123456780000123457', 'oneWrong'],
+  ['iban', 'DE4012345678000012345', 'oneMissing'],
+  ['iban', 'DE401234567800001234567', 'oneTooMany'],
+  ['iban', 'DE40123456780000', 'wrongLength'],
+  ['taxId', '86095742718', 'oneWrong'],
+  ['taxId', '36574261890', 'oneWrong'],
+  ['taxId', '8609574271', 'oneMissing'],
+  ['taxId', '12/345/67890', 'steuernummer'],
+  ['pensionNumber', '15070649C104', 'oneWrong'],
+  ['childBenefitNumber', '515FK99999', 'oneMissing'],
+  ['postcode', '00000', 'noSuchPostcode'],
+  ['postcode', '62123', 'noSuchPostcode'],
+  ['street', 'Postfach 12 34 56', 'poBox'],
+  ['street', 'вул. Хрещатик', 'latinSpelling'],
+  ['reference', '12Б', 'latinSpelling'],
+  ['reference', '١٢ أ', 'latinSpelling'],
+  [undefined, 'Шпаркассе', 'latinSpelling'],
+  ['longText', 'أنا مريض', 'needsGerman'],
+])('%s %s is kept with the warning %s', (format, value, key) =>
+  expect(read(value, format)).toMatchObject({ value, warning: { key } }),
+);
+
+test.each(['D\u041540 1234 5678 0000 1234 56', 'DE4O 1234 5678 OOOO 1234 56', 'DE40 1234 5678 0000 1234 56,'])(
+  '%s is the IBAN that was meant, in every field that may hold one',
+  (typed) => {
+    expect(read(typed, 'iban')).toEqual({ value: 'DE40123456780000123456' });
+    for (const format of ['reference', undefined])
+      expect(read(typed, format)).toEqual({ value: 'DE40 1234 5678 0000 1234 56' });
+  },
 );
 
 test.each([
   ['postcode', '4109'],
   ['phone', 'keine'],
   ['taxId', '-'],
+  ['postcode', '120431'],
+  ...['iban', 'bic', 'taxId', 'pensionNumber', 'childBenefitNumber', 'email'].map((format) => [format, 'hallo']),
 ])('%s %j is refused', (format, typed) => expect(read(typed, format).error).toBeDefined());
 
 test('an IBAN is shown in fours', () => {

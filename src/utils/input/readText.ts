@@ -1,43 +1,52 @@
-import { isValidBIC, isValidIBAN } from 'ibantools';
-import { validate as validateTaxId } from 'stdnum/lib/cjs/de/idnr.js';
-import { validate as validatePensionNumber } from 'stdnum/lib/cjs/de/svnr.js';
 import type { Format } from '../../interfaces/question';
 import type { InputReading } from '../../interfaces/reading';
 import type { Question } from '../../interfaces/template';
 import { maxLengthOf } from '../form/limits';
-import { cleanFigures, cleanText, latinDigits } from './cleanText';
+import { formatIban } from '../text/format';
+import { cleanText, latinDigits } from './cleanText';
+import {
+  meantIban,
+  readBic,
+  readChildBenefitNumber,
+  readEmail,
+  readIban,
+  readPensionNumber,
+  readPhone,
+  readPostcode,
+  readTaxId,
+} from './identifiers';
 
-const compact = (typed: string) =>
-  cleanFigures(typed)
-    .replace(/[ ./-]/g, '')
-    .toUpperCase();
+const OTHER_SCRIPT = /(?!\p{Script=Latin}|\p{Lm})\p{L}/u;
+const PO_BOX = /^(postfach|pf|p\.? ?o\.? ?box)\.? *\d/i;
 
-/** A failed check warns and never blocks: the user may be right, and the office will ask. */
-const checked = (value: string, isValid: (value: string) => boolean, key: string): InputReading =>
-  isValid(value) ? { value } : { value, warning: { key } };
-
-const shaped = (value: string, shape: RegExp, key: string): InputReading =>
-  shape.test(value) ? { value } : { error: { key } };
-
-function freeText(text: string): InputReading {
+/** The office reads Latin letters only. */
+function words(text: string, key = 'latinSpelling'): InputReading {
   // Digits follow the script of the words around them.
-  return { value: /(?=\p{L})\p{Script=Arabic}/u.test(text) ? text : latinDigits(text) };
+  const value = /(?=\p{L})\p{Script=Arabic}/u.test(text) ? text : latinDigits(text);
+  return OTHER_SCRIPT.test(value) ? { value, warning: { key } } : { value };
 }
 
-const oneLine = (text: string) => freeText(text.replace(/\n+/g, ' '));
+const oneLine = (text: string) => words(text.replace(/\n+/g, ' '));
+
+/** A field for any kind of number may hold an IBAN. One that is typed right is left as it is. */
+function anyLine(text: string): InputReading {
+  const iban = meantIban(text);
+  return iban && iban !== text.replace(/ /g, '') ? { value: formatIban(iban) } : oneLine(text);
+}
 
 const READERS: Partial<Record<Format, (text: string) => InputReading>> = {
-  longText: freeText,
-  name: (text) =>
-    checked(oneLine(text).value ?? '', (name) => !/(?!\p{Script=Latin}|\p{Lm})\p{L}/u.test(name), 'latinSpelling'),
-  iban: (text) => checked(compact(text).replace(/^IBAN:?(?=.)/, ''), isValidIBAN, 'checkIban'),
-  bic: (text) => checked(compact(text), isValidBIC, 'checkNumber'),
-  taxId: (text) => checked(compact(text), (id) => validateTaxId(id).isValid, 'checkTaxId'),
-  pensionNumber: (text) => checked(compact(text), (id) => validatePensionNumber(id).isValid, 'checkNumber'),
-  childBenefitNumber: (text) => checked(compact(text), (id) => /^\d{3}FK\d{6}$/.test(id), 'checkNumber'),
-  email: (text) => checked(text, (address) => /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(address), 'checkEmail'),
-  postcode: (text) => shaped(compact(text).replace(/^DE?/, ''), /^\d{5}$/, 'notAPostcode'),
-  phone: (text) => shaped(cleanFigures(text), /^(?=.*\d)[\d +()./-]+$/, 'notAPhoneNumber'),
+  longText: (text) => words(text, 'needsGerman'),
+  name: oneLine,
+  street: (text) =>
+    PO_BOX.test(latinDigits(text)) ? { value: latinDigits(text), warning: { key: 'poBox' } } : oneLine(text),
+  iban: readIban,
+  bic: readBic,
+  taxId: readTaxId,
+  pensionNumber: readPensionNumber,
+  childBenefitNumber: readChildBenefitNumber,
+  email: readEmail,
+  postcode: readPostcode,
+  phone: readPhone,
 };
 
 export function readText(question: Question, typed: string): InputReading {
@@ -45,6 +54,5 @@ export function readText(question: Question, typed: string): InputReading {
   if (text === '') return { value: '' };
   const excess = text.length - maxLengthOf(question);
   if (excess > 0) return { error: { key: 'tooLong', values: { excess } } };
-  const reading = ((question.format && READERS[question.format]) ?? oneLine)(text);
-  return reading.value === '' ? { error: { key: 'checkNumber' } } : reading;
+  return ((question.format && READERS[question.format]) ?? anyLine)(text);
 }
