@@ -63,6 +63,8 @@ export const templateFileSchema = v.strictObject({
   version: v.number(),
   rules: rulesSchema,
   library: v.optional(v.array(v.string())),
+  /** Named conditions by which forms that share their sections differ. */
+  conditions: v.optional(v.record(v.string(), conditionsSchema)),
   sections: v.array(v.union([v.string(), sectionFileSchema])),
   papers: v.optional(v.array(v.union([v.string(), neededSchema]))),
   proofs: v.optional(v.array(v.string())),

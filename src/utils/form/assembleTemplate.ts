@@ -9,7 +9,7 @@ export function assembleTemplate(
   { papers, amounts }: Pick<FormTemplate, 'papers' | 'amounts'>,
 ): FormTemplate {
   const facts = new Map(library.flatMap((part) => Object.entries(part.questions ?? {})));
-  const conditions = Object.fromEntries(library.flatMap((part) => Object.entries(part.conditions ?? {})));
+  const conditions = Object.fromEntries([...library, file].flatMap((part) => Object.entries(part.conditions ?? {})));
 
   const complete = (item: ItemFile): Item => {
     if (!('id' in item)) return { ...item, questions: item.questions.map(complete) };
