@@ -1,0 +1,88 @@
+import { evaluate } from '../../../src/utils/form/evaluate';
+import { isCountry, joinValues } from '../../../src/utils/form/items';
+import { maxLengthOf, rangeOf } from '../../../src/utils/form/limits';
+import { stepKey } from '../../../src/utils/form/scope';
+import { TODAY } from '../../support/households';
+import { chance, pick } from './chance';
+
+const THIS_YEAR = Number(TODAY.slice(0, 4));
+const ADULT_AGES = [19, 23, 30, 45, 60, 70];
+const AGES = [1, 5, 10, 13, 16, 17, 20, ...ADULT_AGES];
+const PARTNERS = ['spouse', 'registeredPartner', 'partner'];
+const COUNTRIES = ['DE', 'DE', 'DE', 'PL', 'SY', 'UA'];
+
+const upTo = (limit, ...labels) => Math.floor(chance(...labels) * limit);
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+function randomDate({ question, scope }, draw) {
+  const ages = scope.entryId === 'applicant' ? ADULT_AGES : AGES;
+  const yearsAgo = 1 + (question.format === 'birthDate' ? pick(ages, draw) : upTo(3, draw));
+  const date = [THIS_YEAR - yearsAgo, twoDigits(2 + upTo(11, draw, 'month')), twoDigits(1 + upTo(28, draw, 'day'))];
+  return date.slice(0, question.format === 'month' ? 2 : 3).join('-');
+}
+
+function randomNumber({ question }, draw) {
+  const { min, max } = rangeOf(question);
+  const isMoney = question.type === 'currency';
+  const number = min + 1 + upTo(Math.min(max - min - 1, isMoney ? 900 : 90), draw);
+  return isMoney ? `${number}.${twoDigits(upTo(100, draw, 'cents'))}` : String(number);
+}
+
+function randomEntries({ question }, draw) {
+  const { min, max } = rangeOf(question);
+  const length = Math.min(max - (question.includesApplicant ? 1 : 0), Math.max(min, pick([0, 1, 1, 2, 3], draw)));
+  return joinValues(Array.from({ length }, (_, index) => `${question.id}${upTo(1e9, draw, index)}`));
+}
+
+/** Nobody has two partners, so only the first person added to a list can be one. */
+function plausibleOptions({ question, options, scope }) {
+  const isFirstAdded = scope.position <= (scope.list?.includesApplicant ? 2 : 1);
+  const others = options.filter((option) => !PARTNERS.includes(option));
+  return isFirstAdded || others.length === 0 || !scope.list?.questions?.includes(question) ? options : others;
+}
+
+/** Free values are all but unique, so that a paper can be searched for them. */
+function randomValue(step, seed, variant) {
+  const { question, options } = step;
+  const draw = `${seed}/${stepKey(step)}/${variant}`;
+  const isYes = (option) => chance(draw, option) < pick([0.15, 0.35, 0.6], seed);
+  switch (question.type) {
+    case 'yesno':
+      return isYes('yes') ? 'yes' : 'no';
+    case 'choice':
+      return pick(plausibleOptions(step), draw);
+    case 'multi':
+      return joinValues([...new Set([...options.filter(isYes), ...(question.min ? [pick(options, draw)] : [])])]);
+    case 'list':
+      return randomEntries(step, draw);
+    case 'date':
+      return randomDate(step, draw);
+    case 'text':
+      return isCountry(question) ? pick(COUNTRIES, draw) : String(1e9 + upTo(9e9, draw)).slice(-maxLengthOf(question));
+    default:
+      return randomNumber(step, draw);
+  }
+}
+
+export const stepsOf = (interview) => interview.screens.flatMap((screen) => screen.steps);
+
+/** Other values that a free answer could have had. */
+export const variantsOf = (step, seed) => [1, 2, 3, 4].map((variant) => randomValue(step, seed, variant));
+
+/** A finished interview with some answers replaced, given as `[step, value]`. Whatever is then open is answered at random. */
+export function amend(household, changes) {
+  const { template, seed } = household;
+  const answers = new Map(household.answers);
+  for (let open = changes, round = 0; ; round++) {
+    for (const [{ question, scope }, value] of open) {
+      const entry = scope.entryId ?? '';
+      answers.set(entry, new Map(answers.get(entry)).set(question.id, { value }));
+    }
+    const interview = evaluate(template, answers, TODAY);
+    open = stepsOf(interview).flatMap((step) => (step.value === undefined ? [[step, randomValue(step, seed, 0)]] : []));
+    if (open.length === 0) return { template, seed, answers, interview };
+    if (round > 100) throw new Error(`No valid answer for ${stepKey(open[0][0])}`);
+  }
+}
+
+export const randomHousehold = (template, seed) => amend({ template, seed, answers: new Map() }, []);
