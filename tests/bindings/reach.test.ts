@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { formIdsIn } from '../../scripts/content/checkForm';
+import { runAll } from '../../scripts/content/checkHouseholds';
 import { content, contentFiles } from '../../scripts/content/diskContent';
 import { fixedOptions, questionsById } from '../../src/utils/form/items';
 import { ask, templateOf, when } from '../support/templates';
+import { randomHousehold, stepsOf } from './support/randomHousehold';
 import { lostStatements } from './support/reach';
 
 const seeds = [...Array(Number(process.env.HOUSEHOLDS ?? 40)).keys()];
@@ -14,6 +16,14 @@ describe.each(templates.filter(({ papers }) => papers?.length).map((one) => [one
 
   test('every answer reaches a paper or only steers, and no paper denies what was declared', async () => {
     expect(await lostStatements(template, seeds, rows)).toEqual({ lost: [], denied: [] });
+  });
+
+  test('every question is asked of some household that applies with this very form', async () => {
+    const unasked = new Set(questionsById(template).keys());
+    const strike = ({ interview }) => stepsOf(interview).forEach(({ question }) => unasked.delete(question.id));
+    (await runAll(id)).forEach(strike);
+    for (let seed = 0; seed < 3000 && unasked.size > 0; seed++) strike(randomHousehold(template, seed));
+    expect([...unasked]).toEqual([]);
   });
 
   test('the steering list names only what the form asks, with a reason', () => {

@@ -6,8 +6,9 @@ import { TODAY } from '../../support/households';
 import { chance, pick } from './chance';
 
 const THIS_YEAR = Number(TODAY.slice(0, 4));
-const ADULT_AGES = [19, 23, 30, 45, 60, 70];
-const AGES = [1, 5, 10, 13, 16, 17, 20, ...ADULT_AGES];
+const APPLICANT_AGES = [16, 19, 23, 30, 35, 45, 60, 70];
+const AGES = [1, 5, 10, 13, 17, 20, ...APPLICANT_AGES];
+const YEARS_SINCE_EVENTS = [0, 0, 0, 1, 1, 2, 6, 52];
 const PARTNERS = ['spouse', 'registeredPartner', 'partner'];
 const COUNTRIES = ['DE', 'DE', 'DE', 'PL', 'SY', 'UA'];
 
@@ -15,8 +16,8 @@ const upTo = (limit, ...labels) => Math.floor(chance(...labels) * limit);
 const twoDigits = (number) => String(number).padStart(2, '0');
 
 function randomDate({ question, scope }, draw) {
-  const ages = scope.entryId === 'applicant' ? ADULT_AGES : AGES;
-  const yearsAgo = 1 + (question.format === 'birthDate' ? pick(ages, draw) : upTo(3, draw));
+  const ages = scope.entryId === 'applicant' ? APPLICANT_AGES : AGES;
+  const yearsAgo = 1 + (question.format === 'birthDate' ? pick(ages, draw) : pick(YEARS_SINCE_EVENTS, draw));
   const date = [THIS_YEAR - yearsAgo, twoDigits(2 + upTo(11, draw, 'month')), twoDigits(1 + upTo(28, draw, 'day'))];
   return date.slice(0, question.format === 'month' ? 2 : 3).join('-');
 }

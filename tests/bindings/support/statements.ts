@@ -30,13 +30,18 @@ export function statementsOf(step, seed) {
     case 'list': {
       const [first] = splitValues(value);
       const isNeeded = without(first).length < rangeOf(question).min;
-      return first ? [{ fact: question.id, instead: [isNeeded ? `${value},more` : joinValues(without(first))] }] : [];
+      return first && !isNeeded ? [{ fact: question.id, instead: [joinValues(without(first))] }] : [];
     }
     default:
-      return [{ fact: question.id, instead: others(isCountry(question) ? ['DE', 'SY'] : variantsOf(step, seed)), isFree: true }];
+      return [
+        {
+          fact: question.id,
+          instead: others(isCountry(question) ? ['DE', 'SY'] : variantsOf(step, seed)),
+          isFree: true,
+        },
+      ];
   }
 }
-
 
 const isPicked = (interview, { entryId }, by) =>
   stepsOf(interview).some(({ question, value }) => by.includes(question.id) && splitValues(value).includes(entryId));
