@@ -48,6 +48,10 @@ export class References {
     return picker?.optionsFrom ? this.chainOf(picker.optionsFrom.list, place) : ROOT;
   }
 
+  private picker(id: string, place: string): void {
+    if (!this.asked.get(id)?.question.optionsFrom) this.report(`${place}: ${id} picks no entry before`);
+  }
+
   private options(question: Question | undefined, values: string[], place: string): void {
     if (!question || !['yesno', 'choice', 'multi'].includes(question.type)) return;
     const extra = [...(question.type === 'multi' ? [NONE] : []), ...(question.optionsFrom ? [APPLICANT] : [])];
@@ -78,6 +82,8 @@ export class References {
         if (!named) this.report(`${place}: no condition is named ${condition.is}`);
         this.conditions(named, chain, `${place} > ${condition.is}`);
       } else if ('not' in condition) this.conditions([condition.not], chain, place);
+      else if ('entryOf' in condition) this.chainOf(condition.entryOf, place);
+      else if ('pickedBy' in condition) this.picker(condition.pickedBy, place);
       else if ('all' in condition) this.conditions(condition.all, chain, place);
       else if ('any' in condition) this.conditions(condition.any, chain, place);
       else if ('some' in condition) this.conditions(condition.where, this.chainOf(condition.some, place), place);

@@ -21,6 +21,8 @@ export type FactCondition = { questionId: string } & (
 export type Condition =
   | FactCondition
   | { isApplicant: true }
+  | { entryOf: string }
+  | { pickedBy: string }
   | { is: string }
   | { all: Condition[] }
   | { any: Condition[] }
@@ -46,6 +48,8 @@ const conditionSchema: v.GenericSchema<Condition> = v.lazy(() =>
     }),
     v.strictObject({ questionId, picksEntry: v.literal(true) }),
     v.strictObject({ isApplicant: v.literal(true) }),
+    v.strictObject({ entryOf: v.string() }),
+    v.strictObject({ pickedBy: questionId }),
     v.strictObject({ is: v.string() }),
     v.strictObject({ all: conditionsSchema }),
     v.strictObject({ any: conditionsSchema }),

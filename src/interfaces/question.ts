@@ -53,6 +53,8 @@ export const factSchema = v.strictObject({
   lasts: v.optional(v.picklist(['always', 'never'])),
   atLeast: v.optional(v.string()),
   atMost: v.optional(v.string()),
+  /** A list of which each form asks another part, so that known entries never spare its screen. */
+  partial: v.optional(v.boolean()),
   includesApplicant: v.optional(v.boolean()),
   entryName: v.optional(v.array(v.string())),
 });

@@ -39,6 +39,17 @@ function someJudge(lists: ListRef, where: Judge, atLeast = 1): Judge {
   };
 }
 
+/** Whether the answer of any entry to a question picks the current one: someone's absent parent. */
+function pickedJudge(questionId: string): Judge {
+  return ({ entries }, { entryId }) => {
+    const picks = [...entries.values()].flatMap(({ steps }) =>
+      steps.has(questionId) ? [steps.get(questionId)?.value] : [],
+    );
+    if (entryId !== undefined && picks.includes(entryId)) return YES;
+    return picks.includes(undefined) ? NO_FOR_NOW : NO;
+  };
+}
+
 function judgeOfOne(template: FormTemplate, condition: Condition): Judge {
   if ('questionId' in condition) return factJudge(condition);
   if ('is' in condition) return judgeOf(template, template.conditions[condition.is]);
@@ -50,6 +61,8 @@ function judgeOfOne(template: FormTemplate, condition: Condition): Judge {
       YES,
     );
   if ('isApplicant' in condition) return (_, scope) => (isApplicant(scope) ? YES : NO);
+  if ('entryOf' in condition) return (_, scope) => (scope.list?.id === condition.entryOf ? YES : NO);
+  if ('pickedBy' in condition) return pickedJudge(condition.pickedBy);
   if ('not' in condition) {
     const opposite = judgeOfOne(template, condition.not);
     return (interview, scope) => YES - opposite(interview, scope);

@@ -1,7 +1,7 @@
 import type { Migration } from '../../../interfaces/migration';
-
-const RENAMED: Record<string, string> = {};
+import { RENAMED, RENAMED_PROOFS } from './people/renamed';
 
 export const migratePeople: Migration = (draft) => {
   for (const [from, to] of Object.entries(RENAMED)) draft.rename(from, to);
+  draft.renameProofs((key) => key.replace(/^[^:]+/, (id) => RENAMED_PROOFS[id] ?? id));
 };
