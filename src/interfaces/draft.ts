@@ -31,6 +31,8 @@ export interface Change {
 
 export const draftSchema = v.object({
   id: v.string(),
+  /** A household is the set of drafts that share this id. */
+  householdId: v.string(),
   templateId: v.string(),
   templateVersion: v.number(),
   title: v.string(),

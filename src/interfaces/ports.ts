@@ -7,6 +7,15 @@ export interface KeyValueStore {
   clear(): Promise<void>;
 }
 
+/** The bytes of documents, by name. `get` gives nothing for a file that is missing or cannot be opened any more. */
+export interface FileStore {
+  get(name: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
+  set(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  remove(name: string): Promise<void>;
+  keys(): Promise<string[]>;
+  clear(): Promise<void>;
+}
+
 /** The bundled JSON files by their path below `storage/content`. */
 export type ContentFiles = Record<string, () => Promise<unknown>>;
 

@@ -2,7 +2,7 @@ import { setupIonicReact } from '@ionic/react';
 import { createRoot } from 'react-dom/client';
 import { loadOverlays, toast } from '../components/shell/dialogs';
 import { userData } from '../storage/appData';
-import { Refusal } from '../storage/errors';
+import { StoreRefusal } from '../storage/errors';
 import { keepRemindersInStep } from '../storage/reminders';
 import { currentWording, loadPacks, switchLanguage } from '../storage/texts';
 import '../ui/styles';
@@ -24,7 +24,7 @@ export async function startApp(container: HTMLElement): Promise<void> {
 
   const failure = await userData.load().then(
     () => undefined,
-    (error: unknown) => (error instanceof Refusal ? ('newer' as const) : ('read' as const)),
+    (error: unknown) => (error instanceof StoreRefusal ? ('newer' as const) : ('read' as const)),
   );
   await followLanguage();
   createRoot(container).render(<App failure={failure} />);

@@ -1,14 +1,15 @@
-import { isPhone } from '../utils/device/platform';
 import { clearNotifications } from '../utils/device/reminders';
 import { usualTarget } from '../utils/text/webTranslator';
 import type { Edits } from '../utils/form/edits';
-import { deviceStore } from './deviceStore';
+import { catalog, content } from './bundledContent';
+import { device } from './stores/device';
 import { createUserData } from './userData';
-import { createWindowLock } from './windowLock';
 
 export const userData = createUserData(
-  deviceStore,
-  {
+{
+ ...device,
+ templates: () => Promise.all(catalog.forms.map(({ id }) => content.template(id))),
+ defaults: {
     disclaimerAcceptedAt: null,
     disclaimerVersion: 0,
     translateTarget: usualTarget(navigator.languages),
@@ -19,8 +20,7 @@ export const userData = createUserData(
     textSize: 100,
     reduceMotion: false,
   },
-  isPhone ? undefined : createWindowLock(),
-);
+});
 
 /** Text that could not be stored when its screen was left, by draft and screen. It is in memory only. */
 export const unsavedEdits = new Map<string, Edits>();

@@ -1,56 +1,68 @@
-import { weakMapMemoize } from 'reselect';
 import * as v from 'valibot';
-import { answerSchema, draftSchema, type Answer, type FormDraft } from '../interfaces/draft';
+import { answerSchema, draftSchema, type FormDraft } from '../interfaces/draft';
 import type { AnswerIndex } from '../interfaces/interview';
-import { indexAnswers } from '../utils/form/answers';
+import { indexAnswers, listAnswers } from '../utils/form/answers';
 import type { Codec } from './records';
+
+function parse(raw: string): unknown {
+  try {
+    return JSON.parse(raw);
+  } catch {
+    return undefined;
+  }
+}
+
+/** The whole records of an array that was cut off. Each of ours begins with its id; inside a text that quote is escaped. */
+const beforeTheCut = (raw: string): unknown =>
+  parse(`${raw}]`) ?? parse(`${raw.slice(0, raw.lastIndexOf('},{"id":') + 1)}]`);
 
 export function singleCodec<Value>(schema: v.GenericSchema<unknown, Value>, empty: Value): Codec<Value> {
   return {
     empty,
     encode: (value) => JSON.stringify(value),
-    decode(data) {
-      const result = v.safeParse(schema, data);
+    decode(raw) {
+      const result = v.safeParse(schema, parse(raw));
       return { value: result.success ? result.output : empty, intact: result.success };
     },
   };
 }
 
-/** An array, of which the good records are kept beside a bad one. */
+/** An array, of which the good records are kept beside a bad one and before a cut. */
 export function listCodec<Item>(schema: v.GenericSchema<Item>): Codec<Item[]> {
   return {
     empty: [],
     encode: (items) => JSON.stringify(items),
-    decode(data) {
+    decode(raw) {
+      const whole = parse(raw);
+      const data = whole ?? beforeTheCut(raw);
       if (!Array.isArray(data)) return { value: [], intact: false };
       const value = data.filter((item): item is Item => v.is(schema, item));
-      return { value, intact: value.length === data.length };
+      return { value, intact: data === whole && value.length === data.length };
     },
   };
 }
 
-// A save changes one draft, and writes the list twice.
-const draftJson = weakMapMemoize((draft: FormDraft) => JSON.stringify(draft));
+/** A draft that is stored without a household is one of its own. */
+export const storedDraftSchema = v.partial(draftSchema, ['householdId']);
+export const withHousehold = (draft: v.InferOutput<typeof storedDraftSchema>): FormDraft => ({
+  ...draft,
+  householdId: draft.householdId ?? draft.id,
+});
 
 export const draftsCodec: Codec<FormDraft[]> = {
-  ...listCodec(draftSchema),
-  encode: (drafts) => `[${drafts.map((draft) => draftJson(draft)).join(',')}]`,
+  empty: [],
+  encode: (drafts) => JSON.stringify(drafts),
+  decode(raw) {
+    const { value, intact } = listCodec(storedDraftSchema).decode(raw);
+    return { value: value.map(withHousehold), intact };
+  },
 };
-
-// A save changes one person's answers, so the others' JSON is reused.
-const entryJson = weakMapMemoize((entry: ReadonlyMap<string, Answer>) =>
-  JSON.stringify([...entry.values()]).slice(1, -1),
-);
 
 export const answersCodec: Codec<AnswerIndex> = {
   empty: new Map(),
-  encode: (index) =>
-    `[${[...index.values()]
-      .map((entry) => entryJson(entry))
-      .filter(Boolean)
-      .join(',')}]`,
-  decode(data) {
-    const { value, intact } = listCodec(answerSchema).decode(data);
+  encode: (index) => JSON.stringify(listAnswers(index)),
+  decode(raw) {
+    const { value, intact } = listCodec(answerSchema).decode(raw);
     return { value: indexAnswers(value), intact };
   },
 };

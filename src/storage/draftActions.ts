@@ -8,7 +8,7 @@ import { positionOf } from '../utils/form/scope';
 import { selectChanged, selectInterview, selectMissing, selectProgress } from '../utils/form/selectors';
 import { unknownAnswers } from '../utils/form/templateUpdate';
 import { today } from '../utils/text/format';
-import { Refusal } from './errors';
+import { StoreRefusal } from './errors';
 import type { UserData } from './userData';
 
 /** A draft without a position opens on its Summary. */
@@ -17,7 +17,10 @@ export const at = (position: Position | undefined): Partial<FormDraft> => ({
   currentEntryId: position?.entryId,
 });
 
-/** `changes` are answers that the draft starts with, and `extra` further fields of its own. */
+/**
+ * `changes` are answers that the draft starts with, and `extra` further fields of its own.
+ * Without a `householdId` among them it begins a new household.
+ */
 export async function startDraft(
   data: UserData,
   template: FormTemplate,
@@ -42,6 +45,7 @@ export async function startDraft(
     progress: selectProgress(interview),
     ...at(first && positionOf(first.steps[0])),
     ...extra,
+    householdId: extra.householdId ?? id,
   };
   await data.addDrafts([{ draft, answers: listAnswers(answers) }]);
   return id;
@@ -80,7 +84,7 @@ export function saveAnswers(
 
 export function markComplete(data: UserData, draftId: string, template: FormTemplate) {
   return data.updateAnswers(draftId, (_, answers) => {
-    if (selectMissing(selectInterview(template, answers, today())).length > 0) throw new Refusal('incomplete');
+    if (selectMissing(selectInterview(template, answers, today())).length > 0) throw new StoreRefusal('incomplete');
     return { answers, patch: { status: 'complete', progress: 100, updatedAt: new Date().toISOString() } };
   });
 }

@@ -1,10 +1,27 @@
-/** Why the stored data may not be changed, as opposed to a read or write that failed and can be tried again. */
-export class Refusal extends Error {
-  constructor(readonly reason: 'newerFormat' | 'draftGone' | 'tooManyDrafts' | 'incomplete') {
+type Reason =
+  | 'newerFormat'
+  | 'draftGone'
+  | 'tooManyDrafts'
+  | 'incomplete'
+  | 'documentTooLarge'
+  | 'tooManyPages'
+  | 'householdTooLarge'
+  | 'documentLost';
+
+/** Why the store will not do something, as opposed to a read or write that failed and can be tried again. */
+export class StoreRefusal extends Error {
+  constructor(
+    readonly reason: Reason,
+    readonly limit?: number,
+  ) {
     super(reason);
   }
 }
 
-/** The browser has no more room for this site. Phones have no such limit. */
+/** The browser has no more room for this site, or the phone none for a file. */
 export const isStoreFull = (error: unknown): boolean =>
   error instanceof DOMException && error.name === 'QuotaExceededError';
+
+export function ignoreIfFull(error: unknown): void {
+  if (!isStoreFull(error)) throw error;
+}

@@ -1,20 +1,16 @@
 import { v4 as uuid } from 'uuid';
 import type { KeyValueStore } from '../interfaces/ports';
+import { ignoreIfFull } from './errors';
 
-const SET_ASIDE = 'setAside:';
+export const setAsideKey = (key: string, suffix: string): string => `setAside:${key}:${suffix}`;
 
 export interface Codec<Value> {
   empty: Value;
-  /** Keeps what is good in parsed JSON, and says whether that was all of it. */
-  decode(data: unknown): { value: Value; intact: boolean };
+  /** Keeps what is good in a stored text, and says whether that was all of it. */
+  decode(raw: string): { value: Value; intact: boolean };
   encode(value: Value): string;
   /** Adds what a damaged value has lost from elsewhere. */
   repair?(value: Value): Promise<Value>;
-}
-
-export interface Damage {
-  key: string;
-  raw: string;
 }
 
 export interface StoredRecord<Value> {
@@ -29,15 +25,8 @@ export interface RecordOptions {
   store: KeyValueStore;
   /** Other windows may write too, so every read goes to the store. */
   shared: boolean;
-  onDamage: (damage: Damage) => void;
-}
-
-function parse(raw: string): unknown {
-  try {
-    return JSON.parse(raw);
-  } catch {
-    return undefined;
-  }
+  /** Must succeed before the damaged value is replaced, so that no damage goes untold. */
+  onDamage: (key: string, raw: string) => Promise<void>;
 }
 
 /** The value under one key. A damaged value counts as absent and is set aside first; a failed read rejects. */
@@ -45,7 +34,10 @@ export function createRecord<Value>(
   { store, shared, onDamage }: RecordOptions,
   key: string,
   codec: Codec<Value>,
-): StoredRecord<Value> {
+): StoredRecord<Value> & {
+  /** For a repair. While the store is too full for it, reads give it all the same. */
+  writeOrHold(value: Value): Promise<void>;
+} {
   let known: { raw: string | null; value: Value } | undefined;
   let damaged: { raw: string; asideKey: string } | undefined;
 
@@ -64,7 +56,7 @@ export function createRecord<Value>(
   async function remove(keys: readonly string[]): Promise<void> {
     known = damaged = undefined;
     for (const own of keys) {
-      if (own === key || own.startsWith(`${SET_ASIDE}${key}:`)) await store.remove({ key: own });
+      if (own === key || own.startsWith(setAsideKey(key, ''))) await store.remove({ key: own });
     }
   }
 
@@ -72,18 +64,27 @@ export function createRecord<Value>(
     if (known && !shared) return known.value;
     const { value: raw } = await store.get({ key });
     if (known?.raw === raw) return known.value;
-    const { value: kept, intact } = raw === null ? { value: codec.empty, intact: true } : codec.decode(parse(raw));
+    const { value: kept, intact } = raw === null ? { value: codec.empty, intact: true } : codec.decode(raw);
     const value = !intact && codec.repair ? await codec.repair(kept) : kept;
     known = { raw, value };
     if (intact || raw === null) damaged = undefined;
     else if (damaged?.raw !== raw) {
-      damaged = { raw, asideKey: `${SET_ASIDE}${key}:${uuid()}` };
-      onDamage({ key, raw });
+      damaged = { raw, asideKey: setAsideKey(key, uuid()) };
       // A full store must not lock the user out. The next write sets the value aside before it overwrites.
-      await write(value).catch(() => undefined);
+      await onDamage(key, raw)
+        .then(() => write(value))
+        .catch(() => undefined);
     }
     return value;
   }
 
-  return { read, write, remove };
+  async function writeOrHold(value: Value): Promise<void> {
+    const raw = known?.raw ?? null;
+    await write(value).catch((error: unknown) => {
+      ignoreIfFull(error);
+      known = { raw, value };
+    });
+  }
+
+  return { read, write, writeOrHold, remove };
 }

@@ -1,24 +1,16 @@
-import { createStore } from 'zustand/vanilla';
 import type { DraftWithAnswers, FormDraft } from '../interfaces/draft';
 import type { AnswerIndex } from '../interfaces/interview';
-import type { KeyValueStore } from '../interfaces/ports';
 import type { Settings } from '../interfaces/settings';
 import { listAnswers } from '../utils/form/answers';
-import { addToList, removeFromList, tidyUp } from './draftList';
-import { Refusal } from './errors';
-import type { Damage } from './records';
-import { createTables, FORMAT_VERSION } from './tables';
-import { createWriteQueue, type Exclusively } from './writeQueue';
+import { createDocuments } from './documents';
+import { addToList, MAX_DRAFTS, patchDraft } from './draftList';
+import { StoreRefusal } from './errors';
+import { checkDraft, relistLostDrafts } from './recovery';
+import { Session, type Setup } from './session';
+import { draftIdIn, FORMAT_VERSION } from './tables';
+import { adding, deleting, tidyUp } from './transit';
 
-export const MAX_DRAFTS = 250;
-
-export interface UserState {
-  settings: Settings;
-  drafts: FormDraft[];
-  /** The answers of the draft that was last read or saved. */
-  open?: { draftId: string; answers: AnswerIndex };
-  damage: Damage[];
-}
+export type { UserState } from './session';
 
 /** Works out new answers and draft fields from the latest stored ones. */
 export type DraftUpdate = (
@@ -33,68 +25,62 @@ export type DraftUpdate = (
 
 export type UserData = ReturnType<typeof createUserData>;
 
+const transitOf = ({ id, householdId }: FormDraft) => ({ householdId, draftId: id });
+
 /** All that the user has stored. A promise that resolves means it is written; `state` shows only what is written. */
-export function createUserData(store: KeyValueStore, defaults: Settings, acrossTabs?: Exclusively) {
-  const blank: UserState = { settings: defaults, drafts: [], open: undefined, damage: [] };
-  const state = createStore<UserState>(() => blank);
-  const queue = createWriteQueue(acrossTabs ?? ((task) => task()));
-  const onDamage = (damage: Damage) => {
-    console.warn(`The stored value "${damage.key}" is damaged and was set aside.`);
-    state.setState((before) => ({ damage: [...before.damage, damage] }));
-  };
-  const freshTables = () => createTables({ store, shared: acrossTabs !== undefined, onDamage }, defaults);
-  let tables = freshTables();
-  let hasStarted = false;
-
-  const queued: Exclusively = (task) =>
-    queue.run(async () => {
-      if ((await tables.formatVersion.read()) > FORMAT_VERSION) throw new Refusal('newerFormat');
-      return task();
-    });
-
-  async function showDrafts(): Promise<void> {
-    const drafts = await tables.drafts.read();
-    const { draftId } = state.getState().open ?? {};
-    const isListed = draftId !== undefined && drafts.some(({ id }) => id === draftId);
-    state.setState({ drafts, open: isListed ? { draftId, answers: await tables.answers(draftId).read() } : undefined });
-  }
+export function createUserData(setup: Setup) {
+  const session = new Session(setup);
+  const { state, tables } = session;
+  const queued = session.queued.bind(session);
 
   async function findDraft(id: string): Promise<FormDraft> {
     const draft = (await tables.drafts.read()).find((one) => one.id === id);
     if (draft) return draft;
-    await showDrafts();
-    throw new Refusal('draftGone');
+    await session.show();
+    throw new StoreRefusal('draftGone');
   }
 
-  async function patchDraft(id: string, patch: Partial<FormDraft>): Promise<FormDraft[]> {
-    const drafts = (await tables.drafts.read()).map((draft) => (draft.id === id ? { ...draft, ...patch } : draft));
-    await tables.drafts.write(drafts);
-    return drafts;
+  async function deleteDrafts(isDeleted: (draft: FormDraft) => boolean): Promise<void> {
+    const drafts = await tables.drafts.read();
+    const deleted = drafts.filter(isDeleted);
+    await deleting(
+      session,
+      deleted.map(transitOf),
+      () => tables.drafts.write(drafts.filter((draft) => !isDeleted(draft))),
+      async () => {
+        for (const { id } of deleted) await tables.answers(id).remove(await session.storedKeys());
+      },
+    );
+    await dismissDamage((key) => deleted.some(({ id }) => id === draftIdIn(key))).catch(() => undefined);
   }
 
-  async function changeList(change: Promise<void>, deleted: string[] = []): Promise<void> {
-    try {
-      await change;
-    } finally {
-      // What cannot be tidied now is tidied at the next start.
-      await tidyUp(store, tables, deleted).catch(() => undefined);
-      await showDrafts();
-    }
+  async function dismissDamage(isDismissed: (key: string) => boolean): Promise<void> {
+    state.setState(({ damage }) => ({ damage: damage.filter(({ key }) => !isDismissed(key)) }));
+    const damage = await tables.damage.read();
+    const kept = damage.filter(({ key }) => !isDismissed(key));
+    if (kept.length < damage.length) await (kept.length > 0 ? tables.damage.write(kept) : tables.damage.remove(['damage']));
   }
 
   return {
     state,
+    documents: createDocuments(session),
 
     /** At the start, and again whenever another window has written. */
     load: () =>
       queued(async () => {
-        const [settings] = await Promise.all([tables.settings.read(), tables.drafts.read(), tables.inTransit.read()]);
-        // Another window's writes arrive one by one, and would look like work that was left halfway.
-        if (!hasStarted) await tidyUp(store, tables).catch(() => undefined);
-        hasStarted = true;
-        await showDrafts();
+        const [keys, damage] = await Promise.all([session.storedKeys(), tables.damage.read()]);
+        if (damage.length > 0) state.setState({ damage });
+        const settings = await tables.settings.read();
+        await relistLostDrafts(session, keys);
+        await tidyUp(session).catch(() => undefined);
+        await session.show();
         state.setState({ settings });
       }),
+
+    /** Looks at one draft at a time, so that the user's own work never waits long. */
+    async checkDrafts(): Promise<void> {
+      for (const { id } of state.getState().drafts) await queued(() => checkDraft(session, id)).catch(() => undefined);
+    },
 
     updateSettings: (patch: Partial<Settings>) =>
       queued(async () => {
@@ -107,12 +93,18 @@ export function createUserData(store: KeyValueStore, defaults: Settings, acrossT
     /** Adds all of the drafts or none. Their ids must be new. */
     addDrafts: (added: DraftWithAnswers[]) =>
       queued(async () => {
-        if ((await tables.drafts.read()).length + added.length > MAX_DRAFTS) throw new Refusal('tooManyDrafts');
+        const ids = [...(await tables.drafts.read()), ...added.map(({ draft }) => draft)].map(({ id }) => id);
+        if (ids.length > MAX_DRAFTS) throw new StoreRefusal('tooManyDrafts', MAX_DRAFTS);
+        if (new Set(ids).size < ids.length) throw new Error('A draft has this id');
         await tables.formatVersion.write(FORMAT_VERSION);
-        await changeList(addToList(tables, added));
+        const transits = added.map(({ draft }) => transitOf(draft));
+        await adding(session, transits, () => addToList(tables, added));
       }),
 
-    deleteDraft: (id: string) => queued(() => changeList(removeFromList(store, tables, id), [id])),
+    /** Its own documents go with it, and with a household's last draft all of that household's. */
+    deleteDraft: (id: string) => queued(() => deleteDrafts((draft) => draft.id === id)),
+
+    deleteHousehold: (id: string) => queued(() => deleteDrafts((draft) => draft.householdId === id)),
 
     readAnswers: (id: string) =>
       queued(async () => {
@@ -124,8 +116,9 @@ export function createUserData(store: KeyValueStore, defaults: Settings, acrossT
     readDrafts: (isWanted: (draft: FormDraft) => boolean) =>
       queued(async (): Promise<DraftWithAnswers[]> => {
         const whole: DraftWithAnswers[] = [];
-        for (const draft of (await tables.drafts.read()).filter(isWanted)) {
-          whole.push({ draft, answers: listAnswers(await tables.answers(draft.id).read()) });
+        for (const { id } of (await tables.drafts.read()).filter(isWanted)) {
+          const answers = listAnswers(await tables.answers(id).read());
+          whole.push({ draft: await findDraft(id), answers });
         }
         return whole;
       }),
@@ -133,43 +126,50 @@ export function createUserData(store: KeyValueStore, defaults: Settings, acrossT
     openDraft: (draftId: string) =>
       queued(async () => {
         await findDraft(draftId);
-        state.setState({
-          open: { draftId, answers: await tables.answers(draftId).read() },
-          drafts: await tables.drafts.read(),
-        });
+        const answers = await tables.answers(draftId).read();
+        state.setState({ open: { draftId, answers }, drafts: await tables.drafts.read() });
       }),
 
     updateDraft: (id: string, patch: Partial<FormDraft>) =>
       queued(async () => {
         await findDraft(id);
-        state.setState({ drafts: await patchDraft(id, patch) });
+        state.setState({ drafts: await patchDraft(tables, id, patch) });
       }),
 
     updateAnswers: (draftId: string, update: DraftUpdate) =>
       queued(async () => {
-        const draft = await findDraft(draftId);
         const record = tables.answers(draftId);
+        // Reading damaged answers reopens their draft, so they come first.
         const before = await record.read();
+        const draft = await findDraft(draftId);
         const { answers, patch, onSaved } = update(draft, before);
         if (answers !== before) {
           // Stopped halfway, a draft may be reopened for nothing, but never stays complete with changed answers.
-          if (draft.status === 'complete') await patchDraft(draftId, { status: 'draft' });
+          if (draft.status === 'complete') await patchDraft(tables, draftId, { status: 'draft' });
           await record.write(answers);
         }
-        state.setState({ drafts: await patchDraft(draftId, patch), open: { draftId, answers } });
+        state.setState({ drafts: await patchDraft(tables, draftId, patch), open: { draftId, answers } });
         onSaved?.();
       }),
 
+    /** The answers go first. Documents that are left go with `removeLeftovers`. */
     deleteAll: () =>
-      queue.runInstead(async () => {
+      session.instead(async () => {
         try {
-          await store.clear();
+          await setup.values.clear();
         } finally {
-          tables = freshTables();
+          session.forget();
         }
-        state.setState(blank);
+        state.setState(state.getInitialState());
+        await setup.files.clear();
       }),
 
-    dismissDamage: () => state.setState({ damage: [] }),
+    /** Finishes a deletion of all data that was stopped, or failed, between the answers and the documents. */
+    removeLeftovers: () =>
+      queued(async () => {
+        if ((await session.storedKeys()).length === 0) await setup.files.clear();
+      }),
+
+    dismissDamage: () => queued(() => dismissDamage(() => true)),
   };
 }

@@ -1,4 +1,5 @@
 import { createUserData } from '../../src/storage/userData';
+import { createQueue } from '../../src/utils/async/queue';
 
 export const DEFAULTS = {
   disclaimerAcceptedAt: null,
@@ -10,8 +11,9 @@ export const DEFAULTS = {
 const sizeOf = (values) => [...values].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
 
 /** Capacitor's Preferences over a Map. Like a browser, it refuses only a write that grows it beyond `quota`. */
-export function memoryStore(entries = []) {
+export function memoryStore(entries = [], fileEntries = []) {
   const values = new Map(entries);
+  const bytes = new Map(fileEntries);
   const writes = [];
   const store = {
     values,
@@ -20,7 +22,7 @@ export function memoryStore(entries = []) {
     quota: Infinity,
     /** Stands between each call and its effect, so that a test can fail it before or after. */
     intercept: (call, perform) => perform(),
-    fill: () => void (store.quota = sizeOf(values)),
+    fill: () => void (store.quota = used()),
     json: (key) => JSON.parse(values.get(key)),
 
     get: async ({ key }) => store.intercept(`get ${key}`, () => ({ value: values.get(key) ?? null })),
@@ -29,11 +31,28 @@ export function memoryStore(entries = []) {
     clear: () => write('clear', () => values.clear()),
     set: ({ key, value }) =>
       write(`set ${key}`, () => {
-        const growth = value.length - (values.get(key)?.length ?? -key.length);
-        if (growth > 0 && sizeOf(values) + growth > store.quota) throw new DOMException('Full', 'QuotaExceededError');
+        grow(value.length - (values.get(key)?.length ?? -key.length));
         values.set(key, value);
       }),
+
+    /** The documents' files, which share the quota and the faults. */
+    bytes,
+    files: {
+      get: async (name) => store.intercept(`get file:${name}`, () => bytes.get(name)),
+      keys: async () => store.intercept('keys of files', () => [...bytes.keys()]),
+      remove: (name) => write(`remove file:${name}`, () => bytes.delete(name)),
+      clear: () => write('clear files', () => bytes.clear()),
+      set: (name, content) =>
+        write(`set file:${name}`, () => {
+          grow(name.length + content.length);
+          bytes.set(name, content);
+        }),
+    },
   };
+  const used = () => sizeOf(values) + sizeOf(bytes);
+  function grow(growth) {
+    if (growth > 0 && used() + growth > store.quota) throw new DOMException('Full', 'QuotaExceededError');
+  }
   async function write(call, effect) {
     await store.intercept(call, () => {
       effect();
@@ -54,18 +73,14 @@ export function failCalls(store, pattern, { landed = false } = {}) {
 }
 
 /** Stands in for the browser's lock across windows. */
-export function windowLock() {
-  let last = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
+export const windowLock = createQueue;
+
+export const dataOn = (store, acrossTabs = undefined, more = {}) =>
+  createUserData({ values: store, files: store.files, acrossTabs, defaults: DEFAULTS, templates: async () => [], ...more });
 
 /** Starts the app's storage on a store. */
 export async function startOn(store, lock = undefined) {
-  const data = createUserData(store, DEFAULTS, lock);
+  const data = dataOn(store, lock);
   await data.load();
   return data;
 }

@@ -4,7 +4,7 @@ import type { AnswerIndex, Interview } from '../../interfaces/interview';
 import type { FormTemplate } from '../../interfaces/template';
 import { userData } from '../../storage/appData';
 import { saveAnswers } from '../../storage/draftActions';
-import { Refusal } from '../../storage/errors';
+import { StoreRefusal } from '../../storage/errors';
 import { Button } from '../../ui/Button';
 import { selectInterview, selectProgress } from '../../utils/form/selectors';
 import { today } from '../../utils/text/format';
@@ -40,7 +40,7 @@ function Loader({ draft, readOnly, children }: Props & { draft: FormDraft }) {
     userData.openDraft(draft.id).then(
       () => setState('read'),
       (error: unknown) => {
-        if (!(error instanceof Refusal && error.reason === 'draftGone')) setState('failed');
+        if (!(error instanceof StoreRefusal && error.reason === 'draftGone')) setState('failed');
       },
     );
   }, [draft.id, state, answers]);

@@ -1,5 +1,4 @@
 import { userData } from '../../storage/appData';
-import { isSealed } from '../../storage/deviceStore';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useUserState } from '../state/useUserState';
@@ -11,8 +10,8 @@ export function DamageNotice() {
   if (damage.length === 0) return null;
   return (
     <Notice tone="error" title={t('damage.title')}>
-      <p>{t(damage.some(({ raw }) => isSealed(raw)) ? 'damage.keyLost' : 'damage.text')}</p>
-      <Button look="quiet" onClick={userData.dismissDamage}>
+      <p>{t(damage.some(({ isKeyLost }) => isKeyLost) ? 'damage.keyLost' : 'damage.text')}</p>
+      <Button look="quiet" onClick={() => void userData.dismissDamage().catch(() => undefined)}>
         {t('common.close')}
       </Button>
     </Notice>

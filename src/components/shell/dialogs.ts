@@ -1,6 +1,5 @@
-import { isStoreFull, Refusal } from '../../storage/errors';
+import { isStoreFull, StoreRefusal } from '../../storage/errors';
 import { currentWording } from '../../storage/texts';
-import { MAX_DRAFTS } from '../../storage/userData';
 import type { AlertText, ToastAction } from '../../ui/overlays';
 import { copyText } from '../../utils/device/clipboard';
 import { confirmNatively } from '../../utils/device/dialog';
@@ -26,7 +25,7 @@ export function toast(message: string, action?: ToastAction): void {
 
 export function saveFailure(error: unknown): string {
   const t = text();
-  if (error instanceof Refusal) return t(`refusal.${error.reason}`, { limit: MAX_DRAFTS });
+  if (error instanceof StoreRefusal) return t(`refusal.${error.reason}`, { limit: error.limit });
   return isStoreFull(error) ? `${t('common.saveFailed')}. ${t('backupEntry.storageFull')}` : t('common.saveFailed');
 }
 

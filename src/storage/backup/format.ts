@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { answerSchema, draftSchema, type DraftWithAnswers } from '../../interfaces/draft';
+import { answerSchema, type DraftWithAnswers } from '../../interfaces/draft';
+import { storedDraftSchema, withHousehold } from '../codecs';
 import { FORMAT_VERSION } from '../tables';
 
 export const LARGEST_BACKUP_MB = 20;
@@ -25,7 +26,7 @@ const envelopeSchema = v.pipe(
 );
 
 const draftsSchema = v.pipe(
-  v.array(v.object({ draft: draftSchema, answers: v.array(answerSchema) })),
+  v.array(v.object({ draft: v.pipe(storedDraftSchema, v.transform(withHousehold)), answers: v.array(answerSchema) })),
   // An id becomes part of an address and of a key.
   v.everyItem(({ draft, answers }) => /^[\w-]{1,64}$/.test(draft.id) && answers.every((a) => a.draftId === draft.id)),
   v.check((drafts) => new Set(drafts.map(({ draft }) => draft.id)).size === drafts.length),

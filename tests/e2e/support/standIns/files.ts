@@ -25,8 +25,13 @@ function filesystem(files) {
       files.set(location, Buffer.from(options.data, options.encoding ? 'utf8' : 'base64'));
       return { uri: uriOf(location) };
     },
-    readFile(options) {
-      const bytes = files.get(locate(options)) ?? missing('readFile', options.path);
+    appendFile(options) {
+      const location = locate(options);
+      files.set(location, Buffer.concat([files.get(location) ?? Buffer.of(), Buffer.from(options.data, 'base64')]));
+    },
+    stat: (options) => ({ size: (files.get(locate(options)) ?? missing('stat', options.path)).length }),
+    readFile({ offset = 0, length = Infinity, ...options }) {
+      const bytes = (files.get(locate(options)) ?? missing('readFile', options.path)).subarray(offset, offset + length);
       return { data: bytes.toString(options.encoding ? 'utf8' : 'base64') };
     },
     deleteFile: (options) => void (files.delete(locate(options)) || missing('deleteFile', options.path)),

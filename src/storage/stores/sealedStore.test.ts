@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { storageStandIns } from '../../tests/e2e/support/standIns/storage';
+import { storageStandIns } from '../../../tests/e2e/support/standIns/storage';
 import { isSealed } from './sealedValue';
 
 const answer = JSON.stringify([{ value: 'Олена Müller, DE40123456780000123456' }]);
@@ -15,7 +15,7 @@ describe.each(['android', 'ios'])('the sealed store on %s', (platform) => {
     vi.resetModules();
     vi.doMock('@capacitor/preferences', () => ({ Preferences: plugins.Preferences }));
     vi.doMock('@aparajita/capacitor-secure-storage', async () => {
-      const folder = '../../node_modules/@aparajita/capacitor-secure-storage/dist/esm';
+      const folder = '../../../node_modules/@aparajita/capacitor-secure-storage/dist/esm';
       const { SecureStorageNative } = await import(`${folder}/native.js`);
       return {
         ...(await import(`${folder}/definitions.js`)),

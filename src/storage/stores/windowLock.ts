@@ -1,10 +1,10 @@
-import type { Exclusively } from './writeQueue';
+import type { InTurn } from '../../utils/async/queue';
 
 /** A browser may pass a lock to another window before that window can see the last writes made under it. */
 const LINGER_MS = 100;
 
 /** Lets one window of the web app use the store at a time. Its tasks must come one after another. */
-export function createWindowLock(): Exclusively {
+export function createWindowLock(): InTurn {
   let release: (() => void) | undefined;
   let lingering: ReturnType<typeof setTimeout> | undefined;
   let isBusy = false;

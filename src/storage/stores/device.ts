@@ -1,0 +1,24 @@
+import { Preferences } from '@capacitor/preferences';
+import type { FileStore } from '../../interfaces/ports';
+import { isPhone } from '../../utils/device/platform';
+import type { Device } from '../session';
+import { sealedStore } from './sealedStore';
+import { webFiles } from './webFiles';
+import { createWindowLock } from './windowLock';
+
+const loadSealedFiles = async () => (await import('./sealedFiles')).sealedFiles;
+const phoneFiles: FileStore = {
+  get: async (name) => (await loadSealedFiles()).get(name),
+  set: async (name, bytes) => (await loadSealedFiles()).set(name, bytes),
+  remove: async (name) => (await loadSealedFiles()).remove(name),
+  keys: async () => (await loadSealedFiles()).keys(),
+  clear: async () => (await loadSealedFiles()).clear(),
+};
+
+/**
+ * Plain in a browser, which has no safer place for a key than beside the data; sealed on phones.
+ * There `get` rejects while the key cannot be read, and hands over the sealed text when the key is gone.
+ */
+export const device: Device = isPhone
+  ? { values: sealedStore, files: phoneFiles }
+  : { values: Preferences, files: webFiles, acrossTabs: createWindowLock() };
