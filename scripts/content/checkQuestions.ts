@@ -1,6 +1,7 @@
 import type { Translate } from '../../src/interfaces/ports';
 import { NONE } from '../../src/interfaces/question';
 import type { FormTemplate, Group, Item, Question } from '../../src/interfaces/template';
+import { optionsOwner } from '../../src/utils/form/borrowedOptions';
 import { fixedOptions, isQuestion, questionsById } from '../../src/utils/form/items';
 import { questionLabel, sectionTitle } from '../../src/utils/text/wording';
 import { ROOT, type Chain, type References } from './references';
@@ -19,11 +20,12 @@ export function checkQuestions(template: FormTemplate, references: References, t
 
   function checkWording(question: Question): void {
     if (!questionLabel(t, question)) report(`missing text questions.${question.id}.label`);
-    for (const group of Object.keys(question.optionGroups ?? {})) needText(`questions.${question.id}.groups.${group}`);
+    for (const group of Object.keys(question.optionGroups ?? {}))
+      needText(`questions.${optionsOwner(question)}.groups.${group}`);
     if (question.type === 'list') ['entry', 'add'].forEach((part) => needText(`questions.${question.id}.${part}`));
     for (const option of question.options ?? []) {
       if (typeof option !== 'string' || ['yes', 'no', 'unknown'].includes(option)) continue;
-      needText(`questions.${question.id}.options.${option}`);
+      needText(`questions.${optionsOwner(question)}.options.${option}`);
     }
   }
 

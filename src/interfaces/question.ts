@@ -39,6 +39,8 @@ export const factSchema = v.strictObject({
   optionsFrom: v.optional(
     v.strictObject({ list: listRefSchema, where: v.optional(conditionsSchema), notSelf: v.optional(v.boolean()) }),
   ),
+  /** Takes the options of a tick-all fact, with their wording. With `ticked`, only the ticked ones are offered. */
+  optionsOf: v.optional(v.strictObject({ questionId: v.string(), ticked: v.optional(v.boolean()) })),
   /** Options that unfold from one line, by the name of that line. */
   optionGroups: v.optional(v.record(v.string(), v.array(v.string()))),
   picture: v.optional(pictureSchema),

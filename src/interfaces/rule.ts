@@ -19,6 +19,8 @@ const ruleSchema = v.strictObject({
   above: v.optional(limitSchema),
   /** An earlier entry has the same answer. */
   repeated: v.optional(v.literal(true)),
+  /** No entry of the list has picked one of the options that this question offers. */
+  leavesOut: v.optional(v.string()),
   /** The application cannot be marked complete. */
   blocks: v.optional(v.literal(true)),
 });

@@ -1,5 +1,6 @@
 import type { LibraryFile } from '../../interfaces/question';
 import type { FormTemplate, Item, ItemFile, SectionFile, TemplateFile } from '../../interfaces/template';
+import { withBorrowedOptions } from './borrowedOptions';
 
 /** Puts a template's sections in order and completes each question from the library. */
 export function assembleTemplate(
@@ -16,7 +17,7 @@ export function assembleTemplate(
     const fact = facts.get(item.id);
     const type = item.type ?? fact?.type;
     if (!type) throw new Error(`${file.id}: question ${item.id} is not in its library`);
-    return { ...fact, ...item, type, questions: item.questions?.map(complete) };
+    return withBorrowedOptions({ ...fact, ...item, type, questions: item.questions?.map(complete) }, facts);
   };
 
   return {

@@ -49,9 +49,15 @@ function isRepeated(interview: Interview, step: Step): boolean {
   return asked.find((other) => other.question.id === step.question.id && other.value === step.value) !== step;
 }
 
+function leavesOut({ entries = [] }: Step, questionId: string): boolean {
+  const picks = entries.flatMap((entry) => entry.steps.get(questionId) ?? []);
+  return picks[0]?.options?.some((option) => picks.every(({ value }) => value !== option)) ?? false;
+}
+
 function doubtFrom(interview: Interview, step: Step, value: string, rule: WordedRule): Doubt | undefined {
   if (judge(interview, step.scope, rule.when) !== YES) return undefined;
   if (rule.repeated && !isRepeated(interview, step)) return undefined;
+  if (rule.leavesOut && !leavesOut(step, rule.leavesOut)) return undefined;
   const doubt: Doubt = { step, textKey: rule.textKey, blocks: rule.blocks === true };
   for (const [limit, side] of [[rule.below, -1] as const, [rule.above, 1] as const]) {
     if (!limit) continue;

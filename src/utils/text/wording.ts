@@ -2,6 +2,7 @@ import type { Interview, Scope, Screen, Step } from '../../interfaces/interview'
 import type { Translate } from '../../interfaces/ports';
 import { NONE } from '../../interfaces/question';
 import type { Question, Section } from '../../interfaces/template';
+import { optionsOwner } from '../form/borrowedOptions';
 import { isApplicant } from '../form/scope';
 
 const optional = (t: Translate, key: string, own = '') => t(key, { defaultValue: own });
@@ -58,6 +59,10 @@ export function optionLabel(t: Translate, interview: Interview, { question }: St
   const entry = question.optionsFrom && interview.entries.get(value);
   if (entry) return scopeName(t, entry);
   const own = question.options?.find((option) => typeof option !== 'string' && option.value === value);
-  const worded = optional(t, `questions.${question.id}.options.${value}`, typeof own === 'object' ? own.label : '');
+  const worded = optional(
+    t,
+    `questions.${optionsOwner(question)}.options.${value}`,
+    typeof own === 'object' ? own.label : '',
+  );
   return worded || t(value === NONE ? 'answers.noneOfThese' : `answers.${value}`);
 }
