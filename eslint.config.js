@@ -18,10 +18,8 @@ const capacitor = {
   message: 'Capacitor belongs in utils/device and storage.',
 };
 const react = { regex: '^(react|@ionic/)', message: 'This folder holds no React.' };
-const router = {
-  regex: '^(react-router|@ionic/react-router)',
-  message: 'The router belongs in pages/Routes.tsx and components/navigation.ts.',
-};
+const ionic = { regex: '^(@ionic/|react-router)', message: 'Ionic and the router are wrapped in ui.' };
+const router = { regex: '^(react-router|@ionic/react-router)', message: 'The router belongs in ui/stack.' };
 
 function layer(folder, files, ...banned) {
   const others = Object.keys(mayImport).filter((other) => other !== folder && !mayImport[folder].includes(other));
@@ -70,8 +68,7 @@ export default defineConfig(
   layer('utils', ['src/utils/device/**'], react),
   layer('storage', ['src/storage/**/*.ts'], react),
   layer('ui', ['src/ui/**/*.{ts,tsx}'], capacitor, router),
-  layer('components', ['src/components/**/*.{ts,tsx}'], capacitor, router),
-  layer('components', ['src/components/navigation/index.ts'], capacitor),
-  layer('pages', ['src/pages/**/*.{ts,tsx}'], capacitor, router),
-  layer('pages', ['src/pages/Routes.tsx'], capacitor),
+  layer('ui', ['src/ui/stack/**'], capacitor),
+  layer('components', ['src/components/**/*.{ts,tsx}'], capacitor, ionic),
+  layer('pages', ['src/pages/**/*.{ts,tsx}'], capacitor, ionic),
 );

@@ -21,6 +21,8 @@ export default defineConfig({
     isMobile: true,
     locale: 'en',
     timezoneId: 'Europe/Berlin',
+    // A page that slides away is still in the document. stack.spec.ts runs with motion.
+    contextOptions: { reducedMotion: 'reduce' },
     serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

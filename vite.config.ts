@@ -28,19 +28,6 @@ const contentSecurityPolicy: Plugin = {
   ],
 };
 
-/** Marks what Ionic's React wrappers do on import as harmless, so that its tabs and navigation can be left out. */
-const shakeIonicReact: Plugin = {
-  name: 'shake-ionic-react',
-  apply: 'build',
-  transform: {
-    filter: { id: /node_modules\/@ionic\/react\/dist\/index\.js$/ },
-    handler: (code) =>
-      `const { Component: BaseComponent, PureComponent: BasePureComponent } = React;\n${code}`
-        .replace(/extends React\.(\w*Component)/g, 'extends Base$1')
-        .replace(/= (createReactComponent|createForwardRef|React\.memo)\(/g, '= /* @__PURE__ */ $1('),
-  },
-};
-
 /** These plugins fetch their web halves on first use, which may be after the connection has gone. */
 const everydayPlugins: Rolldown.CodeSplittingGroup = {
   name: 'capacitor',
@@ -70,7 +57,7 @@ const installableApp = VitePWA({
 });
 
 export default defineConfig({
-  plugins: [react(), contentPlugin(), shakeIonicReact, contentSecurityPolicy, installableApp],
+  plugins: [react(), contentPlugin(), contentSecurityPolicy, installableApp],
   define: { __APP_VERSION__: JSON.stringify(packageJson.version) },
   worker: { format: 'es' },
   build: {

@@ -1,8 +1,8 @@
-import { IonApp } from '@ionic/react';
 import { useLayoutEffect } from 'react';
 import { useSettings } from '../components/state/useUserState';
 import { useWording } from '../components/state/useWording';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { Shell } from '../ui/Shell';
 import { languageOf } from '../utils/text/languages';
 import { FailurePage } from './FailurePage';
 import { Routes } from './Routes';
@@ -19,10 +19,10 @@ export function App({ failure }: { failure?: 'read' | 'newer' }) {
   }, [language, textSize, reduceMotion]);
 
   return (
-    <IonApp>
+    <Shell>
       <ErrorBoundary fallback={<FailurePage kind="render" />}>
         {failure ? <FailurePage kind={failure} /> : <Routes />}
       </ErrorBoundary>
-    </IonApp>
+    </Shell>
   );
 }

@@ -22,7 +22,7 @@ function Editing(opened: OpenedDraft) {
   };
   const save = (changes: Change[], move?: Move) =>
     saveAnswers(userData, draft.id, template, changes, move, { keepPosition: true, onMoved });
-  const toSummary = () => navigation.replace(paths.summary(draft.id, tapped));
+  const toSummary = () => navigation.back(paths.summary(draft.id));
   return (
     <DraftQuestions
       opened={opened}

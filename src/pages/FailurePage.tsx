@@ -1,5 +1,5 @@
 import { paths } from '../components/navigation';
-import { useHardwareBack } from '../components/navigation/useHardwareBack';
+import { useHardwareBack } from '../ui/stack/useHardwareBack';
 import { useWording } from '../components/state/useWording';
 import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';

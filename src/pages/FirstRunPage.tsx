@@ -2,8 +2,8 @@ import { DamageNotice } from '../components/shell/DamageNotice';
 import { saved } from '../components/shell/dialogs';
 import { Disclaimer } from '../components/about/Disclaimer';
 import { LanguagePicker } from '../components/language/LanguagePicker';
-import { paths, useNavigation } from '../components/navigation';
-import { useHardwareBack } from '../components/navigation/useHardwareBack';
+import { paths } from '../components/navigation';
+import { useHardwareBack } from '../ui/stack/useHardwareBack';
 import { useWording } from '../components/state/useWording';
 import { DISCLAIMER_VERSION } from '../interfaces/settings';
 import { userData } from '../storage/appData';
@@ -13,11 +13,10 @@ import { leaveApp } from '../utils/device/lifecycle';
 
 export function FirstRunPage() {
   const { t } = useWording();
-  const navigation = useNavigation();
   useHardwareBack(leaveApp);
 
   const accept = () => {
-    navigation.replace(paths.home);
+    history.replaceState(null, '', paths.home);
     void saved(
       userData.updateSettings({
         disclaimerAcceptedAt: new Date().toISOString(),

@@ -1,6 +1,6 @@
 import { openOutline } from 'ionicons/icons';
 import { openLink } from '../components/links/leaveTheApp';
-import { paths, useNavigation, useVisitKey } from '../components/navigation';
+import { paths, useNavigation } from '../components/navigation';
 import { UnsavedInterview } from '../components/question/UnsavedInterview';
 import { SourceList } from '../components/links/SourceList';
 import { SubPage } from '../components/shell/SubPage';
@@ -12,10 +12,9 @@ import { Block } from '../ui/Block';
 import { German } from '../ui/German';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
+import { useKept } from '../ui/stack/pageContext';
 import { outcomesOf } from '../utils/form/outcomes';
 
-/** Held in memory for one visit, so that Back from a suggested form returns to the other suggestions. */
-const answersOfVisit = new Map<string | undefined, AnswerIndex>();
 
 interface Props {
   interview: Interview;
@@ -68,12 +67,12 @@ export function GuidePage() {
   const { t } = useWording();
   const navigation = useNavigation();
   const template = useTemplate(catalog.guideId);
-  const visit = useVisitKey();
+  // Back from a suggested form returns to the other suggestions.
+  const [finishedWith, keep] = useKept<AnswerIndex | undefined>('answers', undefined);
   if (!usePacks('info') || !template) return null;
 
   function openForm(templateId: string, answers: AnswerIndex): void {
-    answersOfVisit.clear();
-    answersOfVisit.set(visit, answers);
+    keep(answers);
     navigation.open(paths.form(templateId));
   }
   return (
@@ -81,7 +80,7 @@ export function GuidePage() {
       template={template}
       title={t('guidePage.notStored')}
       onExit={navigation.home}
-      finishedWith={answersOfVisit.get(visit)}
+      finishedWith={finishedWith}
     >
       {(interview, back, answers) => (
         <Outcomes interview={interview} onBack={back} onOpenForm={(id) => openForm(id, answers)} />

@@ -10,7 +10,7 @@ import { DamageNotice } from '../components/shell/DamageNotice';
 import { DueNotices } from '../components/dates/DueNotices';
 import { DraftList } from '../components/drafts/DraftList';
 import { paths, useNavigation } from '../components/navigation';
-import { useHardwareBack } from '../components/navigation/useHardwareBack';
+import { useHardwareBack } from '../ui/stack/useHardwareBack';
 import { formTitle } from '../components/state/useTemplate';
 import { useWording } from '../components/state/useWording';
 import { BENEFITS } from '../interfaces/template';

@@ -1,7 +1,7 @@
 import { checkmarkCircle, ellipseOutline } from 'ionicons/icons';
 import { saved } from '../components/shell/dialogs';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
-import { paths, useNavigation, useRoutePosition } from '../components/navigation';
+import { paths, useNavigation } from '../components/navigation';
 import { SubPage } from '../components/shell/SubPage';
 import { useWording } from '../components/state/useWording';
 import { userData } from '../storage/appData';
@@ -16,7 +16,6 @@ function Overview({ draft, interview }: OpenedDraft) {
   const wording = useWording();
   const { t } = wording;
   const { replace } = useNavigation();
-  const from = useRoutePosition();
   const toQuestion = () => replace(paths.question(draft.id));
   const toSummary = () => replace(paths.summary(draft.id));
 
@@ -28,7 +27,7 @@ function Overview({ draft, interview }: OpenedDraft) {
   return (
     <SubPage
       title={t('overview.title')}
-      onBack={from?.questionId === draft.currentQuestionId ? toQuestion : () => replace(paths.summary(draft.id, from))}
+      parent={paths.question(draft.id)}
       actions={
         <Button look="primary" onClick={toSummary}>
           {t('summary.title')}

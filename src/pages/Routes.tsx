@@ -1,12 +1,12 @@
-import { IonReactRouter } from '@ionic/react-router';
-import type { ComponentType } from 'react';
-import { Route, Switch } from 'react-router-dom';
+import type { ComponentType, ReactNode } from 'react';
 import { MissingPage } from '../components/shell/MissingPage';
-import { paths, useRoutePath } from '../components/navigation';
+import { paths } from '../components/navigation';
 import { useLoaded } from '../components/state/useLoaded';
-import { useUserState } from '../components/state/useUserState';
+import { PageData, useSettings } from '../components/state/useUserState';
 import { DISCLAIMER_VERSION } from '../interfaces/settings';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { mayMove } from '../ui/motion';
+import { Stack } from '../ui/stack/Stack';
 import { AiTipsPage } from './AiTipsPage';
 import { DisclaimerPage } from './DisclaimerPage';
 import { EditPage } from './EditPage';
@@ -57,29 +57,19 @@ const PAGES = {
   [paths.letter(':templateId')]: onDemand('letter', async () => (await import('./LetterPage')).LetterPage),
 };
 
-/** Only the top page of the stack is mounted, so no hidden page holds or shows an old answer. */
-function CurrentPage() {
-  const path = useRoutePath();
-  const accepted = useUserState(
-    ({ settings }) => !!settings.disclaimerAcceptedAt && settings.disclaimerVersion === DISCLAIMER_VERSION,
-  );
-  if (!accepted) return <FirstRunPage />;
+function Frame({ children }: { children: ReactNode }) {
   return (
-    <ErrorBoundary key={path} fallback={<FailurePage kind="render" />}>
-      <Switch>
-        {Object.entries(PAGES).map(([pattern, page]) => (
-          <Route key={pattern} exact path={pattern} component={page} />
-        ))}
-        <Route render={() => <MissingPage />} />
-      </Switch>
-    </ErrorBoundary>
+    <PageData>
+      <ErrorBoundary fallback={<FailurePage kind="render" />}>{children}</ErrorBoundary>
+    </PageData>
   );
 }
 
+const Missing = () => <MissingPage />;
+
+/** No page exists until the disclaimer is accepted. */
 export function Routes() {
-  return (
-    <IonReactRouter>
-      <CurrentPage />
-    </IonReactRouter>
-  );
+  const { disclaimerAcceptedAt, disclaimerVersion, reduceMotion } = useSettings();
+  if (!disclaimerAcceptedAt || disclaimerVersion !== DISCLAIMER_VERSION) return <FirstRunPage />;
+  return <Stack pages={PAGES} Missing={Missing} Frame={Frame} animated={mayMove(reduceMotion)} />;
 }

@@ -28,7 +28,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   const navigation = useNavigation();
   const [refused, setRefused] = useState(false);
   const view = useMemo(() => {
-    const onEdit = (step: Step) => navigation.replace(paths.edit(draft.id, positionOf(step)));
+    const onEdit = (step: Step) => navigation.open(paths.edit(draft.id, positionOf(step)));
     return { interview, wording, german, onEdit };
   }, [interview, wording, german, navigation, draft.id]);
 
@@ -41,7 +41,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   const complete = () => (firstMissing ? setRefused(true) : void saved(markComplete(userData, draft.id, template)));
 
   const bar = (
-    <Button look="quiet" icon={listOutline} onClick={() => navigation.replace(paths.overview(draft.id))}>
+    <Button look="quiet" icon={listOutline} onClick={() => navigation.open(paths.overview(draft.id))}>
       {t('overview.title')}
     </Button>
   );
@@ -64,7 +64,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
     </Notice>
   );
   return (
-    <SubPage title={t('summary.title')} onBack={navigation.home} subject={draft.status} {...{ bar, actions, alarm }}>
+    <SubPage title={t('summary.title')} subject={draft.status} {...{ bar, actions, alarm }}>
       <div className="stack tight">
         <p>
           <bdi>{draft.title}</bdi>

@@ -1,11 +1,9 @@
-import { setupIonicReact } from '@ionic/react';
 import { createRoot } from 'react-dom/client';
 import { loadOverlays, toast } from '../components/shell/dialogs';
 import { userData } from '../storage/appData';
 import { StoreRefusal } from '../storage/errors';
 import { keepRemindersInStep } from '../storage/reminders';
 import { currentWording, loadPacks, switchLanguage } from '../storage/texts';
-import '../ui/styles';
 import { startAppearance } from '../utils/device/appearance';
 import { isPhone } from '../utils/device/platform';
 import { startWebApp } from '../utils/device/webApp';
@@ -18,8 +16,6 @@ function followLanguage(): Promise<void> {
 }
 
 export async function startApp(container: HTMLElement): Promise<void> {
-  // Ionic's input shims and ripples serve its own inputs and buttons, which the app does not use.
-  setupIonicReact({ hardwareBackButton: true, inputShims: false, rippleEffect: false });
   startAppearance();
 
   const failure = await userData.load().then(

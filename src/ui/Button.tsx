@@ -1,18 +1,40 @@
-import type { ButtonHTMLAttributes } from 'react';
+import { IonButton } from '@ionic/react';
+import type { MouseEventHandler, ReactNode } from 'react';
 import { Icon } from './Icon';
 
-interface Props extends ButtonHTMLAttributes<HTMLButtonElement> {
+const FILLS = { primary: 'solid', secondary: 'outline', danger: 'outline', quiet: 'clear', bare: 'clear' } as const;
+
+interface Props {
   /** `bare` is an icon alone, and needs an `aria-label`. */
-  look?: 'primary' | 'secondary' | 'danger' | 'quiet' | 'bare';
+  look?: keyof typeof FILLS;
   icon?: string;
   directional?: boolean;
+  disabled?: boolean;
+  /** Ignores taps but keeps the focus, and announces its changing text. */
+  busy?: boolean;
+  'aria-label'?: string;
+  onClick?: MouseEventHandler;
+  children?: ReactNode;
 }
 
-export function Button({ look = 'secondary', icon, directional, children, ...rest }: Props) {
+export function Button(props: Props) {
+  const { look = 'secondary', icon, directional, busy, onClick, 'aria-label': name, children, ...rest } = props;
   return (
-    <button type="button" className={`button ${look}`} {...rest}>
+    <IonButton
+      {...rest}
+      className={look}
+      fill={FILLS[look]}
+      aria-disabled={busy ? 'true' : undefined}
+      onClick={busy ? undefined : onClick}
+    >
       {icon && <Icon icon={icon} directional={directional} />}
-      {children}
-    </button>
+      {children && (
+        <span className="button-text" aria-hidden={name ? true : undefined} aria-live={busy ? 'polite' : undefined}>
+          {children}
+        </span>
+      )}
+      {/* Ionic would leave an `aria-label` on its outer element too, which has no role to be named. */}
+      {name && <span className="unseen">{name}</span>}
+    </IonButton>
   );
 }

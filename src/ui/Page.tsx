@@ -1,9 +1,11 @@
-import { IonContent, IonFooter, IonHeader, IonPage } from '@ionic/react';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ActionBar } from './ActionBar';
+import { IonBackButton, IonButtons, IonContent, IonFooter, IonHeader, IonToolbar } from '@ionic/react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { holdTaps, releaseTaps } from './holdTaps';
+import { useFieldInView, useScrollPosition } from './scrolling';
 
 export interface PageProps {
-  /** Buttons along the top. */
+  back?: { label: string; onBack: () => void };
+  /** What else stands in the top bar. */
   bar?: ReactNode;
   /** The main actions, along the bottom. */
   actions?: ReactNode;
@@ -11,39 +13,47 @@ export interface PageProps {
   alarm?: ReactNode;
   /** Changes when the page shows something new, such as the next question. */
   subject?: string;
+  /** The user has done something with that subject, so a tap is meant for it. */
   engaged?: boolean;
   children: ReactNode;
 }
 
-/** Each new subject starts at the top, with the focus on its heading. */
-export function Page({ bar, actions, alarm, subject, engaged, children }: PageProps) {
+export function Page({ back, bar, actions, alarm, subject = '', engaged, children }: PageProps) {
   const content = useRef<HTMLIonContentElement>(null);
-  const shown = useRef(subject);
+  useScrollPosition(content, subject);
+  useFieldInView(content);
+  useLayoutEffect(holdTaps, [subject]);
   useEffect(() => {
-    // With the frame, so that the layout that both calls need is the one that is painted.
-    const frame = requestAnimationFrame(() => {
-      if (shown.current !== subject) void content.current?.scrollToTop();
-      shown.current = subject;
-      if (content.current?.contains(document.activeElement)) return;
-      content.current?.querySelector('h1')?.focus({ preventScroll: true });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [subject]);
+    if (engaged) releaseTaps();
+  }, [engaged, subject]);
 
   return (
-    <IonPage>
-      <IonHeader className="ion-no-border">{bar && <div className="page-bar">{bar}</div>}</IonHeader>
+    <div className="ion-page">
+      <IonHeader className="ion-no-border">
+        <IonToolbar>
+          <IonButtons className="top-bar">
+            {back && (
+              <IonBackButton
+                defaultHref="/"
+                text={back.label}
+                {...{ onClick: back.onBack }}
+              />
+            )}
+            {bar}
+          </IonButtons>
+        </IonToolbar>
+      </IonHeader>
       <IonContent ref={content}>
         <div className="sheet">{children}</div>
       </IonContent>
       {actions && (
         <IonFooter className="ion-no-border">
-          {alarm && <div className="page-bar page-alarm">{alarm}</div>}
-          <ActionBar subject={subject} engaged={engaged}>
-            {actions}
-          </ActionBar>
+          <IonToolbar>
+            {alarm && <div className="page-alarm">{alarm}</div>}
+            <div className="action-bar">{actions}</div>
+          </IonToolbar>
         </IonFooter>
       )}
-    </IonPage>
+    </div>
   );
 }

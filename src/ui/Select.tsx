@@ -22,7 +22,7 @@ interface Props extends SelectHTMLAttributes<HTMLSelectElement> {
 export function Select({ options, onPick, icon, children, ...rest }: Props) {
   const chosen = options.find((option) => option.value === rest.value);
   return (
-    <span className={icon ? 'select button quiet' : 'select input'}>
+    <span className={icon ? 'select quiet' : 'select input'}>
       {icon && <Icon icon={icon} />}
       <span aria-hidden lang={chosen?.lang}>
         {chosen?.label}

@@ -22,118 +22,6 @@
   transform: scaleX(-1);
 }
 
-.button,
-.row,
-.term {
-  padding: 0;
-  border: 0;
-  background: none;
-  color: inherit;
-  cursor: pointer;
-  touch-action: manipulation;
-}
-
-.button {
-  display: inline-flex;
-  align-items: center;
-  justify-content: center;
-  gap: 6px;
-  min-width: var(--target);
-  min-height: var(--target);
-  border-radius: var(--corner);
-  color: var(--pen);
-  font-weight: 600;
-  line-height: 1.2;
-  transition: background-color 120ms;
-}
-
-.button.primary,
-.button.secondary,
-.button.danger {
-  min-height: 52px;
-  padding: 8px 16px;
-  border: 2px solid currentColor;
-}
-
-.button.primary {
-  border-color: var(--pen);
-  background: var(--pen);
-  color: var(--on-pen);
-}
-
-.button.danger {
-  color: var(--red);
-}
-
-.button.quiet {
-  justify-content: flex-start;
-  padding-block: 0.25em;
-  font-size: max(0.9375em, min(0.875rem, 1em));
-  text-align: start;
-}
-
-.stack > .button.quiet,
-.sheet > .button.quiet {
-  align-self: flex-start;
-}
-
-.button.bare {
-  flex: none;
-}
-
-.button[aria-pressed='true'] {
-  text-decoration: underline;
-  text-underline-offset: 4px;
-}
-
-.button:disabled {
-  color: var(--pencil);
-  cursor: default;
-}
-
-.button.primary:disabled {
-  border-color: var(--pencil);
-  background: var(--pencil);
-  color: var(--paper);
-}
-
-.button:active,
-.row:active,
-.option:active {
-  background: var(--pressed);
-}
-
-.button.primary:active {
-  background: var(--pen);
-  opacity: 0.8;
-}
-
-.row {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  width: 100%;
-  min-height: 56px;
-  padding-block: 10px;
-  text-align: start;
-}
-
-.row > .icon {
-  color: var(--pen);
-}
-
-.row-text {
-  display: flex;
-  flex: 1;
-  flex-direction: column;
-  gap: 2px;
-  min-width: 0;
-}
-
-.row-title {
-  font-weight: 600;
-}
-
 .with-action {
   display: flex;
   align-items: center;
@@ -141,6 +29,7 @@
 
 .term {
   display: inline;
+  cursor: pointer;
   text-align: inherit;
   text-decoration: underline dotted var(--pen) 2px;
   text-underline-offset: 3px;
@@ -171,6 +60,7 @@
   color: var(--pen);
   font-size: 1.125rem;
   font-weight: 500;
+  scroll-margin: 40px 0 56px;
 }
 
 .input:focus-visible {
@@ -201,6 +91,15 @@
   gap: 8px;
 }
 
+.select.quiet {
+  display: inline-flex;
+  gap: 6px;
+  min-height: var(--target);
+  color: var(--pen);
+  font-size: max(0.9375em, min(0.875rem, 1em));
+  font-weight: 600;
+}
+
 .select select {
   position: absolute;
   inset: 0;
@@ -227,6 +126,10 @@
   cursor: pointer;
 }
 
+.option:active {
+  background: var(--pressed);
+}
+
 .option.checked {
   border-color: var(--pen);
   box-shadow: inset 0 0 0 1px var(--pen);
@@ -243,8 +146,8 @@
 
 .option input {
   flex: none;
-  width: 24px;
-  height: 24px;
+  width: 1.4em;
+  height: 1.4em;
   margin: 0;
   accent-color: var(--pen);
 }
@@ -279,4 +182,40 @@
   column-gap: 16px;
   margin-top: auto;
   border-top: 1px solid var(--rule);
+}
+
+ion-toggle {
+  --track-background: var(--rule);
+  --handle-background: var(--sheet);
+  min-height: var(--target);
+  font-size: 1em;
+}
+
+ion-toggle.md {
+  --handle-background: var(--pencil);
+}
+
+ion-toggle::part(label) {
+  white-space: normal;
+}
+
+ion-searchbar.searchbar-left-aligned {
+  --background: var(--sheet);
+  --border-radius: var(--corner);
+  --box-shadow: inset 0 0 0 1px var(--pencil);
+  --color: var(--pen);
+  --icon-color: var(--pencil);
+  --placeholder-color: var(--pencil);
+  --placeholder-opacity: 1;
+  min-height: 0;
+  padding: 0;
+}
+
+ion-searchbar.searchbar-left-aligned .searchbar-input {
+  min-height: var(--target);
+}
+
+ion-searchbar.md .searchbar-search-icon {
+  top: 0;
+  height: 100%;
 }

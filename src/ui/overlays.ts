@@ -1,6 +1,8 @@
 import { alertController, toastController } from '@ionic/core/components';
 import { defineCustomElement as defineAlert } from '@ionic/core/components/ion-alert.js';
 import { defineCustomElement as defineToast } from '@ionic/core/components/ion-toast.js';
+import { holdTaps } from './holdTaps';
+import { mayMove } from './motion';
 
 defineAlert();
 defineToast();
@@ -12,9 +14,6 @@ export interface AlertText {
   cancel?: string;
 }
 
-const mayMove = () =>
-  !document.documentElement.classList.contains('reduce-motion') && !matchMedia('(prefers-reduced-motion)').matches;
-
 /** Resolves within the tap itself, so that the caller may still open a window or use the clipboard. */
 export async function showAlert({ title, message, ok, cancel }: AlertText): Promise<boolean> {
   const alert = await alertController.create({
@@ -24,6 +23,7 @@ export async function showAlert({ title, message, ok, cancel }: AlertText): Prom
     animated: false,
     buttons: [...(cancel ? [{ text: cancel, role: 'cancel' }] : []), { text: ok, role: 'confirm' }],
   });
+  holdTaps();
   await alert.present();
   return (await alert.onDidDismiss()).role === 'confirm';
 }
@@ -39,7 +39,7 @@ export async function showToast(message: string, action?: ToastAction): Promise<
     message,
     cssClass: 'app-toast',
     position: 'top',
-    positionAnchor: document.querySelector('ion-header') ?? undefined,
+    positionAnchor: document.querySelector<HTMLElement>('ion-header:not([inert] *)') ?? undefined,
     layout: action ? 'stacked' : 'baseline',
     animated: mayMove(),
     duration: action ? 10_000 : 3000,

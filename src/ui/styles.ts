@@ -1,5 +1,9 @@
 import '@ionic/react/css/core.css';
 import '@ionic/react/css/structure.css';
 import './theme.css';
+import './page.css';
 import './layout.css';
+import './buttons.css';
+import './lists.css';
 import './controls.css';
+import './overlays.css';

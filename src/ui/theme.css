@@ -17,6 +17,7 @@
   --sans: system-ui, -apple-system, Roboto, 'Noto Sans', 'Noto Sans Arabic', sans-serif;
   --target: 48px;
   --corner: 4px;
+  --button-corner: var(--corner);
   --gutter: 16px;
   --column: 680px;
 
@@ -24,7 +25,11 @@
   --ion-background-color: var(--paper);
   --ion-text-color: var(--ink);
   --ion-color-primary: var(--pen);
+  --ion-color-primary-rgb: 31, 63, 148;
+  --ion-color-primary-contrast: var(--on-pen);
   --ion-color-danger: var(--red);
+  --ion-text-color-rgb: 35, 33, 28;
+  --ion-background-color-rgb: 250, 245, 233;
 
   font-size: calc(100% * var(--text-scale, 1) * var(--system-text-scale, 1));
 }
@@ -43,7 +48,14 @@
     --green: #93d6a8;
     --marker: #453b17;
     --pressed: rgb(169 193 255 / 16%);
+    --ion-color-primary-rgb: 169, 193, 255;
+    --ion-text-color-rgb: 240, 234, 219;
+    --ion-background-color-rgb: 28, 27, 25;
   }
+}
+
+html.ios {
+  --button-corner: 12px;
 }
 
 body {

@@ -23,7 +23,7 @@ interface Props {
 export function BackupStep({ action, onAction, isBusy, failure, parent = paths.backup, ...page }: Props) {
   const { t } = useWording();
   const actions = (
-    <Button look="primary" aria-live="polite" aria-disabled={isBusy} onClick={isBusy ? undefined : onAction}>
+    <Button look="primary" busy={isBusy} onClick={onAction}>
       {isBusy ? t('backup.working') : action}
     </Button>
   );

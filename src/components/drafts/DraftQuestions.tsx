@@ -46,7 +46,7 @@ export function DraftQuestions({ opened, wanted, ...flow }: Props) {
       <Button
         look="quiet"
         icon={listOutline}
-        onClick={() => leave(() => navigation.replace(paths.overview(draft.id, position)))}
+        onClick={() => leave(() => navigation.open(paths.overview(draft.id)))}
       >
         {t('overview.title')}
       </Button>

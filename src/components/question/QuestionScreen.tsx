@@ -13,7 +13,7 @@ import { scopeName, screenHelp, screenLabel, sectionTitle } from '../../utils/te
 import { DamageNotice } from '../shell/DamageNotice';
 import { useNavigation } from '../navigation';
 import { ReadAloud } from '../language/ReadAloud';
-import { useHardwareBack } from '../navigation/useHardwareBack';
+import { useHardwareBack } from '../../ui/stack/useHardwareBack';
 import { useGerman, useWording } from '../state/useWording';
 import { Fields } from './Fields';
 import { QuestionTools } from './QuestionTools';

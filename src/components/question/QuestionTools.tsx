@@ -1,5 +1,6 @@
-import { languageOutline, readerOutline } from 'ionicons/icons';
+import { languageOutline } from 'ionicons/icons';
 import { Button } from '../../ui/Button';
+import { Toggle } from '../../ui/Toggle';
 import { screenFieldLabels, screenText } from '../../utils/text/screenText';
 import { GERMAN } from '../../utils/text/translator';
 import { LanguagePicker } from '../language/LanguagePicker';
@@ -25,9 +26,7 @@ export function QuestionTools({ showsGerman, onShowGerman, beforeLeaving }: Prop
   return (
     <div className="cluster tools small">
       {language !== GERMAN && (
-        <Button look="quiet" icon={readerOutline} aria-pressed={showsGerman} onClick={() => onShowGerman(!showsGerman)}>
-          {t('question.inGerman')}
-        </Button>
+        <Toggle checked={showsGerman} onCheck={onShowGerman}>{t('question.inGerman')}</Toggle>
       )}
       <Button look="quiet" icon={languageOutline} onClick={translate}>
         {t('translate.action')}

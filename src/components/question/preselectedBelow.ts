@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS } from '../../ui/ActionBar';
+import { holdTaps } from '../../ui/holdTaps';
 
 /**
  * Scrolls to the first preselected answer that lies below the visible part of the screen, if there is one.
@@ -14,6 +14,6 @@ export function showPreselectedBelow(): boolean {
   unseen.closest('[data-preselected]')?.scrollIntoView({ block: 'start' });
   unseen.scrollIntoView({ block: 'nearest' });
   // Nor may the second half of a double tap pass it.
-  document.querySelector('ion-footer')?.animate({ pointerEvents: ['none', 'none'] }, DOUBLE_TAP_MS);
+  holdTaps();
   return true;
 }

@@ -1,13 +1,11 @@
-import { chevronBack } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/Button';
 import { Page, type PageProps } from '../../ui/Page';
 import { DamageNotice } from './DamageNotice';
 import { paths, useNavigation } from '../navigation';
-import { useHardwareBack } from '../navigation/useHardwareBack';
+import { useHardwareBack } from '../../ui/stack/useHardwareBack';
 import { useWording } from '../state/useWording';
 
-interface Props extends PageProps {
+interface Props extends Omit<PageProps, 'back'> {
   title: ReactNode;
   /** Where Back leads if no page of the app lies beneath this one. */
   parent?: string;
@@ -16,26 +14,13 @@ interface Props extends PageProps {
 }
 
 /** Any page but Home and the questions: a Back button, a heading, and the phone's Back. */
-export function SubPage({ title, parent = paths.home, onBack, bar, children, ...rest }: Props) {
+export function SubPage({ title, parent = paths.home, onBack, children, ...rest }: Props) {
   const { t } = useWording();
   const navigation = useNavigation();
   const goBack = onBack ?? (() => navigation.back(parent));
-  useHardwareBack(goBack);
-  const back = (
-    <Button look="quiet" icon={chevronBack} directional onClick={goBack}>
-      {t('common.back')}
-    </Button>
-  );
+  useHardwareBack(goBack, { swipe: !onBack });
   return (
-    <Page
-      {...rest}
-      bar={
-        <>
-          {back}
-          {bar}
-        </>
-      }
-    >
+<Page {...rest} back={{ label: t('common.back'), onBack: goBack }}>
       <h1 tabIndex={-1}>{title}</h1>
       <DamageNotice />
       {children}

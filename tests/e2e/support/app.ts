@@ -101,10 +101,14 @@ export async function startForm(page, templateId) {
   await expect(page.locator('[data-screen]')).toBeVisible();
 }
 
+/** Waits until the guard against double taps has let go. */
+export const tapsCount = (page) => page.waitForFunction(() => !document.documentElement.hasAttribute('data-held'));
+
 /** Reads to the end of the screen, taps Next and waits for whatever follows. */
 export async function next(page) {
   const screen = await page.locator('[data-screen]').getAttribute('data-screen');
   await page.locator('.tools').evaluate((end) => end.scrollIntoView());
+  await tapsCount(page);
   await mainAction(page).click();
   await page.waitForFunction((left) => document.querySelector('[data-screen]')?.dataset.screen !== left, screen);
 }

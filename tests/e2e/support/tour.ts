@@ -45,7 +45,7 @@ export async function tour(page, settings, check) {
   await visit('yes-no', '/draft/widow/edit?question=otherIncome&entry=applicant');
   await visit('long-word', '/draft/widow/edit?question=sozHealth&entry=applicant');
   await visit('tick-all', edit('incomeSources', 'applicant'), async () => {
-    if (settings.language !== 'de') await page.locator('.tools [aria-pressed]').click();
+    if (settings.language !== 'de') await page.getByRole('switch').click();
   });
   await visit('amount-error', edit('baseRent'), async () => {
     await field(page, 'baseRent').fill('1,200');
@@ -60,7 +60,7 @@ export async function tour(page, settings, check) {
     await page.getByRole('img').first().waitFor({ timeout: 60_000 });
   });
   await visit('confirm', '/settings', async () => {
-    await page.locator('.button.danger').click();
+    await page.locator('ion-button.danger').click();
     await alert(page).getByRole('button').first().click({ trial: true });
   });
 }

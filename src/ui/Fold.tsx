@@ -1,0 +1,50 @@
+import { IonAccordion, IonAccordionGroup, IonItem } from '@ionic/react';
+import { chevronDown } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
+import { Icon } from './Icon';
+import { useKept } from './stack/pageContext';
+
+interface Props {
+  /** Unique on its page. The fold is then still open after Back. */
+  id: string;
+  title: ReactNode;
+  /** Stands under the title, also while the fold is shut. */
+  note?: ReactNode;
+  icon?: string;
+  /** `card` has a frame; `line` is a ruled line. */
+  look?: 'line' | 'card';
+  openAtFirst?: boolean;
+  children: ReactNode;
+}
+
+/** Details on tap. They are drawn only once the fold has been opened. */
+export function Fold({ id, title, note, icon, look = 'line', openAtFirst = false, children, ...rest }: Props) {
+  const [isOpen, setIsOpen] = useKept(`fold ${id}`, openAtFirst);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen && !wasOpen) setWasOpen(true);
+  return (
+    <IonAccordionGroup
+      {...rest}
+      className={`fold ${look}`}
+      animated={false}
+      value={isOpen ? id : null}
+      onIonChange={({ target, currentTarget, detail }) => target === currentTarget && setIsOpen(detail.value === id)}
+    >
+      <IonAccordion value={id}>
+        <IonItem slot="header" className="row" lines="none">
+          {icon && <Icon icon={icon} />}
+          <span className="row-text">
+            <span className="row-title">{title}</span>
+            {note}
+          </span>
+          <span className="ion-accordion-toggle-icon">
+            <Icon icon={chevronDown} />
+          </span>
+        </IonItem>
+        <div slot="content" className="fold-content stack tight">
+          {wasOpen && children}
+        </div>
+      </IonAccordion>
+    </IonAccordionGroup>
+  );
+}

@@ -1,0 +1,20 @@
+import { IonProgressBar } from '@ionic/react';
+
+interface Props {
+  /** How far each step has got, from 0 to 1. */
+  shares: readonly number[];
+  /** What a screen reader hears, from 0 to 100. */
+  percent: number;
+  label: string;
+}
+
+/** A bar in pieces, one for each chapter. */
+export function Steps({ shares, percent, label }: Props) {
+  return (
+    <div className="steps" role="progressbar" aria-label={label} aria-valuenow={percent}>
+      {shares.map((share, index) => (
+        <IonProgressBar key={index} aria-hidden="true" value={share} />
+      ))}
+    </div>
+  );
+}

@@ -1,0 +1,159 @@
+ion-list {
+  padding: 0 !important;
+  border-top: 1px solid var(--rule);
+  background: none !important;
+}
+
+ion-item.row {
+  --background: transparent;
+  --background-activated: var(--pen);
+  --background-activated-opacity: 0.12;
+  --background-focused: transparent;
+  --border-color: var(--rule);
+  --color: var(--ink);
+  --min-height: 56px;
+  --padding-start: 0;
+  --inner-padding-end: 0;
+  --inner-border-width: 0;
+  --ion-safe-area-left: 0px;
+  --ion-safe-area-right: 0px;
+  width: 100%;
+  font-size: 1em;
+}
+
+ion-item.row::part(native):focus-visible,
+.row-button:focus-visible {
+  outline: 3px solid var(--pen);
+  outline-offset: -3px;
+}
+
+.row > .icon,
+.row .ion-accordion-toggle-icon {
+  display: flex;
+  color: var(--pen);
+}
+
+.row > .icon:first-child {
+  margin-inline-end: 12px;
+}
+
+.row > .row-text + * {
+  margin-inline-start: 8px;
+}
+
+.row-text,
+.row-button {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 2px;
+  min-width: 0;
+}
+
+.row .row-text {
+  padding-block: 10px;
+}
+
+.row-text > .quiet {
+  align-self: flex-start;
+}
+
+.row-title {
+  font-weight: 600;
+}
+
+.row-button {
+  align-items: stretch;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  text-align: start;
+  cursor: pointer;
+}
+
+.row-button:active {
+  background: var(--pressed);
+}
+
+.rows {
+  padding: 0;
+  border-top: 1px solid var(--rule);
+  list-style: none;
+}
+
+.rows > * {
+  border-bottom: 1px solid var(--rule);
+}
+
+.rows > .padded {
+  padding-block: 12px;
+}
+
+ion-card.card,
+.fold.card {
+  margin: 0;
+  border: 1px solid var(--rule);
+  border-radius: var(--corner);
+  background: var(--sheet);
+  box-shadow: none;
+  color: var(--ink);
+  font-size: 1em;
+}
+
+ion-card.card {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding: 14px;
+  contain: none;
+  overflow: visible;
+}
+
+ion-card.card.lead {
+  border: 2px solid var(--pen);
+}
+
+.fold ion-accordion {
+  background: none;
+}
+
+.fold.line {
+  border-block: 1px solid var(--rule);
+}
+
+.fold.line + .fold.line {
+  border-top: 0;
+}
+
+.fold.line > * > .fold-content {
+  padding-bottom: 14px;
+}
+
+.fold.card > * > .row {
+  --padding-start: 14px;
+  --inner-padding-end: 14px;
+}
+
+.fold.card > * > .fold-content {
+  padding: 0 14px 4px;
+}
+
+.fold .accordion-expanded > .row > .ion-accordion-toggle-icon {
+  transform: rotate(180deg);
+}
+
+:is(.fold-content, .card) > ion-list:last-child > .row:last-child {
+  --border-color: transparent;
+}
+
+ion-progress-bar {
+  --background: var(--rule);
+  --progress-background: var(--pen);
+  height: 4px;
+}
+
+.steps {
+  display: flex;
+  gap: 4px;
+}

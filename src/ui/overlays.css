@@ -1,0 +1,57 @@
+ion-alert.app-alert {
+  --background: var(--sheet);
+  --max-width: min(92vw, 420px);
+  --width: 92vw;
+}
+
+ion-alert.app-alert .alert-title {
+  color: var(--ink);
+  font: 700 1.2rem/1.25 var(--serif);
+}
+
+ion-alert.app-alert .alert-message {
+  color: var(--ink);
+  font-size: 1rem;
+  white-space: pre-line;
+}
+
+ion-alert.app-alert .alert-button {
+  min-height: var(--target);
+  font-size: 1rem;
+  font-weight: 600;
+  text-transform: none;
+  white-space: normal;
+}
+
+ion-toast.app-toast {
+  --background: var(--ink);
+  --color: var(--paper);
+  --button-color: var(--paper);
+  font-size: 1rem;
+}
+
+ion-toast.app-toast::part(button) {
+  min-height: var(--target);
+  text-decoration: underline;
+  text-transform: none;
+}
+
+ion-modal.bottom-sheet {
+  --background: var(--paper);
+  --height: auto;
+  --max-width: var(--column);
+}
+
+.bottom-sheet-content {
+  max-height: 85vh;
+  overflow-y: auto;
+  padding: 16px var(--gutter) calc(20px + var(--ion-safe-area-bottom, 0px));
+}
+
+.bottom-sheet-content.stack {
+  gap: 12px;
+}
+
+.bottom-sheet-content > * {
+  flex-shrink: 0;
+}
