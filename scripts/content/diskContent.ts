@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import type { ContentFiles, Wording } from '../../src/interfaces/ports';
-import amounts from '../../src/storage/content/amounts.json';
+import amounts from '../../src/storage/content/amounts.json' with { type: 'json' };
 import { createContentLoader, type ContentLoader } from '../../src/storage/contentLoader';
 import { addTexts, createTranslator } from '../../src/utils/text/translator';
 

@@ -4,7 +4,7 @@ import type { LibraryFile } from '../interfaces/question';
 import type { FormTemplate, Needed, SectionFile, TemplateFile } from '../interfaces/template';
 import { assembleTemplate } from '../utils/form/assembleTemplate';
 import { expandBlocks, type BoxFile } from '../utils/papers/boxBlocks';
-import amounts from './content/amounts.json';
+import amounts from './content/amounts.json' with { type: 'json' };
 
 export type ContentLoader = ReturnType<typeof createContentLoader>;
 
