@@ -1,4 +1,4 @@
-import type { Source } from '../../src/interfaces/catalog';
+import type { Catalog, Source } from '../../src/interfaces/catalog';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { createContentLoader } from '../../src/storage/contentLoader';
 import { GERMAN } from '../../src/utils/text/translator';
@@ -40,7 +40,9 @@ export async function checkForm(files: ContentFiles, id: string): Promise<string
   for (const sourceId of [template.sourceId, template.onlineSourceId, ...outcomes.map((one) => one.sourceId)]) {
     if (sourceId && !sourceIds.includes(sourceId)) references.report(`no source ${sourceId}`);
   }
-  for (const formId of [template.renewsWith, template.informalLetter, ...outcomes.map((one) => one.templateId)]) {
+  const renewsWith = (await content.file<Catalog>('catalog')).forms.find((form) => form.id === id)?.renewsWith;
+  if (template.asksAwardEndIn) references.question(template.asksAwardEndIn, ROOT, 'asksAwardEndIn');
+  for (const formId of [renewsWith, template.informalLetter, ...outcomes.map((one) => one.templateId)]) {
     if (formId && !formIdsIn(files).includes(formId)) references.report(`no form ${formId}`);
   }
   return [...problems];

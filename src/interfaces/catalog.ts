@@ -6,7 +6,9 @@ const benefit = v.picklist(BENEFITS);
 export const catalogSchema = v.strictObject({
   version: v.string(),
   guideId: v.string(),
-  forms: v.array(v.strictObject({ id: v.string(), benefit, title: v.optional(v.string()) })),
+  forms: v.array(
+    v.strictObject({ id: v.string(), benefit, title: v.optional(v.string()), renewsWith: v.optional(v.string()) }),
+  ),
 });
 export type Catalog = v.InferOutput<typeof catalogSchema>;
 

@@ -43,6 +43,9 @@ export const draftSchema = v.object({
   currentEntryId: v.optional(v.string()),
   /** As of the last save, so that Home need not load every form. */
   progress: v.optional(v.number()),
+  applicantName: v.optional(v.string()),
+  /** It began with a review of what its household knows, so their answers are shown as hints. */
+  reviewed: v.optional(v.boolean()),
   /** The draft whose answers are shown as hints. */
   takenOverFrom: v.optional(v.string()),
   /** Applies for the time after the award of the draft that it took over from. */

@@ -71,7 +71,8 @@ export const templateFileSchema = v.strictObject({
   edition: v.optional(v.string()),
   checkedOn: v.optional(v.string()),
   onlineSourceId: v.optional(v.string()),
-  renewsWith: v.optional(v.string()),
+  /** The question that asks when the award to be renewed ends. */
+  asksAwardEndIn: v.optional(v.string()),
   informalLetter: v.optional(v.string()),
   outcomes: v.optional(
     v.array(

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TitleField } from '../components/drafts/TitleField';
 import { useNewDraft } from '../components/drafts/useNewDraft';
 import { FormFacts } from '../components/about/FormFacts';
@@ -5,7 +6,8 @@ import { MissingPage } from '../components/shell/MissingPage';
 import { paths, useNavigation, useRouteParam } from '../components/navigation';
 import { SourceButton } from '../components/links/SourceButton';
 import { SubPage } from '../components/shell/SubPage';
-import { TakeOverButton } from '../components/takeOver/TakeOverButton';
+import { ForWhom } from '../components/household/ForWhom';
+import { useHouseholdInView, useHouseholds } from '../components/household/useHouseholds';
 import { catalogEntry, formTitle, useTemplate } from '../components/state/useTemplate';
 import { useWording } from '../components/state/useWording';
 import { WithTerms } from '../components/language/WithTerms';
@@ -18,21 +20,34 @@ function FormDetail({ template }: { template: FormTemplate }) {
   const navigation = useNavigation();
   const name = formTitle(t, template.id);
   const { title, setTitle, start } = useNewDraft(template);
+  const [householdId, setHouseholdId] = useState(useHouseholdInView()?.id ?? '');
+  const isKnown = useHouseholds().some(
+    ({ id, drafts }) => id === householdId && drafts.some(({ progress }) => progress !== 0),
+  );
+  const startEmpty = () => void start([], { householdId: householdId || undefined });
 
   return (
     <SubPage
       title={name}
       actions={
-        <Button look="primary" onClick={() => void start()}>
-          {t('formPage.start')}
-        </Button>
+        <>
+          <Button look={isKnown ? 'secondary' : 'primary'} onClick={startEmpty}>
+            {t('formPage.start')}
+          </Button>
+          {isKnown && (
+            <Button look="primary" onClick={() => navigation.open(paths.review(template.id, householdId))}>
+              {t('household.useKnown')}
+            </Button>
+          )}
+        </>
       }
     >
       <p>
         <WithTerms text={t(`forms.${template.id}.purpose`, { defaultValue: '' })} />
       </p>
-      <TakeOverButton templateId={template.id} />
-      <TitleField title={title} onTitle={setTitle} onEnter={() => void start()} />
+      <ForWhom householdId={householdId} onPick={setHouseholdId} />
+      {isKnown && <p className="muted small">{t('household.twoWays')}</p>}
+      <TitleField title={title} onTitle={setTitle} onEnter={startEmpty} />
       {template.informalLetter && (
         <Notice title={t('formPage.letterTitle')}>
           <p>{t('formPage.letterText')}</p>

@@ -32,8 +32,6 @@ function onDemand(name: string, load: () => Promise<ComponentType>): ComponentTy
 
 const BackupPage = onDemand('backup', async () => (await import('./BackupPage')).BackupPage);
 
-const TakeOverPage = onDemand('takeOver', async () => (await import('./TakeOverPage')).TakeOverPage);
-
 const PAGES = {
   [paths.home]: HomePage,
   [paths.disclaimer]: DisclaimerPage,
@@ -44,8 +42,10 @@ const PAGES = {
   [paths.guide]: GuidePage,
   [paths.topic(':benefit')]: TopicPage,
   [paths.form(':templateId')]: FormPage,
-  [paths.pickSource(':templateId')]: TakeOverPage,
-  [paths.takeOver(':templateId', ':draftId')]: TakeOverPage,
+  [paths.review(':templateId', ':householdId')]: onDemand(
+    'review',
+    async () => (await import('./ReviewPage')).ReviewPage,
+  ),
   [paths.question(':draftId')]: QuestionPage,
   [paths.edit(':draftId')]: EditPage,
   [paths.overview(':draftId')]: OverviewPage,

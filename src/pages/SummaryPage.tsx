@@ -81,7 +81,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
           <p>{t('summary.whatNext')}</p>
         </Notice>
       )}
-      <DraftDates draft={draft} renewsWith={template.renewsWith} />
+      <DraftDates draft={draft} />
       <div className="stack tight">
         <Button icon={copyOutline} onClick={() => copy(selectCopyText(interview, german))}>
           {t('summary.copyAll')}

@@ -5,11 +5,10 @@ import { catalog, content } from './bundledContent';
 import { device } from './stores/device';
 import { createUserData } from './userData';
 
-export const userData = createUserData(
-{
- ...device,
- templates: () => Promise.all(catalog.forms.map(({ id }) => content.template(id))),
- defaults: {
+export const userData = createUserData({
+  ...device,
+  templates: () => Promise.all(catalog.forms.map(({ id }) => content.template(id))),
+  defaults: {
     disclaimerAcceptedAt: null,
     disclaimerVersion: 0,
     translateTarget: usualTarget(navigator.languages),
@@ -35,6 +34,8 @@ export async function deleteAllData(): Promise<void> {
   await userData.deleteAll();
   unsavedEdits.clear();
 }
+
+export const deleteHousehold = (id: string): Promise<void> => userData.deleteHousehold(id);
 
 export async function deleteDraft(id: string): Promise<void> {
   await userData.deleteDraft(id);

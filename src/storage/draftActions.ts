@@ -8,6 +8,7 @@ import { positionOf } from '../utils/form/scope';
 import { selectChanged, selectInterview, selectMissing, selectProgress } from '../utils/form/selectors';
 import { unknownAnswers } from '../utils/form/templateUpdate';
 import { today } from '../utils/text/format';
+import { applicantName } from '../utils/text/wording';
 import { StoreRefusal } from './errors';
 import type { UserData } from './userData';
 
@@ -43,6 +44,7 @@ export async function startDraft(
     createdAt: now,
     updatedAt: now,
     progress: selectProgress(interview),
+    applicantName: applicantName(interview),
     ...at(first && positionOf(first.steps[0])),
     ...extra,
     householdId: extra.householdId ?? id,
@@ -77,7 +79,13 @@ export function saveAnswers(
     const status = changed || progress < 100 ? 'draft' : draft.status;
     const updatedAt = changed ? new Date().toISOString() : draft.updatedAt;
     const position = move?.(interview);
-    const patch = { progress, status, updatedAt, ...(!keepPosition && at(position)) };
+    const patch = {
+      progress,
+      applicantName: applicantName(interview),
+      status,
+      updatedAt,
+      ...(!keepPosition && at(position)),
+    };
     return { answers, patch, onSaved: () => position && onMoved?.(position) };
   });
 }

@@ -3,6 +3,7 @@ import { allReminders } from '../utils/dates/due';
 import { onResume } from '../utils/device/lifecycle';
 import { replaceNotifications, type Notification } from '../utils/device/reminders';
 import { userData } from './appData';
+import { catalog } from './bundledContent';
 import { currentWording } from './texts';
 
 /** Why the phone does not hold the reminders that the drafts ask for. */
@@ -11,11 +12,13 @@ export const reminderProblem = createStore<'notAllowed' | 'failed' | undefined>(
 /** The text can be read on a locked screen, so it names no person, benefit or draft. */
 function wantedNotifications(): Notification[] {
   const { t } = currentWording.getState();
-  return allReminders(userData.state.getState().drafts, new Date()).map(({ at, weeks }) => ({
-    at,
-    title: t('app.name'),
-    body: t('dates.notification', { weeks }),
-  }));
+  return allReminders({ drafts: userData.state.getState().drafts, forms: catalog.forms }, new Date()).map(
+    ({ at, weeks }) => ({
+      at,
+      title: t('app.name'),
+      body: t('dates.notification', { weeks }),
+    }),
+  );
 }
 
 let queue = Promise.resolve();

@@ -9,7 +9,6 @@ import { selectCopyText } from '../../src/utils/form/summary';
 import { leafBoxes } from '../../src/utils/papers/fillBoxes';
 import { fillPapers } from '../../src/utils/papers/fillPapers';
 import { needed } from '../../src/utils/papers/neededPapers';
-import { visibleAnswers } from '../../src/utils/takeOver/visibleAnswers';
 import { TODAY } from '../support/households';
 import { stepsOf } from '../support/templates';
 
@@ -45,8 +44,7 @@ describe.each(forms)('$id', async ({ id }) => {
   const { template, german } = runs[0];
   const [papers, proofs] = await Promise.all([template.papers, content.proofs(template)]);
   const answeredSteps = ({ interview }) => stepsOf(interview).filter((step) => step.stored);
-  const changedRun = (run, changes) =>
-    evaluate(template, applyChanges(template, visibleAnswers(run.interview), changes, 'draft'), TODAY);
+  const changedRun = (run, changes) => evaluate(template, applyChanges(template, run.index, changes, 'draft'), TODAY);
 
   /** A household and a few of its answered questions. They are drawn by index to keep a failure's report short. */
   function forSomeSteps(isCandidate, check) {

@@ -5,8 +5,8 @@ import { acceptTemplateUpdate, markComplete, saveAnswers, startDraft } from '../
 import { evaluate } from '../../src/utils/form/evaluate';
 import { screenAfter, screenBefore, screenIndexOf } from '../../src/utils/form/navigation';
 import { positionOf } from '../../src/utils/form/scope';
-import { EVERYTHING, takenAnswers } from '../../src/utils/takeOver/choice';
-import { offerOf } from '../../src/utils/takeOver/offer';
+import { knownFacts } from '../../src/utils/household/knownFacts';
+import { reviewOf, takenAnswers } from '../../src/utils/household/review';
 import { TODAY } from '../support/households';
 import { changesOf, form, noteOf, othersIn, takenFrom, visibleKeys, withAnswers } from './model';
 
@@ -101,7 +101,10 @@ export const onADraft = {
     const { data, id, draft, version } = world;
     return start(world, takenFrom(draft.answers, version), async () => {
       const source = evaluate(form(version), await data.readAnswers(id), TODAY);
-      return takenAnswers(offerOf(source, form(version)), EVERYTHING);
+      return takenAnswers(
+        reviewOf(knownFacts([{ draft: { updatedAt: '' }, interview: source }]), form(version), TODAY),
+        { groups: {}, someoneJoined: false },
+      );
     });
   },
   markComplete: (world) =>

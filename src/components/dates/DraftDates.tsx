@@ -6,13 +6,15 @@ import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { isPhone } from '../../utils/device/platform';
 import { formatDate } from '../../utils/text/format';
+import { catalogEntry } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
 import { DateField } from './DateField';
 import { ReminderOption } from './ReminderOption';
 import { RenewButton } from './RenewButton';
 
 /** For a complete draft. One that is reopened later keeps showing the dates it has. */
-export function DraftDates({ draft, renewsWith }: { draft: FormDraft; renewsWith: string | undefined }) {
+export function DraftDates({ draft }: { draft: FormDraft }) {
+  const renewsWith = catalogEntry(draft.templateId)?.renewsWith;
   const { t } = useWording();
   const [isEditing, setIsEditing] = useState(false);
   const noted = (['handedInOn', 'awardEndsOn'] as const).filter((name) => draft[name]);

@@ -1,12 +1,11 @@
-import type { TemplateFile } from '../../interfaces/template';
 import { userData } from '../../storage/appData';
-import { content } from '../../storage/bundledContent';
+import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { dueDrafts, renewalOf, type EndingDraft } from '../../utils/dates/due';
 import { formatDate, today } from '../../utils/text/format';
 import { confirm, saved } from '../shell/dialogs';
-import { useLoaded } from '../state/useLoaded';
+import { useDraftsInView } from '../household/useHouseholds';
 import { catalogEntry } from '../state/useTemplate';
 import { useUserState } from '../state/useUserState';
 import { useWording } from '../state/useWording';
@@ -15,11 +14,8 @@ import { RenewButton } from './RenewButton';
 function DueNotice({ draft }: { draft: EndingDraft }) {
   const { t } = useWording();
   const { id, templateId, awardEndsOn } = draft;
-  const isBegun = useUserState(({ drafts }) => renewalOf(draft, drafts) !== undefined);
-  const form = useLoaded<Partial<TemplateFile>>(`form file ${templateId}`, async () =>
-    catalogEntry(templateId) ? content.file<TemplateFile>(`forms/${templateId}`) : {},
-  );
-  if (!form) return null;
+  const isBegun = useUserState(({ drafts }) => renewalOf(draft, { drafts, forms: catalog.forms }) !== undefined);
+  const renewsWith = catalogEntry(templateId)?.renewsWith;
 
   async function settle(): Promise<void> {
     const text = { title: t('dates.settleTitle'), message: t('dates.settleText'), ok: t('question.remove') };
@@ -27,13 +23,13 @@ function DueNotice({ draft }: { draft: EndingDraft }) {
   }
 
   const title = t(awardEndsOn < today() ? 'dates.ended' : 'dates.ends', { date: formatDate(awardEndsOn) });
-  const advice = isBegun ? 'renewalOpen' : form.renewsWith ? 'renewNow' : 'askOffice';
+  const advice = isBegun ? 'renewalOpen' : renewsWith ? 'renewNow' : 'askOffice';
   return (
     <Notice tone="warning" title={title}>
-      <bdi className="small">{draft.title}</bdi>
+      <bdi className="small">{[draft.applicantName, draft.title].filter(Boolean).join(' · ')}</bdi>
       <p>{t(`dates.${advice}`)}</p>
       <div className="cluster">
-        {form.renewsWith && <RenewButton draft={draft} renewsWith={form.renewsWith} />}
+        {renewsWith && <RenewButton draft={draft} renewsWith={renewsWith} />}
         <Button look="quiet" onClick={() => void settle()}>
           {t('dates.settle')}
         </Button>
@@ -43,6 +39,8 @@ function DueNotice({ draft }: { draft: EndingDraft }) {
 }
 
 export function DueNotices() {
-  const drafts = useUserState((state) => state.drafts);
-  return dueDrafts(drafts, today()).map((draft) => <DueNotice key={draft.id} draft={draft} />);
+  const drafts = useDraftsInView();
+  return dueDrafts({ drafts, forms: catalog.forms }, today()).map((draft) => (
+    <DueNotice key={draft.id} draft={draft} />
+  ));
 }

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
 import { reminderProblem, updateReminders } from '../../storage/reminders';
+import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
@@ -24,7 +25,7 @@ export function ReminderOption({ draft }: { draft: FormDraft }) {
   const { t } = useWording();
   const drafts = useUserState((state) => state.drafts);
   const problem = useStore(reminderProblem);
-  const [next] = remindersOf(draft, drafts, new Date());
+  const [next] = remindersOf(draft, { drafts, forms: catalog.forms }, new Date());
 
   async function choose(remind: boolean): Promise<void> {
     if (remind) await askPermission();

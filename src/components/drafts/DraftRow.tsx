@@ -3,6 +3,7 @@ import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
 import { content } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
+import { List } from '../../ui/List';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { evaluate } from '../../utils/form/evaluate';
@@ -34,26 +35,37 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: FormDraft }) 
   const openSummary = () => navigation.open(paths.summary(draft.id));
   const resumes = !isComplete && (draft.currentQuestionId !== null || !progress);
   return (
-    <li data-draft-id={draft.id}>
-      <Row
-        title={<bdi>{draft.title}</bdi>}
-        onClick={resumes ? () => navigation.open(paths.question(draft.id)) : openSummary}
-      >
-        <span className="muted small">{formTitle(t, draft.templateId)}</span>
-        <span className="cluster apart small">
-          <span className={isComplete ? 'done' : 'ink'}>
-            {progress !== undefined && t('common.percent', { percent: progress })}
-            {isComplete && ` · ${t('drafts.complete')}`}
+    <div data-draft-id={draft.id}>
+      <List>
+        {' '}
+        <Row
+          title={<bdi>{draft.title}</bdi>}
+          onClick={resumes ? () => navigation.open(paths.question(draft.id)) : openSummary}
+        >
+          <span className="muted small">
+            {formTitle(t, draft.templateId)}
+            {draft.applicantName && (
+              <>
+                {' '}
+                · <bdi>{draft.applicantName}</bdi>
+              </>
+            )}
           </span>
-          <span className="muted">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
-        </span>
-      </Row>
+          <span className="cluster apart small">
+            <span className={isComplete ? 'done' : 'ink'}>
+              {progress !== undefined && t('common.percent', { percent: progress })}
+              {isComplete && ` · ${t('drafts.complete')}`}
+            </span>
+            <span className="muted">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
+          </span>
+        </Row>
+      </List>
       <ProgressBar percent={progress ?? 0} label={t('question.progress')} />
       <DraftActions draft={draft}>
         <Button look="quiet" onClick={openSummary}>
           {t('summary.title')}
         </Button>
       </DraftActions>
-    </li>
+    </div>
   );
 });

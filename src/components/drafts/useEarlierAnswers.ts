@@ -1,22 +1,18 @@
 import { useEffect, useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import type { AnswerIndex } from '../../interfaces/interview';
-import { userData } from '../../storage/appData';
-import { content } from '../../storage/bundledContent';
-import { evaluate } from '../../utils/form/evaluate';
-import { visibleAnswers } from '../../utils/takeOver/visibleAnswers';
 import { today } from '../../utils/text/format';
 
-/** The answers of the draft that this one took over from, for as long as that draft exists. */
-export function useEarlierAnswers({ takenOverFrom }: FormDraft): AnswerIndex | undefined {
+/** What the household's other drafts know, for a draft that began with a review. A hint may fail to come. */
+export function useEarlierAnswers({ id, householdId, reviewed }: FormDraft): AnswerIndex | undefined {
   const [answers, setAnswers] = useState<AnswerIndex>();
   useEffect(() => {
-    const source = userData.state.getState().drafts.find(({ id }) => id === takenOverFrom);
-    if (!source) return;
-    Promise.all([content.template(source.templateId), userData.readAnswers(source.id)]).then(
-      ([template, stored]) => setAnswers(visibleAnswers(evaluate(template, stored, today()))),
-      () => undefined,
-    );
-  }, [takenOverFrom]);
+    if (!reviewed) return;
+    Promise.all([import('../../storage/knownFacts'), import('../../utils/household/factsFor')])
+      .then(async ([{ readKnownFacts }, { asAnswers }]) =>
+        asAnswers((await readKnownFacts(householdId, today(), id)).values()),
+      )
+      .then(setAnswers, () => undefined);
+  }, [id, householdId, reviewed]);
   return answers;
 }

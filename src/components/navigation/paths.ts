@@ -18,8 +18,7 @@ export const paths = {
   topic: (benefit: string) => `/info/${benefit}`,
   form: (templateId: string) => `/form/${templateId}`,
   letter: (templateId: string) => `/form/${templateId}/letter`,
-  pickSource: (templateId: string) => `/form/${templateId}/take-over`,
-  takeOver: (templateId: string, draftId: string) => `/form/${templateId}/take-over/${draftId}`,
+  review: (templateId: string, householdId: string) => `/form/${templateId}/review/${householdId}`,
   question: (draftId: string) => `/draft/${draftId}`,
   edit: (draftId: string, position?: Position) => `/draft/${draftId}/edit${query(position)}`,
   overview: (draftId: string) => `/draft/${draftId}/overview`,
@@ -27,4 +26,3 @@ export const paths = {
   backUpOne: (draftId: string) => `/draft/${draftId}/backup`,
   handIn: (draftId: string) => `/draft/${draftId}/hand-in`,
 };
-

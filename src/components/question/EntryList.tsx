@@ -8,7 +8,7 @@ import { joinValues, splitValues } from '../../utils/form/items';
 import { rangeOf } from '../../utils/form/limits';
 import { entryName, questionHelp, questionLabel } from '../../utils/text/wording';
 import { confirm } from '../shell/dialogs';
-import { EarlierEntries } from '../takeOver/EarlierEntries';
+import { EarlierEntries } from './EarlierEntries';
 import { useWording } from '../state/useWording';
 import { FormLabel } from './FormLabel';
 import { useScreen } from './ScreenContext';

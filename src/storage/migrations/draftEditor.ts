@@ -63,6 +63,9 @@ export function editDraft(before: DraftWithAnswers, migrations: readonly Migrati
       }
       if (draft.currentQuestionId === from) draft.currentQuestionId = to;
     },
+    nameApplicant(name) {
+      draft.applicantName = name || undefined;
+    },
     renameProofs(newKeys) {
       draft.tickedProofs &&= [...new Set(draft.tickedProofs.flatMap(newKeys))];
     },

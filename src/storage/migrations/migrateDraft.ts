@@ -1,4 +1,5 @@
 import type { DraftWithAnswers } from '../../interfaces/draft';
+import { nameApplicant } from '../content/migrations/applicant';
 import { migrateHome } from '../content/migrations/home';
 import { migrateMoney } from '../content/migrations/money';
 import { migratePeople } from '../content/migrations/people';
@@ -10,6 +11,6 @@ const MIGRATED_VERSION = 2;
 /** Puts the answers of a draft in format 1 under the facts of format 2. */
 export function migrateDraft(before: DraftWithAnswers): DraftWithAnswers {
   if (before.draft.templateVersion >= MIGRATED_VERSION) return before;
-  const { draft, answers } = editDraft(before, [migratePeople, migrateMoney, migrateHome]);
+  const { draft, answers } = editDraft(before, [migratePeople, migrateMoney, migrateHome, nameApplicant]);
   return { draft: { ...draft, templateVersion: MIGRATED_VERSION }, answers };
 }

@@ -2,12 +2,22 @@ import dayjs from 'dayjs';
 import { describe, expect, test } from 'vitest';
 import { allReminders, dueDrafts } from './due';
 
-const first = { id: 'first', awardEndsOn: '2027-04-30', remind: true };
-const renewal = { id: 'renewal', takenOverFrom: 'first', isRenewal: true };
+const first = {
+  id: 'first',
+  householdId: 'h',
+  templateId: 'a',
+  createdAt: '2026-05-01',
+  awardEndsOn: '2027-04-30',
+  remind: true,
+};
+const renewal = { id: 'renewal', householdId: 'h', templateId: 'b', createdAt: '2027-01-02' };
+const forms = [{ id: 'a', renewsWith: 'b' }];
 
-const due = (drafts, today = '2027-04-01') => dueDrafts(drafts, today).map(({ id }) => id);
+const due = (drafts, today = '2027-04-01') => dueDrafts({ drafts, forms }, today).map(({ id }) => id);
 const reminders = (drafts, now = '2027-01-05T12:00') =>
-  allReminders(drafts, new Date(now)).map(({ at, weeks }) => `${dayjs(at).format('YYYY-MM-DD HH:mm')} ${weeks}`);
+  allReminders({ drafts, forms }, new Date(now)).map(
+    ({ at, weeks }) => `${dayjs(at).format('YYYY-MM-DD HH:mm')} ${weeks}`,
+  );
 
 describe('a draft is due', () => {
   test('from six weeks before its award ends, and afterwards', () => {
@@ -25,7 +35,8 @@ describe('a draft is due', () => {
     expect(due([first, renewal])).toEqual(['first']);
     expect(due([first, handedIn, { ...renewal, id: 'second try' }])).toEqual([]);
     expect(due([first, { ...renewal, awardEndsOn: '2028-04-30' }])).toEqual([]);
-    expect(due([first, { ...handedIn, isRenewal: false }])).toEqual(['first']);
+    for (const other of [{ householdId: 'other' }, { templateId: 'c' }, { createdAt: '2025-01-01' }])
+      expect(due([first, { ...handedIn, ...other }])).toEqual(['first']);
   });
 
   test('until the user settles that very date', () => {

@@ -9,11 +9,14 @@ const isAt = (step: Step, position: Position) =>
 export const screenIndexOf = (interview: Interview, position: Position): number =>
   interview.screens.findIndex((screen) => screen.steps.some((step) => isAt(step, position)));
 
-const isSettled = (step: Step) =>
-  step.stored?.takenOver && !isMissing(step) && (step.value !== undefined || step.stored.value === '');
+/** An optional detail is not worth a screen, but a number that someone may have got since is. */
+function isSettled({ question, stored, value }: Step): boolean {
+  if (!stored) return !question.required && !question.waivers?.includes('notOwned');
+  return !!stored.takenOver && (value !== undefined || (!question.required && stored.value === ''));
+}
 
-/** All that it asks was reviewed when it was taken over from another draft, so Next and Back pass it by. */
-const isTakenOver = ({ steps }: Screen) => steps.every(isSettled) && steps.some((step) => step.value !== undefined);
+/** What it asks was confirmed in the review of known facts, so Next and Back pass it by. */
+const isTakenOver = ({ steps }: Screen) => steps.some((step) => step.stored?.takenOver) && steps.every(isSettled);
 
 /** The next screen to ask after an index; -1 finds the first. */
 export const screenAfter = ({ screens }: Interview, index: number): Screen | undefined =>

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 import type { GlossaryTerm } from '../../interfaces/catalog';
+import { searchable } from './searchable';
 
 const spellingsOf = ({ term, spellings = [] }: GlossaryTerm) => [term, ...spellings];
 
@@ -27,19 +28,10 @@ export function markTerms(terms: readonly GlossaryTerm[], text: string): { text:
   return [...pieces, { text: text.slice(end) }];
 }
 
-/** "Überweisung", "Ueberweisung" and "uberweisung" are the same search. */
-const fold = (text: string) =>
-  text
-    .toLowerCase()
-    .replace(/ß/g, 'ss')
-    .normalize('NFD')
-    .replace(/[\p{M}\p{Cf}\s-]/gu, '')
-    .replace(/([aou])e/g, '$1');
-
 /** Terms that match come first, then those whose explanation does. */
 export function searchTerms(terms: readonly GlossaryTerm[], query: string, explain: (term: GlossaryTerm) => string) {
   const sorted = [...terms].sort((a, b) => a.term.localeCompare(b.term, 'de'));
-  const has = (text: string) => fold(text).includes(fold(query));
+  const has = (text: string) => searchable(text).includes(searchable(query));
   return [
     ...new Set([
       ...sorted.filter((term) => spellingsOf(term).some(has)),

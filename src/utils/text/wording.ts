@@ -1,3 +1,4 @@
+import { APPLICANT } from '../../interfaces/condition';
 import type { Interview, Scope, Screen, Step } from '../../interfaces/interview';
 import type { Translate } from '../../interfaces/ports';
 import { NONE } from '../../interfaces/question';
@@ -41,6 +42,11 @@ export const sectionTitle = (t: Translate, section: Section): string =>
 export function givenName(entry: Scope): string {
   const steps = (entry.list?.entryName ?? []).map((questionId) => entry.steps.get(questionId));
   return steps.flatMap((step) => (step?.question.type === 'text' && step.value) || []).join(' ');
+}
+
+export function applicantName({ entries }: Interview): string | undefined {
+  const applicant = entries.get(APPLICANT);
+  return (applicant && givenName(applicant)) || undefined;
 }
 
 export function entryName(t: Translate, entry: Scope): string {

@@ -1,4 +1,4 @@
-.offered > div {
+.known > div {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
@@ -8,14 +8,19 @@
   border-bottom: 1px solid var(--rule);
 }
 
-.offered dd {
+.known dd {
   min-width: 0;
   margin-inline-start: auto;
   text-align: end;
 }
 
-.offered.left-out dd {
-  color: var(--pencil);
-  font-weight: 400;
-  text-decoration: line-through;
+.known-names {
+  display: block;
+  font-weight: 600;
+}
+
+.review-replies {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 9.5rem), 1fr));
+  gap: 8px;
 }

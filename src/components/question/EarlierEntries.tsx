@@ -3,7 +3,7 @@ import type { Step } from '../../interfaces/interview';
 import { questionsById, splitValues } from '../../utils/form/items';
 import { answerText } from '../../utils/text/answerText';
 import { questionLabel } from '../../utils/text/wording';
-import { useScreen } from '../question/ScreenContext';
+import { useScreen } from './ScreenContext';
 import { useWording } from '../state/useWording';
 
 /** The earlier entries of a list that is asked again, such as jobs. They are a hint only, and never filled in. */

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import type { FormDraft } from '../../interfaces/draft';
+import { Button } from '../../ui/Button';
+import { useWording } from '../state/useWording';
+import { DraftRow } from './DraftRow';
+
+const SHOWN_AT_FIRST = 4;
+
+export function DraftRows({ drafts }: { drafts: FormDraft[] }) {
+  const { t } = useWording();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? drafts : drafts.slice(0, SHOWN_AT_FIRST);
+  return (
+    <>
+      {shown.map((draft) => (
+        <DraftRow key={draft.id} draft={draft} />
+      ))}
+      {shown.length < drafts.length && (
+        <Button look="quiet" onClick={() => setShowsAll(true)}>
+          {t('drafts.showAll', { number: drafts.length })}
+        </Button>
+      )}
+    </>
+  );
+}

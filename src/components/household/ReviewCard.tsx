@@ -1,0 +1,49 @@
+import { useId } from 'react';
+import { APPLICANT } from '../../interfaces/condition';
+import { Option } from '../../ui/Option';
+import type { GroupReply, ReviewGroup } from '../../utils/household/review';
+import { formatDay } from '../../utils/text/format';
+import { scopeName, sectionTitle } from '../../utils/text/wording';
+import { useWording } from '../state/useWording';
+import { KnownLines } from './KnownLines';
+
+interface Props {
+  group: ReviewGroup;
+  reply: GroupReply | undefined;
+  /** The user has tried to go on without answering this. */
+  isOwed: boolean;
+  withNames: boolean;
+  onReply: (reply: GroupReply) => void;
+}
+
+export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) {
+  const { t } = useWording();
+  const id = useId();
+  const { key, personId, section, facts, asOf } = group;
+  const scope = facts[0]?.source.step.scope;
+  const canLeave = personId !== undefined && personId !== APPLICANT;
+  const replies: GroupReply[] = canLeave ? ['same', 'changed', 'movedOut'] : ['same', 'changed'];
+  return (
+    <section className="stack tight" data-group={key} data-open={reply ? undefined : ''}>
+      <div className="cluster apart">
+        <h2 id={id}>
+          <bdi>{section ? sectionTitle(t, section) : scope && scopeName(t, scope)}</bdi>
+        </h2>
+        {asOf && <span className="muted small">{t('review.asOf', { date: formatDay(asOf) })}</span>}
+      </div>
+      {reply !== 'movedOut' && <KnownLines facts={facts} withNames={withNames && !personId} />}
+      {isOwed && (
+        <p className="alarm" role="alert">
+          {t('review.owed')}
+        </p>
+      )}
+      <div className="review-replies" role="radiogroup" aria-labelledby={id}>
+        {replies.map((one) => (
+          <Option key={one} group={id} value={one} checked={reply === one} onCheck={() => onReply(one)}>
+            {t(`review.${one}`)}
+          </Option>
+        ))}
+      </div>
+    </section>
+  );
+}

@@ -1,0 +1,74 @@
+import { APPLICANT } from '../../interfaces/condition';
+import type { EvaluatedDraft, KnownFact, KnownFacts } from '../../interfaces/household';
+import type { Screen, Step } from '../../interfaces/interview';
+import { joinValues, splitValues } from '../form/items';
+import { keyOf } from '../form/scope';
+import { applicantName } from '../text/wording';
+import { haveSameApplicant, identityOf } from './samePerson';
+
+/** When an optional question was seen and left empty. A number that someone lacked may have arrived since. */
+function leftEmptyAt({ question, stored }: Step, screen: Screen, { draft }: EvaluatedDraft): string | undefined {
+  if (question.required || question.waivers?.includes('notOwned') || stored?.value || stored?.waiver) return undefined;
+  const neighbour = screen.steps.find((step) => step.stored)?.stored;
+  return (stored ?? neighbour)?.updatedAt ?? (draft.status === 'complete' ? draft.createdAt : undefined);
+}
+
+/** `idOf` gives the id under which the household knows an entry. A waiver is no fact. */
+function factsIn(evaluated: EvaluatedDraft, idOf: (entryId: string) => string): KnownFact[] {
+  const { interview } = evaluated;
+  return interview.screens.flatMap((screen) =>
+    screen.steps.flatMap((step): KnownFact | [] => {
+      const { question, scope, stored, value = '' } = step;
+      const at = value ? stored?.updatedAt : leftEmptyAt(step, screen, evaluated);
+      if (!at || question.lasts === 'never') return [];
+      const holdsIds = question.type === 'list' || question.optionsFrom;
+      const isListed = scope.list && scope.entryId !== APPLICANT;
+      const holder = scope.parent?.entryId;
+      return {
+        questionId: question.id,
+        entryId: scope.entryId && idOf(scope.entryId),
+        owner: scope.list && isListed ? { questionId: scope.list.id, entryId: holder && idOf(holder) } : undefined,
+        value: holdsIds ? value.split(',').map(idOf).join(',') : value,
+        shownOptions: question.type === 'multi' ? step.options?.map(idOf) : undefined,
+        at,
+        source: { interview, step },
+      };
+    }),
+  );
+}
+
+/** Each option counts as it was last shown, whichever form showed it. */
+function withEarlierTicks(fact: KnownFact, earlier: KnownFact | undefined): KnownFact {
+  const { shownOptions } = fact;
+  if (!shownOptions || !earlier?.shownOptions) return fact;
+  const kept = splitValues(earlier.value).filter((option) => !shownOptions.includes(option));
+  return {
+    ...fact,
+    value: joinValues([...splitValues(fact.value), ...kept]),
+    shownOptions: [...new Set([...shownOptions, ...earlier.shownOptions])],
+  };
+}
+
+/** What a household's drafts know between them. Of equally recent answers, that of the later draft counts. */
+export function knownFacts(drafts: readonly EvaluatedDraft[]): KnownFacts {
+  const latestFirst = [...drafts].reverse().sort((a, b) => b.draft.updatedAt.localeCompare(a.draft.updatedAt));
+  const named = latestFirst.find(({ interview }) => applicantName(interview));
+  const ids = new Map<string, string>();
+  const facts = latestFirst
+    .filter(({ interview }) => !named || haveSameApplicant(interview, named.interview))
+    .flatMap((evaluated) =>
+      factsIn(evaluated, (entryId) => {
+        const entry = evaluated.interview.entries.get(entryId);
+        const identity = entry && entryId !== APPLICANT && identityOf(entry);
+        if (!identity) return entryId;
+        if (!ids.has(identity)) ids.set(identity, entryId);
+        return ids.get(identity) ?? entryId;
+      }).reverse(),
+    );
+
+  const known = new Map<string, KnownFact>();
+  for (const fact of facts.reverse().sort((a, b) => a.at.localeCompare(b.at))) {
+    known.set(keyOf(fact), withEarlierTicks(fact, known.get(keyOf(fact))));
+  }
+  return known;
+}

@@ -1,0 +1,98 @@
+import { APPLICANT } from '../../interfaces/condition';
+import type { Change } from '../../interfaces/draft';
+import type { KnownFact, KnownFacts } from '../../interfaces/household';
+import type { FormTemplate, Section } from '../../interfaces/template';
+import { applyChanges, listAnswers } from '../form/answers';
+import { flattenQuestions, joinValues, questionsById, splitValues } from '../form/items';
+import { factsFor } from './factsFor';
+
+/** What is confirmed in one go: a person's names and numbers, or the other answers of one section. */
+export interface ReviewGroup {
+  key: string;
+  personId?: string;
+  section?: Section;
+  facts: KnownFact[];
+  /** The oldest of its amounts and declarations. A group that has any must be answered in so many words. */
+  asOf?: string;
+}
+
+/** What a household knows of a form, laid out to be confirmed. */
+export interface Review {
+  target: FormTemplate;
+  /** The list of those who live together. */
+  people: KnownFact | undefined;
+  groups: ReviewGroup[];
+}
+
+export type GroupReply = 'same' | 'changed' | 'movedOut';
+
+export interface ReviewReplies {
+  groups: Readonly<Record<string, GroupReply>>;
+  someoneJoined: boolean;
+}
+
+export function reviewOf(known: KnownFacts, target: FormTemplate, today: string): Review {
+  const questions = questionsById(target);
+  const facts = factsFor(known, target, today);
+  const people = facts.find(({ questionId }) => questions.get(questionId)?.includesApplicant);
+  const personIds = [APPLICANT, ...splitValues(people?.value)];
+  const groups = new Map<string, ReviewGroup>(personIds.map((key) => [key, { key, personId: key, facts: [] }]));
+
+  const unplaced = new Set(facts.filter((fact) => fact !== people));
+  for (const section of target.sections) {
+    const ids = flattenQuestions(section.questions).map(({ id }) => id);
+    const own = [...unplaced].filter(({ questionId }) => ids.includes(questionId));
+    for (const fact of own.sort((a, b) => ids.indexOf(a.questionId) - ids.indexOf(b.questionId))) {
+      unplaced.delete(fact);
+      const lasts = questions.get(fact.questionId)?.lasts === 'always';
+      const key = lasts && fact.entryId && personIds.includes(fact.entryId) ? fact.entryId : `section:${section.id}`;
+      const group = groups.get(key) ?? { key, section, facts: [] };
+      groups.set(key, group);
+      group.facts.push(fact);
+      if (!lasts && fact.value && (!group.asOf || fact.at < group.asOf)) group.asOf = fact.at;
+    }
+  }
+  return { target, people, groups: [...groups.values()].filter((group) => group.facts.some(({ value }) => value)) };
+}
+
+/** Names and numbers count as the same unless the user says otherwise. Amounts and declarations never do. */
+export const replyTo = (group: ReviewGroup, replies: ReviewReplies): GroupReply | undefined =>
+  replies.groups[group.key] ?? (group.asOf ? undefined : 'same');
+
+/**
+ * The answers that the new draft starts with. Those confirmed as the same are marked, so that their screens are
+ * passed by. Where something has changed, the answers are filled in and asked, except amounts, which start empty.
+ */
+export function takenAnswers({ target, people, groups }: Review, replies: ReviewReplies): Change[] {
+  const said = (reply: GroupReply) => groups.filter((group) => replyTo(group, replies) === reply);
+  const gone = said('movedOut').flatMap(({ personId }) => personId ?? []);
+  const changedPeople = said('changed').flatMap(({ personId }) => personId ?? []);
+  // Who comes or goes can change what is true of the applicant, such as the marital status.
+  const peopleChanged = replies.someoneJoined || gone.length > 0;
+  const questionOf = ({ questionId }: KnownFact) => questionsById(target).get(questionId);
+  const change = ({ questionId, entryId, value, shownOptions }: KnownFact, takenOver: boolean): Change => ({
+    questionId,
+    entryId,
+    reply: value || takenOver ? { value, shownOptions, takenOver } : undefined,
+  });
+
+  const changes = groups.flatMap((group) => {
+    const reply = replyTo(group, replies);
+    if (!reply) return [];
+    const isSame = reply === 'same' && !(peopleChanged && group.personId === APPLICANT);
+    return group.facts
+      .filter((fact) => reply === 'same' || questionOf(fact)?.type !== 'currency')
+      .map((fact) => change(fact, isSame && !questionOf(fact)?.partial && !changedPeople.includes(fact.entryId ?? '')));
+  });
+  if (!people) return changes;
+
+  // Taking people off the list, as a user would, also takes what was only theirs.
+  const remaining = joinValues(splitValues(people.value).filter((id) => !gone.includes(id)));
+  const all = applyChanges(target, new Map(), [change(people, !peopleChanged), ...changes], '');
+  const left = applyChanges(target, all, [change({ ...people, value: remaining }, !peopleChanged)], '');
+  return listAnswers(left).map(({ questionId, entryId, value, shownOptions, takenOver }) => ({
+    questionId,
+    entryId,
+    reply: { value, shownOptions, takenOver },
+  }));
+}
