@@ -1,117 +1,135 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { button, field, heading, householdDraft, next, openApp, question, startForm, stored } from './support/app';
+import { button, field, heading, householdDraft, openApp, question, startForm, stored } from './support/app';
 import { answerAsHousehold } from './support/driver';
 
 const FAMILY = 'couple-two-children';
-const jobcenterDraft = () => householdDraft(FAMILY, 'jobcenter-first', { id: 'first', status: 'complete' });
-const tick = (page, name) => page.getByRole('checkbox', { name });
-const newAnswers = async (page) => stored(page, `answers:${(await stored(page, 'drafts')).at(-1).id}`);
+const jobcenterDraft = (fields = {}) =>
+  householdDraft(FAMILY, 'jobcenter-first', {
+    id: 'first',
+    householdId: 'yildiz',
+    applicantName: 'Şule Yıldız',
+    status: 'complete',
+    createdAt: '2026-02-01T09:00:00.000Z',
+    ...fields,
+  });
+const widowDraft = (id = 'widow', applicantName = 'Irmgard Böhm') =>
+  householdDraft('widow', 'grundsicherung', { id, householdId: id, applicantName });
+const newDraft = async (page) => (await stored(page, 'drafts')).at(-1);
+const newAnswers = async (page) => stored(page, `answers:${(await newDraft(page)).id}`);
+const reply = (group, name) => group.getByRole('radio', { name }).check();
+const group = (page, key) => page.locator(`[data-group="${key}"]`);
 
-async function confirmTakeOver(page) {
-  await button(page, 'Take over and begin').click();
+async function confirmReview(page) {
+  const open = page.locator('[data-open]');
+  while ((await open.count()) > 0) await reply(group(page, await open.first().getAttribute('data-group')), 'The same');
+  await button(page, 'Confirm and begin').dblclick();
   await expect(page.locator('[data-screen]')).toBeVisible();
 }
 
 async function reviewRenewal(page, source) {
   await openApp(page, { drafts: [source], path: '/draft/first/summary' });
   await button(page, 'Renew').click();
-  await expect(heading(page)).toHaveText('Take over answers');
+  await expect(heading(page)).toHaveText('Is this still right?');
 }
 
-test('nothing is offered without a draft', async ({ page }) => {
+test('without a draft nothing is offered, and the word household is not met', async ({ page }) => {
   await openApp(page, { path: '/form/kindergeld' });
-  await expect(button(page, 'Take over answers')).toHaveCount(0);
+  await expect(button(page, 'Use my answers')).toHaveCount(0);
+  await expect(page.getByLabel('Who is the application for?')).toHaveCount(0);
 });
 
-test('Start takes nothing from another draft', async ({ page }) => {
+test('Start takes nothing from another draft, and stays in the household', async ({ page }) => {
   await openApp(page, { drafts: [await jobcenterDraft()] });
   await startForm(page, 'kindergeld');
   await expect(field(page, 'firstName')).toHaveValue('');
   expect((await newAnswers(page)) ?? []).toEqual([]);
+  expect(await newDraft(page)).toMatchObject({ householdId: 'yildiz' });
 });
 
-test('Kindergeld is picked, reviewed and finished in at most 20 screens, and the source stays', async ({ page }) => {
+test('an application for someone else begins a second household', async ({ page }) => {
+  await openApp(page, { drafts: [await jobcenterDraft()], path: '/form/kindergeld' });
+  await page.getByLabel('Who is the application for?').selectOption({ label: 'For someone else' });
+  await expect(button(page, 'Use my answers')).toHaveCount(0);
+  await button(page, 'Start').click();
+  await expect(field(page, 'firstName')).toHaveValue('');
+  expect((await newDraft(page)).householdId).not.toBe('yildiz');
+});
+
+test('Kindergeld is reviewed and finished in at most 10 screens, and the first draft stays', async ({ page }) => {
   const source = await jobcenterDraft();
-  await openApp(page, { drafts: [await householdDraft('widow', 'grundsicherung'), source], path: '/form/kindergeld' });
-  await button(page, 'Take over answers').click();
-  await button(page, /Draft first/).click();
-  await expect(page.locator('[data-group="mia"]')).toContainText('11.04.2017');
+  await openApp(page, { drafts: [await widowDraft(), source], path: '/form/kindergeld' });
+  await page.getByLabel('Who is the application for?').selectOption({ label: 'Şule Yıldız' });
+  await button(page, 'Use my answers').click();
+  await expect(group(page, 'mia')).toContainText('11.04.2017');
   await expect(page.getByText('DE94 1001 0010 0730 2145 69')).toBeVisible();
-  await expect(page.getByText('685,00')).toHaveCount(0);
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   expect(await stored(page, 'drafts')).toHaveLength(2);
 
-  await button(page, 'Take over and begin').dblclick();
-  await expect(field(page, 'firstName')).toHaveValue('Şule');
-  expect(await answerAsHousehold(page, FAMILY, 'kindergeld')).toBeLessThanOrEqual(20);
+  await confirmReview(page);
+  expect(1 + (await answerAsHousehold(page, FAMILY, 'kindergeld'))).toBeLessThanOrEqual(10);
   await button(page, 'Mark complete').click();
-  await expect(page.getByText('100 % · Complete')).toBeVisible();
-
-  expect(await stored(page, 'drafts')).toMatchObject([{}, source.draft, { templateId: 'kindergeld' }]);
+  await expect.poll(async () => (await newDraft(page)).status).toBe('complete');
+  expect(await stored(page, 'drafts')).toMatchObject([{}, source.draft, { householdId: 'yildiz' }]);
   expect(await stored(page, 'answers:first')).toEqual(source.answers);
 });
 
-test('Renew asks for amounts again, with hints, and a skipped answer is edited from the Summary', async ({ page }) => {
-  const source = await jobcenterDraft();
-  await reviewRenewal(page, source);
-  await confirmTakeOver(page);
-  await field(page, 'grantPeriodEnd').fill('12.2027');
-  await next(page);
-  await question(page, 'housing').locator('input[value="rent"]').check();
-  await next(page);
-  await question(page, 'rentKind').getByRole('radio').first().check();
-  await expect(field(page, 'baseRent')).toHaveValue('');
-  await expect(question(page, 'baseRent')).toContainText('Your earlier answer: 685,00 €');
-  expect(await answerAsHousehold(page, FAMILY, 'jobcenter-renewal')).toBeLessThanOrEqual(28);
+test('amounts are shown with their date, and a changed one is asked with a hint', async ({ page }) => {
+  await reviewRenewal(page, await jobcenterDraft({ awardEndsOn: '2027-01-31' }));
+  const home = page.locator('[data-group]', { hasText: '685,00' });
+  await expect(home).toContainText('As of 05.01.2027');
+  await button(page, 'Confirm and begin').click();
+  await expect(home.getByRole('alert')).toBeVisible();
+  expect(await stored(page, 'drafts')).toHaveLength(1);
 
-  await page.locator('[data-answer="/street"] .row').click();
-  await field(page, 'street').fill('Weserstraße');
-  await next(page);
-  await expect(page.locator('[data-answer="/street"]')).toContainText('Weserstraße');
-  expect(await stored(page, 'answers:first')).toEqual(source.answers);
-
-  await button(page, 'Mark complete').click();
-  await button(page, 'Renew').click();
-  await expect(heading(page)).toHaveText('Take over answers');
-  await expect(page.getByText('Weserstraße')).toBeVisible();
+  await reply(home, 'Something changed');
+  await confirmReview(page);
+  const answers = await newAnswers(page);
+  expect(answers).toContainEqual(expect.objectContaining({ questionId: 'grantPeriodEnd', value: '2027-01' }));
+  expect(JSON.stringify(answers)).not.toContain('685.00');
+  const hints = [];
+  const onScreen = async () => hints.push(...(await question(page, 'baseRent').allInnerTexts()));
+  await answerAsHousehold(page, FAMILY, 'jobcenter-renewal', { onScreen });
+  expect(hints.join()).toContain('685,00 €');
 });
 
-test('a BG number that the family did not have is asked at the renewal', async ({ page }) => {
-  const source = await jobcenterDraft();
-  Object.assign(
-    source.answers.find(({ questionId }) => questionId === 'bgNumber'),
-    { value: '', waiver: 'notOwned' },
-  );
-  await reviewRenewal(page, source);
-  await confirmTakeOver(page);
-  await expect(field(page, 'bgNumber')).toHaveValue('');
-  await expect(question(page, 'bgNumber').getByRole('checkbox')).not.toBeChecked();
-});
-
-test('a person and an address that are left out do not reach the new draft', async ({ page }) => {
+test('who moved out leaves the new draft, and a child of whom something changed stays', async ({ page }) => {
   await reviewRenewal(page, await jobcenterDraft());
-  await tick(page, 'Emre Yıldız').uncheck();
-  await page.locator('[data-group="section:contact"]').getByRole('checkbox').uncheck();
-  await expect(page.getByText('The people have changed')).toBeVisible();
-  await confirmTakeOver(page);
-  await expect(field(page, 'firstName')).toHaveValue('Şule');
+  await reply(group(page, 'emre'), 'Moved out');
+  await reply(group(page, 'mia'), 'Something changed');
+  await confirmReview(page);
   const taken = JSON.stringify(await newAnswers(page));
   expect(taken).toContain('Mia');
-  expect(taken).not.toMatch(/emre|Sonnenallee/i);
+  expect(taken).not.toMatch(/emre/i);
 });
 
-test('a list that is asked again shows its earlier entries as a hint', async ({ page }) => {
-  const source = await householdDraft(FAMILY, 'jobcenter-renewal', { id: 'first', status: 'complete' });
-  await reviewRenewal(page, source);
-  await confirmTakeOver(page);
-  const hints = [];
-  const onScreen = async () => hints.push(...(await question(page, 'renewalJobs').allInnerTexts()));
-  await answerAsHousehold(page, FAMILY, 'jobcenter-renewal', { onScreen });
-  expect(hints.join()).toMatch(/Your earlier answer:[^]*Bäckerei Morgenrot[^]*520,00 €/);
+test('a renewal that was begun empty ends the notice once it is handed in', async ({ page }) => {
+  const first = await jobcenterDraft({ awardEndsOn: '2027-01-31' });
+  const renewal = await householdDraft(FAMILY, 'jobcenter-renewal', {
+    householdId: 'yildiz',
+    handedInOn: '2027-01-04',
+  });
+  await openApp(page, { drafts: [first, renewal] });
+  await expect(page.locator('[data-draft-id]')).toHaveCount(2);
+  await expect(page.getByText('The award ends on')).toHaveCount(0);
 });
 
-test('a source that is gone is explained', async ({ page }) => {
-  await openApp(page, { path: '/form/kindergeld/take-over/gone' });
+test('an adviser with 30 households finds one, sees nothing of the others, and deletes it', async ({ page }) => {
+  const others = await Promise.all(Array.from({ length: 29 }, (_, n) => widowDraft(`w${n}`, `Klientin ${n}`)));
+  await openApp(page, { drafts: [await jobcenterDraft(), ...others] });
+  await expect(page.locator('[data-household-id]')).toHaveCount(30);
+  await page.getByRole('searchbox').fill('sule yildiz');
+  await page.locator('[data-household-id]').click();
+  await expect(page.locator('[data-draft-id]')).toHaveCount(1);
+  await expect(page.getByText(/Klientin|Draft w/)).toHaveCount(0);
+
+  await button(page, 'Delete household').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.locator('[data-household-id]')).toHaveCount(29);
+  expect(await stored(page, 'answers:first')).toBeNull();
+});
+
+test('a household that is gone is explained', async ({ page }) => {
+  await openApp(page, { path: '/form/kindergeld/review/gone' });
   await expect(heading(page)).toHaveText('Not found');
 });

@@ -45,12 +45,17 @@ export function readHousehold(id: string): Household {
   return own.like ? (merge({ answers: readHousehold(own.like).answers }, own) as Household) : own;
 }
 
-function replyOf(household: Household, { question, scope }: Step): Reply | undefined {
+function replyOf(household: Household, { question, scope, options }: Step): Reply | undefined {
   const given = household.answers?.[scope.entryId ?? '']?.[question.id];
   if (household.onPaper && question.waivers?.includes('onPaper') && (given || question.required)) {
     return { value: '', waiver: 'onPaper' };
   }
-  return typeof given === 'object' ? { value: '', waiver: given.waiver } : given ? { value: given } : undefined;
+  const shownOptions = question.type === 'multi' ? [...(options ?? [])] : undefined;
+  return typeof given === 'object'
+    ? { value: '', waiver: given.waiver }
+    : given
+      ? { value: given, shownOptions }
+      : undefined;
 }
 
 /** Goes from Start to Summary as the app does, answering each screen from the household's file. */
