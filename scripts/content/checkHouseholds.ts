@@ -16,10 +16,14 @@ const householdsApplyingFor = (formId: string): string[] =>
   householdIds().filter((id) => readHousehold(id).applications?.[formId]);
 
 function wrongBoxes(run: HouseholdRun, key: string, expected: Record<string, string>): string[] {
-  const copy = run.filled.find((one) => one.key === key);
-  if (!copy) return [`boxes are expected on ${key}, which is not needed`];
-  const names = new Set(leafBoxes(copy.paper.boxes).map(({ item, caption }) => `${item} ${caption}`));
-  const values = boxValues(copy);
+  const [copyKey, edition] = key.split('@');
+  const copy = run.filled.find((one) => one.key === copyKey);
+  const boxes = edition ? copy?.boxesIn[edition] : copy?.boxes;
+  if (!copy || !boxes) return [`boxes are expected on ${key}, which is not needed`];
+  const names = new Set(
+    leafBoxes(copy.paper.boxes, edition ?? copy.paper.edition).map(({ item, caption }) => `${item} ${caption}`),
+  );
+  const values = boxValues({ ...copy, boxes });
   return Object.entries(expected).flatMap(([name, value]) => {
     if (!names.has(name.replace(/ #\d+$/, ''))) return `${key} has no box "${name}"`;
     return (values[name] ?? '') === value ? [] : `${key} "${name}" is "${values[name] ?? ''}", expected "${value}"`;
@@ -66,7 +70,7 @@ export async function unreached(formId: string, runs: HouseholdRun[]): Promise<s
   const all = [
     ...[...questionsById(template).keys()].map((id) => `question ${id}`),
     ...template.papers.flatMap((paper) =>
-      leafBoxes(paper.boxes).map(({ item, caption }) => `box ${paper.id} ${item} ${caption}`),
+      leafBoxes(paper.boxes, paper.edition).map(({ item, caption }) => `box ${paper.id} ${item} ${caption}`),
     ),
   ];
   return all.filter((name) => !reached.has(name)).map((name) => `${formId}: unreached ${name}`);

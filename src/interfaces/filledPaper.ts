@@ -29,6 +29,8 @@ export interface FilledPaper {
   forName?: string;
   copyNumber: number;
   boxes: FilledBox[];
+  /** By edition: the boxes for a blank of an edition that asks differently from the current one. */
+  boxesIn: Record<string, FilledBox[]>;
 }
 
 export interface NeededProof {

@@ -14,7 +14,8 @@ export type ValueRule =
   | { each: ListRef; where?: Condition[]; value: ValueRule; with?: string }
   | { count: ListRef; where?: Condition[] }
   | { sum: string[]; over?: ListRef; where?: Condition[] }
-  | { copyNumber: true };
+  | { copyNumber: true }
+  | { byHand: true };
 
 const where = v.optional(conditionsSchema);
 const separator = v.optional(v.string());
@@ -33,6 +34,7 @@ const valueRuleSchema: v.GenericSchema<ValueRule> = v.lazy(() =>
     v.strictObject({ count: listRefSchema, where }),
     v.strictObject({ sum: v.array(v.string()), over: v.optional(listRefSchema), where }),
     v.strictObject({ copyNumber: v.literal(true) }),
+    v.strictObject({ byHand: v.literal(true) }),
   ]),
 );
 
@@ -41,7 +43,8 @@ const perRowSchema = v.union([v.string(), v.array(v.nullable(v.string()))]);
 export type PerRow = v.InferOutput<typeof perRowSchema>;
 
 const field = v.optional(perRowSchema);
-const box = { item: v.string(), caption: v.string(), showIf: where };
+const edition = v.optional(v.string());
+const box = { item: v.string(), caption: v.string(), showIf: where, edition };
 
 const textBoxSchema = v.strictObject({
   ...box,
@@ -74,6 +77,8 @@ export type TickBox = v.InferOutput<typeof tickBoxSchema>;
 /** Boxes that share a condition, are read for another person, or form a table with `capacity` printed rows. */
 export interface BoxGroup {
   showIf?: Condition[];
+  /** Only this edition of the paper has them. */
+  edition?: string;
   for?: string;
   rows?: ListRef;
   where?: Condition[];
@@ -91,6 +96,7 @@ export const boxesSchema: v.GenericSchema<Box[]> = v.array(
     if (has('ticks')) return tickBoxSchema;
     return v.strictObject({
       showIf: where,
+      edition,
       for: v.optional(v.string()),
       rows: v.optional(listRefSchema),
       where,
@@ -100,14 +106,7 @@ export const boxesSchema: v.GenericSchema<Box[]> = v.array(
   }),
 );
 
-const blankReasonSchema = v.picklist([
-  'signature',
-  'signatureDate',
-  'officeUse',
-  'pairingUncertain',
-  'button',
-  'notInCurrentEdition',
-]);
+const blankReasonSchema = v.picklist(['signature', 'signatureDate', 'officeUse', 'pairingUncertain', 'button']);
 
 export const paperFileSchema = v.strictObject({
   ...repeatEntries,

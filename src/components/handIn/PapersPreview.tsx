@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { FilledPaper } from '../../interfaces/filledPaper';
+import type { Paper } from '../../interfaces/paper';
 import type { PrintResult } from '../../interfaces/printing';
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
@@ -22,6 +23,10 @@ export function PapersPreview({ papers, result: { answerSheet, forms, forPrintin
   // The separate files have the same pages as the one for printing.
   const shown = output === 'answerSheet' ? answerSheet : (forPrinting ?? answerSheet);
   const unfilled = distinctPapers(papers.filter(({ key }) => !forms.some(({ paperKey }) => paperKey === key)));
+  const notice = (key: string, named: Paper[]) =>
+    named.length > 0 && (
+      <Notice tone="warning">{t(`preview.${key}`, { papers: named.map(({ title }) => title).join('; ') })}</Notice>
+    );
 
   return (
     <PdfPreview
@@ -31,10 +36,13 @@ export function PapersPreview({ papers, result: { answerSheet, forms, forPrintin
       onBack={onBack}
     >
       <p>{t('preview.check')}</p>
-      {unfilled.length > 0 && (
-        <Notice tone="warning">
-          {t('preview.sheetOnly', { papers: unfilled.map(({ title }) => title).join('; ') })}
-        </Notice>
+      {notice(
+        'sheetOnly',
+        unfilled.filter(({ boxes }) => boxes.length > 0),
+      )}
+      {notice(
+        'notAsked',
+        unfilled.filter(({ boxes }) => boxes.length === 0),
       )}
       <BoxNotes papers={papers} notes={notes} />
       {forPrinting && (

@@ -47,7 +47,9 @@ export function factJudge(condition: FactCondition): Judge {
     if (!step) return NO_FOR_NOW;
     if (step.value !== undefined) {
       if (matches(step, step.value, scope, interview)) return YES;
-      return step.undecidedOptions?.some((option) => matches(step, option, scope, interview)) ? NO_FOR_NOW : NO;
+      // An option that may yet be offered can be ticked as well, but leaves a single choice as it is.
+      const mayGain = step.question.type === 'multi' ? step.undecidedOptions : undefined;
+      return mayGain?.some((option) => matches(step, option, scope, interview)) ? NO_FOR_NOW : NO;
     }
     if (asksIfGiven && !step.question.required) return NO;
     const preset = defaultOf(step.question);

@@ -15,6 +15,7 @@ export interface Reading {
   interview: Interview;
   german: Wording;
   copyNumber: number;
+  edition: string;
   /** Every required question is answered, so what is still undecided rests on an optional one. */
   isFinished: boolean;
   gaps: Set<NonNullable<FilledBox['gap']>>;
@@ -98,6 +99,10 @@ export function boxValue(reading: Reading, scope: Scope, rule: ValueRule): strin
   if (typeof rule === 'string') return answer(reading, scope, rule);
   if ('literal' in rule) return rule.literal;
   if ('copyNumber' in rule) return String(reading.copyNumber);
+  if ('byHand' in rule) {
+    reading.gaps.add('onPaper');
+    return '';
+  }
   if ('join' in rule) return joinParts(reading, scope, rule.join, rule.with ?? ', ');
   if ('map' in rule) {
     const value = storedValue(reading, scope, rule.questionId);

@@ -6,6 +6,8 @@ import { isOpen, judge } from '../form/conditions';
 import { isCertain, YES_FOR_NOW } from '../form/verdict';
 import { entriesOf, entryFor } from '../form/scope';
 import { boxValue, decide, isPickedByHand, type Reading } from './boxValue';
+import { isInEdition } from './editions';
+import { pointToSurplus } from './surplus';
 
 interface Row {
   index: number;
@@ -14,8 +16,11 @@ interface Row {
 
 type Content = Pick<FilledBox, 'value' | 'writes'>;
 
-export const leafBoxes = (boxes: Box[]): Exclude<Box, BoxGroup>[] =>
-  boxes.flatMap((box) => ('boxes' in box ? leafBoxes(box.boxes) : [box]));
+/** Of one edition, or of all. */
+export const leafBoxes = (boxes: Box[], edition?: string): Exclude<Box, BoxGroup>[] =>
+  boxes
+    .filter((box) => edition === undefined || isInEdition(box, edition))
+    .flatMap((box) => ('boxes' in box ? leafBoxes(box.boxes, edition) : [box]));
 
 function inRow(names: PerRow | undefined, row: Row | undefined): string | undefined {
   if (row?.surplus) return undefined;
@@ -65,8 +70,8 @@ function fillTicks(reading: Reading, scope: Scope, box: TickBox, row: Row | unde
 }
 
 /** Boxes that stay empty and are listed, because it is not known whether they apply or whom they are about. */
-const leftOpen = (boxes: Box[], gap: FilledBox['gap'], row: Row | undefined): FilledBox[] =>
-  leafBoxes(boxes).map(({ item, caption }) => ({
+const leftOpen = ({ edition }: Reading, boxes: Box[], gap: FilledBox['gap'], row: Row | undefined): FilledBox[] =>
+  leafBoxes(boxes, edition).map(({ item, caption }) => ({
     item,
     caption,
     row: row && row.index + 1,
@@ -84,19 +89,20 @@ function applies({ interview, isFinished }: Reading, scope: Scope, conditions?: 
 function fillTable(reading: Reading, scope: Scope, lists: ListRef, { where, capacity, boxes }: BoxGroup): FilledBox[] {
   const { entries, complete } = entriesOf(reading.interview, scope, lists);
   const decisions = entries.map((entry) => applies(reading, entry, where));
-  const rows = entries
+  const filled = entries
     .filter((_, index) => decisions[index])
     .flatMap((entry, index) => fillBoxes(reading, entry, boxes, { index, surplus: index >= (capacity ?? Infinity) }));
+  const rows = pointToSurplus(filled, reading.german.t('answers.moreOnOverflow'));
   const mayGrow = decisions.includes(undefined) || !(complete || reading.isFinished);
-  return mayGrow ? [...rows, ...leftOpen(boxes, 'missing', undefined)] : rows;
+  return mayGrow ? [...rows, ...leftOpen(reading, boxes, 'missing', undefined)] : rows;
 }
 
 function fillGroup(reading: Reading, scope: Scope, group: BoxGroup, row: Row | undefined): FilledBox[] {
   if (group.for !== undefined) {
     const entry = entryFor(reading.interview, scope, group.for);
     if (entry) return fillGroup(reading, entry, { ...group, for: undefined }, row);
-    if (isPickedByHand(scope, group.for)) return leftOpen(group.boxes, 'onPaper', row);
-    return isOpen(scope, group.for) && !reading.isFinished ? leftOpen(group.boxes, 'missing', row) : [];
+    if (isPickedByHand(scope, group.for)) return leftOpen(reading, group.boxes, 'onPaper', row);
+    return isOpen(scope, group.for) && !reading.isFinished ? leftOpen(reading, group.boxes, 'missing', row) : [];
   }
   return group.rows ? fillTable(reading, scope, group.rows, group) : fillBoxes(reading, scope, group.boxes, row);
 }
@@ -108,8 +114,9 @@ function gapOf({ gaps, isFinished }: Reading): FilledBox['gap'] {
 
 export function fillBoxes(reading: Reading, scope: Scope, boxes: Box[], row?: Row): FilledBox[] {
   return boxes.flatMap((box): FilledBox | FilledBox[] => {
+    if (!isInEdition(box, reading.edition)) return [];
     const isShown = applies(reading, scope, box.showIf);
-    if (!isShown) return isShown === undefined ? leftOpen([box], 'missing', row) : [];
+    if (!isShown) return isShown === undefined ? leftOpen(reading, [box], 'missing', row) : [];
     if ('boxes' in box) return fillGroup(reading, scope, box, row);
     const own: Reading = { ...reading, gaps: new Set() };
     const content =

@@ -11,7 +11,11 @@ const template = templateOf([
   ask('accounts', 'list', { questions: [ask('balance', 'currency')] }),
 ]);
 const fill = (box, values, form = template) =>
-  fillPapers(interviewOf(form, values), [{ id: 'P', boxes: [{ item: '1', caption: 'c', ...box }] }], german)[0].boxes;
+  fillPapers(
+    interviewOf(form, values),
+    [{ id: 'P', edition: 'now', boxes: [{ item: '1', caption: 'c', ...box }] }],
+    german,
+  )[0].boxes;
 
 test.each([
   [{ gate: 'yes', followUp: 'yes' }, 'Ja', ['0']],
@@ -48,16 +52,17 @@ test('a value is spread over its cells, and left for the hand if it is too long 
   expect(fill(box, { taxId: { value: '', waiver: 'onPaper' } })[0]).toMatchObject({ value: '', gap: 'onPaper' });
 });
 
-test('rows beyond the printed ones are kept as surplus', () => {
+test('rows beyond the printed ones are kept as surplus, and the last printed one points to them', () => {
   const table = {
     rows: 'accounts',
     capacity: 1,
     boxes: [{ item: '2', caption: 'c', text: 'balance', field: ['first'] }],
   };
   expect(fill(table, { accounts: 'a,b', 'a/balance': '1.00', 'b/balance': '2.00' })).toMatchObject([
-    { row: 1, writes: [{ field: 'first', text: '1,00' }] },
+    { row: 1, value: '1,00', writes: [{ field: 'first', text: '1,00 (weitere: siehe Beiblatt)' }] },
     { row: 2, value: '2,00', surplus: true, writes: [] },
   ]);
+  expect(fill(table, { accounts: 'a', 'a/balance': '1.00' })[0].writes).toEqual([{ field: 'first', text: '1,00' }]);
 });
 
 test('a total is exact, and stays empty while a part is missing', () => {
@@ -89,4 +94,28 @@ test('what is asked for each entry behind an unanswered question is not taken fo
   const box = { yesNo: [{ some: 'accounts', where: when('joint') }], field: 'radio' };
   expect(fill(box, { accounts: 'a' }, own)[0]).toMatchObject({ value: '', gap: 'missing' });
   expect(fill(box, { accounts: 'a', gate: 'no' }, own)[0].value).toBe('Nein');
+});
+
+test('a choice that was made stands while a missing answer may yet offer another option', () => {
+  const own = templateOf([
+    ask('iban', 'text'),
+    ask('kind', 'choice', {
+      options: ['payout', 'other'],
+      optionRules: { payout: { showIf: [{ questionId: 'iban', filled: true }] } },
+    }),
+    ask('number', 'text', { showIf: when('kind', 'other') }),
+  ]);
+  const box = { text: { when: when('kind', 'payout'), then: 'iban', else: 'number' } };
+  expect(fill(box, { kind: 'other', number: '4711' }, own)[0]).toMatchObject({ value: '4711', gap: undefined });
+});
+
+test('each edition gets the shared boxes and its own', () => {
+  const boxes = [
+    { item: '1', caption: 'shared', yesNo: when('gate') },
+    { item: '2', caption: 'now', edition: 'new', yesNo: when('gate') },
+    { edition: 'old', boxes: [{ item: '2', caption: 'then', text: { byHand: true } }] },
+  ];
+  const [copy] = fillPapers(interviewOf(template, { gate: 'no' }), [{ id: 'P', edition: 'new', boxes }], german);
+  expect(copy.boxes.map(({ caption }) => caption)).toEqual(['shared', 'now']);
+  expect(copy.boxesIn).toMatchObject({ old: [{ caption: 'shared' }, { caption: 'then', value: '', gap: 'onPaper' }] });
 });

@@ -4,6 +4,7 @@ import type { Paper } from '../../interfaces/paper';
 import type { Wording } from '../../interfaces/ports';
 import { missingSteps } from '../form/progress';
 import { givenName } from '../text/wording';
+import { otherEditions } from './editions';
 import { fillBoxes } from './fillBoxes';
 import { needed } from './neededPapers';
 
@@ -13,8 +14,11 @@ export function fillPapers(interview: Interview, papers: readonly Paper[], germa
   return papers.flatMap((paper) =>
     needed(interview, [paper]).map(({ key, scope }, index) => {
       const copyNumber = index + 1;
-      const boxes = fillBoxes({ interview, german, copyNumber, isFinished, gaps: new Set() }, scope, paper.boxes);
-      return { key, paper, scope, forName: givenName(scope) || undefined, copyNumber, boxes };
+      const fill = (edition: string) =>
+        fillBoxes({ interview, german, copyNumber, edition, isFinished, gaps: new Set() }, scope, paper.boxes);
+      const boxes = fill(paper.edition);
+      const boxesIn = Object.fromEntries(otherEditions(paper).map((edition) => [edition, fill(edition)]));
+      return { key, paper, scope, forName: givenName(scope) || undefined, copyNumber, boxes, boxesIn };
     }),
   );
 }

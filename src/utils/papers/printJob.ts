@@ -11,6 +11,12 @@ export function printPaper(german: Translate, { key, paper, scope, boxes }: Fill
   return { key, id: paper.id, title: paper.title, forName: scopeName(german, scope), whereToSign, boxes };
 }
 
+/** The boxes of the edition that will be filled. */
+function boxesForBlank({ paper, boxes, boxesIn }: FilledPaper, blanks: PrintJob['blanks']): FilledPaper['boxes'] {
+  const edition = blanks.find(({ record }) => record.id === paper.id)?.blank.edition;
+  return boxesIn[edition ?? paper.edition] ?? boxes;
+}
+
 interface Application {
   interview: Interview;
   title: string;
@@ -26,7 +32,7 @@ export function printJob(german: Translate, application: Application, blanks: Pr
     title,
     applicantName: applicant && givenName(applicant),
     date: formatDate(interview.today),
-    papers: papers.map((paper) => printPaper(german, paper)),
+    papers: papers.map((copy) => printPaper(german, { ...copy, boxes: boxesForBlank(copy, blanks) })),
     proofs: proofs.map(({ key, id, scope }) => ({
       text: german(`proofs.${id}`),
       forName: scopeName(german, scope),

@@ -1,4 +1,5 @@
 import { content, wordingFor } from '../../../scripts/content/diskContent';
+import { selectDoubts } from '../../../src/utils/form/doubts';
 import { stepKey } from '../../../src/utils/form/scope';
 import { fillPapers } from '../../../src/utils/papers/fillPapers';
 import { valueText } from '../../../src/utils/text/answerText';
@@ -15,7 +16,10 @@ function quieten(household, step, fact) {
   const tick = step.question.type === 'multi' && fact.split('=')[1];
   const value = tick || step.value;
   function without(current, steps) {
-    const quiet = amend(current, steps.map((one) => [one, denial(one)]));
+    const quiet = amend(
+      current,
+      steps.map((one) => [one, denial(one)]),
+    );
     if (sameStep(quiet, step)?.value === value) return quiet;
     if (steps.length < 2) return current;
     const half = steps.length >> 1;
@@ -25,14 +29,22 @@ function quieten(household, step, fact) {
 }
 
 const printed = (filled) =>
-  filled.map(({ key, boxes }) => [key, ...boxes.flatMap(({ item, caption, value }) => (value ? `${item}${caption}${value}` : []))]).join();
+  filled
+    .map(({ key, boxes }) => [
+      key,
+      ...boxes.flatMap(({ item, caption, value }) => (value ? `${item}${caption}${value}` : [])),
+    ])
+    .join();
 
 /**
  * Sends random households through a form. Gives each statement that changes no paper of this form when it is taken
  * back, and each that every box asking for it answers with Nein, with whom it was about and a seed that shows it.
  */
 export async function lostStatements(template, seeds, steering = [], ownPapers) {
-  const [papers, german] = await Promise.all([ownPapers ?? content.papers(template), wordingFor('de', template.library)]);
+  const [papers, german] = await Promise.all([
+    ownPapers ?? content.papers(template),
+    wordingFor('de', template.library),
+  ]);
   const fill = ({ interview }) => fillPapers(interview, papers, german);
   const changesPapers = (household, step, instead, before = printed(fill(household))) =>
     instead.some((value) => printed(fill(amend(household, [[step, value]]))) !== before);
@@ -50,6 +62,8 @@ export async function lostStatements(template, seeds, steering = [], ownPapers) 
   const denied = new Map();
   for (const seed of seeds) {
     const household = randomHousehold(template, seed);
+    // A household that the app refuses to complete hands nothing in.
+    if (selectDoubts(household.interview).some(({ blocks }) => blocks)) continue;
     const filled = fill(household);
     const text = printed(filled);
     for (const step of stepsOf(household.interview)) {
@@ -66,7 +80,8 @@ export async function lostStatements(template, seeds, steering = [], ownPapers) 
         // A free value has to arrive every time. A choice is tried until it has once changed a paper.
         const known = verdicts.get(key) ?? { fact, role, seed, tries: 0, isLost: !isFree };
         if (known.tries === 3 || known.isLost === Boolean(isFree)) continue;
-        const reaches = changesPapers(household, step, instead, text) || (!isFree && reachesAlone(household, step, fact));
+        const reaches =
+          changesPapers(household, step, instead, text) || (!isFree && reachesAlone(household, step, fact));
         verdicts.set(key, { ...known, seed, tries: known.tries + 1, isLost: !reaches });
       }
     }
