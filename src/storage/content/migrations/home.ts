@@ -1,7 +1,12 @@
 import type { Migration } from '../../../interfaces/migration';
-
-const RENAMED: Record<string, string> = {};
+import { migrateHealth } from './home/health';
+import { migrateHistory } from './home/history';
+import { migrateHousing } from './home/housing';
+import { RENAMED } from './home/renamed';
 
 export const migrateHome: Migration = (draft) => {
   for (const [from, to] of Object.entries(RENAMED)) draft.rename(from, to);
+  migrateHealth(draft);
+  migrateHistory(draft);
+  migrateHousing(draft);
 };
