@@ -7,7 +7,14 @@ export const catalogSchema = v.strictObject({
   version: v.string(),
   guideId: v.string(),
   forms: v.array(
-    v.strictObject({ id: v.string(), benefit, title: v.optional(v.string()), renewsWith: v.optional(v.string()) }),
+    v.strictObject({
+      id: v.string(),
+      benefit,
+      title: v.optional(v.string()),
+renewsWith: v.optional(v.string()),
+      /** What to have at hand; each is the text `atHand.<id>`. */
+      atHand: v.optional(v.array(v.string())),
+    }),
   ),
 });
 export type Catalog = v.InferOutput<typeof catalogSchema>;

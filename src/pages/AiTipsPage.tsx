@@ -6,7 +6,9 @@ import { usePacks, useWording } from '../components/state/useWording';
 import { textsBelow } from '../storage/texts';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
+import { List } from '../ui/List';
 import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 
 export function AiTipsPage() {
   const { t, language } = useWording();
@@ -20,16 +22,16 @@ export function AiTipsPage() {
         <strong>{t('aiTips.warning')}</strong>
       </Notice>
       <Block title={t('aiTipsPage.examples')}>
-        <ul className="rows">
+        <List>
           {prompts.map((prompt) => (
-            <li key={prompt} className="padded">
+            <Row key={prompt}>
               <p>{prompt}</p>
               <Button look="quiet" icon={copyOutline} onClick={() => copy(prompt)}>
                 {t('common.copy')}
               </Button>
-            </li>
+            </Row>
           ))}
-        </ul>
+        </List>
       </Block>
       <p>{t('aiTips.check')}</p>
       <Notice>{t('app.noAdvice')}</Notice>

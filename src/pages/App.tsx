@@ -20,7 +20,7 @@ export function App({ failure }: { failure?: 'read' | 'newer' }) {
 
   return (
     <Shell>
-      <ErrorBoundary fallback={<FailurePage kind="render" />}>
+      <ErrorBoundary fallback={(retry) => <FailurePage kind="render" onRetry={retry} />}>
         {failure ? <FailurePage kind={failure} /> : <Routes />}
       </ErrorBoundary>
     </Shell>

@@ -7,7 +7,7 @@ export function DisclaimerPage() {
   const { t } = useWording();
   return (
     <SubPage title={t('disclaimer.title')} parent={paths.settings}>
-      <Disclaimer />
+      <Disclaimer open />
     </SubPage>
   );
 }

@@ -6,7 +6,21 @@ import type { Change } from '../interfaces/draft';
 import type { Move, Position } from '../interfaces/interview';
 import { userData } from '../storage/appData';
 import { saveAnswers } from '../storage/draftActions';
+import { StartAt } from '../ui/stack/pageContext';
 import { editScreenAfter, editScreenBefore } from '../utils/form/navigation';
+
+/** The field of an answer. A question that is put once for everyone has only one. */
+const controlOf = (position: Position | undefined) => (page: HTMLElement) => {
+  const fields = [...page.querySelectorAll<HTMLElement>('[data-question-id]')].filter(
+    ({ dataset }) => dataset.questionId === position?.questionId,
+  );
+  const field = fields.find(({ dataset }) => dataset.forEntry === position?.entryId) ?? fields[0];
+  // The first field stands right under the heading, which a screen reader should say first.
+  if (field === page.querySelector('[data-question-id]') && !field.querySelector('input.input, textarea')) return null;
+  return (
+    field?.querySelector<HTMLElement>('input:checked') ?? field?.querySelector<HTMLElement>('input, select, textarea')
+  );
+};
 
 function Editing(opened: OpenedDraft) {
   const { draft, template } = opened;
@@ -24,15 +38,17 @@ function Editing(opened: OpenedDraft) {
     saveAnswers(userData, draft.id, template, changes, move, { keepPosition: true, onMoved });
   const toSummary = () => navigation.back(paths.summary(draft.id));
   return (
-    <DraftQuestions
-      opened={opened}
-      wanted={position}
-      save={save}
-      forward={(interview, index) => editScreenAfter(interview, index, before, visited)}
-      backward={(interview, index) => editScreenBefore(interview, index, visited)}
-      onFinish={toSummary}
-      onBackOut={toSummary}
-    />
+    <StartAt value={position === tapped ? controlOf(tapped) : undefined}>
+      <DraftQuestions
+        opened={opened}
+        wanted={position}
+        save={save}
+        forward={(interview, index) => editScreenAfter(interview, index, before, visited)}
+        backward={(interview, index) => editScreenBefore(interview, index, visited)}
+        onFinish={toSummary}
+        onBackOut={toSummary}
+      />
+    </StartAt>
   );
 }
 

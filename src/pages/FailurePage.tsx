@@ -1,27 +1,30 @@
-import { paths } from '../components/navigation';
-import { useHardwareBack } from '../ui/stack/useHardwareBack';
+import type { ReactNode } from 'react';
 import { useWording } from '../components/state/useWording';
 import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';
+import { useHardwareBack } from '../ui/stack/useHardwareBack';
 import { leaveApp } from '../utils/device/lifecycle';
 
-/** Both ways on load the app afresh, since a browser never retries a script that it failed to fetch. */
-export function FailurePage({ kind }: { kind: 'render' | 'read' | 'newer' }) {
+interface Props {
+  kind: 'render' | 'load' | 'outdated' | 'read' | 'newer';
+  onRetry?: () => void;
+  onHome?: () => void;
+  alarm?: ReactNode;
+}
+
+export function FailurePage({ kind, onRetry = () => location.reload(), onHome, alarm }: Props) {
   const { t } = useWording();
-  const goHome = () => location.assign(paths.home);
-  useHardwareBack(kind === 'render' ? goHome : leaveApp);
+  useHardwareBack(onHome ?? leaveApp);
   const actions = (
-    <>
-      {kind === 'render' && <Button onClick={goHome}>{t('common.home')}</Button>}
-      <Button look="primary" onClick={() => location.reload()}>
-        {t('common.retry')}
-      </Button>
-    </>
+    <Button look="primary" onClick={onRetry}>
+      {t(kind === 'outdated' ? 'failure.reload' : 'common.retry')}
+    </Button>
   );
   return (
-    <Page actions={actions}>
+    <Page actions={actions} alarm={alarm}>
       <h1 tabIndex={-1}>{t(`failure.${kind}Title`)}</h1>
       <p>{t(`failure.${kind}Text`)}</p>
+      {onHome && <Button onClick={onHome}>{t('common.home')}</Button>}
     </Page>
   );
 }

@@ -4,12 +4,12 @@ import { useNewDraft } from '../components/drafts/useNewDraft';
 import { FormFacts } from '../components/about/FormFacts';
 import { MissingPage } from '../components/shell/MissingPage';
 import { paths, useNavigation, useRouteParam } from '../components/navigation';
-import { SourceButton } from '../components/links/SourceButton';
+import { FormOrigin } from '../components/about/FormOrigin';
 import { SubPage } from '../components/shell/SubPage';
 import { ForWhom } from '../components/household/ForWhom';
 import { useHouseholdInView, useHouseholds } from '../components/household/useHouseholds';
 import { catalogEntry, formTitle, useTemplate } from '../components/state/useTemplate';
-import { useWording } from '../components/state/useWording';
+import { usePacks, useWording } from '../components/state/useWording';
 import { WithTerms } from '../components/language/WithTerms';
 import type { FormTemplate } from '../interfaces/template';
 import { Button } from '../ui/Button';
@@ -45,9 +45,9 @@ function FormDetail({ template }: { template: FormTemplate }) {
       <p>
         <WithTerms text={t(`forms.${template.id}.purpose`, { defaultValue: '' })} />
       </p>
-      <ForWhom householdId={householdId} onPick={setHouseholdId} />
-      {isKnown && <p className="muted small">{t('household.twoWays')}</p>}
-      <TitleField title={title} onTitle={setTitle} onEnter={startEmpty} />
+<ForWhom householdId={householdId} onPick={setHouseholdId} />
+{isKnown && <p className="muted small">{t('household.twoWays')}</p>}
+<FormFacts template={template} />
       {template.informalLetter && (
         <Notice title={t('formPage.letterTitle')}>
           <p>{t('formPage.letterText')}</p>
@@ -56,15 +56,16 @@ function FormDetail({ template }: { template: FormTemplate }) {
           </Button>
         </Notice>
       )}
-      <FormFacts template={template} />
-      <SourceButton sourceId={template.sourceId} />
+      <TitleField title={title} onTitle={setTitle} onEnter={startEmpty} />
+      <FormOrigin template={template} />
     </SubPage>
   );
 }
 
 function LoadedForm({ id }: { id: string }) {
   const template = useTemplate(id);
-  return template && <FormDetail key={id} template={template} />;
+  const hasTexts = usePacks('info');
+  return template && hasTexts && <FormDetail key={id} template={template} />;
 }
 
 export function FormPage() {

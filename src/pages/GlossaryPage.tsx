@@ -3,10 +3,11 @@ import { SubPage } from '../components/shell/SubPage';
 import { usePacks, useWording } from '../components/state/useWording';
 import type { GlossaryTerm } from '../interfaces/catalog';
 import { glossary } from '../storage/bundledContent';
-import { Field } from '../ui/Field';
 import { German } from '../ui/German';
+import { List } from '../ui/List';
 import { Notice } from '../ui/Notice';
-import { TextInput } from '../ui/TextInput';
+import { Row } from '../ui/Row';
+import { Searchbar } from '../ui/Searchbar';
 import { searchTerms } from '../utils/text/glossary';
 
 export function GlossaryPage() {
@@ -18,28 +19,19 @@ export function GlossaryPage() {
   const found = searchTerms(glossary, query, explain);
   return (
     <SubPage title={t('glossaryPage.title')}>
-      <Field
-        label={t('glossaryPage.search')}
-        notes={
-          <p className="muted" role="status">
-            {found.length === 0 && t('glossaryPage.nothing')}
-          </p>
-        }
-      >
-        {(control) => (
-          <TextInput {...control} value={query} onText={setQuery} inputMode="search" enterKeyHint="search" />
-        )}
-      </Field>
-      <dl className="rows">
-        {found.map((term) => (
-          <div key={term.id} className="padded">
-            <dt className="ink">
-              <German>{term.term}</German>
-            </dt>
-            <dd>{explain(term)}</dd>
-          </div>
-        ))}
-      </dl>
+      <Searchbar label={t('glossaryPage.search')} value={query} onText={setQuery} />
+      <p className={found.length === 0 ? 'muted' : 'unseen'} role="status">
+        {found.length === 0 && t('glossaryPage.nothing')}
+      </p>
+      {found.length > 0 && (
+        <List>
+          {found.map((term) => (
+            <Row key={term.id} title={<German className="ink">{term.term}</German>}>
+              {explain(term)}
+            </Row>
+          ))}
+        </List>
+      )}
       <Notice>{t('app.noAdvice')}</Notice>
     </SubPage>
   );

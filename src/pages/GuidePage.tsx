@@ -1,4 +1,5 @@
 import { openOutline } from 'ionicons/icons';
+import { Fragment } from 'react';
 import { openLink } from '../components/links/leaveTheApp';
 import { paths, useNavigation } from '../components/navigation';
 import { UnsavedInterview } from '../components/question/UnsavedInterview';
@@ -10,11 +11,11 @@ import type { AnswerIndex, Interview } from '../interfaces/interview';
 import { catalog, sourceById, sources } from '../storage/bundledContent';
 import { Block } from '../ui/Block';
 import { German } from '../ui/German';
+import { List } from '../ui/List';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { useKept } from '../ui/stack/pageContext';
 import { outcomesOf } from '../utils/form/outcomes';
-
 
 interface Props {
   interview: Interview;
@@ -27,12 +28,12 @@ function Outcomes({ interview, onBack, onOpenForm }: Props) {
   return (
     <SubPage title={t('guidePage.result')} onBack={onBack}>
       <p>{t('guidePage.caveat')}</p>
-      <ul className="rows">
+      <List>
         {outcomesOf(interview).map(({ id, templateId, sourceId }) => {
           const source = sourceById(sourceId);
           const why = <span>{t(`outcomes.${id}`)}</span>;
           return (
-            <li key={id}>
+            <Fragment key={id}>
               {templateId && (
                 <Row
                   data-template-id={templateId}
@@ -51,10 +52,10 @@ function Outcomes({ interview, onBack, onOpenForm }: Props) {
                   {why}
                 </Row>
               )}
-            </li>
+            </Fragment>
           );
         })}
-      </ul>
+      </List>
       <Block title={t('sourcesPage.freeAdvice')}>
         <SourceList sources={sources.filter((source) => source.freeAdvice)} />
       </Block>

@@ -1,24 +1,20 @@
-import {
-  bookOutline,
-  chatbubblesOutline,
-  compassOutline,
-  informationCircleOutline,
-  libraryOutline,
-  settingsOutline,
-} from 'ionicons/icons';
-import { DamageNotice } from '../components/shell/DamageNotice';
+import { bookOutline, chatbubblesOutline, compassOutline, libraryOutline, settingsOutline } from 'ionicons/icons';
 import { DueNotices } from '../components/dates/DueNotices';
 import { DraftList } from '../components/drafts/DraftList';
+import { BenefitForms } from '../components/home/BenefitForms';
+import { NextStep } from '../components/home/NextStep';
 import { paths, useNavigation } from '../components/navigation';
-import { useHardwareBack } from '../ui/stack/useHardwareBack';
-import { formTitle } from '../components/state/useTemplate';
+import { DamageNotice } from '../components/shell/DamageNotice';
+import { UpdateNotice } from '../components/shell/UpdateNotice';
+import { useUserState } from '../components/state/useUserState';
 import { useWording } from '../components/state/useWording';
 import { BENEFITS } from '../interfaces/template';
-import { catalog } from '../storage/bundledContent';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
+import { List } from '../ui/List';
 import { Page } from '../ui/Page';
 import { Row } from '../ui/Row';
+import { useHardwareBack } from '../ui/stack/useHardwareBack';
 import { leaveApp } from '../utils/device/lifecycle';
 
 const HELP = [
@@ -27,9 +23,11 @@ const HELP = [
   { title: 'aiTipsPage.title', icon: chatbubblesOutline, path: paths.aiTips },
 ];
 
+/** What lies ahead comes first, the most urgent on top. The lists of drafts, forms and help follow. */
 export function HomePage() {
   const { t } = useWording();
   const { open } = useNavigation();
+  const hasDrafts = useUserState(({ drafts }) => drafts.length > 0);
   useHardwareBack(leaveApp);
 
   const bar = (
@@ -45,47 +43,26 @@ export function HomePage() {
   return (
     <Page bar={bar}>
       <DamageNotice />
+      <UpdateNotice offered />
       <DueNotices />
+      <NextStep />
       <Block title={t('drafts.heading')}>
         <DraftList />
       </Block>
-      <Button icon={compassOutline} onClick={() => open(paths.guide)}>
-        {t('guidePage.title')}
-      </Button>
+      {hasDrafts && (
+        <Button icon={compassOutline} onClick={() => open(paths.guide)}>
+          {t('guidePage.title')}
+        </Button>
+      )}
       {BENEFITS.map((benefit) => (
-        <section key={benefit}>
-          <div className="with-action wrapping">
-            <h2 className="row-text">{t(`benefits.${benefit}`)}</h2>
-            <Button
-              look="quiet"
-              icon={informationCircleOutline}
-              aria-label={`${t('home.info')}: ${t(`benefits.${benefit}`)}`}
-              onClick={() => open(paths.topic(benefit))}
-            >
-              {t('home.info')}
-            </Button>
-          </div>
-          <ul className="rows">
-            {catalog.forms
-              .filter((form) => form.benefit === benefit)
-              .map(({ id }) => (
-                <li key={id}>
-                  <Row data-template-id={id} title={formTitle(t, id)} onClick={() => open(paths.form(id))}>
-                    <span className="muted small">{t(`forms.${id}.issuer`, { defaultValue: '' })}</span>
-                  </Row>
-                </li>
-              ))}
-          </ul>
-        </section>
+        <BenefitForms key={benefit} benefit={benefit} />
       ))}
       <Block title={t('home.help')}>
-        <ul className="rows">
+        <List>
           {HELP.map(({ title, icon, path }) => (
-            <li key={path}>
-              <Row title={t(title)} icon={icon} onClick={() => open(path)} />
-            </li>
+            <Row key={path} title={t(title)} icon={icon} onClick={() => open(path)} />
           ))}
-        </ul>
+        </List>
       </Block>
       <p className="muted small">{t('app.independent')}</p>
     </Page>

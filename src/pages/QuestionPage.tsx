@@ -1,5 +1,6 @@
 import { DraftQuestions } from '../components/drafts/DraftQuestions';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
+import { useDiscardIfEmpty } from '../components/drafts/useDiscardIfEmpty';
 import { paths, useNavigation } from '../components/navigation';
 import { useState } from 'react';
 import type { Change } from '../interfaces/draft';
@@ -10,6 +11,7 @@ import { saveAnswers } from '../storage/draftActions';
 function Questions(opened: OpenedDraft) {
   const { draft, template } = opened;
   const navigation = useNavigation();
+  useDiscardIfEmpty(draft.id);
   // Held here, so that another window on the same draft never turns this one's page.
   const [position, setPosition] = useState<Position | undefined>(
     draft.currentQuestionId === null

@@ -1,22 +1,21 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import { MissingPage } from '../components/shell/MissingPage';
 import { paths } from '../components/navigation';
 import { useLoaded } from '../components/state/useLoaded';
-import { PageData, useSettings } from '../components/state/useUserState';
+import { useSettings } from '../components/state/useUserState';
 import { DISCLAIMER_VERSION } from '../interfaces/settings';
-import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { mayMove } from '../ui/motion';
 import { Stack } from '../ui/stack/Stack';
 import { AiTipsPage } from './AiTipsPage';
 import { DisclaimerPage } from './DisclaimerPage';
 import { EditPage } from './EditPage';
-import { FailurePage } from './FailurePage';
 import { FirstRunPage } from './FirstRunPage';
 import { FormPage } from './FormPage';
 import { GlossaryPage } from './GlossaryPage';
 import { GuidePage } from './GuidePage';
 import { HomePage } from './HomePage';
 import { OverviewPage } from './OverviewPage';
+import { PageFrame } from './PageFrame';
 import { QuestionPage } from './QuestionPage';
 import { SettingsPage } from './SettingsPage';
 import { SourcesPage } from './SourcesPage';
@@ -57,19 +56,11 @@ const PAGES = {
   [paths.letter(':templateId')]: onDemand('letter', async () => (await import('./LetterPage')).LetterPage),
 };
 
-function Frame({ children }: { children: ReactNode }) {
-  return (
-    <PageData>
-      <ErrorBoundary fallback={<FailurePage kind="render" />}>{children}</ErrorBoundary>
-    </PageData>
-  );
-}
-
 const Missing = () => <MissingPage />;
 
 /** No page exists until the disclaimer is accepted. */
 export function Routes() {
   const { disclaimerAcceptedAt, disclaimerVersion, reduceMotion } = useSettings();
   if (!disclaimerAcceptedAt || disclaimerVersion !== DISCLAIMER_VERSION) return <FirstRunPage />;
-  return <Stack pages={PAGES} Missing={Missing} Frame={Frame} animated={mayMove(reduceMotion)} />;
+  return <Stack pages={PAGES} Missing={Missing} Frame={PageFrame} animated={mayMove(reduceMotion)} />;
 }

@@ -11,9 +11,10 @@ import { catalog } from '../storage/bundledContent';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Option } from '../ui/Option';
+import { List } from '../ui/List';
 import { Row } from '../ui/Row';
 import { Select } from '../ui/Select';
+import { Toggle } from '../ui/Toggle';
 import { isPhone } from '../utils/device/platform';
 import { LANGUAGES } from '../utils/text/languages';
 import { GERMAN } from '../utils/text/translator';
@@ -64,9 +65,9 @@ export function SettingsPage() {
           />
         )}
       </Field>
-      <Option checked={settings.reduceMotion} onCheck={(reduceMotion) => change({ reduceMotion })}>
+      <Toggle checked={settings.reduceMotion} onCheck={(reduceMotion) => change({ reduceMotion })}>
         {t('settings.reduceMotion')}
-      </Option>
+      </Toggle>
       <Block title={t('settings.outside')}>
         <p className="muted small">{t('settings.outsideNote')}</p>
         <Field label={t('settings.translateTarget')}>
@@ -79,9 +80,9 @@ export function SettingsPage() {
             />
           )}
         </Field>
-        <Option checked={settings.voiceEnabled} onCheck={(voiceEnabled) => change({ voiceEnabled })}>
+        <Toggle checked={settings.voiceEnabled} onCheck={(voiceEnabled) => change({ voiceEnabled })}>
           {t('settings.voice')}
-        </Option>
+        </Toggle>
         {!isPhone && <p className="muted small">{t('settings.voiceOnPhones')}</p>}
         {isPhone && settings.voiceEnabled && (
           <Field label={t('settings.dictationLanguage')}>
@@ -97,18 +98,15 @@ export function SettingsPage() {
         )}
       </Block>
       <Block title={t('settings.data')}>
-        <ul className="rows">
-          <li>
-            <Row title={t('backupEntry.title')} icon={archiveOutline} onClick={() => navigation.open(paths.backup)} />
-          </li>
-          <li>
-            <Row
-              title={t('settings.disclaimer')}
-              icon={informationCircleOutline}
-              onClick={() => navigation.open(paths.disclaimer)}
-            />
-          </li>
-        </ul>
+        <List>
+          <Row title={t('backupEntry.title')} icon={archiveOutline} onClick={() => navigation.open(paths.backup)} />
+
+          <Row
+            title={t('settings.disclaimer')}
+            icon={informationCircleOutline}
+            onClick={() => navigation.open(paths.disclaimer)}
+          />
+        </List>
       </Block>
       <Button look="danger" onClick={() => void deleteAll()}>
         {t('settings.deleteAll')}

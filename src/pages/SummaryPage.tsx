@@ -1,24 +1,26 @@
 import { archiveOutline, copyOutline, documentTextOutline, listOutline } from 'ionicons/icons';
 import { useMemo, useState } from 'react';
 import { DraftDates } from '../components/dates/DraftDates';
-import { copy, saved } from '../components/shell/dialogs';
 import { DraftActions } from '../components/drafts/DraftActions';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
 import { TemplateUpdateNotice } from '../components/drafts/TemplateUpdateNotice';
-import { paths, useNavigation } from '../components/navigation';
 import { SourceButton } from '../components/links/SourceButton';
+import { paths, useNavigation } from '../components/navigation';
+import { copy, saved } from '../components/shell/dialogs';
 import { SubPage } from '../components/shell/SubPage';
-import { SummaryList } from '../components/summary/SummaryList';
 import { useGerman, useWording } from '../components/state/useWording';
+import { DraftStatus } from '../components/summary/DraftStatus';
+import { MissingAnswers, NeedsCheck } from '../components/summary/Problems';
+import { SummaryList } from '../components/summary/SummaryList';
 import type { Step } from '../interfaces/interview';
 import type { Wording } from '../interfaces/ports';
 import { userData } from '../storage/appData';
 import { markComplete } from '../storage/draftActions';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { ProgressBar } from '../ui/ProgressBar';
+import { selectDoubts } from '../utils/form/doubts';
 import { positionOf } from '../utils/form/scope';
-import { selectMissing, selectProgress } from '../utils/form/selectors';
+import { selectMissing } from '../utils/form/selectors';
 import { selectCopyText } from '../utils/form/summary';
 
 function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
@@ -34,7 +36,6 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
 
   const missing = selectMissing(interview);
   const [firstMissing] = missing;
-  const percent = selectProgress(interview);
   const isComplete = draft.status === 'complete';
   const canHandIn = template.papers.length > 0;
   const handIn = () => navigation.open(paths.handIn(draft.id));
@@ -45,15 +46,9 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
       {t('overview.title')}
     </Button>
   );
-  const actions = isComplete ? (
-    canHandIn && (
-      <Button look="primary" onClick={handIn}>
-        {t('summary.handIn')}
-      </Button>
-    )
-  ) : (
-    <Button look="primary" onClick={complete}>
-      {t('summary.markComplete')}
+  const actions = (!isComplete || canHandIn) && (
+    <Button look="primary" onClick={isComplete ? handIn : complete}>
+      {t(isComplete ? 'summary.handIn' : 'summary.markComplete')}
     </Button>
   );
   const alarm = refused && firstMissing && (
@@ -64,29 +59,25 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
     </Notice>
   );
   return (
-    <SubPage title={t('summary.title')} subject={draft.status} {...{ bar, actions, alarm }}>
-      <div className="stack tight">
-        <p>
-          <bdi>{draft.title}</bdi>
-        </p>
-        <span className={isComplete ? 'done' : 'ink'}>
-          {t('common.percent', { percent })} · {t(isComplete ? 'drafts.complete' : 'drafts.draft')}
-        </span>
-        <ProgressBar percent={percent} label={t('question.progress')} />
-        <DraftActions draft={draft} onDeleted={navigation.home} />
-      </div>
+    <SubPage title={t('summary.title')} lead={draft.title} subject={draft.status} {...{ bar, actions, alarm }}>
+      <DraftStatus draft={draft} interview={interview} />
       <TemplateUpdateNotice {...opened} />
+      <NeedsCheck draftId={draft.id} interview={interview} />
+      <MissingAnswers draftId={draft.id} interview={interview} />
       {isComplete && !draft.handedInOn && (
-        <Notice tone="success" title={t('summary.notSent')}>
+        <Notice tone={selectDoubts(interview).length > 0 ? 'plain' : 'success'} title={t('summary.notSent')}>
           <p>{t('summary.whatNext')}</p>
         </Notice>
       )}
       <DraftDates draft={draft} />
+<SummaryList view={view} />
       <div className="stack tight">
         <Button icon={copyOutline} onClick={() => copy(selectCopyText(interview, german))}>
           {t('summary.copyAll')}
         </Button>
         <p className="muted small">{t('summary.copyNote')}</p>
+      </div>
+      <div>
         <div className="cluster">
           {canHandIn && !isComplete && (
             <Button look="quiet" icon={documentTextOutline} onClick={handIn}>
@@ -98,9 +89,8 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
             {t('backupEntry.one')}
           </Button>
         </div>
+        <DraftActions draft={draft} onDeleted={navigation.home} />
       </div>
-      <p className="muted">{t('summary.tapToEdit')}</p>
-      <SummaryList view={view} />
     </SubPage>
   );
 }

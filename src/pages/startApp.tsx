@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { loadOverlays, toast } from '../components/shell/dialogs';
+import { toast } from '../components/shell/dialogs';
 import { userData } from '../storage/appData';
 import { StoreRefusal } from '../storage/errors';
 import { keepRemindersInStep } from '../storage/reminders';
@@ -9,6 +9,7 @@ import { isPhone } from '../utils/device/platform';
 import { startWebApp } from '../utils/device/webApp';
 import { languageOf, preferredLanguage } from '../utils/text/languages';
 import { App } from './App';
+import { NoTextsPage } from './NoTextsPage';
 
 function followLanguage(): Promise<void> {
   const { language } = userData.state.getState().settings;
@@ -22,8 +23,12 @@ export async function startApp(container: HTMLElement): Promise<void> {
     () => undefined,
     (error: unknown) => (error instanceof StoreRefusal ? ('newer' as const) : ('read' as const)),
   );
-  await followLanguage();
-  createRoot(container).render(<App failure={failure} />);
+  const hasTexts = await followLanguage().then(
+    () => true,
+    () => false,
+  );
+  createRoot(container).render(hasTexts ? <App failure={failure} /> : <NoTextsPage />);
+  if (!hasTexts) return;
 
   userData.state.subscribe((now, before) => {
     if (now.settings.language === before.settings.language) return;
@@ -35,7 +40,7 @@ export async function startApp(container: HTMLElement): Promise<void> {
   window.addEventListener('pageshow', ({ persisted }) => persisted && loadAgain());
 
   // What must still work if the connection drops before the web app is kept for offline use.
-  setTimeout(() => void Promise.allSettled([loadOverlays(), loadPacks(['info', 'glossary'])]), 50);
+  setTimeout(() => void loadPacks(['info', 'glossary']).catch(() => undefined), 50);
   startWebApp();
   // Drafts that could not be read keep their reminders.
   if (isPhone && !failure) keepRemindersInStep();

@@ -35,7 +35,10 @@ export async function loadPacks(packs: readonly string[]): Promise<void> {
 /** Switches only when every text on screen is ready, so that no screen has to be taken down. */
 export async function switchLanguage(language: string): Promise<void> {
   wanted = language;
-  const wording = await loadWording(language, [...packsInUse]);
+  const wording = await loadWording(language, [...packsInUse]).catch((error: unknown) => {
+    if (wanted === language) wanted = currentWording.getState().language;
+    throw error;
+  });
   if (wanted === language) currentWording.setState(wording, true);
 }
 

@@ -14,21 +14,25 @@ interface Props {
   /** `card` has a frame; `line` is a ruled line. */
   look?: 'line' | 'card';
   openAtFirst?: boolean;
+  /** With `onToggle`, for folds that open and shut together. */
+  isOpen?: boolean;
+  onToggle?: (isOpen: boolean) => void;
   children: ReactNode;
 }
 
 /** Details on tap. They are drawn only once the fold has been opened. */
-export function Fold({ id, title, note, icon, look = 'line', openAtFirst = false, children, ...rest }: Props) {
-  const [isOpen, setIsOpen] = useKept(`fold ${id}`, openAtFirst);
+export function Fold(props: Props) {
+  const [isKeptOpen, keep] = useKept(`fold ${props.id}`, props.openAtFirst ?? false);
+  const { id, title, note, icon, look = 'line', isOpen = isKeptOpen, onToggle = keep, children } = props;
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen && !wasOpen) setWasOpen(true);
   return (
     <IonAccordionGroup
-      {...rest}
+      data-fold={id}
       className={`fold ${look}`}
       animated={false}
       value={isOpen ? id : null}
-      onIonChange={({ target, currentTarget, detail }) => target === currentTarget && setIsOpen(detail.value === id)}
+      onIonChange={({ target, currentTarget, detail }) => target === currentTarget && onToggle(detail.value === id)}
     >
       <IonAccordion value={id}>
         <IonItem slot="header" className="row" lines="none">

@@ -6,9 +6,9 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'plain', title, children }: Props) {
+export function Notice({ tone = 'plain', title, children, ...rest }: Props) {
   return (
-    <div className={`notice ${tone}`} role={tone === 'error' ? 'alert' : undefined}>
+    <div {...rest} className={`notice ${tone}`} role={tone === 'error' ? 'alert' : undefined}>
       {title && <strong>{title}</strong>}
       {children}
     </div>

@@ -32,6 +32,10 @@
   font-size: 0.875rem;
 }
 
+.tiny {
+  font-size: 0.8125rem;
+}
+
 .ink {
   color: var(--pen);
   font-weight: 600;
@@ -99,7 +103,6 @@
 
 .with-action > .quiet {
   flex: none;
-  max-width: 40%;
 }
 
 .with-action.wrapping {
@@ -113,16 +116,6 @@
 /* It stands above every question, which large text would push off the screen. */
 .running-title {
   font-size: min(1em, 4.7vw);
-}
-
-.facts {
-  display: grid;
-  gap: 0;
-}
-
-.facts dt {
-  color: var(--pencil);
-  font-size: 0.875rem;
 }
 
 .unseen {

@@ -143,7 +143,7 @@ ion-card.card.lead {
   transform: rotate(180deg);
 }
 
-:is(.fold-content, .card) > ion-list:last-child > .row:last-child {
+:is(.fold-content, .card, .notice) > ion-list:last-child > .row:last-child {
   --border-color: transparent;
 }
 
@@ -156,4 +156,43 @@ ion-progress-bar {
 .steps {
   display: flex;
   gap: 4px;
+}
+
+.plain-folds .row-title {
+  font-weight: 400;
+}
+
+.card .fold:last-child {
+  margin-bottom: -14px;
+  border-bottom: 0;
+}
+
+.folds .fold.line > * > .fold-content {
+  padding-bottom: 0;
+}
+
+.fold-content > h3 {
+  padding-top: 8px;
+}
+
+.notice > ion-list {
+  align-self: stretch;
+}
+
+.notice > ion-list:last-child {
+  margin-bottom: -12px;
+}
+
+.notice.warning > ion-list {
+  --rule: rgb(var(--ion-text-color-rgb), 0.15);
+}
+
+/* The icon stands beside the title, not halfway down the lines below it. */
+ion-item.row:not(.ion-activatable) > .icon:first-child {
+  align-self: flex-start;
+  margin-top: calc(10px + 0.1em);
+}
+
+.bullets {
+  padding-inline-start: 1.1em;
 }

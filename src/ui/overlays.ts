@@ -33,17 +33,22 @@ export interface ToastAction {
   handler: () => void;
 }
 
-export async function showToast(message: string, action?: ToastAction): Promise<void> {
+/** What can be read in three seconds by someone who reads slowly. */
+const SHORT_MESSAGE = 30;
+
+/** A short message goes by itself. Advice, or a message with an action, stays until it is closed. */
+export async function showToast(message: string, closeLabel: string, action?: ToastAction): Promise<void> {
   await (await toastController.getTop())?.dismiss();
+  const stays = action !== undefined || message.length > SHORT_MESSAGE;
   const toast = await toastController.create({
     message,
     cssClass: 'app-toast',
     position: 'top',
     positionAnchor: document.querySelector<HTMLElement>('ion-header:not([inert] *)') ?? undefined,
-    layout: action ? 'stacked' : 'baseline',
+    layout: stays ? 'stacked' : 'baseline',
     animated: mayMove(),
-    duration: action ? 10_000 : 3000,
-    buttons: action && [action],
+    duration: stays ? 0 : 3000,
+    buttons: stays ? [...(action ? [action] : []), { text: closeLabel, role: 'cancel' }] : undefined,
   });
   await toast.present();
 }

@@ -1,5 +1,5 @@
-import { useEffect, type RefObject } from 'react';
-import { usePage } from './stack/pageContext';
+import { use, useEffect, useEffectEvent, type RefObject } from 'react';
+import { StartAt, usePage } from './stack/pageContext';
 
 type Content = RefObject<HTMLIonContentElement | null>;
 
@@ -21,6 +21,15 @@ function onResize(element: Element, signal: AbortSignal, listener: () => void): 
 /** A new subject starts at the top, with the focus on its heading. After Back the page is where it was left. */
 export function useScrollPosition(content: Content, subject: string): void {
   const { kept } = usePage();
+  const startAt = use(StartAt);
+  const focus = useEffectEvent(() => {
+    const page = content.current;
+    const control = page && startAt?.(page);
+    control?.focus({ preventScroll: true });
+    control?.scrollIntoView({ block: 'center' });
+    if (!page?.contains(document.activeElement))
+      page?.parentElement?.querySelector('h1')?.focus({ preventScroll: true });
+  });
   useEffect(
     () =>
       withScroller(content, (scroller, signal) => {
@@ -42,9 +51,7 @@ export function useScrollPosition(content: Content, subject: string): void {
           if (isRestored && scroller.clientHeight > 0) position.top = scroller.scrollTop;
         };
         scroller.addEventListener('scroll', remember, { signal, passive: true });
-
-        if (content.current?.contains(document.activeElement)) return;
-        content.current?.parentElement?.querySelector('h1')?.focus({ preventScroll: true });
+        focus();
       }),
     [content, subject, kept],
   );

@@ -1,30 +1,39 @@
-import { Block } from '../../ui/Block';
+import { alertCircleOutline, chatbubbleEllipsesOutline, leafOutline, lockClosedOutline } from 'ionicons/icons';
+import { Fold } from '../../ui/Fold';
 import { Prose } from '../../ui/Prose';
 import { isPhone } from '../../utils/device/platform';
 import { GERMAN } from '../../utils/text/translator';
 import { ReadAloud } from '../language/ReadAloud';
 import { useWording } from '../state/useWording';
 
-export function Disclaimer() {
+const ICONS = {
+  independent: leafOutline,
+  noAdvice: chatbubbleEllipsesOutline,
+  liability: alertCircleOutline,
+  privacy: lockClosedOutline,
+};
+
+/** The four notices in a line each, with their details on tap or, for reading again, already `open`. */
+export function Disclaimer({ open }: { open?: boolean }) {
   const { t, language } = useWording();
-  const parts = ['independent', 'noAdvice', 'liability', 'privacy', ...(language === GERMAN ? [] : ['machine'])].map(
-    (id) => ({
-      heading: t(`disclaimer.${id}.heading`),
-      text: [
-        id === 'privacy' ? t(isPhone ? 'disclaimer.storedOnPhone' : 'disclaimer.storedInBrowser') : '',
-        t(`disclaimer.${id}.text`),
-      ].join('\n'),
-    }),
-  );
+  const stored = t(isPhone ? 'disclaimer.storedOnPhone' : 'disclaimer.storedInBrowser');
+  const notices = Object.entries(ICONS).map(([id, icon]) => ({
+    id,
+    icon,
+    heading: t(`disclaimer.${id}.heading`),
+    text: [id === 'privacy' ? stored : '', t(`disclaimer.${id}.text`)].join('\n'),
+  }));
   return (
-    // Focusable, so that a keyboard can scroll a page that has no control.
-    <article className="stack" tabIndex={0} aria-label={t('disclaimer.title')}>
-      <ReadAloud text={() => parts.map(({ heading, text }) => `${heading}\n${text}`).join('\n')} />
-      {parts.map(({ heading, text }) => (
-        <Block key={heading} title={heading}>
-          <Prose text={text} />
-        </Block>
-      ))}
-    </article>
+    <div className="stack tight">
+      <div className="plain-folds">
+        {notices.map(({ id, icon, heading, text }) => (
+          <Fold key={id} id={id} icon={icon} title={heading} openAtFirst={open}>
+            <Prose text={text} />
+          </Fold>
+        ))}
+      </div>
+      {language !== GERMAN && <p className="muted small">{t('disclaimer.machine.text')}</p>}
+      <ReadAloud text={() => notices.map(({ heading, text }) => `${heading}\n${text}`).join('\n')} />
+    </div>
   );
 }

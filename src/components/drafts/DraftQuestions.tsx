@@ -10,6 +10,7 @@ import type { Flow } from '../question/useQuestionFlow';
 import { useWording } from '../state/useWording';
 import type { OpenedDraft } from './OpenDraft';
 import { TemplateUpdateNotice } from './TemplateUpdateNotice';
+import { justStarted } from './useDiscardIfEmpty';
 import { useEarlierAnswers } from './useEarlierAnswers';
 
 function useStartOfScreen(interview: Interview, wanted: Position | undefined): Position | undefined {
@@ -38,15 +39,19 @@ export function DraftQuestions({ opened, wanted, ...flow }: Props) {
   const position = useStartOfScreen(interview, wanted);
   if (!position) return null;
 
+  const leaveFor = (go: () => void) => () => {
+    justStarted.delete(draft.id);
+    go();
+  };
   const bar = (leave: (then: () => void) => void) => (
     <>
-      <Button look="quiet" icon={logOutOutline} directional onClick={() => leave(() => navigation.home())}>
+      <Button look="quiet" icon={logOutOutline} directional onClick={() => leave(leaveFor(navigation.home))}>
         {t('question.saveAndExit')}
       </Button>
       <Button
         look="quiet"
         icon={listOutline}
-        onClick={() => leave(() => navigation.open(paths.overview(draft.id)))}
+        onClick={() => leave(leaveFor(() => navigation.open(paths.overview(draft.id))))}
       >
         {t('overview.title')}
       </Button>

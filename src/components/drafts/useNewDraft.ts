@@ -9,6 +9,7 @@ import { saved } from '../shell/dialogs';
 import { paths, useNavigation } from '../navigation';
 import { formTitle } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
+import { justStarted } from './useDiscardIfEmpty';
 
 /** The title of a draft to be, and `start`, which stores it once and opens its first question. */
 export function useNewDraft(template: FormTemplate) {
@@ -27,8 +28,10 @@ export function useNewDraft(template: FormTemplate) {
     if (starting.current || titleExcess(title) > 0) return;
     starting.current = true;
     const draftId = startDraft(userData, template, readTitle(title, usualTitle), changes, extra);
-    if (await saved(draftId)) navigation.replace(paths.question(await draftId));
-    else starting.current = false;
+    starting.current = await saved(draftId);
+    if (!starting.current) return;
+    justStarted.add(await draftId);
+    navigation.replace(paths.question(await draftId));
   }
 
   return { title, setTitle, start };

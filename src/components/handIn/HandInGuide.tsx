@@ -9,6 +9,7 @@ import { selectMissing } from '../../utils/form/selectors';
 import { openLink } from '../links/leaveTheApp';
 import { useWording } from '../state/useWording';
 import { WithTerms } from '../language/WithTerms';
+import { NeedsCheck } from '../summary/Problems';
 import { GetBlanks } from './GetBlanks';
 import { distinctPapers, PaperList } from './PaperList';
 import { ProofChecklist } from './ProofChecklist';
@@ -50,6 +51,7 @@ export function HandInGuide({ draft, application: { interview, papers, proofs },
         {t('handInScreen.nothingSentText')}
       </Notice>
       {selectMissing(interview).length > 0 && <Notice>{t('handInScreen.unfinished')}</Notice>}
+      <NeedsCheck draftId={draft.id} interview={interview} />
       {advice('date')}
       <GetBlanks blanks={blanks} />
       <Block title={t('handInScreen.papers')}>

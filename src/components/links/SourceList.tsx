@@ -1,6 +1,7 @@
 import { openOutline } from 'ionicons/icons';
 import type { Source } from '../../interfaces/catalog';
 import { German } from '../../ui/German';
+import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { openLink } from './leaveTheApp';
 import { useWording } from '../state/useWording';
@@ -9,15 +10,13 @@ import { useWording } from '../state/useWording';
 export function SourceList({ sources }: { sources: readonly Source[] }) {
   const { t } = useWording();
   return (
-    <ul className="rows">
+    <List>
       {sources.map(({ id, name, kind, url }) => (
-        <li key={id}>
-          <Row title={<German>{name}</German>} endIcon={openOutline} onClick={() => void openLink(url)}>
-            <span className="muted small">{t(`sourceKinds.${kind}`)}</span>
-            <span>{t(`sources.${id}`)}</span>
-          </Row>
-        </li>
+        <Row key={id} title={<German>{name}</German>} endIcon={openOutline} onClick={() => void openLink(url)}>
+          <span className="muted small">{t(`sourceKinds.${kind}`)}</span>
+          <span>{t(`sources.${id}`)}</span>
+        </Row>
       ))}
-    </ul>
+    </List>
   );
 }

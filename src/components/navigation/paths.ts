@@ -22,7 +22,7 @@ export const paths = {
   question: (draftId: string) => `/draft/${draftId}`,
   edit: (draftId: string, position?: Position) => `/draft/${draftId}/edit${query(position)}`,
   overview: (draftId: string) => `/draft/${draftId}/overview`,
-  summary: (draftId: string, position?: Position) => `/draft/${draftId}/summary${query(position)}`,
+  summary: (draftId: string) => `/draft/${draftId}/summary`,
   backUpOne: (draftId: string) => `/draft/${draftId}/backup`,
   handIn: (draftId: string) => `/draft/${draftId}/hand-in`,
 };

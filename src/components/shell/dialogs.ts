@@ -1,26 +1,24 @@
 import { isStoreFull, StoreRefusal } from '../../storage/errors';
 import { currentWording } from '../../storage/texts';
-import type { AlertText, ToastAction } from '../../ui/overlays';
+import { showAlert, showToast, type AlertText, type ToastAction } from '../../ui/overlays';
 import { copyText } from '../../utils/device/clipboard';
 import { confirmNatively } from '../../utils/device/dialog';
 import { isPhone } from '../../utils/device/platform';
-
-export const loadOverlays = () => import('../../ui/overlays');
 
 const text = () => currentWording.getState().t;
 
 /** The phone's own dialog, or an alert in the page on the web. */
 export async function confirm({ title, message, ok, cancel = text()('common.cancel') }: AlertText): Promise<boolean> {
   if (isPhone) return confirmNatively({ title, message, okButtonTitle: ok, cancelButtonTitle: cancel });
-  return (await loadOverlays()).showAlert({ title, message, ok, cancel });
+  return showAlert({ title, message, ok, cancel });
 }
 
 export function inform(title: string, message: string): void {
-  void loadOverlays().then(({ showAlert }) => showAlert({ title, message, ok: text()('common.close') }));
+  void showAlert({ title, message, ok: text()('common.close') });
 }
 
 export function toast(message: string, action?: ToastAction): void {
-  void loadOverlays().then(({ showToast }) => showToast(message, action));
+  void showToast(message, text()('common.close'), action);
 }
 
 export function saveFailure(error: unknown): string {

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import type { Wording } from '../../interfaces/ports';
 import { currentWording, loadPacks, loadWording } from '../../storage/texts';
 import { GERMAN } from '../../utils/text/translator';
+import { toast } from '../shell/dialogs';
 import { useLoaded } from './useLoaded';
 
 export const useWording = (): Wording => useStore(currentWording);
@@ -10,8 +11,10 @@ export const useWording = (): Wording => useStore(currentWording);
 export const usePacks = (...packs: string[]): boolean =>
   useLoaded(`packs ${packs.join()}`, () => loadPacks(packs).then(() => true)) ?? false;
 
-/** The German wording of some packs, read only once it is `wanted`. */
-export const useGerman = (packs: readonly string[] = [], wanted = true): Wording | undefined =>
-  useLoaded(wanted ? `german ${packs.join()}` : 'nothing', async () =>
-    wanted ? loadWording(GERMAN, packs) : undefined,
+/** The German wording of some packs. Where it is only sometimes `wanted`, the page goes on without it if it fails. */
+export const useGerman = (packs: readonly string[] = [], wanted?: boolean): Wording | undefined =>
+  useLoaded(
+    wanted === false ? 'nothing' : `german ${packs.join()}`,
+    async () => (wanted === false ? undefined : loadWording(GERMAN, packs)),
+    wanted ? () => toast(currentWording.getState().t('links.offline')) : undefined,
   );

@@ -1,74 +1,65 @@
-import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import type { Step } from '../../interfaces/interview';
-import { Option } from '../../ui/Option';
-import { isMissing } from '../../utils/form/progress';
-import { keyOf, stepKey } from '../../utils/form/scope';
-import { listedSteps, selectParts } from '../../utils/form/summary';
-import { useRoutePosition } from '../navigation';
-import { SummaryPart } from './SummaryPart';
-import { doubtAbout, type SummaryView } from './SummaryRow';
+import { chevronCollapseOutline, chevronExpandOutline } from 'ionicons/icons';
+import { memo } from 'react';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useKept } from '../../ui/stack/pageContext';
+import { selectTopics, stepsOf, type Topic } from '../../utils/form/summary';
+import { entryName } from '../../utils/text/wording';
+import type { SummaryView } from './SummaryView';
+import { TopicFold } from './TopicFold';
 
-/** Beyond this many answers the sections start folded. */
-const MOST_ROWS_OPEN = 600;
+/** So few answers need no folding. */
+const FEW_ANSWERS = 12;
 
-/** The filter outlasts an edit, so that the open questions can be worked through one by one. */
-const lastShown = { onlyToCheck: false };
+const answersIn = (topic: Topic) => stepsOf(topic).filter((step) => step.value !== undefined).length;
 
+function openAtFirst(topics: Topic[]): string[] {
+  const isShort = topics.reduce((sum, topic) => sum + answersIn(topic), 0) <= FEW_ANSWERS;
+  return isShort ? topics.filter((topic) => answersIn(topic) > 0).map(({ key }) => key) : [];
+}
+
+/** A card for each person and one for the household, with a fold for each topic. */
 export const SummaryList = memo(function SummaryList({ view }: { view: SummaryView }) {
   const { t } = view.wording;
-  const list = useRef<HTMLDivElement>(null);
-  const edited = useRoutePosition();
-  const editedKey = edited && keyOf(edited);
-  const [isFiltered, setIsFiltered] = useState(edited !== undefined && lastShown.onlyToCheck);
-
-  const all = useMemo(() => {
-    const needsLook = (step: Step) => isMissing(step) || doubtAbout(view, step) !== undefined;
-    return selectParts(view.interview).map((part) => {
-      const steps = listedSteps(part);
-      return { part, steps, toCheck: steps.filter(needsLook) };
-    });
-  }, [view]);
-  const toCheck = all.reduce((sum, one) => sum + one.toCheck.length, 0);
-  const onlyToCheck = isFiltered && toCheck > 0;
-  useEffect(() => void (lastShown.onlyToCheck = onlyToCheck), [onlyToCheck]);
-  const shown = all
-    .map((one) => (onlyToCheck ? { ...one, steps: one.toCheck } : one))
-    .filter(({ steps }) => steps.length > 0);
-  const allOpen = shown.reduce((sum, { steps }) => sum + steps.length, 0) <= MOST_ROWS_OPEN;
-
-  // The first frame needs only the sections in view; the others follow without holding up a tap.
-  const isWhole = useDeferredValue(true, false);
-  const inView = Math.max(
-    shown.findIndex(({ steps }) => steps.some((step) => stepKey(step) === editedKey)),
-    0,
-  );
-
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => {
-      const find = (answer: string) => list.current?.querySelector<HTMLElement>(`${answer} button`);
-      const row = editedKey && (find(`[data-answer="${CSS.escape(editedKey)}"]`) ?? find('[data-answer]'));
-      if (!row) return;
-      row.focus({ preventScroll: true });
-      row.scrollIntoView({ block: 'center' });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [editedKey, isWhole]);
+  const topics = selectTopics(view.interview);
+  const [open, setOpen] = useKept('open topics', openAtFirst(topics));
+  const isAllOpen = topics.every(({ key }) => open.includes(key));
+  const subjects = [...new Set(topics.map(({ subject }) => subject))];
 
   return (
-    <div ref={list} className="stack">
-      {toCheck > 0 && (
-        <Option checked={onlyToCheck} onCheck={setIsFiltered}>
-          {t('summary.onlyToCheck', { number: toCheck })}
-        </Option>
-      )}
-      {(isWhole ? shown : shown.slice(inView, inView + 2)).map(({ part, steps }) => (
-        <SummaryPart
-          key={part.key}
-          view={view}
-          part={part}
-          steps={steps}
-          openAtFirst={allOpen || steps.some((step) => stepKey(step) === editedKey)}
-        />
+    <div className="stack">
+      <div className="cluster apart">
+        <p className="muted small">{t('summary.tapToEdit')}</p>
+        <Button
+          look="quiet"
+          icon={isAllOpen ? chevronCollapseOutline : chevronExpandOutline}
+          data-open-all
+          onClick={() => setOpen(isAllOpen ? [] : topics.map(({ key }) => key))}
+        >
+          {t(isAllOpen ? 'summary.closeAll' : 'summary.openAll')}
+        </Button>
+      </div>
+      {[...subjects.filter(({ parent }) => parent), ...subjects.filter(({ parent }) => !parent)].map((subject) => (
+        <Card key={subject.entryId ?? ''} data-subject={subject.entryId ?? ''}>
+          <h2>
+            <bdi>{subject.parent ? entryName(t, subject) : t('summary.household')}</bdi>
+          </h2>
+          <div className="folds">
+            {topics
+              .filter((topic) => topic.subject === subject)
+              .map((topic) => (
+                <TopicFold
+                  key={topic.key}
+                  view={view}
+                  topic={topic}
+                  isOpen={open.includes(topic.key)}
+                  onToggle={(isOpen) =>
+                    setOpen(isOpen ? [...open, topic.key] : open.filter((key) => key !== topic.key))
+                  }
+                />
+              ))}
+          </div>
+        </Card>
       ))}
     </div>
   );

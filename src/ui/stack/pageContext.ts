@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
 
 export interface PageState {
   /** The page is on top, and not one that slides away or shows beneath a swipe. */
@@ -15,6 +15,8 @@ export const usePage = (): PageState => use(PageContext);
 export function useKept<Value>(key: string, initial: Value): [Value, (value: Value) => void] {
   const { kept } = usePage();
   const [value, setValue] = useState(() => (kept.has(key) ? (kept.get(key) as Value) : initial));
+  // The first value counts as kept too, since `initial` may be another by the time of Back.
+  useEffect(() => void kept.set(key, value), [kept, key, value]);
   const keep = useCallback(
     (next: Value) => {
       kept.set(key, next);
@@ -24,3 +26,6 @@ export function useKept<Value>(key: string, initial: Value): [Value, (value: Val
   );
   return [value, keep];
 }
+
+/** Finds the control at which a page opens, in place of its heading. */
+export const StartAt = createContext<((content: HTMLElement) => HTMLElement | null | undefined) | undefined>(undefined);

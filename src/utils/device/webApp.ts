@@ -1,16 +1,54 @@
+import { createStore } from 'zustand/vanilla';
 import { isPhone } from './platform';
 
-/**
- * Makes the web app work offline. A new version is fetched in the background and waits
- * until every window of the app is closed, so it never reloads a page in use.
- */
+/** `ready`: a new version has been fetched. `needed`: this one's files are gone, so that only a reload helps. */
+export const newVersion = createStore<'none' | 'ready' | 'needed'>(() => 'none');
+
+let registration: ServiceWorkerRegistration | undefined;
+
+/** The page that a reload would get, from the server or the offline copy. */
+const fetchPage = (): Promise<string | undefined> =>
+  fetch('/', { cache: 'no-store' })
+    .then((response) => (response.ok ? response.text() : undefined))
+    .catch(() => undefined);
+
+export const canReload = async (): Promise<boolean> => (await fetchPage()) !== undefined;
+
+async function checkVersion(): Promise<void> {
+  const running = document.querySelector('script[type="module"][src]')?.getAttribute('src') ?? '';
+  if ((await fetchPage())?.includes(running) === false) newVersion.setState('needed', true);
+}
+
+export function startNewVersion(): void {
+  const waiting = registration?.waiting;
+  if (waiting) {
+    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+    waiting.postMessage({ type: 'SKIP_WAITING' });
+  } else {
+    location.reload();
+  }
+}
+
+async function keepForOffline(): Promise<void> {
+  registration = await navigator.serviceWorker.register('/sw.js');
+  const offer = () => {
+    if (registration?.waiting && registration.active && newVersion.getState() === 'none')
+      newVersion.setState('ready', true);
+  };
+  const watch = () => registration?.installing?.addEventListener('statechange', offer);
+  registration.addEventListener('updatefound', watch);
+  watch();
+  offer();
+}
+
+/** Makes the web app work offline. A new version is fetched in the background, and never reloads a page unasked. */
 export function startWebApp(): void {
-  if (isPhone || !import.meta.env.PROD || !('serviceWorker' in navigator)) return;
+  if (isPhone || !import.meta.env.PROD) return;
+  window.addEventListener('vite:preloadError', () => void checkVersion());
+  if (!('serviceWorker' in navigator)) return;
 
   // Later than the first screen, so that caching does not compete with it.
-  const register = () =>
-    navigator.serviceWorker.register('/sw.js').catch(() => console.warn('The app could not be kept for offline use.'));
-  setTimeout(() => void register(), 1000);
+  setTimeout(() => void keepForOffline().catch(() => console.warn('The app could not be kept for offline use.')), 1000);
 
   // Some browsers put this to the user as a question, which makes sense only once the app is in use.
   window.addEventListener('click', () => void navigator.storage.persist(), { once: true });

@@ -1,74 +1,94 @@
-import { createSelector } from 'reselect';
+import { createSelector, weakMapMemoize } from 'reselect';
 import type { Interview, Scope, Screen, Step } from '../../interfaces/interview';
 import type { Wording } from '../../interfaces/ports';
 import type { Section } from '../../interfaces/template';
+import { fieldLabel, formPlace, itemsBehind } from '../papers/fieldLabels';
 import { answerText } from '../text/answerText';
-import { questionLabel, scopeName, sectionTitle } from '../text/wording';
-import { isMissing } from './progress';
-import { fieldLabel, itemsBehind, formPlace } from '../papers/fieldLabels';
+import { questionLabel, scopeName, screenLabel, sectionTitle } from '../text/wording';
 
-/** A section, for one entry if it repeats. */
-export interface Part {
-  key: string;
-  section: Section;
+/** The questions of one section about one entry, or about the application as a whole. */
+export interface Cluster {
   scope: Scope;
-  screens: [Screen, ...Screen[]];
+  steps: Step[];
 }
 
-/** The outermost entry that a screen is about: the person, rather than their job. */
-const subjectOf = (scope: Scope): Scope => (scope.parent?.parent ? subjectOf(scope.parent) : scope);
+/** What one section asks about one person, or about the household. */
+export interface Topic {
+  key: string;
+  section: Section;
+  /** A member of the household, or the root. */
+  subject: Scope;
+  clusters: Cluster[];
+}
 
-export const selectParts = createSelector([(interview: Interview) => interview], (interview): Part[] => {
-  const parts = new Map<string, Part>();
-  for (const screen of interview.screens) {
-    const { section } = screen;
-    const scope = section.forEach ? subjectOf(screen.scope) : interview.root;
-    const key = `${section.id}/${scope.entryId ?? ''}`;
-    const part = parts.get(key);
-    if (part) part.screens.push(screen);
-    else parts.set(key, { key, section, scope, screens: [screen] });
+/** A job belongs to the person who has it. A relative elsewhere or a property belongs to the household. */
+const subjectOf = (scope: Scope): Scope =>
+  scope.parent && !scope.list?.includesApplicant ? subjectOf(scope.parent) : scope;
+
+/** One screen may ask several people, so each question goes by its own scope. */
+export const selectTopics = weakMapMemoize(({ screens }: Interview): Topic[] => {
+  const topics = new Map<string, Topic>();
+  for (const { section, steps } of screens) {
+    for (const step of steps) {
+      const subject = subjectOf(step.scope);
+      const key = `${section.id}/${subject.entryId ?? ''}`;
+      const topic = topics.get(key) ?? { key, section, subject, clusters: [{ scope: subject, steps: [] }] };
+      topics.set(key, topic);
+      const cluster = topic.clusters.find(({ scope }) => scope === step.scope);
+      if (cluster) cluster.steps.push(step);
+      else topic.clusters.push({ scope: step.scope, steps: [step] });
+    }
   }
-  return [...parts.values()];
+  return [...topics.values()];
 });
 
-/** What the Summary lists: the answered questions, and the required ones that are not. */
-export const listedSteps = (part: Part): Step[] =>
-  part.screens.flatMap((screen) => screen.steps.filter((step) => step.value !== undefined || isMissing(step)));
+export const stepsOf = (topic: Topic): Step[] => topic.clusters.flatMap(({ steps }) => steps);
 
-export const partTitle = ({ t }: Wording, { section, scope }: Part): string =>
-  [sectionTitle(t, section), scopeName(t, scope)].filter(Boolean).join(' – ');
+const screensByStep = weakMapMemoize(
+  ({ screens }: Interview) => new Map(screens.flatMap((screen) => screen.steps.map((step) => [step, screen]))),
+);
+
+export const screenOf = (interview: Interview, step: Step): Screen | undefined => screensByStep(interview).get(step);
+
+/** The parts of a shared screen have short labels, such as "Since when?", which need the screen's question. */
+export function contextOf({ t }: Wording, interview: Interview, step: Step): string | undefined {
+  const screen = screenOf(interview, step);
+  if (!screen?.sharedId || screen.together?.mode === 'anyone') return undefined;
+  // Under one person's name, the question is the one that they would be asked alone.
+  const together = screen.together && { ...screen.together, members: [step.scope] };
+  const context = screenLabel(t, together ? { ...screen, together, scope: step.scope } : screen);
+  return context === questionLabel(t, step.question, step.scope) ? undefined : context;
+}
 
 /** Where a box's caption and the answer would not read right together, the question stands in for the caption. */
 function copyLabel(german: Wording, interview: Interview, step: Step): string {
   const { items, isVerbatim } = formPlace(interview, step);
-  return isVerbatim
-    ? fieldLabel(interview, step)
-    : [items, questionLabel(german.t, step.question, step.scope)].filter(Boolean).join(' · ');
+  if (isVerbatim) return fieldLabel(interview, step);
+  return [items, questionLabel(german.t, step.question, step.scope).replace(/[?:]$/, '')].filter(Boolean).join(' · ');
 }
 
-function copyLines(german: Wording, interview: Interview, part: Part): string[] {
-  let subject = part.scope;
-  return listedSteps(part).flatMap((step) => {
-    if (step.value === undefined) return [];
-    const lines = [
-      `${copyLabel(german, interview, step)}: ${answerText(german, interview, step)}`,
-      ...itemsBehind(interview, step).map(
-        ({ label, ticked }) => `${label}: ${german.t(ticked ? 'answers.yes' : 'answers.no')}`,
-      ),
-    ];
-    if (step.scope !== subject) lines.unshift(`– ${scopeName(german.t, step.scope) || partTitle(german, part)} –`);
-    subject = step.scope;
-    return lines;
+const copyLines = (german: Wording, interview: Interview, step: Step): string[] => [
+  `${copyLabel(german, interview, step)}: ${answerText(german, interview, step)}`,
+  ...itemsBehind(interview, step).map(
+    ({ label, ticked }) => `${label}: ${german.t(ticked ? 'answers.yes' : 'answers.no')}`,
+  ),
+];
+
+function copyBlock(german: Wording, interview: Interview, { section, subject, clusters }: Topic): string {
+  const lines = clusters.flatMap(({ scope, steps }) => {
+    const own = steps.flatMap((step) => (step.value === undefined ? [] : copyLines(german, interview, step)));
+    return scope === subject || own.length === 0 ? own : [`– ${scopeName(german.t, scope)} –`, ...own];
   });
+  const heading = [sectionTitle(german.t, section), scopeName(german.t, subject)].filter(Boolean).join(' – ');
+  return lines.length > 0 ? [heading, ...lines].join('\n') : '';
 }
 
 /** Section headings with "form field label: answer" lines, in German. */
 export const selectCopyText = createSelector(
   [(interview: Interview) => interview, (_: Interview, german: Wording) => german],
   (interview, german): string =>
-    selectParts(interview)
-      .map((part) => [partTitle(german, part), ...copyLines(german, interview, part)])
-      .filter((lines) => lines.length > 1)
-      .map((lines) => lines.join('\n'))
+    selectTopics(interview)
+      .map((topic) => copyBlock(german, interview, topic))
+      .filter(Boolean)
       .join('\n\n'),
 );

@@ -1,3 +1,4 @@
+import { APPLICANT } from '../../interfaces/condition';
 import type { Interview, Step } from '../../interfaces/interview';
 import type { Wording } from '../../interfaces/ports';
 import { isCountry, splitValues } from '../form/items';
@@ -40,6 +41,11 @@ export function valueText(wording: Wording, interview: Interview, step: Step): s
 export function answerText(wording: Wording, interview: Interview, step: Step): string {
   if (step.value === undefined) return '';
   if (step.stored?.waiver) return wording.t(`answers.${step.stored.waiver}`);
+  // "Who lives with you?" is not answered with oneself.
+  if (step.question.includesApplicant) {
+    const others = step.entries?.filter(({ entryId }) => entryId !== APPLICANT) ?? [];
+    return others.map((entry) => entryName(wording.t, entry)).join(', ') || wording.t('answers.nobody');
+  }
   const text = valueText(wording, interview, step) || wording.t('answers.none');
   return step.question.type === 'currency' ? `${text} €` : text;
 }
