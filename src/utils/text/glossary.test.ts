@@ -16,3 +16,17 @@ test('the first mention of a whole word is marked, and the text stays whole', ()
   expect(pieces.filter(({ term }) => term).map((piece) => piece.text)).toEqual(['Bescheide', 'Vermögen']);
   expect(pieces.map((piece) => piece.text).join('')).toBe(text);
 });
+
+test.each([
+  ['zasilek', 'Zasiłek na dziecko'],
+  ['isinma', 'Isınma giderleri'],
+  ['ıSINMA', 'ısınma'],
+  ['chirie si incalzire', 'Chirie și încălzire'],
+  ['сімя', 'Сім’я'],
+  ['كمك', 'کمک هزینه'],
+  ['اعانه', 'إعانة'],
+])('%j finds %j', (query, explanation) => {
+  expect(searchTerms(terms, query, ({ id }) => (id === 'assets' ? explanation : '')).map(({ id }) => id)).toEqual([
+    'assets',
+  ]);
+});

@@ -112,3 +112,10 @@ export async function next(page) {
   await mainAction(page).click();
   await page.waitForFunction((left) => document.querySelector('[data-screen]')?.dataset.screen !== left, screen);
 }
+
+/** Unfolds every topic of the Summary. */
+export async function openSummary(page) {
+  await page.locator('[data-open-all]').waitFor();
+  if (await page.locator('[data-subject] .accordion-collapsed').count()) await page.locator('[data-open-all]').click();
+  await expect(page.locator('[data-subject] .accordion-collapsed')).toHaveCount(0);
+}

@@ -1,24 +1,36 @@
 import { expect } from '@playwright/test';
-import { alert, field, heading, householdDraft, mainAction, openApp, storedDraft } from './app';
+import { runHousehold } from '../../support/households';
+import { alert, field, heading, householdDraft, mainAction, openApp, openSummary, storedDraft } from './app';
 
-const edit = (questionId, entryId = '') => `/draft/family/edit?question=${questionId}&entry=${entryId}`;
+const FAMILY = ['couple-two-children', 'jobcenter-first'];
+
+/** The address that edits the family's first question of a kind, and that question's id. */
+async function firstQuestion(matches) {
+  const { interview } = await runHousehold(...FAMILY);
+  const { question, scope } = interview.screens.flatMap(({ steps }) => steps).find(({ question }) => matches(question));
+  return { id: question.id, path: `/draft/family/edit?question=${question.id}&entry=${scope.entryId ?? ''}` };
+}
 
 /** Opens every screen, and the states of the question screen, and calls `check` with its name on each. */
 export async function tour(page, settings, check) {
+  const householdId = 'family';
+  const widow = await householdDraft('widow', 'grundsicherung', { id: 'widow', householdId });
+  widow.answers.find(({ questionId }) => questionId === 'iban').value = 'DE89370400440532013001';
   const drafts = [
-    await householdDraft('couple-two-children', 'jobcenter-first', {
+    await householdDraft(...FAMILY, {
       id: 'family',
+      householdId,
       status: 'complete',
       handedInOn: '2026-02-02',
       awardEndsOn: '2027-01-31',
     }),
-    await householdDraft('widow', 'grundsicherung', { id: 'widow' }),
-    await storedDraft('kindergeld', { id: 'empty', templateVersion: 0 }),
+    widow,
+    await storedDraft('kindergeld', { id: 'empty', householdId, templateVersion: 0 }),
   ];
   await openApp(page, { drafts, settings: { ...settings, disclaimerAcceptedAt: null } });
   await check('first-run');
   await mainAction(page).click();
-  await page.locator('[data-draft-id]').first().waitFor();
+  await page.locator('[data-template-id]').first().waitFor();
   await check('home');
 
   async function visit(name, path, act = async () => {}) {
@@ -37,22 +49,26 @@ export async function tour(page, settings, check) {
   await visit('topic', '/info/citizen');
   await visit('form', '/form/jobcenter-first');
   await visit('letter', '/form/jobcenter-first/letter');
-  await visit('pick-source', '/form/kindergeld/take-over');
-  await visit('take-over', '/form/kindergeld/take-over/family');
+  await visit('review', `/form/kindergeld/review/${householdId}`);
   await visit('make-backup', '/backup/all', failNext);
   await visit('names', '/draft/empty');
-  await visit('people', edit('people'));
-  await visit('yes-no', '/draft/widow/edit?question=otherIncome&entry=applicant');
-  await visit('long-word', '/draft/widow/edit?question=sozHealth&entry=applicant');
-  await visit('tick-all', edit('incomeSources', 'applicant'), async () => {
-    if (settings.language !== 'de') await page.getByRole('switch').click();
-  });
-  await visit('amount-error', edit('baseRent'), async () => {
-    await field(page, 'baseRent').fill('1,200');
+  for (const type of ['list', 'yesno', 'multi'])
+    await visit(type, (await firstQuestion((question) => question.type === type)).path);
+  const amount = await firstQuestion(({ type }) => type === 'currency');
+  await visit('amount-error', amount.path, async () => {
+    await field(page, amount.id).first().fill('1,200');
     await failNext();
   });
   await visit('overview', '/draft/family/overview');
   await visit('summary', '/draft/family/summary');
+  await visit('summary-doubt', '/draft/widow/summary');
+  await visit('summary-open', '/draft/family/summary', async () => {
+    await openSummary(page);
+    await page
+      .locator('[data-subject]')
+      .nth(1)
+      .evaluate((card) => card.scrollIntoView());
+  });
   await visit('summary-refused', '/draft/empty/summary', failNext);
   await visit('hand-in', '/draft/family/hand-in');
   await visit('preview', '/draft/widow/hand-in', async () => {
