@@ -68,11 +68,8 @@ export function checkQuestions(template: FormTemplate, references: References, t
   ): void {
     if (!screen || !forEach) report(`${name}: together needs screen and forEach`);
     if (place.shared) report(`${name}: together inside another screen`);
-    if (
-      together === 'anyone' &&
-      !(lead && isQuestion(lead) && (['yesno', 'multi'].includes(lead.type) || fixedOptions(lead).join() === 'yes,no'))
-    )
-      report(`${name}: anyone begins with a yes/no or multi question`);
+    if (together === 'anyone' && !(lead && isQuestion(lead) && (lead.type === 'multi' || [...fixedOptions(lead)].sort().join() === 'no,yes')))
+      report(`${name}: anyone begins with a multi question, or one of yes and no`);
   }
 
   function checkGroup(group: Group<Item>, place: Place, name: string): void {

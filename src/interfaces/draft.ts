@@ -14,6 +14,8 @@ export const answerSchema = v.object({
   waiver: v.optional(waiverSchema),
   /** The options a tick-all screen showed, so that one added later is never taken for a No. */
   shownOptions: v.optional(v.array(v.string())),
+  /** Given before a person was added. It is shown again, and counts once Next has accepted it. */
+  reopened: v.optional(v.boolean()),
   /** Reviewed on being taken over. With an empty value, the optional field was left empty there. */
   takenOver: v.optional(v.boolean()),
 });

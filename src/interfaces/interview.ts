@@ -50,6 +50,7 @@ export interface Gathering {
   mode: Together;
   /** The first question of the group. */
   leadId: string;
+  isOneQuestion: boolean;
   members: Scope[];
 }
 

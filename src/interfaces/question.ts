@@ -57,6 +57,10 @@ export const factSchema = v.strictObject({
   atMost: v.optional(v.string()),
   /** A list of which each form asks another part, so that known entries never spare its screen. */
   partial: v.optional(v.boolean()),
+  /** A list whose new entries the answer must be given again for. */
+  about: v.optional(v.string()),
+  /** An entry of this list goes with the only person who picked it, if these conditions hold for it. */
+  onlyIfPicked: v.optional(v.union([v.literal(true), conditionsSchema])),
   includesApplicant: v.optional(v.boolean()),
   entryName: v.optional(v.array(v.string())),
 });

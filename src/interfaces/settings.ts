@@ -7,6 +7,8 @@ export const settingsSchema = v.object({
   disclaimerAcceptedAt: v.nullable(v.string()),
   disclaimerVersion: v.number(),
   translateTarget: v.string(),
+  /** The German wording stands under the user's own on the question screens. */
+  showGerman: v.optional(v.boolean()),
   voiceEnabled: v.boolean(),
   /** Absent while the app follows the device. */
   language: v.optional(v.string()),

@@ -13,7 +13,7 @@ interface Props {
   /** The element that labels the control when the field has no label of its own. */
   labelledBy?: string;
   help?: ReactNode;
-  error?: string;
+  error?: ReactNode;
   /** Shown under the control. */
   notes?: ReactNode;
   /** Further controls that belong to the field. */

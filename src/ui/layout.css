@@ -113,11 +113,6 @@
   flex-basis: 8rem;
 }
 
-/* It stands above every question, which large text would push off the screen. */
-.running-title {
-  font-size: min(1em, 4.7vw);
-}
-
 .unseen {
   position: absolute;
   width: 1px;

@@ -6,4 +6,5 @@ import './layout.css';
 import './buttons.css';
 import './lists.css';
 import './controls.css';
+import './question.css';
 import './overlays.css';

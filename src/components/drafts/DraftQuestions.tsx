@@ -49,12 +49,11 @@ export function DraftQuestions({ opened, wanted, ...flow }: Props) {
         {t('question.saveAndExit')}
       </Button>
       <Button
-        look="quiet"
+        look="bare"
         icon={listOutline}
+        aria-label={t('overview.title')}
         onClick={() => leave(leaveFor(() => navigation.open(paths.overview(draft.id))))}
-      >
-        {t('overview.title')}
-      </Button>
+      />
     </>
   );
   return (
@@ -62,6 +61,7 @@ export function DraftQuestions({ opened, wanted, ...flow }: Props) {
       {...flow}
       {...{ template, answers, position, earlier, bar }}
       draftId={draft.id}
+      opensAt={wanted}
       title={draft.title}
       notice={<TemplateUpdateNotice {...opened} />}
     />

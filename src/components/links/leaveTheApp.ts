@@ -41,11 +41,10 @@ const notice = (message: string) => {
   return confirm({ title: t('translate.noticeTitle'), message, ok: t('common.continue') });
 };
 
-/** For the app's own texts only: never an answer, a name or a title. */
-export function translateBundled(text: string, from: string): Promise<void> {
+/** For the app's own German texts only: never an answer, a name or a title. */
+export function translateBundled(text: string): Promise<void> {
   const { translateTarget, translateNoticeAccepted } = userData.state.getState().settings;
-  // Into the app's own language only the German field labels are left to translate.
-  return handOver(text, from === translateTarget ? GERMAN : from, translateTarget, async () => {
+  return handOver(text, GERMAN, translateTarget, async () => {
     if (translateNoticeAccepted) return true;
     const agreed = await notice(currentWording.getState().t('translate.notice'));
     if (agreed) void saved(userData.updateSettings({ translateNoticeAccepted: true }));

@@ -6,19 +6,24 @@ import type { Scope, Step } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { joinValues, splitValues } from '../../utils/form/items';
 import { rangeOf } from '../../utils/form/limits';
-import { entryName, questionHelp, questionLabel } from '../../utils/text/wording';
-import { confirm } from '../shell/dialogs';
-import { EarlierEntries } from './EarlierEntries';
+import { acceptedText } from '../../utils/form/screenEdits';
+import { entryName, isHeading, questionLabel } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
-import { FormLabel } from './FormLabel';
+import { Doubts } from './Doubts';
+import { EarlierEntries } from './EarlierEntries';
+import { MustSee } from './MustSee';
 import { useScreen } from './ScreenContext';
-import { Worded } from './Worded';
+import { useHelp } from './useHelp';
+import { useRemoval } from './useRemoval';
+import { Said, Worded } from './Worded';
 
 const focus = (element: HTMLElement | null) => element?.focus();
 
 export function EntryList({ step, renderEntry }: { step: Step; renderEntry: (entry: Scope) => ReactNode }) {
   const { t } = useWording();
   const { screen, edit } = useScreen();
+  const help = useHelp(step);
+  const remove = useRemoval();
   const { question, entries = [] } = step;
   const { min, max } = rangeOf(question);
   const ids = splitValues(step.stored?.value);
@@ -32,53 +37,47 @@ export function EntryList({ step, renderEntry }: { step: Step; renderEntry: (ent
   const startWithOne = useEffectEvent(() => min > 0 && ids.length === 0 && question.questions && add());
   useEffect(() => void startWithOne(), []);
 
-  async function remove(entry: Scope): Promise<void> {
-    const hasAnswers = [...entry.steps.values()].some((own) => own?.stored);
-    const text = { title: entryName(t, entry), message: t('question.removeWarning'), ok: t('question.remove') };
-    if (!hasAnswers || (await confirm(text))) edit(step, joinValues(ids.filter((id) => id !== entry.entryId)));
-  }
-
   return (
     <>
-      {(screen.sharedId ?? step !== screen.steps[0]) && (
-        <div className="stack tight">
-          <h2>
-            <Worded text={(words) => questionLabel(words, question, step.scope)} />
-          </h2>
-          <p className="muted small">
-            <Worded terms text={(words) => questionHelp(words, question)} />
-          </p>
-        </div>
+      {!isHeading(screen, step) && (
+        <h2 className="list-title">
+          <Worded text={(words) => questionLabel(words, question, step.scope)} />
+        </h2>
       )}
+      {help && <p className="muted small">{help}</p>}
       {entries.map((entry) => (
-        <section key={entry.entryId} className="entry stack" data-entry-id={entry.entryId}>
-          <div className="cluster apart">
+        <section key={entry.entryId} className="entry stack close" data-entry-id={entry.entryId}>
+          <div className="entry-head">
             <h2 tabIndex={-1} ref={entry.entryId === addedId ? focus : undefined}>
               <bdi>{entryName(t, entry)}</bdi>
             </h2>
             {entry.entryId === APPLICANT ? (
               <span className="muted small">{t('question.you')}</span>
             ) : (
-              <Button look="quiet" icon={trashOutline} onClick={() => void remove(entry)}>
-                {t('question.remove')}
-              </Button>
+              <Button look="bare" icon={trashOutline} aria-label={t('question.remove')} onClick={() => void remove(entry)} />
             )}
           </div>
           {renderEntry(entry)}
         </section>
       ))}
       {entries.length < max ? (
-        <Button icon={addOutline} data-add-entry onClick={() => setAddedId(add())}>
-          {t(`questions.${question.id}.add`)}
-        </Button>
+        <MustSee must={acceptedText(step) !== ''} className="stack">
+          <Button icon={addOutline} data-add-entry={question.id} onClick={() => setAddedId(add())}>
+            <Said id={`questions.${question.id}.add`} />
+          </Button>
+        </MustSee>
       ) : (
         <p className="hint" role="status">
           {t('question.listFull', { limit: max })}
         </p>
       )}
-      {ids.length === 0 && min === 0 && <p className="muted small">{t('question.listEmpty')}</p>}
+      {ids.length === 0 && min === 0 && (
+        <p className="muted small">
+          <Said id="question.listEmpty" />
+        </p>
+      )}
+      <Doubts steps={[step]} />
       <EarlierEntries step={step} />
-      <FormLabel step={step} />
     </>
   );
 }

@@ -1,15 +1,13 @@
 import type { Step } from '../../interfaces/interview';
-import { NONE } from '../../interfaces/question';
 import type { ControlProps } from '../../ui/Field';
-import { German } from '../../ui/German';
-import { Option } from '../../ui/Option';
-import { Select } from '../../ui/Select';
-import { countryName } from '../../utils/text/format';
+import { acceptedText } from '../../utils/form/screenEdits';
 import { optionLabel } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
-import { countryOptions } from './countries';
+import { Dropdown } from './Dropdown';
+import { MustSee } from './MustSee';
 import { useScreen } from './ScreenContext';
-import { Worded } from './Worded';
+import { TickList } from './TickList';
+import { YesNo } from './YesNo';
 
 interface Props {
   step: Step;
@@ -17,69 +15,26 @@ interface Props {
   text: string;
 }
 
-function Dropdown({ step, control, text }: Props) {
-  const wording = useWording();
-  const { interview, edit, beside } = useScreen();
-  const offered =
-    step.options?.map((value) => ({ value, label: optionLabel(wording.t, interview, step, value) })) ??
-    countryOptions(wording, step.question.format === 'nationality');
-  const options =
-    step.question.type === 'yesno' ? offered : [{ value: '', label: wording.t('question.choose') }, ...offered];
-  const german =
-    beside &&
-    text &&
-    (step.options ? optionLabel(beside.t, interview, step, text) : countryName(beside.t, beside.language, text));
-  return (
-    <Select {...control} value={text} options={options} onPick={(value) => edit(step, value)}>
-      {german && <German className="beside">{german}</German>}
-    </Select>
-  );
-}
+/** More options than these, repeated for each entry, would make a screen very long. */
+const MOST_REPEATED_OPTIONS = 2;
 
-function Options({ step, control, text }: Props) {
-  const { interview, edit } = useScreen();
+export function PickInput({ step, control, text }: Props) {
   const { t } = useWording();
-  const { question, options = [] } = step;
-  const isMulti = question.type === 'multi';
-  const offered = isMulti && !question.min ? [...options, NONE] : options;
-  const ticked = isMulti ? text.split(',') : [text];
+  const { interview, screen, edit } = useScreen();
+  const { question, options, scope } = step;
+  const onPick = (value: string) => edit(step, value);
+  const isPreselected = acceptedText(step) !== '';
+  if (question.type === 'multi') return <TickList steps={[step]} control={control} />;
 
-  const check = (value: string, checked: boolean) => {
-    const stays = (option: string) => isMulti && ticked.includes(option) && ![value, option].includes(NONE);
-    const next = offered.filter((option) => (option === value ? checked : stays(option)));
-    // With the last tick taken away the question is open again; "None of these" is an answer of its own.
-    edit(step, next.join(','));
-  };
+  const isCrowded = scope !== screen.scope && !question.optionGroups && (options?.length ?? 0) > MOST_REPEATED_OPTIONS;
+  if (question.type === 'yesno' || !options || isCrowded) {
+    return <Dropdown step={step} control={control} value={text} onPick={onPick} mustSee={isPreselected} />;
+  }
+  const labels = options.map((option) => optionLabel(t, interview, step, option));
+  const isPlainYesNo = question.required && [...labels].sort().join() === [t('answers.yes'), t('answers.no')].sort().join();
   return (
-    <div {...control} className="stack tight" role={isMulti ? 'group' : 'radiogroup'} aria-invalid={undefined}>
-      {isMulti && <p className="muted small">{t('question.tickAll')}</p>}
-      {offered.map((value) => (
-        <Option
-          key={value}
-          group={isMulti ? undefined : control.id}
-          value={value}
-          checked={ticked.includes(value)}
-          onCheck={(checked) => check(value, checked)}
-        >
-          <Worded text={(words) => optionLabel(words, interview, step, value)} />
-        </Option>
-      ))}
-      {!isMulti && !question.required && text && (
-        <Option group={control.id} value="" checked={false} onCheck={() => edit(step, '')} plain>
-          {t('question.noAnswer')}
-        </Option>
-      )}
-    </div>
+    <MustSee must={isPreselected}>
+      {isPlainYesNo ? <YesNo control={control} value={text} onPick={onPick} /> : <TickList steps={[step]} control={control} />}
+    </MustSee>
   );
-}
-
-/** Many options in each of a list's entries would make its screen very long. */
-const MOST_OPTIONS_IN_A_LIST = 4;
-
-export function PickInput(props: Props) {
-  const { screen } = useScreen();
-  const { question, options, scope } = props.step;
-  const isCrowded =
-    question.type === 'choice' && scope !== screen.scope && (options?.length ?? 0) > MOST_OPTIONS_IN_A_LIST;
-  return question.type === 'yesno' || !options || isCrowded ? <Dropdown {...props} /> : <Options {...props} />;
 }

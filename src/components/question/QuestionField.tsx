@@ -4,64 +4,64 @@ import { Option } from '../../ui/Option';
 import { shownText, shownWaiver } from '../../utils/form/edits';
 import { isApplicant, stepKey } from '../../utils/form/scope';
 import { echoOf, isTyped, readInput } from '../../utils/input/readInput';
-import { questionHelp, questionLabel } from '../../utils/text/wording';
+import { shortName } from '../../utils/text/names';
+import { isHeading, questionLabel } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
+import { Doubts } from './Doubts';
 import { EarlierAnswer } from './EarlierAnswer';
-import { FormLabel } from './FormLabel';
 import { PickInput } from './PickInput';
 import { HEADING_ID, useScreen } from './ScreenContext';
 import { TypedInput } from './TypedInput';
-import { Worded } from './Worded';
+import { useHelp } from './useHelp';
+import { Said, Worded } from './Worded';
 
 export function QuestionField({ step }: { step: Step }) {
   const { t, language } = useWording();
   const { interview, screen, edits, edit, showErrors } = useScreen();
+  const help = useHelp(step);
   const { question, scope } = step;
   const own = edits.get(stepKey(step));
   const text = shownText(step, own);
   const waiver = shownWaiver(step, own);
-  const { value = '', error, warning } = own?.reading ?? readInput(question, text, interview.today, language);
+  const reading = own?.reading ?? readInput(question, text, interview.today, language);
+  const error = own?.open?.length ? { key: 'pickUnder' } : reading.error;
   const shownError = showErrors || !own || error?.key === 'tooLong' ? error : undefined;
-  const echo = echoOf(question, value, language);
-  const isHeading = !screen.sharedId && step === screen.steps[0];
+  const echo = echoOf(question, reading.value ?? '', language);
 
+  const headed = isHeading(screen, step);
+  const hasLabel = !headed || scope !== screen.scope;
   const label = (
     <>
-      <Worded text={(words) => questionLabel(words, question, scope)} />
+      {headed ? <bdi>{shortName(t, scope)}</bdi> : <Worded text={(words) => questionLabel(words, question, scope)} />}
       {!question.required && <span className="muted small"> {t('question.optional')}</span>}
     </>
   );
   const notes = (
     <>
-      {echo && (question.type !== 'number' || echo !== text) && (
-        <p className="ink">
+      {echo && echo !== text && (
+        <p className="ink small">
           <bdi dir={question.type === 'date' ? undefined : 'ltr'}>{echo}</bdi>
         </p>
       )}
-      {warning && (
-        <p key={text} className={own ? 'hint patient' : 'hint'} role="status">
-          {t(`input.${warning.key}`, warning.values)}
-        </p>
-      )}
+      {!error && <Doubts steps={[step]} typed={isTyped(question) ? own?.text : undefined} />}
       <EarlierAnswer step={step} />
-      <FormLabel step={step} />
     </>
+  );
+  const notOwned = question.waivers?.includes('notOwned') && (text === '' || waiver) && (
+    <div data-waiver="notOwned">
+      <Option plain checked={waiver === 'notOwned'} onCheck={(on) => edit(step, '', on ? 'notOwned' : undefined)}>
+        <Said id={scope.parent && !isApplicant(scope) ? 'question.notOwnedOther' : 'question.notOwned'} />
+      </Option>
+    </div>
   );
   return (
     <Field
-      label={!isHeading && label}
-      labelledBy={isHeading ? HEADING_ID : undefined}
-      help={!isHeading && questionHelp(t, question) && <Worded terms text={(words) => questionHelp(words, question)} />}
-      error={shownError && t(`input.${shownError.key}`, shownError.values)}
+      label={hasLabel && label}
+      labelledBy={hasLabel ? undefined : HEADING_ID}
+      help={help}
+      error={shownError && <Worded text={(words) => words(`input.${shownError.key}`, shownError.values)} />}
       notes={notes}
-      after={
-        question.waivers?.includes('notOwned') &&
-        (text === '' || waiver) && (
-          <Option plain checked={waiver === 'notOwned'} onCheck={(on) => edit(step, '', on ? 'notOwned' : undefined)}>
-            {t(scope.parent && !isApplicant(scope) ? 'question.notOwnedOther' : 'question.notOwned')}
-          </Option>
-        )
-      }
+      after={notOwned}
     >
       {(control) =>
         isTyped(question) ? (

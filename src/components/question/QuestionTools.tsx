@@ -1,36 +1,42 @@
 import { languageOutline } from 'ionicons/icons';
+import { userData } from '../../storage/appData';
+import { loadWording } from '../../storage/texts';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/Toggle';
 import { screenFieldLabels, screenText } from '../../utils/text/screenText';
 import { GERMAN } from '../../utils/text/translator';
 import { LanguagePicker } from '../language/LanguagePicker';
+import { ReadAloud } from '../language/ReadAloud';
 import { translateBundled } from '../links/leaveTheApp';
+import { saved, toast } from '../shell/dialogs';
+import { useSettings } from '../state/useUserState';
 import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
 
-interface Props {
-  showsGerman: boolean;
-  onShowGerman: (shown: boolean) => void;
-  /** Saves, since the translator takes the user out of the app. */
-  beforeLeaving: () => void;
-}
-
-export function QuestionTools({ showsGerman, onShowGerman, beforeLeaving }: Props) {
+/** `beforeLeaving` saves, since the translator takes the user out of the app. */
+export function QuestionTools({ beforeLeaving }: { beforeLeaving: () => void }) {
   const { t, language } = useWording();
+  const { showGerman = false } = useSettings();
   const { interview, screen } = useScreen();
+
+  // German is the source, and a translation of a translation would add errors.
   const translate = () => {
     beforeLeaving();
-    const text = `${screenText(t, interview, screen)}\n${screenFieldLabels(interview, screen)}`;
-    void translateBundled(text.trim(), language);
+    loadWording(GERMAN, interview.template.library ?? []).then(
+      (german) => translateBundled(`${screenText(german.t, interview, screen)}\n${screenFieldLabels(interview, screen)}`.trim()),
+      () => toast(t('links.offline')),
+    );
   };
+  const setShowGerman = (isOn: boolean) => void saved(userData.updateSettings({ showGerman: isOn }));
   return (
     <div className="cluster tools small">
-      {language !== GERMAN && (
-        <Toggle checked={showsGerman} onCheck={onShowGerman}>{t('question.inGerman')}</Toggle>
-      )}
+      <ReadAloud text={() => screenText(t, interview, screen)} />
       <Button look="quiet" icon={languageOutline} onClick={translate}>
         {t('translate.action')}
       </Button>
+      {language !== GERMAN && (
+        <Toggle checked={showGerman} onCheck={setShowGerman}>{t('question.inGerman')}</Toggle>
+      )}
       <LanguagePicker />
     </div>
   );

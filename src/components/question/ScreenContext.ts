@@ -3,14 +3,21 @@ import type { Waiver } from '../../interfaces/draft';
 import type { AnswerIndex, Interview, Screen, Step } from '../../interfaces/interview';
 import type { Wording } from '../../interfaces/ports';
 import type { Edits } from '../../utils/form/edits';
+import type { SameFor } from '../../utils/form/sameFor';
+import type { Ticks } from '../../utils/form/ticks';
 
 /** What the fields of the current screen share. */
 export interface ScreenState {
   /** With the valid edits applied. */
   interview: Interview;
   screen: Screen;
+  /** The steps that have a field. */
+  steps: Step[];
   edits: Edits;
   edit: (step: Step, text: string, waiver?: Waiver) => void;
+  setTicks: (ticks: Ticks) => void;
+  sameFor: SameFor;
+  setSameFor: (sameFor: SameFor) => void;
   /** Errors wait until the user tries to go on. */
   showErrors: boolean;
   /** Set while the German wording is shown as well. */

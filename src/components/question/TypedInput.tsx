@@ -8,10 +8,13 @@ import { Button } from '../../ui/Button';
 import type { ControlProps } from '../../ui/Field';
 import { TextInput } from '../../ui/TextInput';
 import { isFigures } from '../../utils/input/readInput';
+import { hasOtherScript } from '../../utils/input/readText';
 import { translateOwnText } from '../links/leaveTheApp';
 import { useWording } from '../state/useWording';
 import { Dictation } from './Dictation';
+import { inLatinDigits } from './inLatinDigits';
 import { useScreen } from './ScreenContext';
+import { Said } from './Worded';
 
 type Keypad = InputHTMLAttributes<HTMLInputElement>['inputMode'];
 
@@ -54,12 +57,13 @@ export function TypedInput({ step, control, text, waiver }: Props) {
   const { question } = step;
   const placeholder = placeholderKey(question, waiver);
   const isWords = !isFigures(question);
+  const mayTranslate = question.format === 'longText' ? text.trim() !== '' : !question.format && hasOtherScript(text);
   return (
     <>
       <TextInput
         {...control}
         value={text}
-        onText={(typed) => edit(step, typed)}
+        onText={(typed) => (isWords ? edit(step, typed) : inLatinDigits(typed, (latin) => edit(step, latin)))}
         multiline={question.format === 'longText'}
         dir={isWords ? 'auto' : 'ltr'}
         inputMode={keypadFor(question)}
@@ -68,9 +72,9 @@ export function TypedInput({ step, control, text, waiver }: Props) {
         placeholder={placeholder && t(placeholder)}
       />
       {isWords && <Dictation text={text} onText={(dictated) => edit(step, dictated)} />}
-      {isWords && question.format !== 'name' && text.trim() && (
+      {mayTranslate && (
         <Button look="quiet" icon={languageOutline} onClick={() => void translateOwnText(text)}>
-          {t('translate.own')}
+          <Said id="translate.own" />
         </Button>
       )}
     </>

@@ -22,3 +22,5 @@ export function Worded({ text, terms }: Props) {
     </>
   );
 }
+
+export const Said = ({ id }: { id: string }) => <Worded text={(t) => t(id)} />;

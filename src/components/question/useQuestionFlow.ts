@@ -1,14 +1,18 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Change } from '../../interfaces/draft';
-import type { Interview, Move, Screen } from '../../interfaces/interview';
+import type { Interview, Move, Position, Screen, Step } from '../../interfaces/interview';
 import { unsavedEdits } from '../../storage/appData';
 import { onBackground } from '../../utils/device/lifecycle';
-import { invalidSteps } from '../../utils/form/edits';
+import { changesOf, isUnfinished } from '../../utils/form/edits';
 import { screenAfter, screenBefore, screenIndexOf } from '../../utils/form/navigation';
-import { keyOf, positionOf } from '../../utils/form/scope';
-import { confirm, saveFailure } from '../shell/dialogs';
+import { displayedSteps } from '../../utils/form/sameFor';
+import { keyOf, positionOf, stepKey } from '../../utils/form/scope';
+import { onLeaving, onNext, type Preview } from '../../utils/form/screenEdits';
+import { saveFailure } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
-import { showPreselectedBelow } from './preselectedBelow';
+import { askToDiscard, askToKeep, newDoubts } from './fixOrKeep';
+import { focusField } from './focus';
+import { showUnseen } from './sight';
 import { useScreenEdits, type Shown } from './useScreenEdits';
 
 export type Route = (interview: Interview, index: number) => Screen | undefined;
@@ -24,12 +28,7 @@ export interface Flow extends Shown {
   onBackOut: () => void;
 }
 
-const focusFirstError = () =>
-  requestAnimationFrame(() => {
-    const input = document.querySelector<HTMLElement>('[aria-invalid="true"]');
-    input?.focus();
-    input?.closest('.field')?.querySelector('[role="alert"]')?.scrollIntoView({ block: 'nearest' });
-  });
+const nowhere: Route = () => undefined;
 
 /** Next, Back and leaving, each of which saves first and stays on the screen if that fails. */
 export function useQuestionFlow(flow: Flow) {
@@ -37,50 +36,59 @@ export function useQuestionFlow(flow: Flow) {
   const { t } = useWording();
   const memoryKey = `${draftId ?? ''} ${keyOf(position)}`;
   const current = useScreenEdits(flow, unsavedEdits.get(memoryKey));
+  const { visit, preview, sameFor } = current;
   const [failure, setFailure] = useState<string>();
-  const state = useRef<'open' | 'busy' | 'left'>('open');
-  const hasErrors = current.screen !== undefined && invalidSteps(current.screen, current.edits).length > 0;
+  const element = useRef<HTMLDivElement>(null);
+  const phase = useRef<'open' | 'busy' | 'left'>('open');
+  const steps = preview.screen ? displayedSteps(preview.screen, sameFor) : [];
+  const unfinished = steps.find((step) => isUnfinished(current.edits.get(stepKey(step))));
 
-  async function mayDropErrors(): Promise<boolean> {
-    const text = { title: t('question.invalidTitle'), message: t('question.invalidText') };
-    return confirm({ ...text, ok: t('question.discard'), cancel: t('question.fix') });
+  function stayAt(step: Step): void {
+    current.revealErrors();
+    if (element.current) focusField(element.current, positionOf(step));
   }
 
-  /** `onEnd` runs when the route leads nowhere; without a route it always does. */
-  async function go(accepts: boolean, route: Route | undefined, onEnd: () => void): Promise<void> {
-    if (state.current !== 'open') return;
-    state.current = 'busy';
+  /** Where the route leads nowhere, the draft keeps `endPosition` and `onEnd` leaves the questions. */
+  async function saveAndFollow({ edits }: Preview, route: Route, endPosition: Position | undefined, onEnd: () => void) {
     let target: Screen | undefined;
-    const move: Move = (interview) => {
-      target = route?.(interview, screenIndexOf(interview, position));
-      return target ? positionOf(target.steps[0]) : accepts ? undefined : position;
-    };
-    try {
-      if (hasErrors) current.revealErrors();
-      if (hasErrors && (accepts || !(await mayDropErrors()))) {
-        focusFirstError();
-        return;
-      }
-      if (accepts && showPreselectedBelow()) return;
-      await save(current.changes(accepts), move);
-      unsavedEdits.delete(memoryKey);
-      setFailure(undefined);
-      if (target) return;
-      state.current = 'left';
-      onEnd();
-    } catch (error) {
-      setFailure(saveFailure(error));
-    } finally {
-      if (state.current === 'busy') state.current = 'open';
-    }
+    await save(changesOf(edits.values()), (interview) => {
+      target = route(interview, screenIndexOf(interview, position));
+      return target ? positionOf(target.steps[0]) : endPosition;
+    });
+    unsavedEdits.delete(memoryKey);
+    setFailure(undefined);
+    if (target) return;
+    phase.current = 'left';
+    onEnd();
+  }
+
+  async function goOn(): Promise<void> {
+    if (unfinished) return stayAt(unfinished);
+    if (element.current && showUnseen(element.current)) return;
+    const accepted = onNext(visit, preview, sameFor);
+    const doubts = newDoubts(current.arrival, accepted);
+    if (doubts[0] && !(await askToKeep(t, doubts))) return stayAt(doubts[0].step);
+    await saveAndFollow(accepted, forward, undefined, flow.onFinish);
+  }
+
+  async function turnAway(route: Route, onEnd: () => void): Promise<void> {
+    if (unfinished && !(await askToDiscard(t))) return stayAt(unfinished);
+    await saveAndFollow(onLeaving(visit, preview), route, position, onEnd);
+  }
+
+  function oneAtATime(action: () => Promise<void>): void {
+    if (phase.current !== 'open') return;
+    phase.current = 'busy';
+    void action()
+      .catch((error: unknown) => setFailure(saveFailure(error)))
+      .finally(() => phase.current === 'busy' && (phase.current = 'open'));
   }
 
   function saveInPlace(): void {
-    if (current.edits.size === 0 || state.current !== 'open') return;
-    const { edits } = current;
-    if (draftId) unsavedEdits.set(memoryKey, edits);
-    save(current.changes(false)).then(
-      () => hasErrors || unsavedEdits.delete(memoryKey),
+    if (preview.edits.size === 0 || phase.current !== 'open') return;
+    if (draftId) unsavedEdits.set(memoryKey, preview.edits);
+    save(changesOf(onLeaving(visit, preview).edits.values())).then(
+      () => unfinished ?? unsavedEdits.delete(memoryKey),
       (error: unknown) => setFailure(saveFailure(error)),
     );
   }
@@ -96,11 +104,13 @@ export function useQuestionFlow(flow: Flow) {
   }, []);
 
   return {
-    ...current,
+    current,
+    steps,
+    element,
     failure,
     saveInPlace,
-    next: () => void go(true, forward, flow.onFinish),
-    back: () => void go(false, backward, flow.onBackOut),
-    leave: (then: () => void) => void go(false, undefined, then),
+    next: () => oneAtATime(goOn),
+    back: () => oneAtATime(() => turnAway(backward, flow.onBackOut)),
+    leave: (then: () => void) => oneAtATime(() => turnAway(nowhere, then)),
   };
 }

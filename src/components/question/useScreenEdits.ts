@@ -1,67 +1,58 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import type { Change, Waiver } from '../../interfaces/draft';
-import type { AnswerIndex, Position, Step } from '../../interfaces/interview';
-import type { FormTemplate } from '../../interfaces/template';
-import { acceptShown, changesOf, editOf, withEdit, withoutBlankEntries, type Edits } from '../../utils/form/edits';
-import { screenIndexOf } from '../../utils/form/navigation';
+import { useMemo, useState } from 'react';
+import type { Waiver } from '../../interfaces/draft';
+import type { Step } from '../../interfaces/interview';
+import { editOf, withEdit, withEdits, type Edits } from '../../utils/form/edits';
+import { storedSameFor, type SameFor } from '../../utils/form/sameFor';
 import { keyOf } from '../../utils/form/scope';
-import { selectChanged, selectInterview } from '../../utils/form/selectors';
-import { today } from '../../utils/text/format';
+import { editsOfTicks, previewOf, withCopies, type Visit } from '../../utils/form/screenEdits';
+import type { Ticks } from '../../utils/form/ticks';
+import { today as currentDay } from '../../utils/text/format';
 import { useWording } from '../state/useWording';
 
-export interface Shown {
-  template: FormTemplate;
-  answers: AnswerIndex;
-  /** Must be the first question of a visible screen. */
-  position: Position;
-  /** Absent where nothing is stored. */
-  draftId?: string;
+/** There is no `draftId` where nothing is stored. */
+export type Shown = Pick<Visit, 'template' | 'answers' | 'position'> & { draftId?: string };
+
+interface State {
+  key: string;
+  /** The screen as it was on arrival. Saving in the background does not change it. */
+  arrival: Visit;
+  edits: Edits;
+  sameFor: SameFor;
+  showErrors: boolean;
 }
 
-const NO_EDITS: Edits = new Map();
-const LOOK_AHEAD_AFTER_MS = 100;
+function arriveAt(visit: Visit, edits: Edits = new Map()): State {
+  const { screen } = previewOf(visit, edits);
+  const sameFor = screen ? storedSameFor(screen) : { differing: [] };
+  return { key: keyOf(visit.position), arrival: visit, edits, sameFor, showErrors: edits.size > 0 };
+}
 
 /** Holds what is typed on the current screen, and shows the interview as it would be with that saved. */
-export function useScreenEdits({ template, answers, position, draftId = '' }: Shown, restored: Edits = NO_EDITS) {
+export function useScreenEdits({ template, answers, position, draftId = '' }: Shown, restored?: Edits) {
   const { language } = useWording();
-  const key = keyOf(position);
-  const [state, setState] = useState({ key, edits: restored, showErrors: restored.size > 0 });
-  if (state.key !== key) setState({ key, edits: restored, showErrors: restored.size > 0 });
-  const edits = state.key === key ? state.edits : restored;
-
-  const preview = useCallback(
-    (some: Edits) =>
-      selectInterview(template, selectChanged(template, answers, changesOf(some.values()), draftId), today()),
-    [template, answers, draftId],
+  const today = currentDay();
+  const { questionId, entryId } = position;
+  const visit = useMemo(
+    (): Visit => ({ template, answers, position: { questionId, entryId }, draftId, today, language }),
+    [template, answers, questionId, entryId, draftId, today, language],
   );
-  const interview = useMemo(() => preview(edits), [preview, edits]);
-  const screen = interview.screens[screenIndexOf(interview, position)];
+  const [kept, setState] = useState(() => arriveAt(visit, restored));
+  const state = kept.key === keyOf(position) ? kept : arriveAt(visit, restored);
+  if (state !== kept) setState(state);
+  const preview = useMemo(() => withCopies(visit, state.edits, state.sameFor), [visit, state.edits, state.sameFor]);
 
-  const edit = (step: Step, text: string, waiver?: Waiver) => {
-    const next = editOf(step, text, waiver, interview.today, language);
-    // A result that arrives after the screen has changed belongs to nobody.
-    setState((now) => (now.key === key ? { ...now, edits: withEdit(now.edits, step, next) } : now));
+  // A result that arrives after the screen has changed belongs to nobody.
+  const change = (part: (now: State) => Partial<State>) =>
+    setState((now) => (now.key === state.key ? { ...now, ...part(now) } : now));
+
+  return {
+    ...state,
+    visit,
+    preview,
+    edit: (step: Step, text: string, waiver?: Waiver) =>
+      change(({ edits }) => ({ edits: withEdit(edits, step, editOf(step, text, waiver, today, language)) })),
+    setTicks: (ticks: Ticks) => change(({ edits }) => ({ edits: withEdits(edits, ...editsOfTicks(visit, ticks)) })),
+    setSameFor: (sameFor: SameFor) => change(() => ({ sameFor })),
+    revealErrors: () => change(() => ({ showErrors: true })),
   };
-
-  /** What to save. Next also `accepts` what the screen showed unchanged. */
-  function changes(accepts: boolean): Change[] {
-    if (!screen) return [];
-    const settled = withoutBlankEntries(screen, edits, answers);
-    if (!accepts) return changesOf(settled.values());
-    const after = screen.steps.some((step) => step.entries) ? preview(settled) : interview;
-    const shown = after.screens[screenIndexOf(after, position)] ?? screen;
-    return changesOf(acceptShown(shown, settled, after.today, language).values());
-  }
-
-  // Next on an untouched screen stores its defaults. What follows from them is worked out while it is being read.
-  const lookAhead = useEffectEvent(() => {
-    if (edits.size === 0) selectInterview(template, selectChanged(template, answers, changes(true), draftId), today());
-  });
-  useEffect(() => {
-    const timer = setTimeout(() => lookAhead(), LOOK_AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [key]);
-
-  const revealErrors = () => setState((now) => ({ ...now, showErrors: true }));
-  return { interview, screen, edits, edit, changes, showErrors: state.showErrors, revealErrors };
 }

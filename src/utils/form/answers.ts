@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import type { Answer, Change, Reply } from '../../interfaces/draft';
 import type { AnswerIndex } from '../../interfaces/interview';
-import type { FormTemplate } from '../../interfaces/template';
+import type { FormTemplate, Question } from '../../interfaces/template';
 import { questionsById, splitValues } from './items';
 
 export function indexAnswers(answers: readonly Answer[]): AnswerIndex {
@@ -16,10 +16,29 @@ export function indexAnswers(answers: readonly Answer[]): AnswerIndex {
 export const listAnswers = (index: AnswerIndex): Answer[] =>
   [...index.values()].flatMap((entry) => [...entry.values()]);
 
-function isSame(stored: Reply | undefined, reply: Reply | undefined): boolean {
+function isSame(stored: Answer | undefined, reply: Reply | undefined): boolean {
   if (!stored || !reply) return stored === reply;
   const showsNewOption = reply.shownOptions?.some((option) => stored.shownOptions?.includes(option) === false);
-  return stored.value === reply.value && stored.waiver === reply.waiver && !showsNewOption;
+  return stored.value === reply.value && stored.waiver === reply.waiver && !showsNewOption && !stored.reopened;
+}
+
+/** The questions that speak for all entries of a list. For the household, every later yes/no or tick-all one may. */
+function questionsAbout(template: FormTemplate, listId: string): Question[] {
+  const questions = [...questionsById(template).values()];
+  const at = questions.findIndex(({ id }) => id === listId);
+  const mayDeny = ({ type, lasts }: Question) => (type === 'yesno' || type === 'multi') && lasts !== 'always';
+  const isHousehold = questions[at]?.includesApplicant;
+  return questions.slice(at + 1).filter((question) => question.about === listId || (isHousehold && mayDeny(question)));
+}
+
+/** Reopens the application's own answers about a list, unless they were given together with its new entry. */
+function reopened(template: FormTemplate, before: AnswerIndex, now: AnswerIndex, listId: string) {
+  const answers = new Map(now.get(''));
+  for (const { id } of questionsAbout(template, listId)) {
+    const answer = answers.get(id);
+    if (answer && answer === before.get('')?.get(id)) answers.set(id, { ...answer, reopened: true });
+  }
+  return answers;
 }
 
 /** Returns the same index when nothing really changes. Removing a list entry removes all that was said about it. */
@@ -40,6 +59,7 @@ export function applyChanges(
   };
 
   let changed = false;
+  const grownLists: string[] = [];
   for (const { questionId, entryId, reply } of changes) {
     const stored = next.get(entryId ?? '')?.get(questionId);
     if (isSame(stored, reply)) continue;
@@ -49,9 +69,10 @@ export function applyChanges(
     else entry.delete(questionId);
     next.set(entryId ?? '', entry);
     const kept = entryIdsIn(questionId, reply?.value);
-    entryIdsIn(questionId, stored?.value)
-      .filter((id) => !kept.includes(id))
-      .forEach(forget);
+    const earlier = entryIdsIn(questionId, stored?.value);
+    earlier.filter((id) => !kept.includes(id)).forEach(forget);
+    if (kept.some((id) => !earlier.includes(id))) grownLists.push(questionId);
   }
+  for (const listId of grownLists) next.set('', reopened(template, index, next, listId));
   return changed ? next : index;
 }

@@ -5,7 +5,7 @@ import type { FormTemplate, Group, Item, Question, Section, Together } from '../
 import { judge } from './conditions';
 import { isCertain, NO, NO_FOR_NOW, YES_FOR_NOW } from './verdict';
 import { fixedOptions, flattenQuestions, isQuestion, splitValues } from './items';
-import { belongsTo, entriesOf } from './scope';
+import { entriesOf, isWithin } from './scope';
 import { validValue } from './storedValue';
 
 interface Walk {
@@ -42,7 +42,7 @@ function offerOptions(interview: Interview, step: Step): boolean {
   const { entries, complete } = entriesOf(interview, interview.root, optionsFrom?.list ?? []);
   const judged = [
     ...entries
-      .filter((entry) => !optionsFrom?.notSelf || !belongsTo(scope, (id) => id === entry.entryId))
+      .filter((entry) => !optionsFrom?.notSelf || !isWithin(scope, entry))
       .map((entry) => ({ option: entry.entryId ?? '', verdict: judge(interview, entry, optionsFrom?.where) })),
     ...step.options.map((option) => ({ option, verdict: judge(interview, scope, optionRules?.[option]?.showIf) })),
   ];
@@ -131,7 +131,8 @@ function isShown({ interview }: Walk, item: Item, scope: Scope): boolean {
 
 /** One screen for all the entries. Those of whom it asks something are its members. */
 function visitTogether(walk: Walk, group: Group<Item>, mode: Together, scope: Scope): void {
-  const together: Gathering = { mode, leadId: questionIdsIn(group)[0] ?? '', members: [] };
+  const [leadId = '', ...furtherIds] = questionIdsIn(group);
+  const together: Gathering = { mode, leadId, isOneQuestion: furtherIds.length === 0, members: [] };
   const sharing: Sharing = { id: group.screen, scope, together };
   for (const entry of scopesOf(walk.interview, group, scope)) {
     if (!isShown(walk, group, entry)) continue;

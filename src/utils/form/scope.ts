@@ -15,6 +15,8 @@ export function belongsTo(scope: Scope | undefined, matches: (entryId: string) =
   return scope?.entryId !== undefined && (matches(scope.entryId) || belongsTo(scope.parent, matches));
 }
 
+export const isWithin = (scope: Scope, entry: Scope): boolean => belongsTo(scope, (id) => id === entry.entryId);
+
 export const isApplicant = (scope: Scope): boolean => belongsTo(scope, (entryId) => entryId === APPLICANT);
 
 export interface Entries {

@@ -34,6 +34,7 @@ export function validValue(
   today: string,
 ): string | undefined {
   const { value, waiver } = answer;
+  if (answer.reopened) return undefined;
   if (waiver) return question.waivers?.includes(waiver) ? '' : undefined;
   if (value === '') return undefined;
   const when = (fits: boolean) => (fits ? value : undefined);

@@ -16,14 +16,15 @@ import {
   readTaxId,
 } from './identifiers';
 
-const OTHER_SCRIPT = /(?!\p{Script=Latin}|\p{Lm})\p{L}/u;
+export const hasOtherScript = (text: string): boolean => /(?!\p{Script=Latin}|\p{Lm})\p{L}/u.test(text);
+
 const PO_BOX = /^(postfach|pf|p\.? ?o\.? ?box)\.? *\d/i;
 
 /** The office reads Latin letters only. */
 function words(text: string, key = 'latinSpelling'): InputReading {
   // Digits follow the script of the words around them.
   const value = /(?=\p{L})\p{Script=Arabic}/u.test(text) ? text : latinDigits(text);
-  return OTHER_SCRIPT.test(value) ? { value, warning: { key } } : { value };
+  return hasOtherScript(value) ? { value, warning: { key } } : { value };
 }
 
 const oneLine = (text: string) => words(text.replace(/\n+/g, ' '));

@@ -80,6 +80,16 @@ export function fieldLabel(interview: Interview, step: Step): string {
   return [items, caption].filter(Boolean).join(' · ');
 }
 
+/** The items that several answers go to, paper by paper: `HA 1–4, KI 3`. */
+export function itemsOf(interview: Interview, steps: readonly Step[]): string {
+  const reads = steps.flatMap((step) => closestReads(interview, step));
+  const ranges = [...new Set(reads.map(({ paper }) => paper))].map((paper) => {
+    const items = reads.flatMap((read) => (read.paper === paper && read.box?.item) || []);
+    return `${paper.shortName ?? paper.id} ${itemRange(items)}`.trim();
+  });
+  return [...new Set([...ranges, ...steps.flatMap(({ question }) => question.formFieldLabel ?? [])])].join(', ');
+}
+
 /** The paper's own yes/no items that an answer decides, where they are not simply that answer. */
 export function itemsBehind(interview: Interview, step: Step): { label: string; ticked: boolean }[] {
   if (step.value === undefined || formPlace(interview, step).isVerbatim) return [];

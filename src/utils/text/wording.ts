@@ -29,8 +29,20 @@ export function screenLabel(t: Translate, { sharedId, scope, steps, together }: 
   return forOne || (together.mode === 'anyone' ? questionLabel(t, steps[0].question, scope) : t(`${key}.label`));
 }
 
-export const screenHelp = (t: Translate, { sharedId, steps }: Screen): string =>
-  sharedId ? optional(t, `screens.${sharedId}.help`) : questionHelp(t, steps[0].question);
+/** The screen's heading asks this question, so it needs no label of its own. */
+export function isHeading({ sharedId, together, steps }: Screen, step: Step): boolean {
+  if (!together) return !sharedId && step === steps[0];
+  return step.question.id === together.leadId && (together.mode === 'anyone' || together.isOneQuestion);
+}
+
+export function screenHelp(t: Translate, screen: Screen): string {
+  const [first] = screen.steps;
+  const own = screen.sharedId && optional(t, `screens.${screen.sharedId}.help`);
+  return own || (isHeading(screen, first) ? questionHelp(t, first.question) : '');
+}
+
+export const screenMore = (t: Translate, { sharedId }: Screen): string =>
+  sharedId ? optional(t, `screens.${sharedId}.more`) : '';
 
 /** Where to find an answer, and examples. */
 export const questionMore = (t: Translate, question: Question): string => optional(t, `questions.${question.id}.more`);
@@ -49,12 +61,26 @@ export function applicantName({ entries }: Interview): string | undefined {
   return (applicant && givenName(applicant)) || undefined;
 }
 
+const birthYearOf = (entry: Scope) =>
+  [...entry.steps.values()].find((step) => step?.question.format === 'birthDate')?.value?.slice(0, 4);
+
+/** What tells an entry from its namesakes: the year of birth, or else its number among them. */
+function distinction(entry: Scope, name: string): string {
+  const namesakes = entry.parent?.children.filter((other) => givenName(other) === name) ?? [];
+  const rivals = namesakes.filter((other) => other.list === entry.list || (birthYearOf(other) && birthYearOf(entry)));
+  if (rivals.length < 2) return '';
+  const years = new Set(rivals.map(birthYearOf));
+  const toldByYear = years.size === rivals.length && !years.has(undefined);
+  return toldByYear ? ` (${birthYearOf(entry) ?? ''})` : ` (${rivals.indexOf(entry) + 1})`;
+}
+
 export function entryName(t: Translate, entry: Scope): string {
   const unnamed = () =>
     entry.list && !(entry.list.includesApplicant && entry.position === 1)
       ? `${t(`questions.${entry.list.id}.entry`)} ${entry.position}`
       : t('answers.applicant');
-  return givenName(entry) || unnamed();
+  const name = givenName(entry);
+  return name ? name + distinction(entry, name) : unnamed();
 }
 
 /** Whom or what a scope is about, outermost first. Empty for the application as a whole. */

@@ -1,8 +1,25 @@
 import { content } from '../../../scripts/content/diskContent';
 import { questionsById, splitValues } from '../../../src/utils/form/items';
+import { screenIndexOf } from '../../../src/utils/form/navigation';
+import { storedSameFor } from '../../../src/utils/form/sameFor';
 import { inputText, isTyped } from '../../../src/utils/input/readInput';
-import { readHousehold } from '../../support/households';
-import { next } from './app';
+import { answerAll, readHousehold } from '../../support/households';
+import { next, tapsCount } from './app';
+
+const option = (within, value) => within.locator(`[data-option="${value}"] input`);
+const person = (within, entryId) => within.locator(`[data-person="${entryId}"] input`);
+
+/** Picks a value in a dropdown or a list of options, unfolding its group if it has one. */
+export async function pick(element, question, value) {
+  if (await element.locator('select').count()) return element.locator('select').selectOption(value);
+  const [group] = Object.entries(question.optionGroups ?? {}).find(([, options]) => options.includes(value)) ?? [];
+  if (group && (await option(element, value).count()) === 0) await option(element, `group:${group}`).check();
+  await option(element, value).check();
+}
+
+/** The questions on the screen, from the top. */
+const shownOn = (page) =>
+  page.locator('[data-question-id], [data-same-for]').evaluateAll((all) => all.map(({ dataset }) => ({ ...dataset })));
 
 /**
  * Answers the screens from a household's file, by tapping and typing, until there are none left. Works in any language.
@@ -14,48 +31,74 @@ export async function answerAsHousehold(
   templateId,
   { spell = (text) => text, onScreen = async () => {} } = {},
 ) {
-  const { answers, onPaper } = readHousehold(householdId);
-  const questions = questionsById(await content.template(templateId));
+  const household = readHousehold(householdId);
+  const template = await content.template(templateId);
+  const questions = questionsById(template);
+  const { interview } = answerAll(template, household);
   /** The household's own names for the entry ids that the app makes up. */
   const names = new Map();
+  const nameOf = (id) => names.get(id) ?? id;
   const idOf = (name) => [...names].find(([, known]) => known === name)?.[0] ?? name;
+  const givenFor = (entryId, questionId) => household.answers[nameOf(entryId)]?.[questionId];
 
-  async function fillList(element, wanted) {
+  async function fillList(element, question, wanted) {
     const entries = element.locator(':scope > [data-entry-id]:not([data-entry-id="applicant"])');
-    for (let count = await entries.count(); count < wanted.length; count++)
-      await element.locator(':scope > [data-add-entry]').click();
-    const ids = await entries.evaluateAll((all) => all.map((entry) => entry.dataset.entryId));
-    wanted.forEach((name, index) => names.set(ids[index], name));
+    const ids = () => entries.evaluateAll((all) => all.map((entry) => entry.dataset.entryId));
+    const known = (await ids()).filter((id) => wanted.includes(id));
+    const added = wanted.filter((name) => !known.includes(name));
+    const free = async () => (await ids()).filter((id) => !known.includes(id));
+    while ((await free()).length < added.length) await element.locator(`[data-add-entry="${question.id}"]`).click();
+    (await free()).forEach((id, index) => names.set(id, added[index]));
   }
 
-  async function fill(element, question, given, isSelect) {
-    if (question.type === 'list') return fillList(element, splitValues(given));
-    const byHand = onPaper && question.waivers?.includes('onPaper') && (given || question.required);
-    if (byHand || given?.waiver === 'onPaper') return element.locator('xpath=../label//input').check();
+  async function fill({ questionId, forEntry }) {
+    const question = questions.get(questionId);
+    const given = givenFor(forEntry, questionId);
+    const element = page.locator(`[data-question-id="${questionId}"][data-for-entry="${forEntry}"]`);
+    if (question.type === 'list') return fillList(element, question, splitValues(given));
+    const byHand = household.onPaper && question.waivers?.includes('onPaper') && (given || question.required);
+    if (byHand || given?.waiver === 'onPaper') {
+      return element.locator('xpath=ancestor::*[*[@data-waiver="onPaper"]][1]/*[@data-waiver="onPaper"]//input').check();
+    }
     if (given === undefined) return;
     if (given.waiver) return element.getByRole('checkbox').check();
     if (isTyped(question)) return element.locator('.input').fill(spell(inputText(question, given), question));
-    const valueOf = question.optionsFrom ? idOf : String;
-    if (isSelect) return element.locator('select').selectOption(valueOf(given));
-    for (const value of given.split(',')) await element.locator(`input[value="${valueOf(value)}"]`).check();
+    for (const value of given.split(',')) await pick(element, question, question.optionsFrom ? idOf(value) : value);
+  }
+
+  async function fillAnyone({ questionId, anyone }) {
+    const question = questions.get(questionId);
+    const element = page.locator('[data-anyone]');
+    const none = question.type === 'multi' ? 'none' : 'no';
+    const ticks = anyone
+      .split(',')
+      .flatMap((id) => (givenFor(id, questionId) ?? none).split(',').map((value) => ({ id, value })))
+      .filter(({ value }) => value !== none);
+    if (ticks.length === 0) return pick(element, question, none);
+    for (const value of new Set(ticks.map((tick) => tick.value))) {
+      const shown = question.optionsFrom ? idOf(value) : value;
+      await pick(element, question, shown);
+      for (const { id } of ticks.filter((tick) => tick.value === value))
+        await person(element.locator(`[data-who="${shown}"]`), id).check();
+    }
+  }
+
+  async function fillSameFor({ sameFor }) {
+    const [entryId, questionId] = (await page.locator('[data-screen]').getAttribute('data-screen')).split('/');
+    const { differing } = storedSameFor(interview.screens[screenIndexOf(interview, { questionId, entryId: nameOf(entryId) })]);
+    const element = page.locator('[data-same-for]');
+    await option(element, differing.length > 0 ? 'no' : 'yes').check();
+    if (sameFor.includes(',')) for (const name of differing) await person(element, idOf(name)).check();
   }
 
   async function fillScreen() {
     const done = new Set();
+    await tapsCount(page);
     for (;;) {
-      const shown = await page.locator('[data-question-id]').evaluateAll((all) =>
-        all.map(({ dataset }, index) => ({
-          id: dataset.questionId,
-          entryId: dataset.forEntry,
-          isSelect: !!all[index].querySelector('select'),
-        })),
-      );
-      const open = shown.find(({ id, entryId }) => !done.has(`${entryId}/${id}`));
+      const open = (await shownOn(page)).find((one) => !done.has(JSON.stringify(one)));
       if (!open) break;
-      const { id, entryId, isSelect } = open;
-      done.add(`${entryId}/${id}`);
-      const element = page.locator(`[data-question-id="${id}"][data-for-entry="${entryId}"]`);
-      await fill(element, questions.get(id), answers[names.get(entryId) ?? entryId]?.[id], isSelect);
+      done.add(JSON.stringify(open));
+      await (open.sameFor ? fillSameFor : open.anyone ? fillAnyone : fill)(open);
     }
   }
 

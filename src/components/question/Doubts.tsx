@@ -1,0 +1,15 @@
+import type { Step } from '../../interfaces/interview';
+import { doubtsAbout, doubtText } from '../../utils/form/doubts';
+import { useScreen } from './ScreenContext';
+import { Worded } from './Worded';
+
+/** Why the answers of a field need a check. While `typed` changes they wait, so that half a number is not called wrong. */
+export function Doubts({ steps, typed }: { steps: readonly Step[]; typed?: string }) {
+  const { interview } = useScreen();
+  const doubts = new Map(steps.flatMap((step) => doubtsAbout(interview, step)).map((doubt) => [doubt.textKey, doubt]));
+  return [...doubts].map(([key, doubt]) => (
+    <p key={`${key} ${typed ?? ''}`} className={typed ? 'hint patient' : 'hint'} role="status" data-needs-check>
+      <Worded text={(t) => doubtText(t, doubt)} />
+    </p>
+  ));
+}

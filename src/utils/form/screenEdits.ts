@@ -1,0 +1,114 @@
+import type { AnswerIndex, Interview, Position, Screen, Step } from '../../interfaces/interview';
+import type { FormTemplate } from '../../interfaces/template';
+import { changesOf, editOf, shownText, withEdits, type Edit, type Edits } from './edits';
+import { joinValues, splitValues } from './items';
+import { screenIndexOf } from './navigation';
+import { copiedSteps, displayedSteps, isSameAnswer, type SameFor } from './sameFor';
+import { positionOf, stepKey } from './scope';
+import { selectChanged, selectInterview } from './selectors';
+import { textsOf, ticksOf, type Ticks } from './ticks';
+
+/** A screen of a draft, before anything is edited on it. */
+export interface Visit {
+  template: FormTemplate;
+  answers: AnswerIndex;
+  /** Must be the first question of a visible screen. */
+  position: Position;
+  draftId: string;
+  today: string;
+  language: string;
+}
+
+/** The interview as it would be with some edits saved. */
+export interface Preview {
+  edits: Edits;
+  interview: Interview;
+  screen: Screen | undefined;
+}
+
+export function previewOf({ template, answers, position, draftId, today }: Visit, edits: Edits): Preview {
+  const interview = selectInterview(template, selectChanged(template, answers, changesOf(edits.values()), draftId), today);
+  return { edits, interview, screen: interview.screens[screenIndexOf(interview, position)] };
+}
+
+function copyOf(step: Step, { value = '', stored }: Step): Edit {
+  const shownOptions = step.question.type === 'multi' ? [...(step.options ?? [])] : undefined;
+  return { ...positionOf(step), text: value, waiver: stored?.waiver, reading: { value }, shownOptions };
+}
+
+/** Gives the first member's answers to those for whom they are the same. A copy can reveal a follow-up to copy too. */
+export function withCopies(visit: Visit, edits: Edits, sameFor: SameFor, done = new Set<string>()): Preview {
+  const preview = previewOf(visit, edits);
+  const due = (preview.screen ? copiedSteps(preview.screen, sameFor) : []).filter(
+    ([step, source]) => !isSameAnswer(step, source) && !done.has(stepKey(step)),
+  );
+  if (due.length === 0) return preview;
+  const copies = due.map(([step, source]) => copyOf(step, source));
+  return withCopies(visit, withEdits(edits, ...copies), sameFor, new Set([...done, ...due.map(([step]) => stepKey(step))]));
+}
+
+/** The steps that "Does this apply to anyone?" answers at once. */
+export const anyoneSteps = ({ together, steps }: Screen): Step[] =>
+  together?.mode === 'anyone' && together.members.length > 1
+    ? steps.filter(({ question }) => question.id === together.leadId)
+    : [];
+
+export const shownTicks = (steps: readonly Step[], edits: Edits): Ticks =>
+  ticksOf(
+    steps,
+    steps.map((step) => shownText(step, edits.get(stepKey(step)))),
+    steps.flatMap((step) => edits.get(stepKey(step))?.open ?? []),
+  );
+
+export function editsOfTicks({ today, language }: Visit, ticks: Ticks): Edit[] {
+  const { texts, open } = textsOf(ticks);
+  return ticks.steps.map((step, index) => ({
+    ...editOf(step, texts[index] ?? '', undefined, today, language),
+    open: index === 0 ? open : undefined,
+  }));
+}
+
+/** An entry that was added and left empty is not saved, so that it never becomes an annex for nobody. */
+function withoutBlankEntries({ answers }: Visit, screen: Screen, edits: Edits): Edits {
+  const settled = new Map(edits);
+  const filled = new Set(changesOf(edits.values()).flatMap(({ entryId, reply }) => (reply && entryId) ?? []));
+  for (const step of screen.steps) {
+    const edit = edits.get(stepKey(step));
+    if (!edit || !step.question.questions) continue;
+    const stored = answers.get(edit.entryId ?? '')?.get(edit.questionId);
+    const ids = splitValues(edit.text).filter((id) => filled.has(id) || splitValues(stored?.value).includes(id));
+    if (ids.length > 0 || stored) settled.set(stepKey(step), { ...edit, reading: { value: joinValues(ids) } });
+    else settled.delete(stepKey(step));
+  }
+  return settled;
+}
+
+/** What Next stores for a question that was left as it is shown. Empty if nothing. */
+export function acceptedText(step: Step): string {
+  if (step.value !== undefined) return '';
+  if (step.entries && !step.stored) return step.question.min ? '' : joinValues([]);
+  return step.options || !step.stored || step.stored.reopened ? shownText(step, undefined) : '';
+}
+
+/** Next accepts what the screen shows: a preselected No, an empty list, ticks beside a new option or a new person. */
+function withShownAccepted(visit: Visit, screen: Screen, edits: Edits, sameFor: SameFor): Edits {
+  const shared = anyoneSteps(screen);
+  const ticks = shared.length > 0 ? shownTicks(shared, edits) : undefined;
+  const answered = ticks?.ticked.length ? withEdits(edits, ...editsOfTicks(visit, ticks)) : edits;
+  const accepted = displayedSteps(screen, sameFor).flatMap((step) => {
+    const text = answered.has(stepKey(step)) ? '' : acceptedText(step);
+    return text ? editOf(step, text, undefined, visit.today, visit.language) : [];
+  });
+  return withEdits(answered, ...accepted);
+}
+
+/** What leaving a screen saves. */
+export function onLeaving(visit: Visit, { screen, edits }: Preview): Preview {
+  return previewOf(visit, screen ? withoutBlankEntries(visit, screen, edits) : new Map());
+}
+
+/** What Next saves. */
+export function onNext(visit: Visit, shown: Preview, sameFor: SameFor): Preview {
+  const left = onLeaving(visit, shown);
+  return left.screen ? withCopies(visit, withShownAccepted(visit, left.screen, left.edits, sameFor), sameFor) : left;
+}
