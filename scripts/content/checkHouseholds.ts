@@ -1,3 +1,4 @@
+import type { Box } from '../../src/interfaces/paper';
 import { missingSteps } from '../../src/utils/form/progress';
 import { questionsById } from '../../src/utils/form/items';
 import { brokenRules } from '../../src/utils/form/rules';
@@ -15,6 +16,8 @@ import { content } from './diskContent';
 const householdsApplyingFor = (formId: string): string[] =>
   householdIds().filter((id) => readHousehold(id).applications?.[formId]);
 
+const withoutRow = (name: string) => name.replace(/ #\d+$/, '');
+
 function wrongBoxes(run: HouseholdRun, key: string, expected: Record<string, string>): string[] {
   const [copyKey, edition] = key.split('@');
   const copy = run.filled.find((one) => one.key === copyKey);
@@ -25,7 +28,7 @@ function wrongBoxes(run: HouseholdRun, key: string, expected: Record<string, str
   );
   const values = boxValues({ ...copy, boxes });
   return Object.entries(expected).flatMap(([name, value]) => {
-    if (!names.has(name.replace(/ #\d+$/, ''))) return `${key} has no box "${name}"`;
+    if (!names.has(withoutRow(name))) return `${key} has no box "${name}"`;
     return (values[name] ?? '') === value ? [] : `${key} "${name}" is "${values[name] ?? ''}", expected "${value}"`;
   });
 }
@@ -56,24 +59,33 @@ export function checkRun(run: HouseholdRun): string[] {
   ];
 }
 
-/** The questions and boxes of a form that no run fills. Forms share both, so the runs may be of any form. */
+const isLeftToHand = (box: Box) => 'text' in box && typeof box.text === 'object' && 'byHand' in box.text;
+
+/** The boxes for which a run's household expects a value, as `paper item caption`. */
+function expectedBoxes({ household, template }: HouseholdRun): string[] {
+  return Object.entries(household.applications?.[template.id]?.boxes ?? {}).flatMap(([key, values]) =>
+    Object.keys(values)
+      .filter((name) => values[name])
+      .map((name) => `${key.replace(/[:@].*/, '')} ${withoutRow(name)}`),
+  );
+}
+
+/** The questions of a form that no household is asked, and its boxes for which none expects a value. */
 export async function unreached(formId: string, runs: HouseholdRun[]): Promise<string[]> {
   const template = await content.template(formId);
-  const reached = new Set(
-    runs.flatMap(({ interview, filled }) => [
-      ...interview.screens.flatMap((screen) => screen.steps.map((step) => `question ${step.question.id}`)),
-      ...filled.flatMap(({ paper, boxes }) =>
-        boxes.filter(({ value }) => value).map(({ item, caption }) => `box ${paper.id} ${item} ${caption}`),
-      ),
-    ]),
+  const asked = new Set(
+    runs.flatMap(({ interview }) => interview.screens.flatMap(({ steps }) => steps.map(({ question }) => question.id))),
   );
-  const all = [
-    ...[...questionsById(template).keys()].map((id) => `question ${id}`),
-    ...template.papers.flatMap((paper) =>
-      leafBoxes(paper.boxes, paper.edition).map(({ item, caption }) => `box ${paper.id} ${item} ${caption}`),
-    ),
-  ];
-  return all.filter((name) => !reached.has(name)).map((name) => `${formId}: unreached ${name}`);
+  const expected = new Set(runs.flatMap(expectedBoxes));
+  const boxes = template.papers.flatMap((paper) =>
+    leafBoxes(paper.boxes)
+      .filter((box) => !isLeftToHand(box))
+      .map(({ item, caption }) => `${paper.id} ${item} ${caption}`),
+  );
+  return [
+    ...[...questionsById(template).keys()].filter((id) => !asked.has(id)).map((id) => `unreached question ${id}`),
+    ...boxes.filter((name) => !expected.has(name)).map((name) => `no household expects a value in ${name}`),
+  ].map((problem) => `${formId}: ${problem}`);
 }
 
 export const runAll = (formId: string): Promise<(HouseholdRun & { id: string })[]> =>

@@ -21,10 +21,13 @@ test.each(runs.map((run) => [run.id, run.template.id, run]))(
   },
 );
 
-test.each(catalog.forms)('every question and box of $id is reached', async ({ id, benefit }) => {
-  expect(await unreached(id, runs)).toEqual([]);
-  expect((await content.template(id)).benefit).toBe(benefit);
-});
+test.each(catalog.forms)(
+  'every question of $id is reached, and every box has an expected value',
+  async ({ id, benefit }) => {
+    expect(await unreached(id, runs)).toEqual([]);
+    expect((await content.template(id)).benefit).toBe(benefit);
+  },
+);
 
 test('sources, topics and terms have their texts', async () => {
   const { t } = await wordingFor('de', ['info', 'glossary']);
