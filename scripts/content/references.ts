@@ -2,7 +2,7 @@ import { APPLICANT, type Condition, type FactCondition, type ListRef } from '../
 import type { ValueRule } from '../../src/interfaces/paper';
 import { NONE } from '../../src/interfaces/question';
 import type { FormTemplate, Question } from '../../src/interfaces/template';
-import { fixedOptions } from '../../src/utils/form/items';
+import { fixedOptions, questionsById } from '../../src/utils/form/items';
 
 /** The lists whose entries surround a place in a template, innermost last. The application itself is ''. */
 export type Chain = readonly string[];
@@ -56,7 +56,7 @@ export class References {
     if (!question || !['yesno', 'choice', 'multi'].includes(question.type)) return;
     const extra = [...(question.type === 'multi' ? [NONE] : []), ...(question.optionsFrom ? [APPLICANT] : [])];
     for (const value of values) {
-      if (![...fixedOptions(question), ...extra].includes(value))
+      if (![...fixedOptions(questionsById(this.template).get(question.id) ?? question), ...extra].includes(value))
         this.report(`${place}: ${question.id} has no option ${value}`);
     }
   }

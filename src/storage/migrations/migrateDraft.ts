@@ -11,6 +11,6 @@ const MIGRATED_VERSION = 2;
 /** Puts the answers of a draft in format 1 under the facts of format 2. */
 export function migrateDraft(before: DraftWithAnswers): DraftWithAnswers {
   if (before.draft.templateVersion >= MIGRATED_VERSION) return before;
-  const { draft, answers } = editDraft(before, [migratePeople, migrateMoney, migrateHome, nameApplicant]);
+  const { draft, answers } = editDraft(before, [migrateHome, migratePeople, migrateMoney, nameApplicant]);
   return { draft: { ...draft, templateVersion: MIGRATED_VERSION }, answers };
 }

@@ -10,7 +10,13 @@ export function flattenQuestions(items: Item[]): Question[] {
 
 export const questionsById = weakMapMemoize((template: FormTemplate): ReadonlyMap<string, Question> => {
   const questions = flattenQuestions(template.sections.flatMap((section) => section.questions));
-  return new Map(questions.map((question) => [question.id, question]));
+  const byId = new Map<string, Question>();
+  for (const question of questions) {
+    // Each place may offer other options, as a relation does at home and elsewhere.
+    const options = question.options && [...new Set([...(byId.get(question.id)?.options ?? []), ...question.options])];
+    byId.set(question.id, { ...question, options });
+  }
+  return byId;
 });
 
 const YES_NO = ['no', 'yes'];

@@ -46,7 +46,8 @@ function order({ type }: Question, value: string, limit: string): number {
 
 function isRepeated(interview: Interview, step: Step): boolean {
   const asked = interview.screens.flatMap((screen) => screen.steps);
-  return asked.find((other) => other.question.id === step.question.id && other.value === step.value) !== step;
+  const first = asked.find((other) => other.question.id === step.question.id && other.value === step.value);
+  return first !== undefined && first.scope.entryId !== step.scope.entryId;
 }
 
 function leavesOut({ entries = [] }: Step, questionId: string): boolean {

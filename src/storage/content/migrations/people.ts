@@ -1,7 +1,11 @@
 import type { Migration } from '../../../interfaces/migration';
+import { migrateRelatives } from './people/relatives';
 import { RENAMED, RENAMED_PROOFS } from './people/renamed';
+import { migrateTicks } from './people/ticks';
 
 export const migratePeople: Migration = (draft) => {
   for (const [from, to] of Object.entries(RENAMED)) draft.rename(from, to);
   draft.renameProofs((key) => key.replace(/^[^:]+/, (id) => RENAMED_PROOFS[id] ?? id));
+  migrateRelatives(draft);
+  migrateTicks(draft);
 };
