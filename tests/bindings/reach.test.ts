@@ -4,6 +4,7 @@ import { runAll } from '../../scripts/content/checkHouseholds';
 import { content, contentFiles } from '../../scripts/content/diskContent';
 import { fixedOptions, questionsById } from '../../src/utils/form/items';
 import { ask, templateOf, when } from '../support/templates';
+import { ownQuestions } from './support/ownQuestions';
 import { randomHousehold, stepsOf } from './support/randomHousehold';
 import { lostStatements } from './support/reach';
 
@@ -19,7 +20,7 @@ describe.each(templates.filter(({ papers }) => papers?.length).map((one) => [one
   });
 
   test('every question is asked of some household that applies with this very form', async () => {
-    const unasked = new Set(questionsById(template).keys());
+    const unasked = new Set(ownQuestions(template));
     const strike = ({ interview }) => stepsOf(interview).forEach(({ question }) => unasked.delete(question.id));
     (await runAll(id)).forEach(strike);
     for (let seed = 0; seed < 3000 && unasked.size > 0; seed++) strike(randomHousehold(template, seed));
@@ -46,7 +47,7 @@ test('an answer that only one person gets printed, and a Nein to the others, are
     { item: '1', caption: 'Schenkung', yesNo: when('gave') },
     { item: '2', caption: 'Wert', text: 'gift' },
   ];
-  const found = await lostStatements(template, seeds, [], [{ id: 'P', forEach: 'applicant', boxes }]);
+  const found = await lostStatements({ ...template, papers: [{ id: 'P', forEach: 'applicant', boxes }] }, seeds);
   expect([...found.lost, ...found.denied].map((line) => line.replace(/ \(seed.*/, '')).sort()).toEqual([
     'P 1 Schenkung says Nein to gave=yes of people',
     'gave=yes of people reaches no paper',

@@ -1,4 +1,4 @@
-import { content, wordingFor } from '../../../scripts/content/diskContent';
+import { wordingFor } from '../../../scripts/content/diskContent';
 import { selectDoubts } from '../../../src/utils/form/doubts';
 import { stepKey } from '../../../src/utils/form/scope';
 import { fillPapers } from '../../../src/utils/papers/fillPapers';
@@ -40,12 +40,9 @@ const printed = (filled) =>
  * Sends random households through a form. Gives each statement that changes no paper of this form when it is taken
  * back, and each that every box asking for it answers with Nein, with whom it was about and a seed that shows it.
  */
-export async function lostStatements(template, seeds, steering = [], ownPapers) {
-  const [papers, german] = await Promise.all([
-    ownPapers ?? content.papers(template),
-    wordingFor('de', template.library),
-  ]);
-  const fill = ({ interview }) => fillPapers(interview, papers, german);
+export async function lostStatements(template, seeds, steering = []) {
+  const german = await wordingFor('de', template.library);
+  const fill = ({ interview }) => fillPapers(interview, template.papers, german);
   const changesPapers = (household, step, instead, before = printed(fill(household))) =>
     instead.some((value) => printed(fill(amend(household, [[step, value]]))) !== before);
 
