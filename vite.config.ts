@@ -34,6 +34,9 @@ const everydayPlugins: Rolldown.CodeSplittingGroup = {
   test: /node_modules\/@capacitor\/(core|preferences|network|clipboard)\//,
 };
 
+/** One file compresses better than the two dozen that the lazy pages would cut it into. */
+const startScript: Rolldown.CodeSplittingGroup = { name: 'start', tags: ['$initial'] };
+
 const installableApp = VitePWA({
   registerType: 'prompt',
   injectRegister: false,
@@ -67,7 +70,7 @@ export default defineConfig({
     rolldownOptions: {
       // Ionic declares no `sideEffects`, so all of its components would be bundled.
       treeshake: { moduleSideEffects: (id) => !id.includes('node_modules/@ionic/core/components/') },
-      output: { codeSplitting: { groups: [everydayPlugins] } },
+      output: { codeSplitting: { groups: [everydayPlugins, startScript] } },
     },
   },
 });

@@ -15,11 +15,10 @@ const controlOf = (position: Position | undefined) => (page: HTMLElement) => {
     ({ dataset }) => dataset.questionId === position?.questionId,
   );
   const field = fields.find(({ dataset }) => dataset.forEntry === position?.entryId) ?? fields[0];
-  // The first field stands right under the heading, which a screen reader should say first.
-  if (field === page.querySelector('[data-question-id]') && !field.querySelector('input.input, textarea')) return null;
-  return (
-    field?.querySelector<HTMLElement>('input:checked') ?? field?.querySelector<HTMLElement>('input, select, textarea')
+  const own = [...(field?.querySelectorAll<HTMLElement>('input, select, textarea') ?? [])].filter(
+    (control) => control.closest('[data-question-id]') === field,
   );
+  return own.find((control) => control.matches('input:checked')) ?? own[0];
 };
 
 function Editing(opened: OpenedDraft) {

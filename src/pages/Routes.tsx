@@ -8,23 +8,26 @@ import { mayMove } from '../ui/motion';
 import { Stack } from '../ui/stack/Stack';
 import { AiTipsPage } from './AiTipsPage';
 import { DisclaimerPage } from './DisclaimerPage';
-import { EditPage } from './EditPage';
 import { FirstRunPage } from './FirstRunPage';
-import { FormPage } from './FormPage';
 import { GlossaryPage } from './GlossaryPage';
-import { GuidePage } from './GuidePage';
 import { HomePage } from './HomePage';
-import { OverviewPage } from './OverviewPage';
 import { PageFrame } from './PageFrame';
-import { QuestionPage } from './QuestionPage';
 import { SettingsPage } from './SettingsPage';
 import { SourcesPage } from './SourcesPage';
-import { SummaryPage } from './SummaryPage';
 import { TopicPage } from './TopicPage';
 
 function onDemand(name: string, load: () => Promise<ComponentType>): ComponentType {
   return function PageOnDemand() {
     const Loaded = useLoaded(`page ${name}`, load);
+    return Loaded && <Loaded />;
+  };
+}
+
+const loadInterviewPages = () => import('./interviewPages');
+
+function interviewPage(name: keyof Awaited<ReturnType<typeof loadInterviewPages>>): ComponentType {
+  return function InterviewPage() {
+    const Loaded = useLoaded('interview pages', loadInterviewPages)?.[name];
     return Loaded && <Loaded />;
   };
 }
@@ -38,17 +41,17 @@ const PAGES = {
   [paths.sources]: SourcesPage,
   [paths.aiTips]: AiTipsPage,
   [paths.glossary]: GlossaryPage,
-  [paths.guide]: GuidePage,
+  [paths.guide]: interviewPage('GuidePage'),
   [paths.topic(':benefit')]: TopicPage,
-  [paths.form(':templateId')]: FormPage,
+  [paths.form(':templateId')]: interviewPage('FormPage'),
   [paths.review(':templateId', ':householdId')]: onDemand(
     'review',
     async () => (await import('./ReviewPage')).ReviewPage,
   ),
-  [paths.question(':draftId')]: QuestionPage,
-  [paths.edit(':draftId')]: EditPage,
-  [paths.overview(':draftId')]: OverviewPage,
-  [paths.summary(':draftId')]: SummaryPage,
+  [paths.question(':draftId')]: interviewPage('QuestionPage'),
+  [paths.edit(':draftId')]: interviewPage('EditPage'),
+  [paths.overview(':draftId')]: interviewPage('OverviewPage'),
+  [paths.summary(':draftId')]: interviewPage('SummaryPage'),
   [paths.handIn(':draftId')]: onDemand('handIn', async () => (await import('./HandInPage')).HandInPage),
   [paths.backup]: BackupPage,
   [paths.backUpAll]: BackupPage,

@@ -11,8 +11,6 @@ interface Props {
   /** Stands under the title, also while the fold is shut. */
   note?: ReactNode;
   icon?: string;
-  /** `card` has a frame; `line` is a ruled line. */
-  look?: 'line' | 'card';
   openAtFirst?: boolean;
   /** With `onToggle`, for folds that open and shut together. */
   isOpen?: boolean;
@@ -23,13 +21,13 @@ interface Props {
 /** Details on tap. They are drawn only once the fold has been opened. */
 export function Fold(props: Props) {
   const [isKeptOpen, keep] = useKept(`fold ${props.id}`, props.openAtFirst ?? false);
-  const { id, title, note, icon, look = 'line', isOpen = isKeptOpen, onToggle = keep, children } = props;
+  const { id, title, note, icon, isOpen = isKeptOpen, onToggle = keep, children } = props;
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen && !wasOpen) setWasOpen(true);
   return (
     <IonAccordionGroup
       data-fold={id}
-      className={`fold ${look}`}
+      className="fold"
       animated={false}
       value={isOpen ? id : null}
       onIonChange={({ target, currentTarget, detail }) => target === currentTarget && onToggle(detail.value === id)}

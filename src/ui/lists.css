@@ -90,8 +90,7 @@ ion-item.row::part(native):focus-visible,
   padding-block: 12px;
 }
 
-ion-card.card,
-.fold.card {
+ion-card.card {
   margin: 0;
   border: 1px solid var(--rule);
   border-radius: var(--corner);
@@ -99,9 +98,6 @@ ion-card.card,
   box-shadow: none;
   color: var(--ink);
   font-size: 1em;
-}
-
-ion-card.card {
   display: flex;
   flex-direction: column;
   gap: 8px;
@@ -118,25 +114,16 @@ ion-card.card.lead {
   background: none;
 }
 
-.fold.line {
+.fold {
   border-block: 1px solid var(--rule);
 }
 
-.fold.line + .fold.line {
+.fold + .fold {
   border-top: 0;
 }
 
-.fold.line > * > .fold-content {
+.fold > * > .fold-content {
   padding-bottom: 14px;
-}
-
-.fold.card > * > .row {
-  --padding-start: 14px;
-  --inner-padding-end: 14px;
-}
-
-.fold.card > * > .fold-content {
-  padding: 0 14px 4px;
 }
 
 .fold .accordion-expanded > .row > .ion-accordion-toggle-icon {
@@ -167,7 +154,29 @@ ion-progress-bar {
   border-bottom: 0;
 }
 
-.folds .fold.line > * > .fold-content {
+/* An open topic's title is a band across the card, so that it stands out from the answers. */
+.folds .accordion-expanded > .row {
+  --background: var(--pressed);
+}
+
+.folds ion-accordion > .row {
+  --padding-start: 14px;
+  --inner-padding-end: 14px;
+}
+
+.folds .fold {
+  margin-inline: -14px;
+}
+
+.folds .fold-content {
+  padding-inline: 14px;
+}
+
+.folds .fold-content > ion-list:first-child {
+  border-top: 0;
+}
+
+.folds .fold > * > .fold-content {
   padding-bottom: 0;
 }
 

@@ -26,7 +26,7 @@ export function useScrollPosition(content: Content, subject: string): void {
     const page = content.current;
     const control = page && startAt?.(page);
     control?.focus({ preventScroll: true });
-    control?.scrollIntoView({ block: 'center' });
+    control?.scrollIntoView({ block: 'nearest' });
     if (!page?.contains(document.activeElement))
       page?.parentElement?.querySelector('h1')?.focus({ preventScroll: true });
   });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { Interview, Step } from '../../interfaces/interview';
+import type { Interview, Scope, Step } from '../../interfaces/interview';
+import type { Translate } from '../../interfaces/ports';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
@@ -7,7 +8,7 @@ import { Row } from '../../ui/Row';
 import { useKept } from '../../ui/stack/pageContext';
 import { doubtText, selectDoubts } from '../../utils/form/doubts';
 import { isMissing } from '../../utils/form/progress';
-import { positionOf, stepKey } from '../../utils/form/scope';
+import { needsName, positionOf, stepKey } from '../../utils/form/scope';
 import { contextOf } from '../../utils/form/summary';
 import { answerText } from '../../utils/text/answerText';
 import { questionLabel, scopeName, screenLabel } from '../../utils/text/wording';
@@ -21,6 +22,8 @@ interface Props {
 }
 
 const MISSING_AT_FIRST = 3;
+
+const nameOf = (t: Translate, interview: Interview, scope: Scope) => (needsName(interview, scope) ? scopeName(t, scope) : '');
 
 interface RowProps {
   draftId: string;
@@ -60,7 +63,7 @@ export function NeedsCheck({ draftId, interview }: Props) {
           <ProblemRow
             key={stepKey(step)}
             {...{ draftId, step }}
-            about={[scopeName(t, step.scope), contextOf(wording, interview, step)].filter(Boolean).join(' · ')}
+            about={[nameOf(t, interview, step.scope), contextOf(wording, interview, step)].filter(Boolean).join(' · ')}
             title={questionLabel(t, step.question, step.scope)}
           >
             <AnswerValue step={step}>{answerText(wording, interview, step)}</AnswerValue>
@@ -92,7 +95,7 @@ export function MissingAnswers({ draftId, interview }: Props) {
             key={stepKey(first)}
             draftId={draftId}
             step={first}
-            about={scopeName(t, number > 1 ? screen.scope : first.scope)}
+            about={nameOf(t, interview, number > 1 ? screen.scope : first.scope)}
             title={number > 1 ? screenLabel(t, screen) : questionLabel(t, first.question, first.scope)}
           >
             <span className="alarm small">{t('summary.missing')}</span>

@@ -43,7 +43,7 @@ export function SummaryRow({ view, step, context }: { view: SummaryView; step: S
       onClick={() => onEdit(step)}
       action={copyOne}
     >
-      {context && <strong>{context}</strong>}
+      {context && <strong className="muted small">{context}</strong>}
       <span>{label}</span>
       {answer && <AnswerValue step={step}>{answer}</AnswerValue>}
       {isMissing(step) && <span className="alarm">{t('summary.missing')}</span>}
