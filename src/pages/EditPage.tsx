@@ -6,20 +6,7 @@ import type { Change } from '../interfaces/draft';
 import type { Move, Position } from '../interfaces/interview';
 import { userData } from '../storage/appData';
 import { saveAnswers } from '../storage/draftActions';
-import { StartAt } from '../ui/stack/pageContext';
 import { editScreenAfter, editScreenBefore } from '../utils/form/navigation';
-
-/** The field of an answer. A question that is put once for everyone has only one. */
-const controlOf = (position: Position | undefined) => (page: HTMLElement) => {
-  const fields = [...page.querySelectorAll<HTMLElement>('[data-question-id]')].filter(
-    ({ dataset }) => dataset.questionId === position?.questionId,
-  );
-  const field = fields.find(({ dataset }) => dataset.forEntry === position?.entryId) ?? fields[0];
-  const own = [...(field?.querySelectorAll<HTMLElement>('input, select, textarea') ?? [])].filter(
-    (control) => control.closest('[data-question-id]') === field,
-  );
-  return own.find((control) => control.matches('input:checked')) ?? own[0];
-};
 
 function Editing(opened: OpenedDraft) {
   const { draft, template } = opened;
@@ -37,17 +24,15 @@ function Editing(opened: OpenedDraft) {
     saveAnswers(userData, draft.id, template, changes, move, { keepPosition: true, onMoved });
   const toSummary = () => navigation.back(paths.summary(draft.id));
   return (
-    <StartAt value={position === tapped ? controlOf(tapped) : undefined}>
-      <DraftQuestions
-        opened={opened}
-        wanted={position}
-        save={save}
-        forward={(interview, index) => editScreenAfter(interview, index, before, visited)}
-        backward={(interview, index) => editScreenBefore(interview, index, visited)}
-        onFinish={toSummary}
-        onBackOut={toSummary}
-      />
-    </StartAt>
+    <DraftQuestions
+      opened={opened}
+      wanted={position}
+      save={save}
+      forward={(interview, index) => editScreenAfter(interview, index, before, visited)}
+      backward={(interview, index) => editScreenBefore(interview, index, visited)}
+      onFinish={toSummary}
+      onBackOut={toSummary}
+    />
   );
 }
 

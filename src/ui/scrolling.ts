@@ -1,5 +1,5 @@
-import { use, useEffect, useEffectEvent, type RefObject } from 'react';
-import { StartAt, usePage } from './stack/pageContext';
+import { useEffect, type RefObject } from 'react';
+import { usePage } from './stack/pageContext';
 
 type Content = RefObject<HTMLIonContentElement | null>;
 
@@ -18,18 +18,9 @@ function onResize(element: Element, signal: AbortSignal, listener: () => void): 
   signal.addEventListener('abort', () => observer.disconnect());
 }
 
-/** A new subject starts at the top, with the focus on its heading. After Back the page is where it was left. */
+/** A new subject starts at the top, with the focus on its heading unless a field has it. After Back the page is where it was left. */
 export function useScrollPosition(content: Content, subject: string): void {
   const { kept } = usePage();
-  const startAt = use(StartAt);
-  const focus = useEffectEvent(() => {
-    const page = content.current;
-    const control = page && startAt?.(page);
-    control?.focus({ preventScroll: true });
-    control?.scrollIntoView({ block: 'nearest' });
-    if (!page?.contains(document.activeElement))
-      page?.parentElement?.querySelector('h1')?.focus({ preventScroll: true });
-  });
   useEffect(
     () =>
       withScroller(content, (scroller, signal) => {
@@ -51,7 +42,9 @@ export function useScrollPosition(content: Content, subject: string): void {
           if (isRestored && scroller.clientHeight > 0) position.top = scroller.scrollTop;
         };
         scroller.addEventListener('scroll', remember, { signal, passive: true });
-        focus();
+        const focused = content.current?.querySelector(':focus');
+        if (focused) focused.scrollIntoView({ block: 'center' });
+        else content.current?.parentElement?.querySelector('h1')?.focus({ preventScroll: true });
       }),
     [content, subject, kept],
   );

@@ -1,19 +1,12 @@
 import { chevronDown, chevronUp, imageOutline } from 'ionicons/icons';
 import { useState } from 'react';
-import { APPLICANT } from '../../interfaces/condition';
-import type { Interview, Scope } from '../../interfaces/interview';
+import { needsName } from '../../utils/form/scope';
 import { Icon } from '../../ui/Icon';
 import { isHeading, questionMore, scopeName, screenHelp, screenLabel, screenMore } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 import { More } from './More';
 import { HEADING_ID, useScreen } from './ScreenContext';
 import { Worded } from './Worded';
-
-/** Someone who applies alone need not be told whom a question is about. */
-const needsName = ({ entries }: Interview, scope: Scope) =>
-  scope.entryId === APPLICANT
-    ? [...entries.values()].some((other) => other !== scope && other.list === scope.list)
-    : scope.parent !== undefined;
 
 export function ScreenHeading() {
   const { t } = useWording();
@@ -35,13 +28,17 @@ export function ScreenHeading() {
         </p>
       )}
       {hasMore && (
-        <button type="button" className="disclosure"
+        <button
+          type="button"
+          className="disclosure"
           aria-expanded={showsMore}
-          
+
           onClick={() => setShowsMore(!showsMore)}
         >
           {hasPicture && <Icon icon={imageOutline} />}
-{t('question.more')}<Icon icon={showsMore ? chevronUp : chevronDown} /></button>
+          {t('question.more')}
+          <Icon icon={showsMore ? chevronUp : chevronDown} />
+        </button>
       )}
       {showsMore && <More />}
     </div>

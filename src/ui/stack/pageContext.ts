@@ -26,6 +26,3 @@ export function useKept<Value>(key: string, initial: Value): [Value, (value: Val
   );
   return [value, keep];
 }
-
-/** Finds the control at which a page opens, in place of its heading. */
-export const StartAt = createContext<((content: HTMLElement) => HTMLElement | null | undefined) | undefined>(undefined);

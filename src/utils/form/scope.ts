@@ -57,3 +57,9 @@ export const positionOf = (step: Step): Position => ({ questionId: step.question
 export const keyOf = ({ questionId, entryId }: Position): string => `${entryId ?? ''}/${questionId}`;
 
 export const stepKey = (step: Step): string => keyOf(positionOf(step));
+
+/** Someone who applies alone need not be told whom a question is about. */
+export const needsName = ({ entries }: Interview, scope: Scope): boolean =>
+  scope.entryId === APPLICANT
+    ? [...entries.values()].some((other) => other !== scope && other.list === scope.list)
+    : scope.parent !== undefined;

@@ -4,7 +4,7 @@ import type { Wording } from '../../interfaces/ports';
 import type { Section } from '../../interfaces/template';
 import { fieldLabel, formPlace, itemsBehind } from '../papers/fieldLabels';
 import { answerText } from '../text/answerText';
-import { questionLabel, scopeName, screenLabel, sectionTitle } from '../text/wording';
+import { givenName, questionLabel, scopeName, screenLabel, sectionTitle } from '../text/wording';
 
 /** The questions of one section about one entry, or about the application as a whole. */
 export interface Cluster {
@@ -67,8 +67,14 @@ function copyLabel(german: Wording, interview: Interview, step: Step): string {
   return [items, questionLabel(german.t, step.question, step.scope).replace(/[?:]$/, '')].filter(Boolean).join(' · ');
 }
 
+/** "Account 1, Account 2" says nothing, and the entries follow under their own headings. */
+const onlyNumbersEntries = ({ question, entries = [] }: Step) =>
+  !question.includesApplicant && entries.length > 0 && !entries.some(givenName);
+
 const copyLines = (german: Wording, interview: Interview, step: Step): string[] => [
-  `${copyLabel(german, interview, step)}: ${answerText(german, interview, step)}`,
+  ...(onlyNumbersEntries(step)
+    ? []
+    : [`${copyLabel(german, interview, step)}: ${answerText(german, interview, step)}`]),
   ...itemsBehind(interview, step).map(
     ({ label, ticked }) => `${label}: ${german.t(ticked ? 'answers.yes' : 'answers.no')}`,
   ),

@@ -53,7 +53,8 @@ function itemRange(items: string[]): string {
 
 function isVerbatim({ box, use }: BoxRead, { question }: Step): boolean {
   if (!box || use !== 'mark') return use === 'wholeText';
-  if (!('yesNo' in box)) return question.type === 'choice' || question.type === 'multi';
+  // The caption of a single tick, such as "Verstorben", names one option and not the question.
+  if (!('yesNo' in box)) return 'ticks' in box && box.ticks.length > 1 && ['choice', 'multi'].includes(question.type);
   return box.yesNo.every((condition) => 'equals' in condition && condition.equals === 'yes');
 }
 

@@ -46,6 +46,8 @@ export function answerText(wording: Wording, interview: Interview, step: Step): 
     const others = step.entries?.filter(({ entryId }) => entryId !== APPLICANT) ?? [];
     return others.map((entry) => entryName(wording.t, entry)).join(', ') || wording.t('answers.nobody');
   }
-  const text = valueText(wording, interview, step) || wording.t('answers.none');
+  const text =
+    valueText(wording, interview, step) ||
+    wording.t(step.question.type === 'multi' ? 'answers.noneOfThese' : 'answers.none');
   return step.question.type === 'currency' ? `${text} €` : text;
 }
