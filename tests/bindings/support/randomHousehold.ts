@@ -70,6 +70,15 @@ export const stepsOf = (interview) => interview.screens.flatMap((screen) => scre
 /** Other values that a free answer could have had. */
 export const variantsOf = (step, seed) => [1, 2, 3, 4].map((variant) => randomValue(step, seed, variant));
 
+/** The open questions, without those whose options an earlier open one may yet change. */
+function readyIn(interview) {
+  const open = stepsOf(interview).filter(({ value }) => value === undefined);
+  const plain = open.filter(({ undecidedOptions }) => !undecidedOptions);
+  return plain.length > 0
+    ? plain
+    : open.filter(({ undecidedOptions }, index) => index === 0 || undecidedOptions.length === 0);
+}
+
 /** A finished interview with some answers replaced, given as `[step, value]`. Whatever is then open is answered at random. */
 export function amend(household, changes) {
   const { template, seed } = household;
@@ -80,10 +89,16 @@ export function amend(household, changes) {
       answers.set(entry, new Map(answers.get(entry)).set(question.id, { value }));
     }
     const interview = evaluate(template, answers, TODAY);
-    open = stepsOf(interview).flatMap((step) => (step.value === undefined ? [[step, randomValue(step, seed, 0)]] : []));
+    open = readyIn(interview).map((step) => [step, randomValue(step, seed, 0)]);
     if (open.length === 0) return { template, seed, answers, interview };
     if (round > 100) throw new Error(`No valid answer for ${stepKey(open[0][0])}`);
   }
 }
 
 export const randomHousehold = (template, seed) => amend({ template, seed, answers: new Map() }, []);
+
+export function answeredAnewAfter(household, step) {
+  const steps = stepsOf(household.interview);
+  const kept = steps.slice(0, steps.indexOf(step) + 1).map((one) => [one, one.value]);
+  return amend({ ...household, answers: new Map() }, kept);
+}

@@ -4,7 +4,7 @@ import { stepKey } from '../../../src/utils/form/scope';
 import { fillPapers } from '../../../src/utils/papers/fillPapers';
 import { valueText } from '../../../src/utils/text/answerText';
 import { boxDenying } from './denials';
-import { amend, randomHousehold, stepsOf } from './randomHousehold';
+import { amend, answeredAnewAfter, randomHousehold, stepsOf } from './randomHousehold';
 import { covers, roleOf, statementsOf } from './statements';
 
 const sameStep = (household, step) => stepsOf(household.interview).find((one) => stepKey(one) === stepKey(step));
@@ -50,9 +50,10 @@ export async function lostStatements(template, seeds, steering = []) {
     const quiet = quieten(household, step, fact);
     const same = sameStep(quiet, step);
     const statements = statementsOf(same, quiet.seed).filter((one) => one.fact === fact);
-    // Another answer may open questions of its own, and only some answers to those show on paper.
+    // An answer may show on paper only through some of the answers to the questions that it, or another one, opens.
     const variants = [0, 1, 2, 3, 4, 5].map((variant) => ({ ...quiet, seed: `${quiet.seed}/${variant}` }));
-    return statements.some(({ instead }) => variants.some((variant) => changesPapers(variant, same, instead)));
+    const reaches = (from) => statements.some(({ instead }) => changesPapers(from, same, instead));
+    return variants.some((variant) => reaches(variant) || reaches(answeredAnewAfter(variant, same)));
   }
 
   const verdicts = new Map();
