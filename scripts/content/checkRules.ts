@@ -26,7 +26,7 @@ export async function checkRules(files: ContentFiles): Promise<string[]> {
         .map((name) => `no condition is named ${String(name)}`),
     ];
   };
-  return parts
-    .flatMap((part) => Object.entries(part.rules ?? {}))
+  return (valuesOf('rules', parts) as Record<string, Rule>[])
+    .flatMap((rules) => Object.entries(rules))
     .flatMap(([id, rule]) => problemsOf(rule).map((problem) => `rule ${id}: ${problem}`));
 }

@@ -16,7 +16,7 @@ export interface Scope {
   /** Visible questions, and `undefined` for those that a missing answer hides for now. */
   steps: Map<string, Step | undefined>;
   /** Questions that would be asked of further entries within it, which a missing answer may yet add. */
-  awaited: Set<string>;
+  askedOfFutureEntries: Set<string>;
 }
 
 /** A visible question, for one entry if it repeats. */

@@ -168,3 +168,13 @@ ion-footer .beside {
 .tools .select > [aria-hidden][lang] {
   display: none;
 }
+
+.tools ion-toggle {
+  display: flex;
+  align-items: center;
+  width: auto;
+}
+
+[data-same-for].entry {
+  padding-top: 12px;
+}

@@ -8,9 +8,10 @@ const followUp = ask('followUp', 'choice', { showIf: when('gate'), options: [{ v
 const box = { item: '1', caption: 'Gate', yesNo: when('gate'), field: 'radio' };
 
 /** A template exactly as the specification shapes it, with one paper. */
-async function problemsWith({ questions = [gate, followUp], boxes = [box], fields = {} }) {
-  const sections = [{ id: 'main', title: 'Main', order: 1, questions }];
+async function problemsWith({ questions = [gate, followUp], boxes = [box], fields = {}, rules = {} }) {
+  const sections = [{ id: 'main', title: 'Main', order: 1, questions, rules }];
   const data = {
+    'catalog.json': { version: '1', guideId: 'test', forms: [] },
     'sources.json': [{ id: 'office', name: 'Office', kind: 'authority', url: 'https://example.org' }],
     'forms/test.json': {
       id: 'test',
@@ -39,7 +40,14 @@ test.each([
   ['an unknown option', { questions: [gate, { ...followUp, showIf: when('gate', 'ja') }] }, /no option ja/],
   ['an unaccounted field', { fields: { spare: { type: 'text' } } }, /spare must be either bound or blank/],
   ['a field of another type', { fields: { radio: { type: 'text' } } }, /radio is a text/],
-  ['a missing help text', { questions: [{ ...gate, help: undefined }] }, /missing text questions.gate.help/],
+  ['a missing label', { questions: [{ ...gate, label: undefined }] }, /missing text questions.gate.label/],
+  ['a rule without a text', { rules: { odd: { at: 'gate', when: when('gate') } } }, /missing text rules.odd/],
+  ['a rule on nothing', { rules: { odd: { at: 'gate', below: 'nowhere' } } }, /rule odd: no question nowhere/],
+  [
+    '"anyone" with a question that is not ticked',
+    { questions: [gate, { screen: 's', forEach: 'applicant', together: 'anyone', questions: [ask('name', 'text')] }] },
+    /anyone begins with/,
+  ],
   ['a misspelt setting', { questions: [{ ...gate, showif: [] }] }, /forms\/test.json/],
   [
     'a fact of another entry',

@@ -88,6 +88,7 @@ for (const platform of platforms) {
 
       await button(page, 'Change dates').click();
       await endField(page).fill('31.01.2027');
+      await endField(page).blur();
       await expect.poll(times).toEqual(['2027-01-17T09:00:00.000Z']);
       await remind(page).click();
       await expect.poll(times).toEqual([]);

@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Field } from '../../ui/Field';
 import { TextInput } from '../../ui/TextInput';
+import { onBackground } from '../../utils/device/lifecycle';
 import { dateInWords } from '../../utils/input/monthNames';
 import { readDate } from '../../utils/input/readDate';
 import { formatDate, today } from '../../utils/text/format';
-import { saveFailure } from '../shell/dialogs';
+import { inLatinDigits } from '../question/inLatinDigits';
+import { saveFailure, toast } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
 
 interface Props {
@@ -15,30 +17,55 @@ interface Props {
   save: (date: string | undefined) => Promise<void>;
 }
 
-/** Saves as soon as the text is a date or empty, so leaving the page loses nothing. */
+/** Saves once the field, the page or the app is left. Half a date can be a valid one, so it never saves while typing. */
 export function DateField({ label, help, allowFuture, stored, save }: Props) {
   const { t, language } = useWording();
-  const [text, setText] = useState(stored ? formatDate(stored) : '');
+  /** What was typed and is not saved yet. */
+  const [typed, setTyped] = useState<string>();
   const [problem, setProblem] = useState<string>();
-  const read = (typed: string) => readDate({ allowFuture }, typed, today(), language);
+  const text = typed ?? formatDate(stored ?? '');
+  const { value, error } = readDate({ allowFuture }, text, today(), language);
 
-  function take(typed: string, isFinished: boolean): void {
-    const { value, error } = read(typed);
-    setText(typed);
-    setProblem(error && isFinished ? t(`input.${error.key}`) : undefined);
-    if (error || (isFinished && value === (stored ?? ''))) return;
-    save(value || undefined).catch((failure: unknown) => setProblem(saveFailure(failure)));
+  function finish(report: (problem: string) => void): void {
+    if (typed === undefined) return;
+    if (error) {
+      report(t(`input.${error.key}`, error.values));
+      return;
+    }
+    save(value || undefined).then(
+      () => setTyped((now) => (now === typed ? undefined : now)),
+      (failure: unknown) => report(saveFailure(failure)),
+    );
   }
 
-  const echo = stored && read(text).value === stored && <p className="ink">{dateInWords(stored, language)}</p>;
+  const pause = useEffectEvent(() => finish(setProblem));
+  const leave = useEffectEvent(() => finish((cause) => toast(`${t('input.notSaved')} ${label} ${text}\n${cause}`)));
+  useEffect(() => {
+    const stop = onBackground(() => pause());
+    return () => {
+      stop();
+      leave();
+    };
+  }, []);
+
+  function type(next: string): void {
+    setTyped(next);
+    setProblem(undefined);
+  }
+
   return (
-    <Field label={label} help={help} error={problem} notes={echo}>
+    <Field
+      label={label}
+      help={help}
+      error={problem}
+      notes={value && <p className="ink">{dateInWords(value, language)}</p>}
+    >
       {(control) => (
         <TextInput
           {...control}
           value={text}
-          onText={(typed) => take(typed, false)}
-          onBlur={() => take(text, true)}
+          onText={(next) => inLatinDigits(next, type)}
+          onBlur={() => finish(setProblem)}
           onKeyDown={({ key, currentTarget }) => key === 'Enter' && currentTarget.blur()}
           dir="ltr"
           inputMode="decimal"

@@ -61,7 +61,6 @@ export function DraftQuestions({ opened, wanted, ...flow }: Props) {
       {...flow}
       {...{ template, answers, position, earlier, bar }}
       draftId={draft.id}
-      opensAt={wanted}
       title={draft.title}
       notice={<TemplateUpdateNotice {...opened} />}
     />

@@ -6,7 +6,7 @@ import { distinctSteps } from '../../utils/text/screenText';
 import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
 
-/** Where the answers go on the official form. Several get their item numbers only; "More" has each in full. */
+/** Where the answers go on the official form. Several get their item numbers only. */
 export function FormLabel() {
   const { t } = useWording();
   const { interview, screen } = useScreen();

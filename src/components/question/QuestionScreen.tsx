@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import type { AnswerIndex, Position } from '../../interfaces/interview';
+import type { ReactNode } from 'react';
+import type { AnswerIndex } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
+import { isOwnEdit } from '../../utils/form/edits';
 import { keyOf, stepKey } from '../../utils/form/scope';
 import { GERMAN } from '../../utils/text/translator';
 import { useNavigation } from '../navigation';
@@ -12,7 +13,7 @@ import { useSettings } from '../state/useUserState';
 import { useGerman, useWording } from '../state/useWording';
 import { Chapters } from './Chapters';
 import { Fields } from './Fields';
-import { focusField, onEnter } from './focus';
+import { onEnter } from './focus';
 import { FormLabel } from './FormLabel';
 import { HouseholdFields } from './HouseholdFields';
 import { QuestionTools } from './QuestionTools';
@@ -27,11 +28,9 @@ interface Props extends Flow {
   bar: (leave: (then: () => void) => void) => ReactNode;
   notice?: ReactNode;
   earlier?: AnswerIndex;
-  /** The field to open at, where that is not the screen's first. */
-  opensAt?: Position;
 }
 
-export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }: Props) {
+export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) {
   const { t, language } = useWording();
   const navigation = useNavigation();
   const { current, steps, element, failure, next, back, leave, saveInPlace } = useQuestionFlow(flow);
@@ -39,17 +38,12 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
   const subject = keyOf(flow.position);
   useHardwareBack(back);
 
-  const openAtField = useEffectEvent(() => {
-    if (opensAt && keyOf(opensAt) !== subject && element.current) focusField(element.current, opensAt);
-  });
-  useEffect(() => openAtField(), []);
-
   const { interview, screen } = current.preview;
   if (!screen) return null;
 
   const { together } = screen;
   // A list may begin with an entry that the user did not add.
-  const engaged = steps.some((step) => !step.entries && current.edits.has(stepKey(step)));
+  const engaged = steps.some((step) => !step.entries && isOwnEdit(current.edits.get(stepKey(step))));
   const actions = (
     <>
       <Button onClick={back}>
@@ -73,7 +67,13 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
         <Chapters interview={interview} screen={screen} title={title} />
         <DamageNotice />
         {notice}
-        <div key={subject} ref={element} className="stack close question" data-screen={subject} onKeyDown={(event) => onEnter(event, next)}>
+        <div
+          key={subject}
+          ref={element}
+          className="stack close question"
+          data-screen={subject}
+          onKeyDown={(event) => onEnter(event, next)}
+        >
           <ScreenHeading />
           {together && together.members.length > 1 ? (
             <HouseholdFields together={together} />

@@ -1,10 +1,10 @@
 import type { KeyboardEvent } from 'react';
 import type { Position } from '../../interfaces/interview';
 
-const CONTROLS = 'input:not([type="hidden"]), select, textarea, [role="checkbox"], [role="radio"]';
+const CONTROLS = 'input, select, textarea';
 
 /** The field of a question. One that is answered for several entries at once has only one. */
-function fieldAt(screen: Element, { questionId, entryId = '' }: Position): Element | undefined {
+export function fieldAt(screen: Element, { questionId, entryId = '' }: Position): Element | undefined {
   const fields = [...screen.querySelectorAll<HTMLElement>('[data-question-id]')].filter(
     ({ dataset }) => dataset.questionId === questionId,
   );
@@ -28,7 +28,8 @@ export function onEnter(event: KeyboardEvent<HTMLElement>, next: () => void): vo
     return;
   event.preventDefault();
   const controls = [...currentTarget.querySelectorAll<HTMLElement>(`${CONTROLS}, [data-add-entry]`)];
-  const isOwn = (control: HTMLElement) => control.closest('[data-waiver]') ?? control.closest('.field')?.contains(target);
+  const isOwn = (control: HTMLElement) =>
+    control.closest('[data-waiver]') ?? control.closest('.field')?.contains(target);
   const following = controls.slice(controls.indexOf(target) + 1).find((control) => !isOwn(control));
   if (following) following.focus();
   else next();

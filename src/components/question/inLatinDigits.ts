@@ -5,7 +5,10 @@ import { latinDigits } from '../../utils/input/cleanText';
 export function inLatinDigits(typed: string, show: (text: string) => void): void {
   const latin = latinDigits(typed);
   const field = document.activeElement;
-  if (latin === typed || !(field instanceof HTMLInputElement)) return show(latin);
+  if (latin === typed || !(field instanceof HTMLInputElement)) {
+    show(latin);
+    return;
+  }
   const { selectionStart, selectionEnd } = field;
   flushSync(() => show(latin));
   field.setSelectionRange(selectionStart, selectionEnd);

@@ -3,11 +3,11 @@ import type { Change } from '../../interfaces/draft';
 import type { Interview, Move, Position, Screen, Step } from '../../interfaces/interview';
 import { unsavedEdits } from '../../storage/appData';
 import { onBackground } from '../../utils/device/lifecycle';
-import { changesOf, isUnfinished } from '../../utils/form/edits';
+import { changesOf, isUnfinished, type Edits } from '../../utils/form/edits';
 import { screenAfter, screenBefore, screenIndexOf } from '../../utils/form/navigation';
 import { displayedSteps } from '../../utils/form/sameFor';
 import { keyOf, positionOf, stepKey } from '../../utils/form/scope';
-import { onLeaving, onNext, type Preview } from '../../utils/form/screenEdits';
+import { onLeaving, onNext } from '../../utils/form/screenEdits';
 import { saveFailure } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
 import { askToDiscard, askToKeep, newDoubts } from './fixOrKeep';
@@ -49,7 +49,7 @@ export function useQuestionFlow(flow: Flow) {
   }
 
   /** Where the route leads nowhere, the draft keeps `endPosition` and `onEnd` leaves the questions. */
-  async function saveAndFollow({ edits }: Preview, route: Route, endPosition: Position | undefined, onEnd: () => void) {
+  async function saveAndFollow(edits: Edits, route: Route, endPosition: Position | undefined, onEnd: () => void) {
     let target: Screen | undefined;
     await save(changesOf(edits.values()), (interview) => {
       target = route(interview, screenIndexOf(interview, position));
@@ -63,16 +63,25 @@ export function useQuestionFlow(flow: Flow) {
   }
 
   async function goOn(): Promise<void> {
-    if (unfinished) return stayAt(unfinished);
+    if (unfinished) {
+      stayAt(unfinished);
+      return;
+    }
     if (element.current && showUnseen(element.current)) return;
     const accepted = onNext(visit, preview, sameFor);
     const doubts = newDoubts(current.arrival, accepted);
-    if (doubts[0] && !(await askToKeep(t, doubts))) return stayAt(doubts[0].step);
-    await saveAndFollow(accepted, forward, undefined, flow.onFinish);
+    if (doubts[0] && !(await askToKeep(t, doubts))) {
+      stayAt(doubts[0].step);
+      return;
+    }
+    await saveAndFollow(accepted.edits, forward, undefined, flow.onFinish);
   }
 
   async function turnAway(route: Route, onEnd: () => void): Promise<void> {
-    if (unfinished && !(await askToDiscard(t))) return stayAt(unfinished);
+    if (unfinished && !(await askToDiscard(t))) {
+      stayAt(unfinished);
+      return;
+    }
     await saveAndFollow(onLeaving(visit, preview), route, position, onEnd);
   }
 
@@ -87,7 +96,7 @@ export function useQuestionFlow(flow: Flow) {
   function saveInPlace(): void {
     if (preview.edits.size === 0 || phase.current !== 'open') return;
     if (draftId) unsavedEdits.set(memoryKey, preview.edits);
-    save(changesOf(onLeaving(visit, preview).edits.values())).then(
+    save(changesOf(onLeaving(visit, preview).values())).then(
       () => unfinished ?? unsavedEdits.delete(memoryKey),
       (error: unknown) => setFailure(saveFailure(error)),
     );

@@ -4,7 +4,7 @@ import type { Step } from '../../interfaces/interview';
 import { editOf, withEdit, withEdits, type Edits } from '../../utils/form/edits';
 import { storedSameFor, type SameFor } from '../../utils/form/sameFor';
 import { keyOf } from '../../utils/form/scope';
-import { editsOfTicks, previewOf, withCopies, type Visit } from '../../utils/form/screenEdits';
+import { editsOfTicks, onArrival, withCopies, type Visit } from '../../utils/form/screenEdits';
 import type { Ticks } from '../../utils/form/ticks';
 import { today as currentDay } from '../../utils/text/format';
 import { useWording } from '../state/useWording';
@@ -21,10 +21,10 @@ interface State {
   showErrors: boolean;
 }
 
-function arriveAt(visit: Visit, edits: Edits = new Map()): State {
-  const { screen } = previewOf(visit, edits);
+function arriveAt(visit: Visit, restored: Edits = new Map()): State {
+  const { screen, edits } = onArrival(visit, restored);
   const sameFor = screen ? storedSameFor(screen) : { differing: [] };
-  return { key: keyOf(visit.position), arrival: visit, edits, sameFor, showErrors: edits.size > 0 };
+  return { key: keyOf(visit.position), arrival: visit, edits, sameFor, showErrors: restored.size > 0 };
 }
 
 /** Holds what is typed on the current screen, and shows the interview as it would be with that saved. */

@@ -4,7 +4,7 @@ import type { Interview, Scope } from '../../interfaces/interview';
 import type { FormTemplate } from '../../interfaces/template';
 import { factJudge } from './factCondition';
 import { entriesOf, entryFor, isApplicant, scopeAsking } from './scope';
-import { NO, NO_FOR_NOW, YES, YES_FOR_NOW, type Judge, type Verdict } from './verdict';
+import { and, isYes, NO, NO_FOR_NOW, not, or, YES, type Judge, type Verdict } from './verdict';
 
 /** Whether a question still waits for its answer, or for one that decides if it is asked. */
 export function isOpen(scope: Scope, questionId: string): boolean {
@@ -13,10 +13,10 @@ export function isOpen(scope: Scope, questionId: string): boolean {
 }
 
 /** Stops at the first part whose verdict is `decisive`. */
-function combine(parts: Judge[], pick: typeof Math.min, decisive: Verdict): Judge {
+function combine(parts: Judge[], pick: typeof and, decisive: Verdict): Judge {
   if (parts.length === 1 && parts[0]) return parts[0];
   return (interview, scope) => {
-    let verdict = YES - decisive;
+    let verdict = not(decisive);
     for (const part of parts) {
       verdict = pick(verdict, part(interview, scope));
       if (verdict === decisive) break;
@@ -33,9 +33,9 @@ function someJudge(lists: ListRef, where: Judge, atLeast = 1): Judge {
     for (const entry of entries) {
       const verdict = where(interview, entry);
       if (verdict === YES && ++certain === atLeast) return YES;
-      if (verdict > NO) verdicts.push(verdict);
+      if (verdict !== NO) verdicts.push(verdict);
     }
-    return Math.max(verdicts.sort((a, b) => b - a)[atLeast - 1] ?? NO, complete ? NO : NO_FOR_NOW);
+    return or(verdicts.sort((a, b) => b - a)[atLeast - 1] ?? NO, complete ? NO : NO_FOR_NOW);
   };
 }
 
@@ -57,7 +57,7 @@ function judgeOfOne(template: FormTemplate, condition: Condition): Judge {
   if ('any' in condition)
     return combine(
       condition.any.map((part) => judgeOfOne(template, part)),
-      Math.max,
+      or,
       YES,
     );
   if ('isApplicant' in condition) return (_, scope) => (isApplicant(scope) ? YES : NO);
@@ -65,7 +65,7 @@ function judgeOfOne(template: FormTemplate, condition: Condition): Judge {
   if ('pickedBy' in condition) return pickedJudge(condition.pickedBy);
   if ('not' in condition) {
     const opposite = judgeOfOne(template, condition.not);
-    return (interview, scope) => YES - opposite(interview, scope);
+    return (interview, scope) => not(opposite(interview, scope));
   }
   const where = judgeOf(template, condition.where);
   if ('some' in condition) return someJudge(condition.some, where, condition.atLeast);
@@ -85,7 +85,7 @@ function judgeOf(template: FormTemplate, conditions: Condition[] = []): Judge {
   if (!known) {
     known = combine(
       conditions.map((part) => judgeOfOne(template, part)),
-      Math.min,
+      and,
       NO,
     );
     judges.set(conditions, known);
@@ -97,7 +97,7 @@ export const judge = (interview: Interview, scope: Scope, conditions: Condition[
   conditions ? judgeOf(interview.template, conditions)(interview, scope) : YES;
 
 export const holds = (interview: Interview, scope: Scope, conditions: Condition[] | undefined): boolean =>
-  judge(interview, scope, conditions) >= YES_FOR_NOW;
+  isYes(judge(interview, scope, conditions));
 
 /** The scopes for which something with `forEach` and `showIf` applies. */
 export function scopesFor(interview: Interview, scope: Scope, { forEach, showIf }: Repeat): Scope[] {

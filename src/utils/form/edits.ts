@@ -13,6 +13,8 @@ export interface Edit extends Position {
   shownOptions?: string[];
   /** Lines of a list of options that are ticked, with nothing chosen under them yet. */
   open?: string[];
+  /** An earlier answer that is asked again. It reveals its follow-ups, but only Next saves it. */
+  isRecalled?: boolean;
 }
 
 export type Edits = ReadonlyMap<string, Edit>;
@@ -51,5 +53,7 @@ export function withEdit(edits: Edits, step: Step, edit: Edit): Edits {
   const removed = step.entries ? splitValues(step.stored?.value).filter((id) => !kept.includes(id)) : [];
   return withEdits(new Map([...edits].filter(([, other]) => !removed.includes(other.entryId ?? ''))), edit);
 }
+
+export const isOwnEdit = (edit: Edit | undefined): boolean => !!edit && !edit.isRecalled;
 
 export const isUnfinished = (edit: Edit | undefined): boolean => !!edit?.reading.error || !!edit?.open?.length;

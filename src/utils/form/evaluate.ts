@@ -3,10 +3,11 @@ import { APPLICANT } from '../../interfaces/condition';
 import type { AnswerIndex, Gathering, Interview, Scope, Screen, Step } from '../../interfaces/interview';
 import type { FormTemplate, Group, Item, Question, Section, Together } from '../../interfaces/template';
 import { judge } from './conditions';
-import { isCertain, NO, NO_FOR_NOW, YES_FOR_NOW } from './verdict';
-import { fixedOptions, flattenQuestions, isQuestion, splitValues } from './items';
+import { fixedOptions, isQuestion, questionIdsIn, splitValues } from './items';
 import { entriesOf, isWithin } from './scope';
 import { validValue } from './storedValue';
+import { entriesAsked, leaveUndecided } from './undecided';
+import { isCertain, isYes, NO_FOR_NOW } from './verdict';
 
 interface Walk {
   interview: Interview;
@@ -24,10 +25,16 @@ interface Sharing {
 
 const NO_OPTIONS: readonly string[] = [];
 
-const questionIdsIn = weakMapMemoize(({ questions }: Group<Item>) => flattenQuestions(questions).map(({ id }) => id));
-
 function addEntry(interview: Interview, parent: Scope, entryId: string, position: number, list?: Question): Scope {
-  const entry: Scope = { entryId, list, position, parent, children: [], steps: new Map(), awaited: new Set() };
+  const entry: Scope = {
+    entryId,
+    list,
+    position,
+    parent,
+    children: [],
+    steps: new Map(),
+    askedOfFutureEntries: new Set(),
+  };
   parent.children.push(entry);
   interview.entries.set(entryId, entry);
   return entry;
@@ -46,7 +53,7 @@ function offerOptions(interview: Interview, step: Step): boolean {
       .map((entry) => ({ option: entry.entryId ?? '', verdict: judge(interview, entry, optionsFrom?.where) })),
     ...step.options.map((option) => ({ option, verdict: judge(interview, scope, optionRules?.[option]?.showIf) })),
   ];
-  step.options = judged.filter(({ verdict }) => verdict >= YES_FOR_NOW).map(({ option }) => option);
+  step.options = judged.filter(({ verdict }) => isYes(verdict)).map(({ option }) => option);
   step.undecidedOptions = judged.filter(({ verdict }) => verdict === NO_FOR_NOW).map(({ option }) => option);
   return complete && judged.every(({ verdict }) => isCertain(verdict));
 }
@@ -89,7 +96,7 @@ function ask(walk: Walk, question: Question, scope: Scope, sharing: Sharing = { 
   const hasOptions = question.type === 'yesno' || question.type === 'choice' || question.type === 'multi';
   const isOfferFinal = hasOptions && offerOptions(interview, step);
   if (step.options?.length === 0) {
-    if (!isOfferFinal) postpone(interview, question, scope);
+    if (!isOfferFinal) leaveUndecided(interview, question, scope);
     return;
   }
   if (stored) step.value = validValue(question, stored, step.options ?? NO_OPTIONS, interview.today);
@@ -102,31 +109,10 @@ function ask(walk: Walk, question: Question, scope: Scope, sharing: Sharing = { 
   if (question.type === 'list') askEntries(walk, step, sharing);
 }
 
-/** The scopes for which a group is visited. */
-function scopesOf(interview: Interview, group: Group<Item>, scope: Scope): Scope[] {
-  if (!group.forEach) return [scope];
-  const { entries, complete } = entriesOf(interview, scope, group.forEach);
-  if (!complete) for (const id of questionIdsIn(group)) scope.awaited.add(id);
-  return entries;
-}
-
-/** Notes all that an item would ask, so that none of it counts as a No while a missing answer hides it. */
-function postpone(interview: Interview, item: Item, scope: Scope): void {
-  if (isQuestion(item)) {
-    if (!scope.steps.has(item.id)) scope.steps.set(item.id, undefined);
-    return;
-  }
-  for (const part of item.questions) {
-    for (const entry of isQuestion(part) ? [scope] : scopesOf(interview, part, scope)) {
-      if (entry === scope || judge(interview, entry, part.showIf) > NO) postpone(interview, part, entry);
-    }
-  }
-}
-
 function isShown({ interview }: Walk, item: Item, scope: Scope): boolean {
   const verdict = judge(interview, scope, item.showIf);
-  if (verdict === NO_FOR_NOW) postpone(interview, item, scope);
-  return verdict >= YES_FOR_NOW;
+  if (verdict === NO_FOR_NOW) leaveUndecided(interview, item, scope);
+  return isYes(verdict);
 }
 
 /** One screen for all the entries. Those of whom it asks something are its members. */
@@ -134,7 +120,7 @@ function visitTogether(walk: Walk, group: Group<Item>, mode: Together, scope: Sc
   const [leadId = '', ...furtherIds] = questionIdsIn(group);
   const together: Gathering = { mode, leadId, isOneQuestion: furtherIds.length === 0, members: [] };
   const sharing: Sharing = { id: group.screen, scope, together };
-  for (const entry of scopesOf(walk.interview, group, scope)) {
+  for (const entry of entriesAsked(walk.interview, group, scope)) {
     if (!isShown(walk, group, entry)) continue;
     const askedBefore = sharing.screen?.steps.length;
     for (const part of group.questions) visit(walk, part, entry, sharing);
@@ -153,7 +139,7 @@ function visit(walk: Walk, item: Item, scope: Scope, sharing?: Sharing): void {
     visitTogether(walk, item, item.together, scope);
     return;
   }
-  for (const entry of scopesOf(walk.interview, item, scope)) {
+  for (const entry of entriesAsked(walk.interview, item, scope)) {
     if (!isShown(walk, item, entry)) continue;
     const shared = sharing ?? (item.screen === undefined ? undefined : { id: item.screen, scope: entry });
     for (const part of item.questions) visit(walk, part, entry, shared);
@@ -168,7 +154,7 @@ const asGroup = weakMapMemoize(({ forEach, showIf, questions }: Section): Group<
 
 /** Walks a template once, in order, and decides what is asked. Nothing else decides visibility. */
 export function evaluate(template: FormTemplate, answers: AnswerIndex, today: string): Interview {
-  const root: Scope = { position: 1, children: [], steps: new Map(), awaited: new Set() };
+  const root: Scope = { position: 1, children: [], steps: new Map(), askedOfFutureEntries: new Set() };
   const interview: Interview = { template, today, root, entries: new Map(), screens: [] };
   addEntry(interview, root, APPLICANT, 1);
   for (const section of template.sections) visit({ interview, answers, section }, asGroup(section), root);

@@ -1,12 +1,16 @@
 import { weakMapMemoize } from 'reselect';
 import { NONE } from '../../interfaces/question';
-import type { FormTemplate, Item, Question } from '../../interfaces/template';
+import type { FormTemplate, Group, Item, Question } from '../../interfaces/template';
 
 export const isQuestion = (item: Item): item is Question => 'id' in item;
 
 export function flattenQuestions(items: Item[]): Question[] {
   return items.flatMap((item) => [...(isQuestion(item) ? [item] : []), ...flattenQuestions(item.questions ?? [])]);
 }
+
+export const questionIdsIn = weakMapMemoize(({ questions }: Group<Item>): string[] =>
+  flattenQuestions(questions).map(({ id }) => id),
+);
 
 export const questionsById = weakMapMemoize((template: FormTemplate): ReadonlyMap<string, Question> => {
   const questions = flattenQuestions(template.sections.flatMap((section) => section.questions));

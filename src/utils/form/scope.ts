@@ -27,7 +27,7 @@ export interface Entries {
 
 function collect(scope: Scope, listId: string, found: Entries): void {
   if (!scope.steps.has(listId)) {
-    if (scope.awaited.has(listId)) found.complete = false;
+    if (scope.askedOfFutureEntries.has(listId)) found.complete = false;
     for (const child of scope.children) collect(child, listId, found);
     return;
   }

@@ -3,20 +3,34 @@ import { answered, ask, templateOf, when } from '../../../tests/support/template
 import { changesOf, editOf, isUnfinished, withEdit, withEdits } from './edits';
 import { displayedSteps, storedSameFor } from './sameFor';
 import { keyOf, stepKey } from './scope';
-import { anyoneSteps, editsOfTicks, onLeaving, onNext, previewOf, shownTicks, withCopies } from './screenEdits';
+import {
+  anyoneSteps,
+  editsOfTicks,
+  onArrival,
+  onLeaving,
+  onNext,
+  previewOf,
+  shownTicks,
+  withCopies,
+} from './screenEdits';
 import { linesOf, tickFor, tickLine, tickNone } from './ticks';
 
 const people = ask('people', 'list', { includesApplicant: true });
 
 /** One screen, as a user works on it. */
-function open(group, values = {}, entryId = group.together && 'applicant') {
+function open(group, values = {}, entryId = group.together && 'applicant', later = {}) {
   const template = templateOf([people, { screen: 'one', ...(group.together && { forEach: 'people' }), ...group }]);
-  const answers = answered(template, { people: 'mia,can', ...values });
+  const answers = answered(template, later, answered(template, { people: 'mia,can', ...values }));
   const position = { questionId: group.questions[0].id, entryId };
   const visit = { template, answers, position, draftId: 'd', today: '2027-01-05', language: 'de' };
-  let edits = new Map();
+  let { edits } = onArrival(visit, new Map());
   const saved = (preview) =>
-    Object.fromEntries(changesOf(preview.edits.values()).map((one) => [keyOf(one).replace(/^\//, ''), one.reply?.waiver ?? one.reply?.value]));
+    Object.fromEntries(
+      changesOf(preview.edits.values()).map((one) => [
+        keyOf(one).replace(/^\//, ''),
+        one.reply?.waiver ?? one.reply?.value,
+      ]),
+    );
   const screen = {
     sameFor: storedSameFor(previewOf(visit, edits).screen),
     shown: () => withCopies(visit, edits, screen.sameFor),
@@ -31,20 +45,29 @@ function open(group, values = {}, entryId = group.together && 'applicant') {
     },
     change: (how) => (edits = withEdits(edits, ...editsOfTicks(visit, how(screen.ticks())))),
     tick: (key, isOn = true) =>
-      screen.change((ticks) => tickLine(ticks, linesOf(ticks.steps).find((line) => line.key === key) ?? { key, options: [key] }, isOn)),
+      screen.change((ticks) =>
+        tickLine(ticks, linesOf(ticks.steps).find((line) => line.key === key) ?? { key, options: [key] }, isOn),
+      ),
     who: (option, index, isOn = true) => screen.change((ticks) => tickFor(ticks, index, option, isOn)),
     isUnfinished: () => [...edits.values()].some(isUnfinished),
-    back: () => saved(onLeaving(visit, screen.shown())),
+    back: () => saved({ edits: onLeaving(visit, screen.shown()) }),
     next: () => saved(onNext(visit, screen.shown(), screen.sameFor)),
   };
   return screen;
 }
 
-const each = (id, ...values) => Object.fromEntries(['applicant', 'mia', 'can'].map((who, at) => [`${who}/${id}`, values[at]]));
+const each = (id, ...values) =>
+  Object.fromEntries(['applicant', 'mia', 'can'].map((who, at) => [`${who}/${id}`, values[at]]));
 
 describe('a plain screen', () => {
   test('Next accepts a preselected No and an empty list, and Back nothing', () => {
-    const questions = [ask('a', 'yesno'), ask('b', 'list'), ask('c', 'choice', { options: ['x'] }), ask('d', 'multi', { options: ['x'] }), ask('e', 'currency')];
+    const questions = [
+      ask('a', 'yesno'),
+      ask('b', 'list'),
+      ask('c', 'choice', { options: ['x'] }),
+      ask('d', 'multi', { options: ['x'] }),
+      ask('e', 'currency'),
+    ];
     expect(open({ questions }).next()).toEqual({ a: 'no', b: 'none' });
     expect(open({ questions }).back()).toEqual({});
   });
@@ -64,6 +87,14 @@ describe('a plain screen', () => {
     expect(screen.next()).toEqual({ jobs: 'old,filled', 'filled/name': 'Bakery' });
   });
 
+  test('a Yes that a new person reopened shows its follow-ups, and only Next confirms it', () => {
+    const questions = [ask('car', 'yesno'), ask('worth', 'currency', { showIf: when('car') })];
+    const screen = open({ questions }, { car: 'yes', worth: '900.00' }, undefined, { people: 'mia,can,wife' });
+    expect(screen.fields()).toEqual(['/car', '/worth']);
+    expect(screen.back()).toEqual({});
+    expect(screen.next()).toEqual({ car: 'yes' });
+  });
+
   test.each(['multi', 'choice'])('a group of a %s question needs one of its options', (type) => {
     const options = ['wage', 'oldAge', 'widow'];
     const screen = open({ questions: [ask('income', type, { options, optionGroups: { pension: options.slice(1) } })] });
@@ -79,9 +110,15 @@ describe('a plain screen', () => {
 });
 
 describe('Does this apply to anyone?', () => {
-  const works = { together: 'anyone', questions: [ask('works', 'yesno'), ask('abroad', 'yesno', { showIf: when('works') })] };
+  const works = {
+    together: 'anyone',
+    questions: [ask('works', 'yesno'), ask('abroad', 'yesno', { showIf: when('works') })],
+  };
   const optionRules = { pregnant: { showIf: [{ isApplicant: true }] } };
-  const needs = { together: 'anyone', questions: [ask('needs', 'multi', { options: ['diet', 'pregnant'], optionRules })] };
+  const needs = {
+    together: 'anyone',
+    questions: [ask('needs', 'multi', { options: ['diet', 'pregnant'], optionRules })],
+  };
 
   test('the preselected No is stored for all by Next alone', () => {
     expect(open(works).next()).toEqual(each('works', 'no', 'no', 'no'));
@@ -117,7 +154,9 @@ describe('Does this apply to anyone?', () => {
     const screen = open(needs, { 'applicant/needs': 'none', 'mia/needs': 'none' });
     expect(screen.ticks().isNone).toBe(false);
     expect(screen.next()).toEqual({});
-    expect(open(needs, { 'applicant/needs': 'diet', 'mia/needs': 'none' }).next()).toEqual(each('needs', 'diet', 'none', 'none'));
+    expect(open(needs, { 'applicant/needs': 'diet', 'mia/needs': 'none' }).next()).toEqual(
+      each('needs', 'diet', 'none', 'none'),
+    );
   });
 });
 
@@ -145,9 +184,15 @@ describe('The same for the others?', () => {
   test('Yes copies every answer, with follow-ups, waivers and later corrections', () => {
     const screen = filled();
     screen.sameFor = { answer: 'yes', differing: [] };
-    expect(screen.back()).toEqual({ ...each('kind', 'public', 'public', 'public'), ...each('insurer', 'AOK', 'AOK', 'AOK') });
+    expect(screen.back()).toEqual({
+      ...each('kind', 'public', 'public', 'public'),
+      ...each('insurer', 'AOK', 'AOK', 'AOK'),
+    });
     screen.type('applicant/insurer', '', 'onPaper');
-    expect(screen.next()).toMatchObject({ ...each('insurer', 'onPaper', 'onPaper', 'onPaper'), ...each('changing', 'no', 'no', 'no') });
+    expect(screen.next()).toMatchObject({
+      ...each('insurer', 'onPaper', 'onPaper', 'onPaper'),
+      ...each('changing', 'no', 'no', 'no'),
+    });
   });
 
   test('whoever differs gets their own fields, and so does whoever is not offered the answer', () => {
@@ -161,7 +206,8 @@ describe('The same for the others?', () => {
   });
 
   test('on a later visit it follows from what is stored', () => {
-    const stored = (...insurers) => open(insurance, { ...each('kind', 'public', 'public', 'public'), ...each('insurer', ...insurers) });
+    const stored = (...insurers) =>
+      open(insurance, { ...each('kind', 'public', 'public', 'public'), ...each('insurer', ...insurers) });
     expect(stored('AOK', 'AOK', 'AOK').sameFor).toEqual({ answer: 'yes', differing: [] });
     expect(stored('AOK', 'TK', 'AOK').sameFor).toEqual({ answer: 'no', differing: ['mia'] });
     expect(stored('AOK', 'TK', 'AOK').back()).toEqual({});

@@ -1,6 +1,7 @@
 import type { AnswerIndex, Interview, Position, Screen, Step } from '../../interfaces/interview';
+import { NONE } from '../../interfaces/question';
 import type { FormTemplate } from '../../interfaces/template';
-import { changesOf, editOf, shownText, withEdits, type Edit, type Edits } from './edits';
+import { changesOf, editOf, isOwnEdit, shownText, withEdits, type Edit, type Edits } from './edits';
 import { joinValues, splitValues } from './items';
 import { screenIndexOf } from './navigation';
 import { copiedSteps, displayedSteps, isSameAnswer, type SameFor } from './sameFor';
@@ -27,7 +28,11 @@ export interface Preview {
 }
 
 export function previewOf({ template, answers, position, draftId, today }: Visit, edits: Edits): Preview {
-  const interview = selectInterview(template, selectChanged(template, answers, changesOf(edits.values()), draftId), today);
+  const interview = selectInterview(
+    template,
+    selectChanged(template, answers, changesOf(edits.values()), draftId),
+    today,
+  );
   return { edits, interview, screen: interview.screens[screenIndexOf(interview, position)] };
 }
 
@@ -44,7 +49,12 @@ export function withCopies(visit: Visit, edits: Edits, sameFor: SameFor, done = 
   );
   if (due.length === 0) return preview;
   const copies = due.map(([step, source]) => copyOf(step, source));
-  return withCopies(visit, withEdits(edits, ...copies), sameFor, new Set([...done, ...due.map(([step]) => stepKey(step))]));
+  return withCopies(
+    visit,
+    withEdits(edits, ...copies),
+    sameFor,
+    new Set([...done, ...due.map(([step]) => stepKey(step))]),
+  );
 }
 
 /** The steps that "Does this apply to anyone?" answers at once. */
@@ -69,10 +79,10 @@ export function editsOfTicks({ today, language }: Visit, ticks: Ticks): Edit[] {
 }
 
 /** An entry that was added and left empty is not saved, so that it never becomes an annex for nobody. */
-function withoutBlankEntries({ answers }: Visit, screen: Screen, edits: Edits): Edits {
+function withoutBlankEntries({ answers }: Visit, { screen, edits }: Preview): Edits {
   const settled = new Map(edits);
   const filled = new Set(changesOf(edits.values()).flatMap(({ entryId, reply }) => (reply && entryId) ?? []));
-  for (const step of screen.steps) {
+  for (const step of screen?.steps ?? []) {
     const edit = edits.get(stepKey(step));
     if (!edit || !step.question.questions) continue;
     const stored = answers.get(edit.entryId ?? '')?.get(edit.questionId);
@@ -102,13 +112,24 @@ function withShownAccepted(visit: Visit, screen: Screen, edits: Edits, sameFor: 
   return withEdits(answered, ...accepted);
 }
 
+/** What a screen begins with: the earlier ticks and Yeses that it asks again. */
+export function onArrival(visit: Visit, edits: Edits): Preview {
+  const preview = previewOf(visit, edits);
+  const recalled = (preview.screen?.steps ?? []).flatMap((step) => {
+    const text = step.stored && step.options && !edits.has(stepKey(step)) ? acceptedText(step) : '';
+    if (['', 'no', NONE].includes(text)) return [];
+    return { ...editOf(step, text, undefined, visit.today, visit.language), isRecalled: true };
+  });
+  return recalled.length > 0 ? onArrival(visit, withEdits(edits, ...recalled)) : preview;
+}
+
 /** What leaving a screen saves. */
-export function onLeaving(visit: Visit, { screen, edits }: Preview): Preview {
-  return previewOf(visit, screen ? withoutBlankEntries(visit, screen, edits) : new Map());
+export function onLeaving(visit: Visit, shown: Preview): Edits {
+  return new Map([...withoutBlankEntries(visit, shown)].filter(([, edit]) => isOwnEdit(edit)));
 }
 
 /** What Next saves. */
 export function onNext(visit: Visit, shown: Preview, sameFor: SameFor): Preview {
-  const left = onLeaving(visit, shown);
+  const left = previewOf(visit, withoutBlankEntries(visit, shown));
   return left.screen ? withCopies(visit, withShownAccepted(visit, left.screen, left.edits, sameFor), sameFor) : left;
 }

@@ -3,7 +3,7 @@ import type { FieldWrite, FilledBox } from '../../interfaces/filledPaper';
 import type { Scope } from '../../interfaces/interview';
 import type { Box, BoxGroup, PerRow, TextBox, TickBox, YesNoBox } from '../../interfaces/paper';
 import { isOpen, judge } from '../form/conditions';
-import { isCertain, YES_FOR_NOW } from '../form/verdict';
+import { isCertain, isYes } from '../form/verdict';
 import { entriesOf, entryFor } from '../form/scope';
 import { boxValue, decide, isPickedByHand, type Reading } from './boxValue';
 import { isInEdition } from './editions';
@@ -83,7 +83,7 @@ const leftOpen = ({ edition }: Reading, boxes: Box[], gap: FilledBox['gap'], row
 /** Undefined while a required answer that the conditions may rest on is missing. */
 function applies({ interview, isFinished }: Reading, scope: Scope, conditions?: Condition[]): boolean | undefined {
   const verdict = judge(interview, scope, conditions);
-  return isFinished || isCertain(verdict) ? verdict >= YES_FOR_NOW : undefined;
+  return isFinished || isCertain(verdict) ? isYes(verdict) : undefined;
 }
 
 function fillTable(reading: Reading, scope: Scope, lists: ListRef, { where, capacity, boxes }: BoxGroup): FilledBox[] {
