@@ -54,7 +54,7 @@ function sozialamtSupport(draft: DraftEditor): void {
     draft.set('supportUntil', person, { ...reply, value: lastDayOf(reply.value) });
   }
   const threeYearsAgo = draft.day.replace(/^\d{4}/, (year) => String(Number(year) - 3));
-  copyTicks(draft, 'sozStatus', 'earlierSupport', { jobcenterApplied: 'jobcenter' });
+  copyTicks(draft, 'sozStatus', 'earlierSupport', { jobcenterApplied: 'jobcenter', agencyCustomer: 'agency' });
   for (const [person, reply] of replies(draft, 'sozStatus')) {
     const hadAid = draft.values('sozStatus', person).includes('earlierBenefits');
     if (!hadAid && reply.shownOptions?.includes('earlierBenefits') === false) continue;
