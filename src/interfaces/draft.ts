@@ -48,10 +48,6 @@ export const draftSchema = v.object({
   applicantName: v.optional(v.string()),
   /** It began with a review of what its household knows, so their answers are shown as hints. */
   reviewed: v.optional(v.boolean()),
-  /** The draft whose answers are shown as hints. */
-  takenOverFrom: v.optional(v.string()),
-  /** Applies for the time after the award of the draft that it took over from. */
-  isRenewal: v.optional(v.boolean()),
   tickedProofs: v.optional(v.array(v.string())),
   handedInOn: v.optional(v.string()),
   awardEndsOn: v.optional(v.string()),

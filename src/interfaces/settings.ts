@@ -18,5 +18,7 @@ export const settingsSchema = v.object({
   /** Percent. */
   textSize: v.optional(v.number(), 100),
   reduceMotion: v.optional(v.boolean(), false),
+  /** When the user last made a backup of everything, or put it off, in a browser that may delete its data. */
+  evictionSettledAt: v.optional(v.string()),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;

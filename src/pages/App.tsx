@@ -1,13 +1,18 @@
 import { useLayoutEffect } from 'react';
+import { UnsavedNotice } from '../components/shell/UnsavedNotice';
 import { useSettings } from '../components/state/useUserState';
 import { useWording } from '../components/state/useWording';
+import type { OpenFailure } from '../storage/openStore';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { PageBanner } from '../ui/Page';
 import { Shell } from '../ui/Shell';
 import { languageOf } from '../utils/text/languages';
 import { FailurePage } from './FailurePage';
 import { Routes } from './Routes';
 
-export function App({ failure }: { failure?: 'read' | 'newer' }) {
+const BANNER = <UnsavedNotice />;
+
+export function App({ failure }: { failure?: OpenFailure }) {
   const { language } = useWording();
   const { textSize, reduceMotion } = useSettings();
   useLayoutEffect(() => {
@@ -21,7 +26,7 @@ export function App({ failure }: { failure?: 'read' | 'newer' }) {
   return (
     <Shell>
       <ErrorBoundary fallback={(retry) => <FailurePage kind="render" onRetry={retry} />}>
-        {failure ? <FailurePage kind={failure} /> : <Routes />}
+        {failure ? <FailurePage kind={failure} /> : <PageBanner value={BANNER}><Routes /></PageBanner>}
       </ErrorBoundary>
     </Shell>
   );

@@ -47,5 +47,5 @@ function WithApplication({ draft, interview }: OpenedDraft) {
 }
 
 export function HandInPage() {
-  return <OpenDraft>{(opened) => <WithApplication {...opened} />}</OpenDraft>;
+  return <OpenDraft savedOnly>{(opened) => <WithApplication {...opened} />}</OpenDraft>;
 }

@@ -1,4 +1,5 @@
 import { bookOutline, chatbubblesOutline, compassOutline, libraryOutline, settingsOutline } from 'ionicons/icons';
+import { EvictionNotice } from '../components/backup/EvictionNotice';
 import { DueNotices } from '../components/dates/DueNotices';
 import { DraftList } from '../components/drafts/DraftList';
 import { BenefitForms } from '../components/home/BenefitForms';
@@ -49,6 +50,7 @@ export function HomePage() {
       <Block title={t('drafts.heading')}>
         <DraftList />
       </Block>
+      <EvictionNotice />
       {hasDrafts && (
         <Button icon={compassOutline} onClick={() => open(paths.guide)}>
           {t('guidePage.title')}

@@ -1,10 +1,11 @@
 import { createRoot } from 'react-dom/client';
+import { keepRemindersInStep } from '../components/dates/reminders';
 import { toast } from '../components/shell/dialogs';
 import { userData } from '../storage/appData';
-import { StoreRefusal } from '../storage/errors';
-import { keepRemindersInStep } from '../storage/reminders';
+import { openStore } from '../storage/openStore';
 import { currentWording, loadPacks, switchLanguage } from '../storage/texts';
 import { startAppearance } from '../utils/device/appearance';
+import { watchEviction } from '../utils/device/eviction';
 import { isPhone } from '../utils/device/platform';
 import { startWebApp } from '../utils/device/webApp';
 import { languageOf, preferredLanguage } from '../utils/text/languages';
@@ -19,10 +20,7 @@ function followLanguage(): Promise<void> {
 export async function startApp(container: HTMLElement): Promise<void> {
   startAppearance();
 
-  const failure = await userData.load().then(
-    () => undefined,
-    (error: unknown) => (error instanceof StoreRefusal ? ('newer' as const) : ('read' as const)),
-  );
+  const failure = await openStore();
   const hasTexts = await followLanguage().then(
     () => true,
     () => false,
@@ -34,14 +32,11 @@ export async function startApp(container: HTMLElement): Promise<void> {
     if (now.settings.language === before.settings.language) return;
     followLanguage().catch(() => toast(currentWording.getState().t('links.offline')));
   });
-  // Another window of the web app has written, perhaps while this page waited in the browser's history.
-  const loadAgain = () => void userData.load().catch(() => undefined);
-  window.addEventListener('storage', loadAgain);
-  window.addEventListener('pageshow', ({ persisted }) => persisted && loadAgain());
 
   // What must still work if the connection drops before the web app is kept for offline use.
   setTimeout(() => void loadPacks(['info', 'glossary']).catch(() => undefined), 50);
   startWebApp();
+  watchEviction();
   // Drafts that could not be read keep their reminders.
   if (isPhone && !failure) keepRemindersInStep();
   // Files that were shared just before the app was ended.

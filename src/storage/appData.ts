@@ -1,14 +1,24 @@
+import type { FormTemplate } from '../interfaces/template';
 import { clearNotifications } from '../utils/device/reminders';
+import { GERMAN } from '../utils/text/translator';
 import { usualTarget } from '../utils/text/webTranslator';
 import type { Edits } from '../utils/form/edits';
 import { catalog, content } from './bundledContent';
 import { device } from './stores/device';
+import { loadWording } from './texts';
 import { createUserData } from './userData';
 
-export const userData = createUserData({
-  ...device,
-  templates: () => Promise.all(catalog.forms.map(({ id }) => content.template(id))),
-  defaults: {
+async function titledTemplates(): Promise<FormTemplate[]> {
+  const { t } = await loadWording(GERMAN, []);
+  const templates = await Promise.all(catalog.forms.map(({ id }) => content.template(id)));
+  return templates.map((one) => ({ ...one, title: t(`forms.${one.id}.title`, { defaultValue: one.title }) }));
+}
+
+export const userData = createUserData(
+{
+ ...device,
+ templates: titledTemplates,
+ defaults: {
     disclaimerAcceptedAt: null,
     disclaimerVersion: 0,
     translateTarget: usualTarget(navigator.languages),
@@ -24,20 +34,19 @@ export const userData = createUserData({
 /** Text that could not be stored when its screen was left, by draft and screen. It is in memory only. */
 export const unsavedEdits = new Map<string, Edits>();
 
+/** The answers go first, whatever else fails. */
 export async function deleteAllData(): Promise<void> {
-  const [{ clearBlanks }, { removeExportedFiles }] = await Promise.all([
-    import('./blanks/blankStore'),
-    import('../utils/device/shareFiles'),
-  ]);
-  // The settings go last, so that a failure is shown in Settings, where it can be tried again.
-  await Promise.all([clearBlanks(), removeExportedFiles(), clearNotifications()]);
-  await userData.deleteAll();
+  const answers = await Promise.allSettled([userData.deleteAll()]);
   unsavedEdits.clear();
+  const rest = await Promise.allSettled([
+    import('./blanks/blankStore').then(({ clearBlanks }) => clearBlanks()),
+    import('../utils/device/shareFiles').then(({ removeExportedFiles }) => removeExportedFiles()),
+    clearNotifications(),
+  ]);
+  for (const outcome of [...answers, ...rest]) if (outcome.status === 'rejected') throw outcome.reason;
 }
 
-export const deleteHousehold = (id: string): Promise<void> => userData.deleteHousehold(id);
-
-export async function deleteDraft(id: string): Promise<void> {
-  await userData.deleteDraft(id);
-  for (const key of unsavedEdits.keys()) if (key.startsWith(id)) unsavedEdits.delete(key);
-}
+// What was typed for a draft goes with it, however it was deleted.
+userData.state.subscribe(({ drafts }) => {
+  for (const key of unsavedEdits.keys()) if (!drafts.some(({ id }) => key.startsWith(id))) unsavedEdits.delete(key);
+});

@@ -44,7 +44,7 @@ export function listCodec<Item>(schema: v.GenericSchema<Item>): Codec<Item[]> {
 
 /** A draft that is stored without a household is one of its own. */
 export const storedDraftSchema = v.partial(draftSchema, ['householdId']);
-export const withHousehold = (draft: v.InferOutput<typeof storedDraftSchema>): FormDraft => ({
+export const withHousehold = <Stored extends v.InferOutput<typeof storedDraftSchema>>(draft: Stored) => ({
   ...draft,
   householdId: draft.householdId ?? draft.id,
 });

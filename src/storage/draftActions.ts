@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 import type { Change, FormDraft } from '../interfaces/draft';
 import type { Move, Position } from '../interfaces/interview';
 import type { FormTemplate } from '../interfaces/template';
+import { draftDay } from '../utils/dates/draftDay';
 import { applyChanges, listAnswers } from '../utils/form/answers';
 import { screenAfter } from '../utils/form/navigation';
 import { positionOf } from '../utils/form/scope';
@@ -60,8 +61,8 @@ interface Moving {
 }
 
 /**
- * Saves changes, and the position that `move` picks.
- * Only a real change, or a question that is open again, reopens a complete draft.
+ * Saves changes, and the position that `move` picks. If that fails they are kept, and go with the next save.
+ * Only a real change reopens a complete draft: what a birthday or a wrong clock does to it is shown, but never stored.
  */
 export function saveAnswers(
   data: UserData,
@@ -71,26 +72,32 @@ export function saveAnswers(
   move?: Move,
   { keepPosition = !move, onMoved }: Moving = {},
 ) {
-  return data.updateAnswers(draftId, (draft, before) => {
-    const answers = selectChanged(template, before, changes, draftId);
-    const interview = selectInterview(template, answers, today());
-    const progress = selectProgress(interview);
-    const changed = answers !== before;
-    const status = changed || progress < 100 ? 'draft' : draft.status;
-    const updatedAt = changed ? new Date().toISOString() : draft.updatedAt;
-    const position = move?.(interview);
-    const patch = {
-      progress,
-      applicantName: applicantName(interview),
-      status,
-      updatedAt,
-      ...(!keepPosition && at(position)),
-    };
-    return { answers, patch, onSaved: () => position && onMoved?.(position) };
-  });
+  return data.unsaved.save(draftId, changes, (allChanges) =>
+    data.updateAnswers(draftId, (draft, before) => {
+      const answers = selectChanged(template, before, allChanges(before), draftId);
+      const edited: Partial<FormDraft> = answers === before ? {} : { status: 'draft', updatedAt: new Date().toISOString() };
+      const after = { ...draft, ...edited };
+      const interview = selectInterview(template, answers, draftDay(after, today()));
+      const progress = after.status === 'complete' ? 100 : selectProgress(interview);
+      const position = move?.(interview);
+      const patch = { ...edited, progress, applicantName: applicantName(interview), ...(!keepPosition && at(position)) };
+      return { answers, patch, onSaved: () => position && onMoved?.(position) };
+    }),
+  );
 }
 
-export function markComplete(data: UserData, draftId: string, template: FormTemplate) {
+/** Tries again to store the answers that could not be. `state.unsaved` says whether any are left. */
+export async function saveWaiting(data: UserData, templateOf: (id: string) => Promise<FormTemplate>): Promise<void> {
+  const { unsaved, drafts } = data.state.getState();
+  for (const id of unsaved?.draftIds ?? []) {
+    const draft = drafts.find((one) => one.id === id);
+    if (!draft) data.unsaved.drop(({ draftId }) => draftId === id);
+    else await templateOf(draft.templateId).then((template) => saveAnswers(data, id, template, [])).catch(() => undefined);
+  }
+}
+
+export async function markComplete(data: UserData, draftId: string, template: FormTemplate) {
+  if (data.state.getState().unsaved?.draftIds.includes(draftId)) await saveAnswers(data, draftId, template, []);
   return data.updateAnswers(draftId, (_, answers) => {
     if (selectMissing(selectInterview(template, answers, today())).length > 0) throw new StoreRefusal('incomplete');
     return { answers, patch: { status: 'complete', progress: 100, updatedAt: new Date().toISOString() } };

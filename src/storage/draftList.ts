@@ -1,5 +1,5 @@
-import type { DraftWithAnswers, FormDraft } from '../interfaces/draft';
-import { indexAnswers } from '../utils/form/answers';
+import type { Answer, DraftWithAnswers, FormDraft } from '../interfaces/draft';
+import { indexAnswers, listAnswers } from '../utils/form/answers';
 import type { StoredRecord } from './records';
 import type { Tables } from './tables';
 
@@ -8,6 +8,16 @@ export const MAX_DRAFTS = 250;
 export async function replace<Value>(record: StoredRecord<Value>, value: Value): Promise<void> {
   await record.read();
   await record.write(value);
+}
+
+export async function readWhole(tables: Tables, isWanted: (draft: FormDraft) => boolean): Promise<DraftWithAnswers[]> {
+  const answers = new Map<string, Answer[]>();
+  for (const { id } of (await tables.drafts.read()).filter(isWanted)) {
+    answers.set(id, listAnswers(await tables.answers(id).read()));
+  }
+  // Reading damaged answers reopens their draft, so the list is read again.
+  const drafts = (await tables.drafts.read()).filter(({ id }) => answers.has(id));
+  return drafts.map((draft) => ({ draft, answers: answers.get(draft.id) ?? [] }));
 }
 
 /** The copy leaves out what changes with every screen, so that most saves need not write it. */

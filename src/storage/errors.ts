@@ -1,5 +1,6 @@
 type Reason =
   | 'newerFormat'
+  | 'keyBroken'
   | 'draftGone'
   | 'tooManyDrafts'
   | 'incomplete'

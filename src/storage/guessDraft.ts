@@ -6,13 +6,13 @@ import { unknownAnswers } from '../utils/form/templateUpdate';
 
 /**
  * A draft for answers of which nothing else is left. It gets the form that has a place for most of them, and among
- * those the one that they fill furthest. `convert` brings answers of an older format up to date.
+ * those the one that they fill furthest. `convert` brings answers of format 1 up to date.
  */
 export function guessDraft(
   id: string,
   answers: Answer[],
   templates: FormTemplate[],
-  convert = (stored: DraftWithAnswers) => stored,
+  convert?: (former: DraftWithAnswers) => DraftWithAnswers,
 ): FormDraft | undefined {
   const times = answers.map(({ updatedAt }) => updatedAt).sort();
   const [createdAt, updatedAt] = [times[0], times.at(-1)];
@@ -23,14 +23,14 @@ export function guessDraft(
       id,
       householdId: id,
       templateId: template.id,
-      templateVersion: template.version,
+      templateVersion: convert ? 1 : template.version,
       title: template.title ?? template.id,
       status: 'draft',
       currentQuestionId: null,
       createdAt,
       updatedAt,
     };
-    const index = indexAnswers(convert({ draft, answers }).answers);
+    const index = indexAnswers(convert?.({ draft, answers }).answers ?? answers);
     const progress = selectProgress(selectInterview(template, index, updatedAt.slice(0, 10)));
     return { draft, progress, unknown: unknownAnswers(template, index).length };
   });

@@ -8,6 +8,7 @@ import { answersKey, draftIdIn } from './tables';
 async function rebuild(session: Session, id: string): Promise<FormDraft | undefined> {
   const copy = await session.tables.draftCopy(id).read();
   const answers = listAnswers(await session.tables.answers(id).read());
+  if (!copy && answers.length === 0) return undefined;
   const draft = copy ?? (await import('./guessDraft')).guessDraft(id, answers, await session.setup.templates());
   if (!draft) return undefined;
   const isWhole = !session.state.getState().damage.some(({ key }) => key === answersKey(id));
@@ -27,7 +28,7 @@ export async function relistLostDrafts(session: Session, keys: string[]): Promis
     if (!id || known.has(id)) continue;
     const draft = keys.includes(answersKey(id)) && (await rebuild(session, id));
     if (draft) rebuilt.push(draft);
-    else await tables.draftCopy(id).remove(keys);
+    else if (!keys.includes(answersKey(id))) await tables.draftCopy(id).remove(keys).catch(() => undefined);
   }
   if (rebuilt.length === 0) return;
 

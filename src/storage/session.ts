@@ -14,6 +14,8 @@ export interface Device {
   files: FileStore;
   /** In a browser: where format 1 kept its values. */
   formerValues?: KeyValueStore;
+  /** In a browser: a store that is written at once, for answers on their way into `values`. */
+  journal?: KeyValueStore;
   /** In a browser: keeps other windows out while a task runs. */
   acrossTabs?: InTurn;
 }
@@ -30,6 +32,8 @@ export interface UserState {
   /** The answers of the draft that was last read or saved. */
   open?: { draftId: string; answers: AnswerIndex };
   damage: Damage[];
+  /** Set while some drafts have answers that could not be stored yet. */
+  unsaved?: { draftIds: string[]; isFull: boolean };
   /** Changes whenever a household's documents may have. */
   documentsRevision: number;
 }
@@ -47,6 +51,7 @@ export class Session {
       drafts: [],
       open: undefined,
       damage: [],
+      unsaved: undefined,
       documentsRevision: 0,
     }));
     this.tables = this.freshTables();

@@ -1,12 +1,12 @@
 import { lruMemoize } from 'reselect';
 import * as v from 'valibot';
 import { documentSchema, type StoredDocument } from '../interfaces/document';
-import { draftSchema, type FormDraft } from '../interfaces/draft';
+import { draftSchema } from '../interfaces/draft';
 import { settingsSchema, type Settings } from '../interfaces/settings';
 import { answersCodec, draftsCodec, listCodec, singleCodec } from './codecs';
 import { createRecord, type RecordOptions, type StoredRecord } from './records';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const answersKey = (draftId: string): string => `answers:${draftId}`;
 /** The draft that a key belongs to, if any. */
@@ -54,7 +54,7 @@ export type Tables = ReturnType<typeof createTables>;
 /** Every key of the stored format; docs/storage.md describes them. */
 export function createTables(options: RecordOptions, defaults: Settings) {
   const recent = <Value>(record: (id: string) => StoredRecord<Value>) => lruMemoize(record, { maxSize: 8 });
-  const copyCodec = singleCodec<FormDraft | undefined>(draftSchema, undefined);
+  const copyCodec = singleCodec(v.nullable(draftSchema), null);
   return {
     formatVersion: createRecord(options, 'formatVersion', singleCodec(v.number(), FORMAT_VERSION)),
     settings: createRecord(options, 'settings', singleCodec(settingsSchema, defaults)),

@@ -1,14 +1,15 @@
 import type { DraftWithAnswers, FormDraft } from '../interfaces/draft';
 import type { AnswerIndex } from '../interfaces/interview';
 import type { Settings } from '../interfaces/settings';
-import { listAnswers } from '../utils/form/answers';
 import { createDocuments } from './documents';
-import { addToList, MAX_DRAFTS, patchDraft } from './draftList';
+import { addToList, MAX_DRAFTS, patchDraft, readWhole } from './draftList';
 import { StoreRefusal } from './errors';
 import { checkDraft, relistLostDrafts } from './recovery';
 import { Session, type Setup } from './session';
 import { draftIdIn, FORMAT_VERSION } from './tables';
 import { adding, deleting, tidyUp } from './transit';
+import { createUnsaved } from './unsaved';
+import { upgrade } from './upgrade';
 
 export type { UserState } from './session';
 
@@ -31,6 +32,7 @@ const transitOf = ({ id, householdId }: FormDraft) => ({ householdId, draftId: i
 export function createUserData(setup: Setup) {
   const session = new Session(setup);
   const { state, tables } = session;
+  const unsaved = createUnsaved(session);
   const queued = session.queued.bind(session);
 
   async function findDraft(id: string): Promise<FormDraft> {
@@ -51,6 +53,7 @@ export function createUserData(setup: Setup) {
         for (const { id } of deleted) await tables.answers(id).remove(await session.storedKeys());
       },
     );
+    unsaved.drop(({ draftId }) => deleted.some(({ id }) => id === draftId));
     await dismissDamage((key) => deleted.some(({ id }) => id === draftIdIn(key))).catch(() => undefined);
   }
 
@@ -63,13 +66,15 @@ export function createUserData(setup: Setup) {
 
   return {
     state,
+    unsaved,
     documents: createDocuments(session),
 
     /** At the start, and again whenever another window has written. */
     load: () =>
       queued(async () => {
-        const [keys, damage] = await Promise.all([session.storedKeys(), tables.damage.read()]);
+        const [found, damage] = await Promise.all([session.storedKeys(), tables.damage.read()]);
         if (damage.length > 0) state.setState({ damage });
+        const keys = (await upgrade(session, found)) ? await session.storedKeys() : found;
         const settings = await tables.settings.read();
         await relistLostDrafts(session, keys);
         await tidyUp(session).catch(() => undefined);
@@ -113,15 +118,7 @@ export function createUserData(setup: Setup) {
       }),
 
     /** Some drafts with their answers, all as of one moment. */
-    readDrafts: (isWanted: (draft: FormDraft) => boolean) =>
-      queued(async (): Promise<DraftWithAnswers[]> => {
-        const whole: DraftWithAnswers[] = [];
-        for (const { id } of (await tables.drafts.read()).filter(isWanted)) {
-          const answers = listAnswers(await tables.answers(id).read());
-          whole.push({ draft: await findDraft(id), answers });
-        }
-        return whole;
-      }),
+    readDrafts: (isWanted: (draft: FormDraft) => boolean) => queued(() => readWhole(tables, isWanted)),
 
     openDraft: (draftId: string) =>
       queued(async () => {
@@ -156,12 +153,15 @@ export function createUserData(setup: Setup) {
     deleteAll: () =>
       session.instead(async () => {
         try {
+          // Whatever is left of format 1 would come back at the next start.
+          await setup.formerValues?.clear();
           await setup.values.clear();
         } finally {
           session.forget();
         }
+        unsaved.drop(() => true);
         state.setState(state.getInitialState());
-        await setup.files.clear();
+        await Promise.all([setup.files.clear(), setup.journal?.clear()]);
       }),
 
     /** Finishes a deletion of all data that was stopped, or failed, between the answers and the documents. */

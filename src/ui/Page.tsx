@@ -1,5 +1,5 @@
 import { IonBackButton, IonButtons, IonContent, IonFooter, IonHeader, IonToolbar } from '@ionic/react';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { holdTaps, releaseTaps } from './holdTaps';
 import { useFieldInView, useScrollPosition } from './scrolling';
 
@@ -17,6 +17,9 @@ export interface PageProps {
   engaged?: boolean;
   children: ReactNode;
 }
+
+/** What stands below the top bar of every page. */
+export const PageBanner = createContext<ReactNode>(null);
 
 export function Page({ back, bar, actions, alarm, subject = '', engaged, children }: PageProps) {
   const content = useRef<HTMLIonContentElement>(null);
@@ -42,6 +45,7 @@ export function Page({ back, bar, actions, alarm, subject = '', engaged, childre
             {bar}
           </IonButtons>
         </IonToolbar>
+        {use(PageBanner)}
       </IonHeader>
       <IonContent ref={content}>
         <div className="sheet">{children}</div>

@@ -105,3 +105,17 @@ ion-content {
   font: 700 min(1.25em, 9vw) var(--serif);
   white-space: nowrap;
 }
+
+.page-banner {
+  max-height: 25vh;
+  overflow-y: auto;
+  background: var(--marker);
+  font-size: min(0.9375rem, 5vw);
+}
+
+.page-banner .notice {
+  max-width: var(--column);
+  margin: 0 auto;
+  gap: 2px;
+  padding: 8px var(--gutter);
+}

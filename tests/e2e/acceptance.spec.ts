@@ -15,6 +15,7 @@ import {
   storedValue,
   toast,
 } from './support/app';
+import { everything } from './support/database';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -182,6 +183,7 @@ test('10. Delete all data asks twice and leaves nothing', async ({ page }) => {
   expect(await stored(page, 'drafts')).toHaveLength(2);
   await button(alert(page), 'Delete').click();
   await expect(button(page, 'I understand')).toBeVisible();
+  expect(await everything(page)).toEqual({});
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
   await button(page, 'I understand').click();
   await expect(page.getByText('No drafts yet')).toBeVisible();

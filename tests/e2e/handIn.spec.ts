@@ -5,6 +5,7 @@ import { WHY_SKIPPED, hasForms, officialFiles } from '../pdf/support/forms';
 import { readPages, textOf, valuesOf } from '../pdf/support/readPdf';
 import { blankFile } from '../pdf/support/standIns';
 import { button, householdDraft, openApp } from './support/app';
+import { everything } from './support/database';
 
 async function openFinished(page, household, screen = 'hand-in') {
   const draft = await householdDraft(household, 'jobcenter-first', { id: 'household', status: 'complete' });
@@ -59,7 +60,7 @@ test('without blanks there is an answer sheet, ticks are kept, and PDF code load
   await proofs.nth(0).check();
   await proofs.nth(1).check();
   await expect
-    .poll(() => page.evaluate(() => JSON.parse(localStorage['CapacitorStorage.drafts'])[0].tickedProofs))
+    .poll(async () => JSON.parse((await everything(page)).drafts)[0].tickedProofs)
     .toHaveLength(2);
   await page.reload();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
@@ -91,7 +92,7 @@ test('the informal letter takes three screens and stores nothing', async ({ page
   await expectFirstPageDrawn(page);
   const [letter] = await download(page);
   expect(await textOf(letter.bytes)).toMatch(/Олена Yıldız.*01\.03\.1985.*Weserstraße 7b.*An das Jobcenter/);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Weser');
+  expect(JSON.stringify(await everything(page))).not.toContain('Weser');
 });
 
 test.describe('with the official forms', () => {

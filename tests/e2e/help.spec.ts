@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { alert, button, heading, openApp, stored } from './support/app';
+import { everything } from './support/database';
 import { answerAsHousehold } from './support/driver';
 
 test('the guide points to a form and stores nothing', async ({ page }) => {
   await openApp(page);
-  const keys = () => page.evaluate(() => ({ ...localStorage }));
+  const keys = () => everything(page);
   const before = await keys();
   await button(page, 'Which form do I need?').click();
   await page.locator('[data-screen]').waitFor();

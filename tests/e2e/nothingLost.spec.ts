@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { MAX_DRAFTS } from '../../src/storage/userData';
+import { MAX_DRAFTS } from '../../src/storage/draftList';
 import { MAX_ENTRIES } from '../../src/utils/form/limits';
 import {
   alert,

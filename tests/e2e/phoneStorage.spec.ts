@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { textOf } from '../pdf/support/readPdf';
 import { button, field, heading, mainAction, next, NOW, startForm } from './support/app';
+import { unlock } from './support/backup';
 import { answerAsHousehold } from './support/driver';
 import { emulatePhone, platforms } from './support/phone';
 import { draftOnHome, firstName, openFirstQuestion, reopenDraft } from './support/phoneApp';
@@ -84,6 +86,7 @@ for (const platform of platforms) {
       await phone.launch();
       await expect(page.getByRole('alert')).toContainText('its key is not on this device');
       await button(page, 'I understand').click();
+      await button(page, 'Close').click();
       await startForm(page, 'kindergeld');
       await field(page, 'lastName').fill('Kowal');
       await next(page);
@@ -97,6 +100,16 @@ for (const platform of platforms) {
           phone.preferences.get(key) === sealed || keys.some((other) => other.startsWith(`setAside:${key}:`));
         expect(isKept, key).toBe(true);
       }
+    });
+
+    test('Delete all data deletes the answers even if the notifications and files fail', async ({ page }) => {
+      const phone = await savedName(page, platform);
+      ['LocalNotifications.cancelAll', 'Filesystem.rmdir'].forEach((call) => phone.fail(call));
+      await button(page, 'Settings').click();
+      await button(page, 'Delete all data').click();
+      await expect(button(page, 'I understand')).toBeVisible();
+      await expect(page.locator('ion-toast')).toBeVisible();
+      expect([phone.preferences.size, phone.keychain.size]).toEqual([0, 0]);
     });
 
     test('a refused write keeps the screen, and Next tries again', async ({ page }) => {
@@ -113,5 +126,24 @@ for (const platform of platforms) {
       await button(page, 'Back').click();
       await expect(firstName(page)).toHaveValue('Olena');
     });
+  });
+}
+
+for (const way of ['Start afresh', 'Open a backup file']) {
+  test(`a Keystore key that is broken for good leads on with “${way}”`, async ({ page }) => {
+    const phone = await savedName(page, 'android');
+    const before = new Map(phone.preferences);
+    phone.brokenKeys = new Set(phone.keychain.keys());
+    await phone.launch();
+    await expect(heading(page)).toHaveText('Your data can no longer be opened');
+    expect(phone.preferences).toEqual(before);
+
+    await button(page, way).click();
+    await button(page, 'I understand').click();
+    expect(phone.callsTo('Dialog.confirm')).toMatchObject([{ message: expect.stringContaining('deleted for good') }]);
+    if (way === 'Start afresh') return startForm(page, 'kindergeld');
+    await unlock(page, readFileSync('tests/fixtures/format-1/backup.age'));
+    await button(page, 'Add drafts').click({ timeout: 30_000 });
+    await expect(page.locator('[data-draft-id]')).toHaveCount(2);
   });
 }

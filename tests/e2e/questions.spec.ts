@@ -14,6 +14,7 @@ import {
   storedDraft,
   storedValue,
 } from './support/app';
+import { everything } from './support/database';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -150,7 +151,7 @@ test('markup and placeholders in a title or an answer stay text', async ({ page 
   await expect(alert(page)).toContainText(text);
   await button(alert(page), 'Delete').click();
   await expect(page.getByText('No drafts yet')).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('answers:')))).toEqual([]);
+  expect(Object.keys(await everything(page)).filter((key) => key.includes('answers:'))).toEqual([]);
 });
 
 test('Translate hands over the whole question and never an answer or title', async ({ page, context }) => {

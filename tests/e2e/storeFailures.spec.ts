@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import {
+  alert,
   button,
   field,
   heading,
@@ -10,7 +11,9 @@ import {
   startForm,
   stored,
   storedValue,
+  toast,
 } from './support/app';
+import { storedFiles, storeFiles, storeValues } from './support/database';
 import {
   breakStorage,
   deleteDraft,
@@ -20,31 +23,46 @@ import {
   storedKeys,
   storedText,
   storeText,
+  untilChecked,
 } from './support/storage';
 
 const rows = (page) => page.locator('[data-draft-id]');
+const unsavedNotice = (page) => page.locator('[data-unsaved]:visible');
 const damageNotice = (page) => page.getByText('Some saved data was damaged');
 
-test('a full quota keeps what was typed, and deleting a draft is the way out', async ({ page }) => {
-  await openApp(page, { drafts: [await olena(), await householdDraft('single', 'jobcenter-first', { id: 'old' })] });
-  await button(page, /^Olena/).click();
-  await fillQuota(page);
-  await field(page, 'lastName').fill('Kovalenko');
+test('an answer that finds no room is told on every screen, holds back the papers, and is saved later', async ({ page }) => {
+  const drafts = [
+    await householdDraft('single', 'jobcenter-first', { id: 'A', status: 'complete' }),
+    await olena({ id: 'old' }),
+  ];
+  await openApp(page, { drafts, path: '/draft/A/edit?question=street' });
+  const street = await storedValue(page, 'A', 'street');
+  const makeRoom = await fillQuota(page);
+  await field(page, 'street').fill('Neue Straße');
   await mainAction(page).click();
   await expect(page.getByRole('alert')).toContainText(/Could not save – try again.*The storage is full/);
-  await button(page, 'Go to Home').click();
+  await button(unsavedNotice(page), 'Go to Home').click();
+  await expect(rows(page)).toHaveCount(2);
+  for (const path of ['/', '/settings', '/draft/A/summary', '/draft/A/hand-in']) {
+    await page.goto(path);
+    await expect(unsavedNotice(page)).toContainText('The storage is full');
+  }
+  await expect(page.getByText('You can make the papers once all answers are saved.')).toBeVisible();
+  expect(await storedValue(page, 'A', 'street')).toBe(street);
+
+  await page.goto('/');
   await deleteDraft(page, 'old');
-  await button(page, /^Olena/).click();
-  await expect(field(page, 'lastName')).toHaveValue('Kovalenko');
-  await next(page);
-  expect(await storedValue(page, 'A', 'lastName')).toBe('Kovalenko');
   expect(await storedText(page, 'answers:old')).toBeNull();
+  await makeRoom();
+  await expect(unsavedNotice(page)).toBeHidden();
+  expect(await storedValue(page, 'A', 'street')).toBe('Neue Straße');
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });
 
-for (const key of ['answers:A', 'drafts:lastGood', 'drafts']) {
+for (const key of ['answers:A', 'drafts']) {
   test(`a refused write of ${key} keeps the screen, and Next tries again`, async ({ page }) => {
     await openApp(page, { drafts: [await olena()], path: '/draft/A' });
-    const mend = await breakStorage(page, 'setItem', key);
+    const mend = await breakStorage(page, 'put', key);
     await field(page, 'lastName').fill('Kovalenko');
     await mainAction(page).click();
     await expect(page.getByText('Could not save – try again')).toBeVisible();
@@ -57,9 +75,10 @@ for (const key of ['answers:A', 'drafts:lastGood', 'drafts']) {
   });
 }
 
-for (const key of ['formatVersion', 'settings', 'drafts', 'drafts:lastGood', 'inTransit', 'answers:A']) {
+for (const key of ['formatVersion', 'settings', 'drafts', 'draft:A', 'inTransit', 'answers:A']) {
   test(`damage to ${key} is told and set aside, and the rest is kept`, async ({ page }) => {
     await openApp(page, { drafts: [await olena(), await olena({ id: 'B', title: 'Other' })] });
+    await untilChecked(page);
     await storeText(page, key, '[{"cut');
     await page.reload();
     if (key === 'settings') await button(page, 'I understand').click();
@@ -69,6 +88,10 @@ for (const key of ['formatVersion', 'settings', 'drafts', 'drafts:lastGood', 'in
     await expect(damageNotice(page)).toBeVisible();
     await field(page, 'lastName').fill('Kovalenko');
     await next(page);
+    await page.reload();
+    await expect(field(page, 'birthDate')).toBeVisible();
+    await button(page, 'Close').click();
+    await expect.poll(() => storedText(page, 'damage')).toBeNull();
     await page.reload();
     await expect(field(page, 'birthDate')).toBeVisible();
     await expect(damageNotice(page)).toBeHidden();
@@ -99,8 +122,9 @@ test('a cut-off draft list comes back, and the log holds no answer', async ({ pa
 for (const key of ['settings', 'drafts', 'answers:A']) {
   test(`a failed read of ${key} is tried again and changes nothing`, async ({ page }) => {
     await openApp(page, { drafts: [await olena()] });
+    await untilChecked(page);
     const before = await everything(page);
-    const mend = await breakStorage(page, 'getItem', key);
+    const mend = await breakStorage(page, 'get', key);
     await page.goto('/draft/A');
     await expect(heading(page)).toHaveText('Your data cannot be read just now');
     await mend();
@@ -110,8 +134,43 @@ for (const key of ['settings', 'drafts', 'answers:A']) {
   });
 }
 
+test('drafts come back when the list and its copies are gone, and cut-off answers are named', async ({ page }) => {
+  const whole = await householdDraft('single', 'jobcenter-first', { id: 'A', title: 'Mine', status: 'complete' });
+  await openApp(page, { drafts: [whole, await householdDraft('widow', 'grundsicherung', { id: 'B' })] });
+  await untilChecked(page);
+  await storeText(page, 'answers:A', (await storedText(page, 'answers:A')).slice(0, 2000));
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('Mine');
+  await expect(page.locator('[data-draft-id="A"]')).not.toContainText(/100 %|Complete/);
+
+  await storeValues(page, { drafts: null, 'draft:B': null });
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('Mine');
+  expect(await stored(page, 'drafts')).toMatchObject([{ title: 'Mine' }, { id: 'B', templateId: 'grundsicherung' }]);
+});
+
+test('Delete all data deletes the answers while other stores fail, and the documents at the next start', async ({ page }) => {
+  await openApp(page, { drafts: [await olena()], path: '/settings' });
+  await storeFiles(page, { 'household.page': [1, 2, 3] });
+  await page.evaluate(() => {
+    const { clear } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.clear = function () {
+      if (this.name !== 'values') throw new DOMException('I/O error', 'UnknownError');
+      return clear.call(this);
+    };
+  });
+  await button(page, 'Delete all data').click();
+  await button(alert(page), 'Continue').click();
+  await button(alert(page), 'Delete').click();
+  await expect(toast(page)).toBeVisible();
+  expect(await everything(page)).toEqual({});
+  await page.reload();
+  await button(page, 'I understand').click();
+  await expect.poll(() => storedFiles(page)).toEqual({});
+});
+
 test('data from a newer version is left as it is', async ({ page }) => {
-  await openApp(page, { values: { formatVersion: '2', settings: '"new"', drafts: '{"new":"shape"}' } });
+  await openApp(page, { values: { formatVersion: '3', settings: '"new"', drafts: '{"new":"shape"}' } });
   await expect(heading(page)).toHaveText('Please update the app');
-  expect(Object.values(await everything(page)).sort()).toEqual(['"new"', '2', '{"new":"shape"}']);
+  expect(Object.values(await everything(page)).sort()).toEqual(['"new"', '3', '{"new":"shape"}']);
 });

@@ -79,10 +79,23 @@ export const dataOn = (store, acrossTabs = undefined, more = {}) =>
   createUserData({ values: store, files: store.files, acrossTabs, defaults: DEFAULTS, templates: async () => [], ...more });
 
 /** Starts the app's storage on a store. */
-export async function startOn(store, lock = undefined) {
-  const data = dataOn(store, lock);
+export async function startOn(store, lock = undefined, more = {}) {
+  const data = dataOn(store, lock, more);
   await data.load();
   return data;
 }
 
 export const everyDraft = (data) => data.readDrafts(() => true);
+
+export const page = (text, label = {}) => ({
+  kind: 'proof',
+  purpose: 'payslip',
+  content: new Blob([text], { type: 'image/jpeg' }),
+  ...label,
+});
+
+/** The texts of a household's documents, in their order. */
+export async function pagesOf(data, householdId) {
+  const listed = await data.documents.list(householdId);
+  return Promise.all(listed.map(async (one) => (await data.documents.read(one)).text()));
+}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { userData } from '../../storage/appData';
-import { importDrafts, type Arrival } from '../../storage/backup/importDrafts';
+import type { Backup } from '../../storage/backup/format';
+import { importBackup } from '../../storage/backup/importBackup';
+import type { ImportPlan } from '../../storage/backup/planImport';
 import { formatDay } from '../../utils/text/format';
 import { saveFailure, toast } from '../shell/dialogs';
 import { useNavigation } from '../navigation';
@@ -8,18 +10,24 @@ import { formTitle } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
 import { BackupStep } from './BackupStep';
 
+interface Props {
+  backup: Backup;
+  plan: ImportPlan;
+  onBack: () => void;
+}
+
 /** What the file holds and what would become of each draft. Nothing is stored before the user agrees. */
-export function ImportPreview({ arrivals, onBack }: { arrivals: Arrival[]; onBack: () => void }) {
+export function ImportPreview({ backup, plan: { arrivals, documents }, onBack }: Props) {
   const { t } = useWording();
   const navigation = useNavigation();
   const [adding, setAdding] = useState<{ isBusy?: boolean; failure?: string }>({});
-  const hasNews = arrivals.some(({ fate }) => fate !== 'same');
+  const hasNews = documents.length > 0 || arrivals.some(({ fate }) => fate !== 'same');
 
   async function add(): Promise<void> {
     setAdding({ isBusy: true });
     try {
-      const number = await importDrafts(userData, arrivals, (title) => t('backup.copyTitle', { title }));
-      toast(t('backup.added', { number }));
+      const number = await importBackup(userData, backup, (title) => t('backup.copyTitle', { title }));
+      toast(number > 0 ? t('backup.added', { number }) : t('backup.documentsAdded'));
       navigation.home();
     } catch (error) {
       setAdding({ failure: saveFailure(error) });
@@ -35,11 +43,13 @@ export function ImportPreview({ arrivals, onBack }: { arrivals: Arrival[]; onBac
       action={t(hasNews ? 'backup.add' : 'common.home')}
       onAction={hasNews ? () => void add() : navigation.home}
     >
+      {documents.length > 0 && <p className="ink">{t('backup.newDocuments', { number: documents.length })}</p>}
       <ul className="rows long">
         {arrivals.map(({ draft, fate }) => (
           <li key={draft.id} className="padded row-text">
             <bdi className="row-title">{draft.title}</bdi>
             <span className="muted small">{formTitle(t, draft.templateId)}</span>
+{draft.applicantName && <bdi className="muted small">{draft.applicantName}</bdi>}
             <span className="muted small">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
             <span className={fate === 'same' ? 'done' : 'ink'}>{t(`backup.${fate}`)}</span>
           </li>

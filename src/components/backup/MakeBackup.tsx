@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
-import { makeBackupFile } from '../../storage/backup/backupFile';
+import { makeBackupFile, type BackupFile } from '../../storage/backup/backupFile';
 import { isSamePassword, isTooShort, SHORTEST_PASSWORD } from '../../storage/backup/password';
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
-import { shareFiles, type ExportFile } from '../../utils/device/shareFiles';
+import { shareFiles } from '../../utils/device/shareFiles';
 import { useWording } from '../state/useWording';
+import { BackupContents, DraftCount, draftsIn, type Extent } from './BackupContents';
 import { BackupStep } from './BackupStep';
+import { settleEviction } from './EvictionNotice';
 import { PasswordField } from './PasswordField';
 import { useBackupTask } from './useBackupTask';
 
@@ -16,30 +18,27 @@ interface Props {
   parent: string;
 }
 
-function Contents({ drafts }: Pick<Props, 'drafts'>) {
-  const { t } = useWording();
-  return (
-    <p className="ink">
-      {drafts.length === 1 ? <bdi>{drafts[0]?.title}</bdi> : t('backup.holds', { number: drafts.length })}
-    </p>
-  );
-}
-
 /** Sharing takes a tap of its own, since a browser blocks a download that starts long after one. */
-function ShareBackup({ file, drafts, parent }: Props & { file: ExportFile }) {
+function ShareBackup({ file, drafts, parent }: Props & { file: BackupFile }) {
   const { t } = useWording();
   const sharing = useBackupTask<{ hasLeft: boolean }>();
+  async function share() {
+    const hasLeft = await shareFiles([file]);
+    if (hasLeft && drafts.length === userData.state.getState().drafts.length) settleEviction().catch(() => undefined);
+    return { hasLeft };
+  }
   return (
     <BackupStep
       title={t('backup.make')}
       subject="share"
       parent={parent}
       action={t('backup.share')}
-      onAction={() => sharing.run(async () => ({ hasLeft: await shareFiles([file]) }))}
+      onAction={() => sharing.run(share)}
       isBusy={sharing.isBusy}
       failure={sharing.message}
     >
-      <Contents drafts={drafts} />
+      <DraftCount drafts={drafts} />
+{!file.isWhole && <Notice tone="warning">{t('refusal.documentLost')}</Notice>}
       <Notice title={sharing.result?.hasLeft ? undefined : t('backup.ready')}>
         <bdi>{file.name}</bdi>
       </Notice>
@@ -54,15 +53,17 @@ export function MakeBackup({ drafts, parent }: Props) {
   const [repeated, setRepeated] = useState('');
   const [isShown, setIsShown] = useState(false);
   const [mistake, setMistake] = useState<'tooShort' | 'differs'>();
-  const making = useBackupTask<ExportFile>();
-  if (making.result) return <ShareBackup file={making.result} {...{ drafts, parent }} />;
+  const [extent, setExtent] = useState<Extent>({ householdId: '', withDocuments: true });
+  const chosen = draftsIn(extent, drafts);
+  const making = useBackupTask<BackupFile>();
+  if (making.result) return <ShareBackup file={making.result} drafts={chosen} parent={parent} />;
 
   function make(): void {
     const found = isTooShort(password) ? 'tooShort' : isSamePassword(password, repeated) ? undefined : 'differs';
     setMistake(found);
     if (found) return;
-    const ids = new Set(drafts.map(({ id }) => id));
-    making.run(async () => makeBackupFile(await userData.readDrafts(({ id }) => ids.has(id)), password));
+    const ids = chosen.map(({ id }) => id);
+    making.run(() => makeBackupFile(ids, extent.withDocuments, password));
   }
 
   const limit = SHORTEST_PASSWORD;
@@ -76,7 +77,7 @@ export function MakeBackup({ drafts, parent }: Props) {
       isBusy={making.isBusy}
       failure={making.message}
     >
-      <Contents drafts={drafts} />
+      <BackupContents drafts={drafts} extent={extent} onExtent={setExtent} />
       <PasswordField
         label={t('backup.password')}
         help={t('backup.newPassword', { limit })}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { userData } from '../../storage/appData';
 import { openBackupFile } from '../../storage/backup/backupFile';
-import { planImport, type Arrival } from '../../storage/backup/importDrafts';
+import type { Backup } from '../../storage/backup/format';
+import { planImport, type ImportPlan } from '../../storage/backup/planImport';
 import { Option } from '../../ui/Option';
 import { useWording } from '../state/useWording';
 import { BackupStep } from './BackupStep';
@@ -13,13 +14,13 @@ export function UnlockBackup({ file, onBack }: { file: File; onBack: () => void 
   const { t } = useWording();
   const [password, setPassword] = useState('');
   const [isShown, setIsShown] = useState(false);
-  const opening = useBackupTask<Arrival[]>();
-  if (opening.result) return <ImportPreview arrivals={opening.result} onBack={onBack} />;
+  const opening = useBackupTask<{ backup: Backup; plan: ImportPlan }>();
+  if (opening.result) return <ImportPreview {...opening.result} onBack={onBack} />;
 
   const unlock = () =>
     opening.run(async () => {
-      const drafts = await openBackupFile(file, password);
-      return typeof drafts === 'string' ? drafts : planImport(userData, drafts);
+      const backup = await openBackupFile(file, password);
+      return typeof backup === 'string' ? backup : { backup, plan: await planImport(userData, backup) };
     });
   const isWrong = opening.problem === 'wrongPassword';
   return (

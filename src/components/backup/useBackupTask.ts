@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { LARGEST_BACKUP_MB, type OrProblem, type Problem } from '../../storage/backup/format';
+import { MAX_ENTRIES } from '../../utils/form/limits';
 import { useWording } from '../state/useWording';
 
 interface Task<Result> {
@@ -20,6 +21,7 @@ export function useBackupTask<Result extends object>() {
       () => setTask({ problem: 'failed' }),
     );
   }
-  const message = task.problem && t(`backup.problem.${task.problem}`, { limit: LARGEST_BACKUP_MB });
+  const limit = task.problem === 'tooManyEntries' ? MAX_ENTRIES : LARGEST_BACKUP_MB;
+  const message = task.problem && t(`backup.problem.${task.problem}`, { limit });
   return { ...task, message, run, reset: () => setTask({}) };
 }

@@ -3,16 +3,18 @@ import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { dueDrafts, renewalOf, type EndingDraft } from '../../utils/dates/due';
-import { formatDate, today } from '../../utils/text/format';
+import { formatDate } from '../../utils/text/format';
 import { confirm, saved } from '../shell/dialogs';
 import { useDraftsInView } from '../household/useHouseholds';
 import { catalogEntry } from '../state/useTemplate';
+import { useToday } from '../state/useToday';
 import { useUserState } from '../state/useUserState';
 import { useWording } from '../state/useWording';
 import { RenewButton } from './RenewButton';
 
 function DueNotice({ draft }: { draft: EndingDraft }) {
   const { t } = useWording();
+  const today = useToday();
   const { id, templateId, awardEndsOn } = draft;
   const isBegun = useUserState(({ drafts }) => renewalOf(draft, { drafts, forms: catalog.forms }) !== undefined);
   const renewsWith = catalogEntry(templateId)?.renewsWith;
@@ -22,7 +24,7 @@ function DueNotice({ draft }: { draft: EndingDraft }) {
     if (await confirm(text)) await saved(userData.updateDraft(id, { settledEnd: awardEndsOn }));
   }
 
-  const title = t(awardEndsOn < today() ? 'dates.ended' : 'dates.ends', { date: formatDate(awardEndsOn) });
+  const title = t(awardEndsOn < today ? 'dates.ended' : 'dates.ends', { date: formatDate(awardEndsOn) });
   const advice = isBegun ? 'renewalOpen' : renewsWith ? 'renewNow' : 'askOffice';
   return (
     <Notice tone="warning" title={title}>
@@ -40,7 +42,7 @@ function DueNotice({ draft }: { draft: EndingDraft }) {
 
 export function DueNotices() {
   const drafts = useDraftsInView();
-  return dueDrafts({ drafts, forms: catalog.forms }, today()).map((draft) => (
+  return dueDrafts({ drafts, forms: catalog.forms }, useToday()).map((draft) => (
     <DueNotice key={draft.id} draft={draft} />
   ));
 }

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
-import { reminderProblem, updateReminders } from '../../storage/reminders';
+import { reminderProblem, updateReminders } from './reminders';
 import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

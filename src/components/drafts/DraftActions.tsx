@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
-import { deleteDraft, userData } from '../../storage/appData';
+import { userData } from '../../storage/appData';
 import { Button } from '../../ui/Button';
 import { readTitle, titleExcess } from '../../utils/text/draftTitle';
 import { confirm, saved } from '../shell/dialogs';
@@ -26,7 +26,7 @@ export function DraftActions({ draft, onDeleted, children }: Props) {
   async function remove(): Promise<void> {
     const message = `${draft.title}\n\n${t('drafts.deleteWarning')}`;
     if (!(await confirm({ title: t('drafts.deleteTitle'), message, ok: t('drafts.delete') }))) return;
-    if (await saved(deleteDraft(draft.id))) onDeleted?.();
+    if (await saved(userData.deleteDraft(draft.id))) onDeleted?.();
   }
 
   return typed === undefined ? (

@@ -1,37 +1,20 @@
-import { memo, useEffect, useState } from 'react';
+import { memo } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
-import { userData } from '../../storage/appData';
-import { content } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
-import { evaluate } from '../../utils/form/evaluate';
-import { selectProgress } from '../../utils/form/selectors';
-import { formatDay, today } from '../../utils/text/format';
+import { formatDay } from '../../utils/text/format';
 import { paths, useNavigation } from '../navigation';
+import { useStanding } from '../state/useStanding';
 import { formTitle } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
 import { DraftActions } from './DraftActions';
 
-/** The figure saved with the draft; it is optional in the stored format, so it may have to be worked out. */
-function useProgress({ id, templateId, progress }: FormDraft): number | undefined {
-  const [worked, setWorked] = useState<number>();
-  useEffect(() => {
-    if (progress !== undefined) return;
-    Promise.all([content.template(templateId), userData.readAnswers(id)]).then(
-      ([template, answers]) => setWorked(selectProgress(evaluate(template, answers, today()))),
-      () => undefined,
-    );
-  }, [id, templateId, progress]);
-  return progress ?? worked;
-}
-
 export const DraftRow = memo(function DraftRow({ draft }: { draft: FormDraft }) {
   const { t } = useWording();
   const navigation = useNavigation();
-  const progress = useProgress(draft);
-  const isComplete = draft.status === 'complete';
+  const { progress, isComplete } = useStanding(draft);
   const openSummary = () => navigation.open(paths.summary(draft.id));
   const resumes = !isComplete && (draft.currentQuestionId !== null || !progress);
   return (

@@ -3,15 +3,15 @@ import type { FormDraft } from '../../interfaces/draft';
 import type { AnswerIndex, Interview } from '../../interfaces/interview';
 import type { FormTemplate } from '../../interfaces/template';
 import { userData } from '../../storage/appData';
-import { saveAnswers } from '../../storage/draftActions';
 import { StoreRefusal } from '../../storage/errors';
 import { Button } from '../../ui/Button';
+import { draftDay, isRecord } from '../../utils/dates/draftDay';
 import { selectInterview, selectProgress } from '../../utils/form/selectors';
-import { today } from '../../utils/text/format';
 import { MissingPage } from '../shell/MissingPage';
 import { useRouteParam } from '../navigation';
 import { SubPage } from '../shell/SubPage';
 import { catalogEntry, useTemplate } from '../state/useTemplate';
+import { useToday } from '../state/useToday';
 import { useUserState } from '../state/useUserState';
 import { useWording } from '../state/useWording';
 
@@ -23,15 +23,17 @@ export interface OpenedDraft {
 }
 
 interface Props {
-  /** Writes nothing to the draft, not even that it is no longer complete. */
-  readOnly?: boolean;
+  /** For pages that make papers, which must not be made while an answer waits to be stored. */
+  savedOnly?: boolean;
   children: (opened: OpenedDraft) => ReactNode;
 }
 
-function Loader({ draft, readOnly, children }: Props & { draft: FormDraft }) {
+function Loader({ draft, savedOnly, children }: Props & { draft: FormDraft }) {
   const { t } = useWording();
   const template = useTemplate(draft.templateId);
   const answers = useUserState(({ open }) => (open?.draftId === draft.id ? open.answers : undefined));
+  const isUnsaved = useUserState(({ unsaved }) => unsaved?.draftIds.includes(draft.id));
+  const today = useToday();
   const [state, setState] = useState<'reading' | 'read' | 'failed'>('reading');
 
   // Read on every visit, since another window may have changed the draft.
@@ -45,13 +47,17 @@ function Loader({ draft, readOnly, children }: Props & { draft: FormDraft }) {
     );
   }, [draft.id, state, answers]);
 
-  const interview = template && answers && selectInterview(template, answers, today());
+  const interview = template && answers && selectInterview(template, answers, draftDay(draft, today));
   // A birthday or a new edition can open a question in a draft that nobody has touched.
-  const isOutdated = interview !== undefined && draft.status === 'complete' && selectProgress(interview) < 100;
-  useEffect(() => {
-    if (isOutdated && template && !readOnly) saveAnswers(userData, draft.id, template, []).catch(() => undefined);
-  }, [isOutdated, readOnly, draft.id, template]);
+  const isOutdated = interview && draft.status === 'complete' && !isRecord(draft) && selectProgress(interview) < 100;
 
+  if (savedOnly && isUnsaved) {
+    return (
+      <SubPage title={<bdi>{draft.title}</bdi>}>
+        <p>{t('unsaved.noPapers')}</p>
+      </SubPage>
+    );
+  }
   if (state === 'failed') {
     const retry = (
       <Button look="primary" onClick={() => setState('reading')}>
@@ -69,13 +75,13 @@ function Loader({ draft, readOnly, children }: Props & { draft: FormDraft }) {
 }
 
 /** Loads the draft that the address names, or explains why it cannot. */
-export function OpenDraft({ readOnly, children }: Props) {
+export function OpenDraft({ savedOnly, children }: Props) {
   const draftId = useRouteParam('draftId');
   const draft = useUserState(({ drafts }) => drafts.find(({ id }) => id === draftId));
   if (!draft) return <MissingPage reason="draft" />;
   if (!catalogEntry(draft.templateId)) return <MissingPage reason="form" />;
   return (
-    <Loader key={draft.id} draft={draft} readOnly={readOnly}>
+    <Loader key={draft.id} draft={draft} savedOnly={savedOnly}>
       {children}
     </Loader>
   );

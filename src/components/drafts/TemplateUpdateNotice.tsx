@@ -2,6 +2,7 @@ import { userData } from '../../storage/appData';
 import { acceptTemplateUpdate } from '../../storage/draftActions';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { isRecord } from '../../utils/dates/draftDay';
 import { unknownAnswers } from '../../utils/form/templateUpdate';
 import { confirm, saved } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
@@ -9,7 +10,7 @@ import type { OpenedDraft } from './OpenDraft';
 
 export function TemplateUpdateNotice({ draft, template, answers }: OpenedDraft) {
   const { t } = useWording();
-  if (draft.templateVersion >= template.version) return null;
+  if (draft.templateVersion >= template.version || isRecord(draft)) return null;
 
   async function update(): Promise<void> {
     const lost = unknownAnswers(template, answers).map(({ questionId, value, waiver }) => {

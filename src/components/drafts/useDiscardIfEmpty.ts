@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { deleteDraft, userData } from '../../storage/appData';
+import { userData } from '../../storage/appData';
 
 /** Drafts that were started and have not been left yet. Leaving one by any way but Back keeps it. */
 export const justStarted = new Set<string>();
 
 async function discardIfEmpty(draftId: string): Promise<void> {
-  if ((await userData.readAnswers(draftId)).size === 0) await deleteDraft(draftId);
+  const { size } = await userData.readAnswers(draftId);
+  if (size === 0 && !userData.state.getState().unsaved?.draftIds.includes(draftId)) await userData.deleteDraft(draftId);
 }
 
 /** Start and then Back leaves no empty draft behind. */

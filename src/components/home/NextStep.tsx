@@ -3,11 +3,12 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useDraftsInView } from '../household/useHouseholds';
 import { paths, useNavigation } from '../navigation';
+import { useStanding, type Standing } from '../state/useStanding';
 import { catalogEntry, formTitle } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
 
-function stepFor({ id, status, currentQuestionId, progress }: FormDraft) {
-  if (status === 'complete') return { kind: 'handIn', path: paths.handIn(id) };
+function stepFor({ id, currentQuestionId }: FormDraft, { isComplete, progress }: Standing) {
+  if (isComplete) return { kind: 'handIn', path: paths.handIn(id) };
   if (currentQuestionId === null && progress) return { kind: 'review', path: paths.summary(id) };
   return { kind: 'resume', path: paths.question(id) };
 }
@@ -32,9 +33,13 @@ export function NextStep() {
       </Card>
     );
   }
-  if (!latest) return null;
+  return latest && <DraftStep latest={latest} drafts={drafts} />;
+}
 
-  const { kind, path } = stepFor(latest);
+function DraftStep({ latest, drafts }: { latest: FormDraft; drafts: FormDraft[] }) {
+  const { t } = useWording();
+  const { open } = useNavigation();
+  const { kind, path } = stepFor(latest, useStanding(latest));
   const hasOthers = drafts.some(({ householdId }) => householdId !== latest.householdId);
   const isOnlyOfItsForm = drafts.every((draft) => draft === latest || draft.templateId !== latest.templateId);
   return (

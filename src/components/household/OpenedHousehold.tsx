@@ -1,6 +1,6 @@
 import { chevronBack } from 'ionicons/icons';
 import type { Household } from '../../interfaces/household';
-import { deleteHousehold } from '../../storage/appData';
+import { userData } from '../../storage/appData';
 import { Button } from '../../ui/Button';
 import { DraftRows } from '../drafts/DraftRows';
 import { confirm, saved } from '../shell/dialogs';
@@ -15,7 +15,7 @@ export function OpenedHousehold({ household }: { household: Household }) {
   async function remove(): Promise<void> {
     const message = `${name}\n\n${t('household.deleteWarning')}`;
     if (await confirm({ title: t('household.delete'), message, ok: t('drafts.delete') })) {
-      await saved(deleteHousehold(household.id));
+      await saved(userData.deleteHousehold(household.id));
     }
   }
 

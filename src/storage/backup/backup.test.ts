@@ -1,26 +1,31 @@
 import { Encrypter, generateIdentity, identityToRecipient } from 'age-encryption';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { everyDraft, failCalls, memoryStore, startOn } from '../../../tests/support/memoryStore';
+import { everyDraft, failCalls, memoryStore, page, pagesOf, startOn } from '../../../tests/support/memoryStore';
 import { ask, templateOf } from '../../../tests/support/templates';
 import { saveAnswers, startDraft } from '../draftActions';
+import { admitBackup, gatherBackup } from './contents';
 import { decryptBackup, encryptBackup } from './encryption';
-import { encodeBackup, inspectFile, LARGEST_BACKUP_BYTES } from './format';
-import { importDrafts, planImport } from './importDrafts';
+import { encodeBackup, inspectFile, LARGEST_BACKUP_BYTES, LARGEST_INDEX_BYTES } from './format';
+import { importBackup } from './importBackup';
 import { isSamePassword, isTooShort } from './password';
+import { planImport } from './planImport';
 
 const PASSWORD = 'grüne Tür am Hof';
 const QUICK = 2;
 const template = templateOf([ask('name', 'text')]);
 const named = (value) => [{ questionId: 'name', reply: { value } }];
 const copyTitle = (title) => `${title} (copy)`;
-const fileOf = async (drafts, password = PASSWORD) => new Blob([await encryptBackup(drafts, password, QUICK)]);
+const only = (drafts) => ({ drafts, documents: [] });
+const fileOf = (drafts, password = PASSWORD) => encryptBackup(only(drafts), password, QUICK);
+const payloadOf = (drafts) => encodeBackup(only(drafts));
+const importDrafts = (data, drafts) => importBackup(data, only(drafts), copyTitle);
 
 async function ageFile(text) {
   const encrypter = new Encrypter();
   encrypter.setPassphrase(PASSWORD);
   encrypter.setScryptWorkFactor(QUICK);
-  return new Blob([await encrypter.encrypt(text)]);
+  return new Blob([await encrypter.encrypt(new Uint8Array(await new Blob([text]).arrayBuffer()))]);
 }
 
 const text = fc.oneof(
@@ -43,9 +48,10 @@ const anyDraft = fc
     draft: withOptional(
       {
         id: fc.uuid(),
+        householdId: fc.constantFrom('one', 'other'),
         templateId: text,
         templateVersion: fc.nat(),
-        title: text,
+        title: fc.tuple(text, fc.uuid()).map(String),
         status: fc.constantFrom('draft', 'complete'),
         currentQuestionId: fc.option(text),
         createdAt: text,
@@ -54,7 +60,6 @@ const anyDraft = fc
       {
         currentEntryId: text,
         progress: fc.nat(100),
-        takenOverFrom: fc.uuid(),
         tickedProofs: fc.array(text),
         handedInOn: text,
         awardEndsOn: text,
@@ -75,7 +80,7 @@ it('restores every draft exactly after export, Delete all data and import', asyn
     const file = await fileOf(await everyDraft(data), password);
     await data.deleteAll();
     expect(store.values.size).toBe(0);
-    expect(await importDrafts(data, await decryptBackup(file, password), copyTitle)).toBe(drafts.length);
+    expect(await importBackup(data, await decryptBackup(file, password), copyTitle)).toBe(drafts.length);
     expect(await everyDraft(await startOn(store))).toStrictEqual(before);
   });
   await fc.assert(roundTrip, { seed: 6, numRuns: 150 });
@@ -102,8 +107,8 @@ describe('with two drafts in a file', () => {
   it('skips an identical draft, and adds a different one once, as a copy', async () => {
     await data.updateDraft(drafts[0].draft.id, { title: 'Renamed', currentQuestionId: null });
     await saveAnswers(data, drafts[1].draft.id, template, named('Changed'));
-    expect((await planImport(data, drafts)).map(({ fate }) => fate)).toEqual(['same', 'copy']);
-    expect([await importDrafts(data, drafts, copyTitle), await importDrafts(data, drafts, copyTitle)]).toEqual([1, 0]);
+    expect((await planImport(data, only(drafts))).arrivals.map(({ fate }) => fate)).toEqual(['same', 'copy']);
+    expect([await importDrafts(data, drafts), await importDrafts(data, drafts)]).toEqual([1, 0]);
     expect(await contents()).toEqual(['Renamed: Olena', 'B: Changed', 'B (copy): Yıldız']);
     const copy = (await everyDraft(data))[2];
     expect(copy.answers[0].draftId).toBe(copy.draft.id);
@@ -112,14 +117,99 @@ describe('with two drafts in a file', () => {
   it('tells a new draft from another of the same title', async () => {
     await data.deleteAll();
     await startDraft(data, template, 'A', named('Someone else'));
-    await importDrafts(data, drafts, copyTitle);
+    await importDrafts(data, drafts);
     expect(await contents()).toEqual(['A: Someone else', 'A (2): Olena', 'B: Yıldız']);
+  });
+
+  it('keeps two clients of the same day apart, and adds each once', async () => {
+    const { title, createdAt } = drafts[0].draft;
+    drafts = drafts.map(({ draft }) => ({ draft: { ...draft, title, createdAt }, answers: [] }));
+    await data.deleteAll();
+    for (const one of [...drafts, ...drafts]) await importDrafts(data, [one]);
+    const stored = data.state.getState().drafts;
+    expect(stored.map((one) => [one.title, one.householdId])).toEqual([
+      ['A', drafts[0].draft.id],
+      ['A (2)', drafts[1].draft.id],
+    ]);
+  });
+
+  it('does not add a draft again whose copy is all that is left', async () => {
+    await saveAnswers(data, drafts[0].draft.id, template, named('Changed'));
+    await importDrafts(data, drafts);
+    await data.deleteDraft(drafts[0].draft.id);
+    expect(await importDrafts(data, drafts)).toBe(0);
+  });
+
+  it('keeps a draft that differs only in a field that it does not know of', async () => {
+    drafts[0].draft = { ...drafts[0].draft, addedLater: { way: 'post' } };
+    expect([await importDrafts(data, drafts), await importDrafts(data, drafts)]).toEqual([1, 0]);
+    expect((await everyDraft(await startOn(store)))[2].draft).toMatchObject({ addedLater: { way: 'post' } });
+  });
+
+  it.each([
+    [40, true],
+    [41, false],
+    [5000, false],
+  ])('admits a list of %i entries only within the limit', async (length, fits) => {
+    const withList = templateOf([ask('name', 'list')]);
+    drafts[0].answers = [{ ...drafts[0].answers[0], value: Array.from({ length }, (_, n) => `p${n}`).join() }];
+    const admitted = await admitBackup(data, await decryptBackup(await fileOf(drafts), PASSWORD), async () => withList);
+    expect(admitted).toEqual(fits ? only(drafts) : 'tooManyEntries');
+  });
+
+  describe('and documents', () => {
+    let a, b;
+    const backupOf = async (ids) =>
+      decryptBackup(await encryptBackup(await gatherBackup(data, ids), PASSWORD, QUICK), PASSWORD);
+
+    beforeEach(async () => {
+      [a, b] = drafts.map(({ draft }) => draft.id);
+      const details = { way: 'post', isCopy: true };
+      await data.documents.add(a, [page('one\0'), page(''), page('sent', { kind: 'package', draftId: a, details })]);
+      await data.documents.add(b, [page('other')]);
+    });
+
+    it('restores them with their labels, once', async () => {
+      const [backup, listed] = [await backupOf([a, b]), await data.documents.list(a)];
+      await data.deleteAll();
+      for (let round = 0; round < 2; round++) await importBackup(data, backup, copyTitle);
+      expect(await data.documents.list(a)).toEqual(listed);
+      expect([await pagesOf(data, a), await pagesOf(data, b)]).toEqual([['one\0', '', 'sent'], ['other']]);
+    });
+
+    it('holds nothing of another household or draft', async () => {
+      const sibling = await startDraft(data, template, 'C', [], { householdId: a });
+      const { documents } = await backupOf([sibling]);
+      expect(await Promise.all(documents.map(({ content }) => content.text()))).toEqual(['one\0', '']);
+    });
+
+    it('saves the rest when one can no longer be opened, and says so', async () => {
+      store.bytes.delete([...store.bytes.keys()][0]);
+      expect(await gatherBackup(data, [a])).toMatchObject({ isWhole: false, documents: { length: 2 } });
+    });
+
+    it('refuses a file whose documents do not match their list', async () => {
+      const backup = await gatherBackup(data, [a]);
+      const payload = encodeBackup(backup);
+      const changed = (fields) => encodeBackup({ ...backup, documents: [{ ...backup.documents[0], ...fields }] });
+      for (const content of [payload.slice(0, -1), changed({ id: '../key' }), changed({ householdId: b })]) {
+        expect(await decryptBackup(await ageFile(content), PASSWORD)).toBe('damaged');
+      }
+    });
+
+    it('adds nothing if a household would get too many pages', async () => {
+      const backup = await backupOf([a, b]);
+      await data.deleteHousehold(a);
+      await data.documents.add(b, [page('thick', { pages: 300 })], [backup.documents.at(-1).id]);
+      await expect(importBackup(data, backup, copyTitle)).rejects.toMatchObject({ reason: 'tooManyPages' });
+      expect(await contents()).toEqual(['B: Yıldız']);
+    });
   });
 
   it('adds nothing if one draft cannot be stored', async () => {
     await data.deleteAll();
     failCalls(store, new RegExp(`^set answers:${drafts[1].draft.id}`));
-    await expect(importDrafts(data, drafts, copyTitle)).rejects.toThrow();
+    await expect(importDrafts(data, drafts)).rejects.toThrow();
     expect(await contents()).toEqual([]);
     expect([...store.values.values()].join()).not.toContain('Olena');
   });
@@ -141,10 +231,10 @@ describe('with two drafts in a file', () => {
     const toKey = new Encrypter();
     toKey.addRecipient(await identityToRecipient(await generateIdentity()));
     const absurd = (await file.text()).replace(` ${QUICK}\n`, ' 20\n');
-    for (const content of ['%PDF-1.7', encodeBackup(drafts), await toKey.encrypt('x'), absurd]) {
+    for (const content of ['%PDF-1.7', payloadOf(drafts), await toKey.encrypt('x'), absurd]) {
       expect(await inspectFile(new Blob([content]))).toBe('foreign');
     }
-    expect(await inspectFile(new Blob([file, new Uint8Array(LARGEST_BACKUP_BYTES)]))).toBe('tooLarge');
+    expect(await inspectFile({ size: LARGEST_BACKUP_BYTES + 1 })).toBe('tooLarge');
   });
 
   it('names what is wrong inside a file', async () => {
@@ -153,19 +243,19 @@ describe('with two drafts in a file', () => {
     for (const [content, problem] of [
       ['A letter', 'foreign'],
       ['{"app":"other","formatVersion":1,"drafts":[]}', 'foreign'],
-      ['{"app":"antragshilfe","formatVersion":2,"cases":{}}', 'newer'],
-      [encodeBackup([one, { draft: {}, answers: [] }]), 'damaged'],
-      [encodeBackup([one, one]), 'damaged'],
-      [encodeBackup([withId('../settings')]), 'damaged'],
-      [encodeBackup([{ ...withId('other'), answers: one.answers }]), 'damaged'],
+      ['{"app":"antragshilfe","formatVersion":3,"cases":{}}', 'newer'],
+      [payloadOf([one, { draft: {}, answers: [] }]), 'damaged'],
+      [payloadOf([one, one]), 'damaged'],
+      [payloadOf([withId('../settings')]), 'damaged'],
+      [payloadOf([{ ...withId('other'), answers: one.answers }]), 'damaged'],
     ]) {
       expect(await decryptBackup(await ageFile(content), PASSWORD), content).toBe(problem);
     }
   });
 
   it('makes no file that it would refuse to open', async () => {
-    drafts[0].draft = { ...drafts[0].draft, title: 'x'.repeat(LARGEST_BACKUP_BYTES) };
-    expect(await encryptBackup(drafts, PASSWORD, QUICK)).toBe('tooLarge');
+    drafts[0].draft = { ...drafts[0].draft, title: 'x'.repeat(LARGEST_INDEX_BYTES) };
+    expect(await fileOf(drafts)).toBe('tooLarge');
   });
 });
 
@@ -176,7 +266,7 @@ describe('a password', () => {
     ["Mar'iana -- 1985", 'Mar’iana — １９８５'],
     ['كليد 1985', '\u200fکلید ۱۹۸۵'],
   ])('opens as “%s” what was locked as “%s”', async (typed, first) => {
-    expect(await decryptBackup(await fileOf([], first), typed)).toEqual([]);
+    expect(await decryptBackup(await fileOf([], first), typed)).toMatchObject(only([]));
   });
 
   it('keeps its capitals, accents and inner spaces', () => {

@@ -1,10 +1,11 @@
-import { Preferences } from '@capacitor/preferences';
 import type { FileStore } from '../../interfaces/ports';
 import { isPhone } from '../../utils/device/platform';
 import type { Device } from '../session';
+import { localStore } from './localStore';
 import { sealedStore } from './sealedStore';
 import { webFiles } from './webFiles';
-import { createWindowLock } from './windowLock';
+import { webStore } from './webStore';
+import { windowLock } from './windowLock';
 
 const loadSealedFiles = async () => (await import('./sealedFiles')).sealedFiles;
 const phoneFiles: FileStore = {
@@ -21,4 +22,4 @@ const phoneFiles: FileStore = {
  */
 export const device: Device = isPhone
   ? { values: sealedStore, files: phoneFiles }
-  : { values: Preferences, files: webFiles, acrossTabs: createWindowLock() };
+  : { values: webStore, files: webFiles, formerValues: localStore('CapacitorStorage.'), journal: localStore('antragshilfe.unsaved.'), acrossTabs: windowLock };

@@ -1,6 +1,7 @@
 import { KeychainAccess, SecureStorage } from '@aparajita/capacitor-secure-storage';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
+import { StoreRefusal } from '../errors';
 
 export interface SealingKey {
   id: string;
@@ -21,14 +22,21 @@ function keep(name: string, value: string): Promise<void> {
 /** On iOS a Keychain that cannot be read looks empty. Only one that gives back what it was just given is believed. */
 async function assertReadable(): Promise<void> {
   // Always the same value, because several reads may probe at once.
-  await keep(probeName, probeName);
+  // Android keeps a key of its own for each name, and the probe's may be broken like any other.
+  await keep(probeName, probeName).catch(() => SecureStorage.remove(probeName).then(() => keep(probeName, probeName)));
   if ((await SecureStorage.get(probeName)) !== probeName) throw new Error('The key store cannot be read just now');
 }
 
-/** Resolves with nothing when the key is gone, and rejects when it cannot be read just now. */
+/** Android gives the same error for a busy Keystore and a broken key. A key that fails while the probe works is broken. */
+async function readAgain(id: string): Promise<unknown> {
+  await assertReadable();
+  return SecureStorage.get(id).catch(() => Promise.reject(new StoreRefusal('keyBroken')));
+}
+
+/** Resolves with nothing when the key is gone, and rejects when it is broken or cannot be read just now. */
 export async function findKey(id: string): Promise<SealingKey | undefined> {
   if (openKeys.has(id)) return openKeys.get(id);
-  const stored = (await SecureStorage.get(id)) ?? (await assertReadable().then(() => SecureStorage.get(id)));
+  const stored = (await SecureStorage.get(id).catch(() => null)) ?? (await readAgain(id));
   if (typeof stored !== 'string') return undefined;
   const bytes = new Uint8Array(toByteArray(stored));
   const key = { id, secret: await crypto.subtle.importKey('raw', bytes, 'AES-GCM', false, ['encrypt', 'decrypt']) };
@@ -42,7 +50,7 @@ async function findOrMakeKey(): Promise<SealingKey> {
 
   await assertReadable();
   for (const id of await SecureStorage.keys()) {
-    const key = id !== probeName && (await findKey(id));
+    const key = id !== probeName && (await findKey(id).catch(() => undefined));
     if (key) return key;
   }
 

@@ -1,42 +1,19 @@
 import { Directory, Filesystem } from '@capacitor/filesystem';
-import { fromByteArray, toByteArray } from 'base64-js';
 import type { FileStore } from '../../interfaces/ports';
+import { ignoreIfMissing, readPhoneFile, writePhoneFile } from '../../utils/device/phoneFile';
 import { seal, unseal } from './sealing';
 
 // Files, because iOS may empty a web view's IndexedDB when the phone runs short of room.
 const folder = { directory: Directory.LibraryNoCloud, path: 'documents' };
 const at = (name: string) => ({ ...folder, path: `${folder.path}/${name}` });
 
-/** The bridge carries text and copies it several times, which a cheap phone cannot do with a whole large file. */
-const PIECE_BYTES = 3_000_000;
 const KEY_ID_BYTES = 36;
 const HEADER_BYTES = KEY_ID_BYTES + 12;
-
-function ignoreIfMissing(error: unknown): undefined {
-  if ((error as { code?: string }).code !== 'OS-PLUG-FILE-0008') throw error;
-}
-
-async function write(name: string, bytes: Uint8Array): Promise<void> {
-  for (let offset = 0; offset < bytes.length; offset += PIECE_BYTES) {
-    const piece = { ...at(name), data: fromByteArray(bytes.subarray(offset, offset + PIECE_BYTES)) };
-    await (offset === 0 ? Filesystem.writeFile({ ...piece, recursive: true }) : Filesystem.appendFile(piece));
-  }
-}
-
-async function read(name: string): Promise<Uint8Array<ArrayBuffer>> {
-  const bytes = new Uint8Array((await Filesystem.stat(at(name))).size);
-  for (let offset = 0; offset < bytes.length; offset += PIECE_BYTES) {
-    const length = Math.min(PIECE_BYTES, bytes.length - offset);
-    const { data } = await Filesystem.readFile({ ...at(name), offset, length });
-    bytes.set(toByteArray(data as string), offset);
-  }
-  return bytes;
-}
 
 /** Each file holds the id of its key, the nonce and the ciphertext. */
 export const sealedFiles: FileStore = {
   async get(name) {
-    const file = await read(name).catch(ignoreIfMissing);
+    const file = await readPhoneFile(at(name)).catch(ignoreIfMissing);
     if (!file) return undefined;
     const opened = await unseal({
       keyId: new TextDecoder().decode(file.subarray(0, KEY_ID_BYTES)),
@@ -47,14 +24,7 @@ export const sealedFiles: FileStore = {
   },
   async set(name, bytes) {
     const { keyId, nonce, ciphertext } = await seal(bytes);
-    const file = new Uint8Array(HEADER_BYTES + ciphertext.length);
-    file.set(new TextEncoder().encode(keyId));
-    file.set(nonce, KEY_ID_BYTES);
-    file.set(ciphertext, HEADER_BYTES);
-    await write(name, file).catch((error: unknown) => {
-      // The plugin has no code for a full disk, and passes on the system's words.
-      throw /ENOSPC|No space left|out of space/.test(String(error)) ? new DOMException('', 'QuotaExceededError') : error;
-    });
+    await writePhoneFile(at(name), new Blob([keyId, nonce, ciphertext]));
   },
   remove: (name) => Filesystem.deleteFile(at(name)).catch(ignoreIfMissing),
   keys: async () => (await Filesystem.readdir(folder).catch(ignoreIfMissing))?.files.map(({ name }) => name) ?? [],

@@ -116,6 +116,18 @@ describe.each(['android', 'ios'])('the sealed store on %s', (platform) => {
     expect(await read(await restart())).toBe(answer);
   });
 
+  it('tells a key that is broken for good from a locked store, and can start afresh', async () => {
+    const store = await restart();
+    phone.keychainLocked = true;
+    await expect(read(store)).rejects.not.toHaveProperty('reason');
+    phone.keychainLocked = false;
+    phone.brokenKeys = new Set(phone.keychain.keys());
+    await expect(read(store)).rejects.toMatchObject({ reason: 'keyBroken' });
+    await store.clear();
+    await store.set({ key: 'a', value: answer });
+    expect(await read(await restart())).toBe(answer);
+  });
+
   it('does not claim to have cleared a key that it cannot reach', async () => {
     phone.keychainLocked = true;
     await expect((await restart()).clear()).rejects.toThrow();

@@ -49,7 +49,4 @@ export function startWebApp(): void {
 
   // Later than the first screen, so that caching does not compete with it.
   setTimeout(() => void keepForOffline().catch(() => console.warn('The app could not be kept for offline use.')), 1000);
-
-  // Some browsers put this to the user as a question, which makes sense only once the app is in use.
-  window.addEventListener('click', () => void navigator.storage.persist(), { once: true });
 }

@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 import { content } from '../../../scripts/content/diskContent';
 import { DISCLAIMER_VERSION } from '../../../src/interfaces/settings';
+import { FORMAT_VERSION } from '../../../src/storage/tables';
 import { listAnswers } from '../../../src/utils/form/answers';
 import { progressOf } from '../../../src/utils/form/progress';
 import { runHousehold, TODAY } from '../../support/households';
+import { everything, storeValues } from './database';
 
 export const NOW = `${TODAY}T10:00:00.000Z`;
 
@@ -30,6 +32,7 @@ export async function storedDraft(templateId, fields = {}, answers = []) {
   return {
     draft: {
       id,
+      householdId: 'household',
       templateId,
       templateVersion: version,
       title: `Draft ${id}`,
@@ -65,6 +68,7 @@ export async function householdDraft(householdId, templateId, fields = {}) {
 export function storedValues(drafts = [], settings = {}) {
   return Object.fromEntries(
     [
+      ['formatVersion', FORMAT_VERSION],
       ['settings', { ...acceptedSettings, ...settings }],
       ['drafts', drafts.map(({ draft }) => draft)],
       ...drafts.map(({ draft, answers }) => [`answers:${draft.id}`, answers]),
@@ -79,16 +83,12 @@ export async function openApp(
 ) {
   await page.clock.setFixedTime(NOW);
   await page.goto('/icons/icon.svg');
-  await page.evaluate(
-    (all) => Object.entries(all).forEach(([key, value]) => localStorage.setItem(`CapacitorStorage.${key}`, value)),
-    values,
-  );
+  await storeValues(page, values);
   await page.goto(path);
   await expect(heading(page)).toBeVisible();
 }
 
-export const stored = (page, key) =>
-  page.evaluate((name) => JSON.parse(localStorage.getItem(`CapacitorStorage.${name}`)), key);
+export const stored = async (page, key) => JSON.parse((await everything(page))[key] ?? null);
 
 export async function storedValue(page, draftId, questionId) {
   return (await stored(page, `answers:${draftId}`))?.find((answer) => answer.questionId === questionId)?.value;

@@ -5,6 +5,7 @@ import { emulatePhone } from './phone';
 /** Starts the phone app on the tests' day, and accepts the disclaimer, which also seals the settings. */
 export async function openPhoneApp(page, platform, settings = {}) {
   const phone = await emulatePhone(page, platform);
+  phone.preferences.set('formatVersion', '2');
   phone.preferences.set('settings', JSON.stringify({ ...acceptedSettings, ...settings, disclaimerAcceptedAt: null }));
   await page.clock.setFixedTime(NOW);
   await phone.launch();

@@ -1,46 +1,33 @@
 import { expect } from '@playwright/test';
 import { alert, button, storedDraft } from './app';
+import { everything, storeValues } from './database';
 
-const PREFIX = 'CapacitorStorage.';
+export { everything };
 
-export const storedText = (page, key) => page.evaluate((name) => localStorage.getItem(name), PREFIX + key);
+export const storedText = async (page, key) => (await everything(page))[key] ?? null;
+export const storeText = (page, key, text) => storeValues(page, { [key]: text });
+export const storedKeys = async (page) => Object.keys(await everything(page)).sort();
 
-export const storeText = (page, key, text) =>
-  page.evaluate(([name, value]) => localStorage.setItem(name, value), [PREFIX + key, text]);
+/** Lowers the browser's real quota for the site, until the returned function is called. Then no write fits. */
+export async function fillQuota(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { origin } = new URL(page.url());
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  return () => browser.send('Storage.overrideQuotaForOrigin', { origin });
+}
 
-export const storedKeys = async (page) =>
-  (await page.evaluate(() => Object.keys(localStorage)))
-    .filter((key) => key.startsWith(PREFIX))
-    .map((key) => key.slice(PREFIX.length))
-    .sort();
-
-/** Uses up the browser's real quota, all but `room` characters. */
-export const fillQuota = (page, room = 0) =>
-  page.evaluate((spare) => {
-    let size = 0;
-    for (let step = 2 ** 24; step >= 1; step /= 2) {
-      try {
-        localStorage.setItem('ballast', 'x'.repeat(size + step));
-        size += step;
-      } catch {
-        // Too much; the next step is half as large.
-      }
-    }
-    localStorage.setItem('ballast', 'x'.repeat(size - spare));
-  }, room);
-
-/** Makes `getItem` or `setItem` throw for one key, across reloads, until the returned function is called. */
-export async function breakStorage(page, method, key) {
-  const breaker = (name) => {
-    const original = Storage.prototype[name];
-    Storage.prototype[name] = function (key, value) {
-      if (key === sessionStorage.broken) throw new Error('I/O error');
-      return original.call(this, key, value);
+/** Makes `get` or `put` fail for one key, across reloads, until the returned function is called. */
+export async function breakStorage(page, method, key, errorName = 'UnknownError') {
+  const breaker = ([name, kind]) => {
+    const original = IDBObjectStore.prototype[name];
+    IDBObjectStore.prototype[name] = function (...values) {
+      if (new RegExp(`^(${sessionStorage.broken})$`).test(values.at(-1))) throw new DOMException('I/O error', kind);
+      return original.apply(this, values);
     };
   };
-  await page.addInitScript(breaker, method);
-  await page.evaluate(breaker, method);
-  await page.evaluate((name) => (sessionStorage.broken = name), PREFIX + key);
+  await page.addInitScript(breaker, [method, errorName]);
+  await page.evaluate(breaker, [method, errorName]);
+  await page.evaluate((name) => (sessionStorage.broken = name), key);
   return () => page.evaluate(() => sessionStorage.clear());
 }
 
@@ -57,10 +44,15 @@ export const olena = (fields = {}) =>
     },
     [['firstName', 'Olena', 'applicant']],
   );
-export const everything = (page) => page.evaluate(() => ({ ...localStorage }));
 
 export async function deleteDraft(page, id) {
   await button(page.locator(`[data-draft-id="${id}"]`), 'Delete').click();
   await button(alert(page), 'Delete').click();
   await expect(page.locator(`[data-draft-id="${id}"]`)).toBeHidden();
+}
+
+/** Soon after its start the app checks each draft, and gives those that a test has stored their copies. */
+export async function untilChecked(page) {
+  const copies = JSON.parse(await storedText(page, 'drafts')).map(({ id }) => `draft:${id}`);
+  await expect.poll(() => storedKeys(page)).toEqual(expect.arrayContaining(copies));
 }

@@ -6,6 +6,8 @@ export function storageStandIns(phone) {
   phone.keychain = new Map();
   /** While locked, Android rejects every call. iOS rejects changes, but reads as empty. */
   phone.keychainLocked = false;
+  /** Android: names whose Keystore key is broken. They are listed and can be removed, but neither read nor written. */
+  phone.brokenKeys = new Set();
 
   const isIos = phone.platform === 'ios';
   const writable = () => {
@@ -13,6 +15,13 @@ export function storageStandIns(phone) {
     reject(`An OS error occurred (${isIos ? -25308 : 'KeyStoreException'})`, 'osError');
   };
   const readable = () => (isIos && phone.keychainLocked ? new Map() : writable());
+  const usable = (name, store) =>
+    phone.brokenKeys.has(name) ? reject('An OS error occurred (InvalidKeyException)', 'osError') : store;
+  function remove(name) {
+    const existed = writable().delete(name);
+    phone.brokenKeys.delete(name);
+    return existed;
+  }
   const names = (prefix) => [...readable().keys()].filter((name) => name.startsWith(prefix));
 
   return {
@@ -24,11 +33,11 @@ export function storageStandIns(phone) {
       clear: () => phone.preferences.clear(),
     },
     SecureStorage: {
-      internalGetItem: ({ prefixedKey }) => ({ data: readable().get(prefixedKey)?.data ?? null }),
-      internalSetItem: ({ prefixedKey, data, access }) => void writable().set(prefixedKey, { data, access }),
-      internalRemoveItem: ({ prefixedKey }) => ({ success: writable().delete(prefixedKey) }),
+      internalGetItem: ({ prefixedKey }) => ({ data: usable(prefixedKey, readable()).get(prefixedKey)?.data ?? null }),
+      internalSetItem: ({ prefixedKey, data, access }) => void usable(prefixedKey, writable()).set(prefixedKey, { data, access }),
+      internalRemoveItem: ({ prefixedKey }) => ({ success: remove(prefixedKey) }),
       internalGetPrefixedKeys: ({ prefix }) => ({ keys: names(prefix) }),
-      internalClearItemsWithPrefix: ({ prefix }) => names(prefix).forEach((name) => writable().delete(name)),
+      internalClearItemsWithPrefix: ({ prefix }) => names(prefix).forEach(remove),
     },
   };
 }

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { allReminders } from '../utils/dates/due';
-import { onResume } from '../utils/device/lifecycle';
-import { replaceNotifications, type Notification } from '../utils/device/reminders';
-import { userData } from './appData';
-import { catalog } from './bundledContent';
-import { currentWording } from './texts';
+import { createQueue } from '../../utils/async/queue';
+import { allReminders } from '../../utils/dates/due';
+import { onResume } from '../../utils/device/lifecycle';
+import { replaceNotifications, type Notification } from '../../utils/device/reminders';
+import { userData } from '../../storage/appData';
+import { catalog } from '../../storage/bundledContent';
+import { currentWording } from '../../storage/texts';
 
 /** Why the phone does not hold the reminders that the drafts ask for. */
 export const reminderProblem = createStore<'notAllowed' | 'failed' | undefined>(() => undefined);
@@ -21,12 +22,12 @@ function wantedNotifications(): Notification[] {
   );
 }
 
-let queue = Promise.resolve();
+const inTurn = createQueue();
 let scheduled: string | undefined;
 
 /** `always` also finds a permission that was given or taken away. */
 export function updateReminders({ always = false } = {}): void {
-  queue = queue.then(async () => {
+  void inTurn(async () => {
     const wanted = wantedNotifications();
     const plan = JSON.stringify(wanted);
     if (plan === scheduled && !always) return;
