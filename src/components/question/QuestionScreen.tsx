@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { AnswerIndex } from '../../interfaces/interview';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { AnswerIndex, Position } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
@@ -13,7 +13,7 @@ import { useSettings } from '../state/useUserState';
 import { useGerman, useWording } from '../state/useWording';
 import { Chapters } from './Chapters';
 import { Fields } from './Fields';
-import { onEnter } from './focus';
+import { focusField, onEnter } from './focus';
 import { FormLabel } from './FormLabel';
 import { HouseholdFields } from './HouseholdFields';
 import { QuestionTools } from './QuestionTools';
@@ -28,15 +28,22 @@ interface Props extends Flow {
   bar: (leave: (then: () => void) => void) => ReactNode;
   notice?: ReactNode;
   earlier?: AnswerIndex;
+  /** The field to open at, where that is not the screen's first. */
+  opensAt?: Position;
 }
 
-export function QuestionScreen({ title, bar, notice, earlier, ...flow }: Props) {
+export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }: Props) {
   const { t, language } = useWording();
   const navigation = useNavigation();
   const { current, steps, element, failure, next, back, leave, saveInPlace } = useQuestionFlow(flow);
   const beside = useGerman(flow.template.library, useSettings().showGerman === true && language !== GERMAN);
   const subject = keyOf(flow.position);
   useHardwareBack(back);
+
+  const openAtField = useEffectEvent(() => {
+    if (opensAt && keyOf(opensAt) !== subject && element.current) focusField(element.current, opensAt);
+  });
+  useEffect(() => openAtField(), []);
 
   const { interview, screen } = current.preview;
   if (!screen) return null;

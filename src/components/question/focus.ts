@@ -4,7 +4,7 @@ import type { Position } from '../../interfaces/interview';
 const CONTROLS = 'input, select, textarea';
 
 /** The field of a question. One that is answered for several entries at once has only one. */
-export function fieldAt(screen: Element, { questionId, entryId = '' }: Position): Element | undefined {
+function fieldAt(screen: Element, { questionId, entryId = '' }: Position): Element | undefined {
   const fields = [...screen.querySelectorAll<HTMLElement>('[data-question-id]')].filter(
     ({ dataset }) => dataset.questionId === questionId,
   );

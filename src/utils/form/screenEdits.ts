@@ -2,7 +2,7 @@ import type { AnswerIndex, Interview, Position, Screen, Step } from '../../inter
 import { NONE } from '../../interfaces/question';
 import type { FormTemplate } from '../../interfaces/template';
 import { changesOf, editOf, isOwnEdit, shownText, withEdits, type Edit, type Edits } from './edits';
-import { joinValues, splitValues } from './items';
+import { joinValues, questionsById, splitValues } from './items';
 import { screenIndexOf } from './navigation';
 import { copiedSteps, displayedSteps, isSameAnswer, type SameFor } from './sameFor';
 import { positionOf, stepKey } from './scope';
@@ -79,16 +79,15 @@ export function editsOfTicks({ today, language }: Visit, ticks: Ticks): Edit[] {
 }
 
 /** An entry that was added and left empty is not saved, so that it never becomes an annex for nobody. */
-function withoutBlankEntries({ answers }: Visit, { screen, edits }: Preview): Edits {
+function withoutBlankEntries({ template, answers }: Visit, edits: Edits): Edits {
   const settled = new Map(edits);
   const filled = new Set(changesOf(edits.values()).flatMap(({ entryId, reply }) => (reply && entryId) ?? []));
-  for (const step of screen?.steps ?? []) {
-    const edit = edits.get(stepKey(step));
-    if (!edit || !step.question.questions) continue;
+  for (const [key, edit] of edits) {
+    if (!questionsById(template).get(edit.questionId)?.questions) continue;
     const stored = answers.get(edit.entryId ?? '')?.get(edit.questionId);
     const ids = splitValues(edit.text).filter((id) => filled.has(id) || splitValues(stored?.value).includes(id));
-    if (ids.length > 0 || stored) settled.set(stepKey(step), { ...edit, reading: { value: joinValues(ids) } });
-    else settled.delete(stepKey(step));
+    if (ids.length > 0 || stored) settled.set(key, { ...edit, reading: { value: joinValues(ids) } });
+    else settled.delete(key);
   }
   return settled;
 }
@@ -125,11 +124,11 @@ export function onArrival(visit: Visit, edits: Edits): Preview {
 
 /** What leaving a screen saves. */
 export function onLeaving(visit: Visit, shown: Preview): Edits {
-  return new Map([...withoutBlankEntries(visit, shown)].filter(([, edit]) => isOwnEdit(edit)));
+  return new Map([...withoutBlankEntries(visit, shown.edits)].filter(([, edit]) => isOwnEdit(edit)));
 }
 
 /** What Next saves. */
 export function onNext(visit: Visit, shown: Preview, sameFor: SameFor): Preview {
-  const left = previewOf(visit, withoutBlankEntries(visit, shown));
+  const left = previewOf(visit, withoutBlankEntries(visit, shown.edits));
   return left.screen ? withCopies(visit, withShownAccepted(visit, left.screen, left.edits, sameFor), sameFor) : left;
 }
