@@ -3,6 +3,7 @@ import { defineConfig, type Plugin, type Rolldown } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { minWebViewVersion } from './capacitor.config.ts';
 import packageJson from './package.json' with { type: 'json' };
+import { blankAddresses } from './scripts/blanks/addressesPlugin.ts';
 import { contentPlugin } from './scripts/contentPlugin.ts';
 
 const policy = [
@@ -60,7 +61,7 @@ const installableApp = VitePWA({
 });
 
 export default defineConfig({
-  plugins: [react(), contentPlugin(), contentSecurityPolicy, installableApp],
+  plugins: [react(), contentPlugin(), blankAddresses, contentSecurityPolicy, installableApp],
   define: { __APP_VERSION__: JSON.stringify(packageJson.version) },
   worker: { format: 'es' },
   build: {

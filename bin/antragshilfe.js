@@ -1,10 +1,12 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
+import compression from 'compression';
+import { existsSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import sirv from 'sirv';
+import { blanksHandler } from './blanks.js';
 
 const host = '127.0.0.1';
 const usage = `Usage: antragshilfe [--port N] [--dir FOLDER]
@@ -41,11 +43,26 @@ function setHeaders(response, path) {
   response.setHeader('X-Frame-Options', 'DENY');
 }
 
+function handlerFor(dir) {
+  const addresses = join(dir, 'blanks.json');
+  const blanks = blanksHandler(existsSync(addresses) ? JSON.parse(readFileSync(addresses, 'utf8')) : {});
+  // `dev` looks for each file when it is asked for. Otherwise one that a new build has removed would end the server.
+  const files = sirv(dir, { dev: true, single: true, ignores: '^/assets/', etag: true, setHeaders });
+  const compress = compression();
+  return (request, response) => {
+    // No file is large enough to need ranges, and sirv does not check them.
+    delete request.headers.range;
+    if (request.method !== 'GET' && request.method !== 'HEAD') response.writeHead(405, { Allow: 'GET, HEAD' }).end();
+    else if (request.url.startsWith('/blanks/')) void blanks(request, response);
+    else compress(request, response, () => files(request, response));
+  };
+}
+
 function serve({ port, dir }) {
   if (!/^\d+$/.test(port) || Number(port) > 65535) fail(`--port takes a number from 0 to 65535, not "${port}".`);
   if (!existsSync(join(dir, 'index.html'))) fail(`There is no built app in ${dir}. Run "npm run build" first.`);
 
-  const server = createServer(sirv(dir, { single: true, etag: true, setHeaders }));
+  const server = createServer(handlerFor(dir));
   server.on('error', (error) =>
     fail(error.code === 'EADDRINUSE' ? `Port ${port} is in use. Choose another with --port.` : error.message),
   );

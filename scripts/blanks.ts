@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { blankRecords } from './blanks/records';
+import { completeRecords } from './blanks/completeRecords';
 
 const folder = process.env.ANTRAGSHILFE_FORMS;
 if (!folder) {
@@ -7,7 +7,7 @@ if (!folder) {
   process.exit(1);
 }
 
-for (const record of blankRecords(folder)) {
+for (const record of await completeRecords(folder)) {
   const file = new URL(`../src/storage/content/blanks/${record.id}.json`, import.meta.url);
   writeFileSync(file, JSON.stringify(record));
   console.log(`${record.id}: ${Object.keys(record.fields).length} fields`);

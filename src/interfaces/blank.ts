@@ -25,6 +25,8 @@ const editionSchema = v.strictObject({
   /** The file's SHA-256, or its beginning. */
   sha256: v.string(),
   pages: v.number(),
+  /** Of each page's content, where the file was seen. */
+  fingerprints: v.optional(v.array(v.string())),
   /** This edition's name for a field in `fields`, where it differs. */
   renamed: v.optional(renamesSchema),
   /** By field: this edition's name for a state in `fields`, where it differs. */
@@ -32,11 +34,31 @@ const editionSchema = v.strictObject({
 });
 export type Edition = v.InferOutput<typeof editionSchema>;
 
+const signerRoleSchema = v.picklist(['applicant', 'partner', 'guardian']);
+export type SignerRole = v.InferOutput<typeof signerRoleSchema>;
+
+/** A box that is drawn on the page, `gap` points to the right of its date field and level with its top. */
+const signatureBoxSchema = v.strictObject({
+  role: signerRoleSchema,
+  dateField: v.string(),
+  gap: v.number(),
+  width: v.number(),
+  height: v.number(),
+});
+export type SignatureBox = v.InferOutput<typeof signatureBoxSchema>;
+
 /** What is known of an official PDF. Written by `npm run blanks`. */
 export const blankSchema = v.strictObject({
   id: v.string(),
   /** Where the PDF itself can be downloaded. */
   url: v.optional(v.string()),
+  /** An office's blanks are downloaded together. */
+  office: v.optional(v.string()),
+  signatureBoxes: v.optional(v.array(signatureBoxSchema)),
+  /** Where an annex asks for the date of the application. */
+  applicationDateField: v.optional(v.string()),
+  /** A caption inside the frame that only the office fills in. */
+  officeCaption: v.optional(v.string()),
   /** How the printed edition line starts in every edition. */
   linePrefix: v.optional(v.string()),
   /** An edition printed as MM/YYYY that is older than this YYYY-MM asks other questions under the same field names. */

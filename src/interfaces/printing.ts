@@ -1,5 +1,7 @@
-import type { BlankRecord } from './blank';
+import type { BlankRecord, SignerRole } from './blank';
 import type { FilledBox } from './filledPaper';
+import type { Box } from './paper';
+import type { Needed } from './template';
 
 /** An official PDF, emptied of whatever was entered in it. */
 export interface Blank {
@@ -7,48 +9,108 @@ export interface Blank {
   /** Its name, if it is one of the record's editions; else what the page prints, if anything. */
   edition?: string;
   bytes: Uint8Array;
+  /**
+   * `downloaded` from the recorded address, or `verified` by checksum or page fingerprints. An `unverified` file may
+   * hold someone's writing that was not found: the user has to look at it, and it serves one draft only.
+   */
+  trust: 'downloaded' | 'verified' | 'unverified';
+  hadEntries?: boolean;
 }
 
 export type RefusalCause =
   | 'tooLarge'
+  | 'inflates'
   | 'notPdf'
   | 'damaged'
   | 'password'
   | 'scan'
   | 'noFields'
   | 'writtenOn'
+  | 'pageMissing'
+  | 'extraPages'
+  | 'merged'
+  | 'ownOutput'
   | 'outdated'
+  | 'translation'
   | 'changed'
   | 'otherForm';
 
-/** Why a file cannot be filled, and which paper it is where that is known. */
-export interface Refusal {
+/** Why a file cannot be used, and which paper it is where that is known. */
+export interface FileRefusal {
   cause: RefusalCause;
   paperId?: string;
   edition?: string;
 }
 
-/** A run of text that is part of a page, with the start of its baseline. */
-export interface PrintedText {
-  text: string;
-  page: number;
-  x: number;
-  y: number;
+/** What the app's own papers say for one application. */
+export interface ApplicationWords {
+  /** The first line of the address, unless the office's whole address is known. */
+  office: string;
+  subject: string;
+  /** Follows the greeting, in the short letter and in the app's own application. */
+  request: string[];
+  /** `ink`: the law asks for writing, so a drawn signature is never printed. */
+  signature: 'drawn' | 'ink';
+  /** Who signs beside the applicant; the id is the role. */
+  signers?: Needed[];
+  /** Numbers by which the office finds the case. */
+  references?: Box[];
 }
 
 /** `content/print.json`: the German that the app prints, whatever the language of its screens. */
-export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row', string> {
+export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' | 'emptyPage', string> {
   /** From the longest to the shortest; a box gets the first that fits. */
   seeOverflow: string[];
-  overflow: Record<'title' | 'intro', string>;
+  overflow: Record<'title' | 'intro' | 'signatures', string>;
   sheet: Record<
     'title' | 'notOfficial' | 'intro' | 'unfinished' | 'missing' | 'byHand' | 'notAsked' | 'sign' | 'proofs',
     string
   >;
-  files: Record<'answerSheet' | 'forPrinting' | 'letter', string>;
-  letter: Record<'greeting' | 'closing' | 'officeAddress' | 'signature' | 'receipt', string>;
-  /** By the id of the letter's paper. */
-  letters: Record<string, { to: string; body: string[] }>;
+  own: Record<
+    'notOfficial' | 'intro' | 'annexSubject' | 'annexIntro' | 'inPlaceOf' | 'follows' | 'declarationTitle',
+    string
+  > & {
+    declaration: string[];
+  };
+  cover: Record<'subject' | 'intro' | 'laterIntro' | 'enclosed' | 'toFollow' | 'copy', string>;
+  files: Record<'answerSheet' | 'forPrinting' | 'letter' | 'cover' | 'proof' | 'part', string>;
+  letter: Record<'greeting' | 'closing' | 'date' | 'signature' | 'enclosures' | 'receipt', string> & {
+    /** What the short letter says after the request. */
+    short: string[];
+  };
+  signers: Record<SignerRole, string>;
+  /** The lines of the applicant's address, the name first. */
+  sender: Box[];
+  /** What every letter states about the applicant. */
+  references: Box[];
+  /** By the form's id. */
+  applications: Record<string, ApplicationWords>;
+}
+
+export interface Signer {
+  role: SignerRole;
+  name?: string;
+  /** The drawn signature, cropped, on a transparent ground. Without it the place stays empty. */
+  png?: Uint8Array;
+}
+
+/** In an address, an empty line is printed as a line to write on. */
+export interface Letterhead {
+  sender: string[];
+  recipient: string[];
+  /** DD.MM.YYYY */
+  date: string;
+  references: { caption: string; value: string }[];
+}
+
+export interface Letter extends Letterhead {
+  subject: string;
+  /** Between the greeting and the closing, which are added. */
+  paragraphs: string[];
+  signers: Signer[];
+  enclosures?: string[];
+  /** Adds a place for the office to confirm receipt on a copy. */
+  asksForReceipt?: boolean;
 }
 
 /** One copy of a paper, as plain data that a worker can receive. */
@@ -61,22 +123,41 @@ export interface PrintPaper {
   boxes: FilledBox[];
 }
 
-/** An application in German. */
+export interface PrintProof {
+  text: string;
+  forName?: string;
+  /** The user has it on paper. */
+  ticked: boolean;
+  /** Upright JPEGs of one page each, and PDFs that `checkProofPdf` has accepted. With none, it is listed as to follow. */
+  files: Blob[];
+}
+
+/** An application in German. With no papers, it is proofs that follow one that was handed in. */
 export interface PrintJob {
   title: string;
   applicantName?: string;
-  /** DD.MM.YYYY */
-  date: string;
+  head: Letterhead;
+  request: string[];
+  signers: Signer[];
   papers: PrintPaper[];
-  proofs: { text: string; forName?: string; ticked: boolean }[];
+  proofs: PrintProof[];
   blanks: { blank: Blank; record: BlankRecord }[];
 }
 
-/** A box that the user has to look at before handing the paper in. */
+/**
+ * - `papers`: one file to read before signing, with the filled forms and the app's own application for the rest.
+ * - `forSending`: cover sheet, each of those papers and each proof as files of their own, none above 5 MB.
+ * - `forPrinting`: the same in one file, each paper starting on a new sheet.
+ * - `editable`: each official form with its fields, never signed.
+ * - `answerSheet`: every answer by item, to copy from.
+ */
+export type Output = 'papers' | 'forSending' | 'forPrinting' | 'editable' | 'answerSheet';
+
+/** A box that the user has to look at before handing the paper in. `overflow`: the form has no room or no field for it. */
 export interface BoxNote {
   paperKey: string;
   box: FilledBox;
-  kind: 'missing' | 'onPaper' | 'unprintable' | 'noField' | 'overflow';
+  kind: 'missing' | 'onPaper' | 'unprintable' | 'overflow';
 }
 
 export interface PdfFile {
@@ -85,10 +166,6 @@ export interface PdfFile {
 }
 
 export interface PrintResult {
-  answerSheet: PdfFile;
-  /** The filled official forms, which can still be edited in a PDF viewer. */
-  forms: (PdfFile & { paperKey: string })[];
-  /** All of `forms` in one file, with the values fixed to the pages. */
-  forPrinting?: PdfFile;
+  files: PdfFile[];
   notes: BoxNote[];
 }

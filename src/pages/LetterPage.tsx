@@ -1,7 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BoxNotes } from '../components/handIn/BoxNotes';
 import { PdfPreview } from '../components/handIn/PdfPreview';
-import { useApplication } from '../components/handIn/useApplication';
 import { useMaking } from '../components/handIn/useMaking';
 import { MakingState } from '../components/handIn/Working';
 import { MissingPage } from '../components/shell/MissingPage';
@@ -9,24 +7,22 @@ import { paths, useNavigation, useRouteParam } from '../components/navigation';
 import { UnsavedInterview } from '../components/question/UnsavedInterview';
 import { SubPage } from '../components/shell/SubPage';
 import { catalogEntry, useTemplate } from '../components/state/useTemplate';
-import { useWording } from '../components/state/useWording';
-import type { FilledPaper } from '../interfaces/filledPaper';
+import { useGerman, usePacks, useWording } from '../components/state/useWording';
 import type { Interview } from '../interfaces/interview';
-import type { Translate } from '../interfaces/ports';
-import printWords from '../storage/content/print.json';
+import { printWords } from '../storage/printWords';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { printPaper } from '../utils/papers/printJob';
+import { shortLetter, type Answers } from '../utils/papers/letterhead';
 
-function Letter({ paper, german, onBack }: { paper: FilledPaper; german: Translate; onBack: () => void }) {
+function Letter({ answers, formId, onBack }: { answers: Answers; formId: string; onBack: () => void }) {
   const { t } = useWording();
-  const making = useMaking(({ makeLetter }) => makeLetter(printPaper(german, paper), printWords));
+  const making = useMaking(({ makeLetter }) => makeLetter(shortLetter(answers, printWords, formId), printWords));
   const start = useEffectEvent(making.start);
   useEffect(() => start(), []);
 
   if (!making.result) {
     const retry = making.hasFailed && (
-      <Button look="primary" onClick={making.start}>
+      <Button look="primary" onClick={() => making.start()}>
         {t('common.retry')}
       </Button>
     );
@@ -36,21 +32,20 @@ function Letter({ paper, german, onBack }: { paper: FilledPaper; german: Transla
       </SubPage>
     );
   }
-  const { file, notes } = making.result;
+  const file = making.result;
   return (
     <PdfPreview title={t('letter.title')} shown={file} files={[file]} onBack={onBack}>
       <Notice tone="warning" title={t('handInScreen.nothingSent')}>
         {t('letter.next')}
       </Notice>
-      <BoxNotes papers={[paper]} notes={notes} />
     </PdfPreview>
   );
 }
 
-function Answered({ interview, onBack }: { interview: Interview; onBack: () => void }) {
-  const application = useApplication(interview);
-  const paper = application?.papers[0];
-  return paper && <Letter paper={paper} german={application.german.t} onBack={onBack} />;
+function Answered({ interview, formId, onBack }: { interview: Interview; formId: string; onBack: () => void }) {
+  const isWorded = usePacks('handIn');
+  const german = useGerman(interview.template.library);
+  return isWorded && german && <Letter answers={{ interview, german }} formId={formId} onBack={onBack} />;
 }
 
 function Questions({ letterId, formId }: { letterId: string; formId: string }) {
@@ -64,7 +59,7 @@ function Questions({ letterId, formId }: { letterId: string; formId: string }) {
         title={t('letter.notKept')}
         onExit={() => navigation.back(paths.form(formId))}
       >
-        {(interview, back) => <Answered interview={interview} onBack={back} />}
+        {(interview, back) => <Answered interview={interview} formId={formId} onBack={back} />}
       </UnsavedInterview>
     )
   );

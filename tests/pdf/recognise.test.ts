@@ -1,30 +1,12 @@
 import { PDFDocument, PDFHexString, PDFName, PDFRawStream, decodePDFRawStream } from '@cantoo/pdf-lib';
 import { describe, expect, test } from 'vitest';
-import { blankRecords } from '../../scripts/blanks/records';
-import { dropUnreachableObjects } from '../../src/utils/pdf/emptyForm';
-import { openForm, save } from '../../src/utils/pdf/formFields';
-import {
-  WHY_SKIPPED,
-  bytesOf,
-  formsFolder,
-  hasForms,
-  officialFile,
-  officialFiles,
-  recordOf,
-  records,
-} from './support/forms';
+import { completeRecords } from '../../scripts/blanks/completeRecords';
+import { openForm } from '../../src/utils/pdf/formFields';
+import { WHY_SKIPPED, bytesOf, formsFolder, hasForms, officialFiles, recordOf, records } from './support/forms';
+import { edited, real } from './support/resave';
 import { pick, printBoxes, textBox, tickBox } from './support/print';
 import { textOf, valuesOf } from './support/readPdf';
 import { berlinFields, describedFields, formWith, standIn } from './support/standIns';
-
-const real = (id) => bytesOf(officialFile(id).path);
-
-async function edited(bytes, edit) {
-  const document = await openForm(bytes);
-  dropUnreachableObjects(document);
-  await edit(document);
-  return save(document);
-}
 
 async function onePage(draw) {
   const document = await PDFDocument.create();
@@ -53,7 +35,7 @@ describe('a file that is no official form', () => {
     ['damaged', 'a cut-off file', async () => (await onePage((page) => page.drawText('Antrag'))).slice(0, -60)],
     ['damaged', 'a file with nothing inside', () => bytes('%PDF-1.7\nnothing\n%%EOF')],
     ['scan', 'a page without text', () => onePage((page) => page.drawSquare({ size: 100 }))],
-    ['noFields', 'a web page saved as PDF', () => onePage((page) => page.drawText('Downloads und Formulare'))],
+    ['otherForm', 'a payslip', () => onePage((page) => page.drawText('Lohnabrechnung 12/2026'))],
     [
       'password',
       'a file with a password',
@@ -68,14 +50,20 @@ describe('a file that is no official form', () => {
 if (!hasForms) test.skip(WHY_SKIPPED, () => undefined);
 
 describe.runIf(hasForms)('official forms', () => {
-  test('the bundled records are those that the inventories give', () => {
-    for (const record of blankRecords(formsFolder)) expect(recordOf(record.id)).toEqual(record);
+  test('the bundled records are those that the inventories give', async () => {
+    for (const record of await completeRecords(formsFolder)) expect(recordOf(record.id)).toEqual(record);
   });
 
   test('each real blank is known by its checksum, and by its edition line once a viewer has saved it', async () => {
     for (const { path, sha256 } of officialFiles('pdf')) {
       const record = records.find(({ editions }) => editions.some((edition) => edition.sha256 === sha256));
-      const known = { paperId: record.id, edition: record.editions.at(-1).name, bytes: expect.any(Uint8Array) };
+      const known = {
+        paperId: record.id,
+        edition: record.editions.at(-1).name,
+        trust: 'verified',
+        hadEntries: false,
+        bytes: expect.any(Uint8Array),
+      };
       expect(await pick(bytesOf(path))).toEqual(known);
       expect(await pick(await edited(bytesOf(path), () => undefined))).toEqual(known);
     }
@@ -106,7 +94,7 @@ describe.runIf(hasForms)('official forms', () => {
     });
   });
 
-  test('in an unknown edition a field with another tooltip or type is left for handwriting', async () => {
+  test('in an unknown edition a field with another tooltip or type goes to the overflow page', async () => {
     const changes = {
       txtfPersonVorname: { tooltip: '1 - Vorname des Kindes' },
       txtfPersonNachname: { type: 'checkbox' },
@@ -115,7 +103,7 @@ describe.runIf(hasForms)('official forms', () => {
     const boxes = ['txtfPersonVorname', 'txtfPersonNachname', 'datePersonGebDatum'].map((name) => textBox(name, 'x'));
     const { bytes, kinds } = await printBoxes(await formWith(fields, 'Jobcenter-HA - 04/2027'), boxes);
     expect(await valuesOf(bytes)).toEqual({ datePersonGebDatum: 'x' });
-    expect(kinds).toEqual(['noField', 'noField']);
+    expect(kinds).toEqual(['overflow', 'overflow']);
   });
 
   test('an unknown edition is refused if under nine tenths of its fields agree, or no tooltips are recorded', async () => {
@@ -160,7 +148,8 @@ describe.runIf(hasForms)('official forms', () => {
     expect(trace.test(await everythingIn(used))).toBe(true);
     expect(Object.keys(await valuesOf(used))).toHaveLength(2);
 
-    const { bytes } = await pick(used);
+    const { bytes, hadEntries } = await pick(used);
+    expect(hadEntries).toBe(true);
     expect(await valuesOf(bytes)).toEqual({});
     expect(trace.test(await everythingIn(bytes))).toBe(false);
   });
@@ -171,10 +160,12 @@ describe.runIf(hasForms)('official forms', () => {
       document.getPage(0).drawText('Fremd', { x: 60, y: 388, size: 9 }),
     );
     expect(await pick(typedOver)).toMatchObject(refusal);
-    expect(await pick(await edited(real('HA'), (document) => document.addPage()))).toMatchObject(refusal);
+    expect(await pick(await edited(real('HA'), (document) => document.addPage()))).toMatchObject({
+      cause: 'extraPages',
+    });
 
     const { bytes } = await printBoxes(await standIn('Soz-Anlage2'), [textBox('name_und_vorname', 'Name '.repeat(60))]);
     expect(await textOf(bytes)).toContain('Beiblatt');
-    expect(await pick(bytes)).toMatchObject({ cause: 'writtenOn' });
+    expect(await pick(bytes)).toEqual({ cause: 'ownOutput' });
   });
 });

@@ -4,7 +4,7 @@ import { German } from '../../ui/German';
 import { scopeName } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 
-const KINDS: BoxNote['kind'][] = ['unprintable', 'noField', 'missing', 'onPaper', 'overflow'];
+const KINDS: BoxNote['kind'][] = ['unprintable', 'missing', 'onPaper', 'overflow'];
 const LONGEST_OPEN_LIST = 8;
 
 function NotesOnPaper({ copy, notes }: { copy: FilledPaper; notes: BoxNote[] }) {
@@ -18,7 +18,7 @@ function NotesOnPaper({ copy, notes }: { copy: FilledPaper; notes: BoxNote[] }) 
         {notes.map(({ box, kind }, index) => (
           <li key={index}>
             <German>{`${box.item} · ${box.caption}${box.row ? ` (${box.row})` : ''}`}</German>
-            {(kind === 'noField' || kind === 'unprintable') && (
+            {kind === 'unprintable' && (
               <p className="ink">
                 <bdi>{box.value}</bdi>
               </p>

@@ -2,80 +2,61 @@ import { cloudDownloadOutline, folderOpenOutline } from 'ionicons/icons';
 import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { FilePicker } from '../../ui/FilePicker';
-import { Notice } from '../../ui/Notice';
 import { isPhone } from '../../utils/device/platform';
-import { confirm } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
-import type { Blanks, Receipt } from './useBlanks';
+import { BlankReceipts } from './BlankReceipts';
+import { ConfirmBlank } from './ConfirmBlank';
+import type { Blanks } from './useBlanks';
 import { Working } from './Working';
-
-function Receipts({ receipts }: { receipts: Receipt[] }) {
-  const { t } = useWording();
-  const recognised = receipts.flatMap(({ cause, paperId }) => (cause ? [] : (paperId ?? [])));
-  // With no connection every download fails alike, and one message serves them all.
-  const sourcesByProblem = new Map<string, string[]>();
-  for (const { cause, paperId, edition, source } of receipts) {
-    const problem = cause && t(`blanks.problems.${cause}`, { paper: paperId, edition });
-    if (problem) sourcesByProblem.set(problem, [...(sourcesByProblem.get(problem) ?? []), source]);
-  }
-  return (
-    <>
-      <p role="status" className="done">
-        {recognised.length > 0 && t('blanks.recognised', { paper: recognised.join(', ') })}
-      </p>
-      {[...sourcesByProblem].map(([problem, sources]) => (
-        <Notice key={problem} tone="error" title={sources.join(', ')}>
-          {problem}
-        </Notice>
-      ))}
-    </>
-  );
-}
 
 export function GetBlanks({ blanks }: { blanks: Blanks }) {
   const { t } = useWording();
-  const { fillable, lacking, progress } = blanks;
+  const { fillable, lacking, downloadable, progress, toConfirm } = blanks;
   if (fillable.length === 0) return null;
 
   const isComplete = lacking.length === 0;
-  const wanted = isComplete ? fillable : lacking;
-  const hosts = [...new Set(wanted.flatMap(({ url }) => (url ? new URL(url).host : [])))];
-  const canDownload = isPhone && hosts.length > 0;
-  const downloadLabel = t(isComplete ? 'blanks.downloadAgain' : 'blanks.download');
-
-  async function download() {
-    const message = t('blanks.confirm', { host: hosts.join(', ') });
-    if (await confirm({ title: downloadLabel, message, ok: t('blanks.confirmYes') })) await blanks.download(wanted);
-  }
-
-  return (
-    <Block title={t('blanks.title')}>
-      <p>{t(isComplete ? 'blanks.allHere' : 'blanks.help')}</p>
-      {canDownload && (
+  const hosts = [...new Set(downloadable.map(({ url }) => new URL(url).host))];
+  const [unverified] = progress ? [] : toConfirm;
+  const ways = (
+    <>
+      {hosts.length > 0 && (
         <Button
           look={isComplete ? 'quiet' : 'secondary'}
           icon={cloudDownloadOutline}
-          disabled={Boolean(progress)}
-          onClick={() => void download()}
+          onClick={() => void blanks.download()}
         >
-          {downloadLabel}
+          {t(isComplete ? 'blanks.downloadAgain' : 'blanks.download')}
         </Button>
       )}
-      {!isComplete && <p className={canDownload ? 'muted' : undefined}>{t('blanks.pickHelp')}</p>}
+      {hosts.length > 0 && (
+        <p className="muted small">
+          {t('blanks.from', { host: hosts.join(', ') })} {isPhone && t('blanks.seesAddress')}
+        </p>
+      )}
       <FilePicker multiple onFiles={(files) => void blanks.pick(files)}>
         {(open) => (
-          <Button
-            look={isComplete || canDownload ? 'quiet' : 'secondary'}
-            icon={folderOpenOutline}
-            disabled={Boolean(progress)}
-            onClick={open}
-          >
+          <Button look={isComplete || hosts.length > 0 ? 'quiet' : 'secondary'} icon={folderOpenOutline} onClick={open}>
             {t('blanks.pick')}
           </Button>
         )}
       </FilePicker>
-      {progress && <Working label={t('blanks.working', progress)} done={(progress.number - 1) / progress.total} />}
-      <Receipts receipts={blanks.receipts} />
+    </>
+  );
+
+  return (
+    <Block title={t('blanks.title')}>
+      <p>{t(isComplete ? 'blanks.allHere' : 'blanks.help')}</p>
+      {progress ? (
+        <Working
+          label={t('blanks.working', progress)}
+          done={(progress.number - 1) / progress.total}
+          onCancel={blanks.cancel}
+        />
+      ) : (
+        ways
+      )}
+      {unverified && <ConfirmBlank key={unverified.paperId} blank={unverified} blanks={blanks} />}
+      <BlankReceipts receipts={blanks.receipts} isWorking={progress !== undefined} />
     </Block>
   );
 }

@@ -3,6 +3,7 @@ import type { FilledPaper } from '../../interfaces/filledPaper';
 import type { Paper } from '../../interfaces/paper';
 import { Button } from '../../ui/Button';
 import { German } from '../../ui/German';
+import { isOlder } from '../../utils/pdf/editions';
 import { scopeName } from '../../utils/text/wording';
 import { openLink } from '../links/leaveTheApp';
 import { useWording } from '../state/useWording';
@@ -10,21 +11,12 @@ import type { Blanks } from './useBlanks';
 
 export const distinctPapers = (copies: FilledPaper[]): Paper[] => [...new Set(copies.map(({ paper }) => paper))];
 
-/** "10/2026" as "2026/10", which sorts by age. */
-const byAge = (edition: string) => /^\d\d\/\d{4}$/.exec(edition)?.[0].split('/').reverse().join('/');
-
-function isOlder(edition: string, than: string): boolean {
-  const [own, other] = [byAge(edition), byAge(than)];
-  return own !== undefined && other !== undefined && own < other;
-}
-
 function PaperState({ paper, blanks }: { paper: Paper; blanks: Blanks }) {
   const { t } = useWording();
   const blank = blanks.blankOf(paper.id);
   const { url } = paper;
-  const isSuperseded = isOlder(blank?.edition ?? '', paper.edition);
-  const isFillable = blanks.fillable.some(({ id }) => id === paper.id);
-  const lack = isFillable ? 'needed' : paper.boxes.length > 0 ? 'copy' : 'notAsked';
+  const isSuperseded = isOlder(blank?.edition, paper.edition);
+  const lack = paper.boxes.length > 0 ? 'needed' : 'notAsked';
   return (
     <>
       {blank ? (

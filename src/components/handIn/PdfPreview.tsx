@@ -48,7 +48,7 @@ export function PdfPreview({ title, shown, files, onBack, children }: Props) {
     <SubPage title={title} onBack={onBack} actions={action} alarm={alarm}>
       {children}
       <p className="muted small">{t('preview.personal')}</p>
-      <PdfPages key={shown.name} bytes={shown.bytes} />
+      <PdfPages key={`${shown.name} ${shown.bytes.length}`} bytes={shown.bytes} />
     </SubPage>
   );
 }

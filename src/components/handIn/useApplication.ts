@@ -24,15 +24,15 @@ export function useApplication(interview: Interview): Application | undefined {
   const isWorded = usePacks('handIn');
   const german = useGerman(template.library);
   const loaded = useLoaded(`papers ${template.id}`, () =>
-    Promise.all([template.papers, content.proofs(template), content.fileOrFolder<BlankRecord>('blanks')]),
+    Promise.all([content.proofs(template), content.fileOrFolder<BlankRecord>('blanks')]),
   );
   return useMemo(() => {
     if (!isWorded || !german || !loaded) return undefined;
-    const [papers, proofs, records] = loaded;
+    const [proofs, records] = loaded;
     return {
       interview,
       german,
-      papers: fillPapers(interview, papers, german),
+      papers: fillPapers(interview, interview.template.papers, german),
       proofs: needed(interview, proofs),
       records,
     };

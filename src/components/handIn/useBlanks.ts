@@ -1,72 +1,61 @@
-import { useEffect, useMemo, useState } from 'react';
-import type { BlankRecord } from '../../interfaces/blank';
-import type { Blank, Refusal } from '../../interfaces/printing';
-import { keepBlank, readBlanks } from '../../storage/blanks/blankStore';
-import { download } from '../../utils/device/download';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { Blank } from '../../interfaces/printing';
+import { blankShelf, wholeSets, type Receipt } from '../../storage/blanks/blankShelf';
 import type { Application } from './useApplication';
-
-/** What became of one file. */
-export interface Receipt extends Omit<Refusal, 'cause'> {
-  source: string;
-  cause?: Refusal['cause'] | 'download' | 'notKept' | 'notNeeded';
-}
-
-interface Source {
-  name: string;
-  /** Undefined if the download failed. */
-  read: () => Promise<Blob | undefined>;
-}
 
 export type Blanks = ReturnType<typeof useBlanks>;
 
-const fromAddress = (name: string, url: string): Source => ({
-  name,
-  read: () =>
-    download(url).then(
-      (bytes) => new Blob([bytes.slice()]),
-      () => undefined,
-    ),
-});
+const without = (blanks: Blank[], { paperId }: Blank) => blanks.filter((blank) => blank.paperId !== paperId);
 
 /** The blank forms of an application: which are on the device, and the two ways to get the rest. */
-export function useBlanks({ papers, records }: Application) {
-  const fillable = useMemo(
-    () => [...new Set(papers.flatMap(({ paper }) => records.find(({ id }) => id === paper.id) ?? []))],
-    [papers, records],
-  );
+export function useBlanks({ papers, records }: Application, draftId: string) {
+  const shelf = useMemo(() => blankShelf(records, draftId), [records, draftId]);
+  const fillable = [...new Set(papers.flatMap(({ paper }) => records.find(({ id }) => id === paper.id) ?? []))];
+  const ids = fillable.map(({ id }) => id);
   const [kept, setKept] = useState<Blank[]>();
+  const [toConfirm, setToConfirm] = useState<Blank[]>([]);
   const [progress, setProgress] = useState<{ number: number; total: number }>();
   const [receipts, setReceipts] = useState<Receipt[]>([]);
+  const running = useRef<AbortController>(undefined);
 
+  const idList = ids.join();
   useEffect(() => {
-    // Blanks that cannot be read can be fetched again, and the answer sheet needs none.
-    readBlanks(fillable.map(({ id }) => id)).then(setKept, () => setKept([]));
-  }, [fillable]);
+    shelf.read(idList.split(',')).then(
+      (found) => {
+        setKept(found.kept);
+        setToConfirm(found.toConfirm);
+        setReceipts(found.refused);
+      },
+      // Blanks that cannot be read can be fetched again, and the app's own application needs none.
+      () => setKept([]),
+    );
+    return () => running.current?.abort();
+  }, [shelf, idList]);
 
-  async function takeIn({ read }: Source): Promise<Omit<Receipt, 'source'>> {
-    const file = await read();
-    if (!file) return { cause: 'download' };
-    const { recogniseFile } = await import('../../utils/pdf/inWorker');
-    const found = await recogniseFile(file, records);
-    if ('cause' in found) return found;
-    const { paperId } = found;
-    if (!fillable.some(({ id }) => id === paperId)) return { cause: 'notNeeded', paperId };
-    await keepBlank(found);
-    setKept((before = []) => [...before.filter((blank) => blank.paperId !== paperId), found]);
-    return { paperId };
+  function note(receipt: Receipt, isConfirmed = false): void {
+    const { blank } = receipt;
+    const waits = blank?.trust === 'unverified' && !isConfirmed;
+    if (blank) setToConfirm((before) => [...without(before, blank), ...(waits ? [blank] : [])]);
+    if (waits) return;
+    if (blank) setKept((before = []) => [...without(before, blank), blank]);
+    setReceipts((before) => [...before, receipt]);
   }
 
-  async function takeInAll(sources: Source[]): Promise<void> {
+  async function takeIn<Source>(sources: Source[], take: (source: Source, signal: AbortSignal) => Promise<Receipt>) {
+    const { signal } = (running.current = new AbortController());
     setReceipts([]);
     for (const [index, source] of sources.entries()) {
       setProgress({ number: index + 1, total: sources.length });
-      const outcome = await takeIn(source).catch(() => ({ cause: 'notKept' as const }));
-      setReceipts((before) => [...before, { ...outcome, source: source.name }]);
+      const receipt = await take(source, signal);
+      if (signal.aborted) break;
+      // The rest of an office's set is kept for later without a word.
+      if (source instanceof File || ids.includes(receipt.paperId ?? '')) note(receipt);
     }
     setProgress(undefined);
   }
 
   const blankOf = (paperId: string) => kept?.find((blank) => blank.paperId === paperId);
+  const downloadable = wholeSets(fillable, records);
   return {
     isLoaded: kept !== undefined,
     fillable,
@@ -76,9 +65,19 @@ export function useBlanks({ papers, records }: Application) {
       return blank ? { blank, record } : [];
     }),
     blankOf,
+    downloadable,
+    /** Emptied files whose pages could not be verified. None is used until the user has looked at it. */
+    toConfirm,
     progress,
     receipts,
-    pick: (files: File[]) => takeInAll(files.map((file) => ({ name: file.name, read: () => Promise.resolve(file) }))),
-    download: (wanted: BlankRecord[]) => takeInAll(wanted.flatMap(({ id, url }) => (url ? fromAddress(id, url) : []))),
+    pick: (files: File[]) => takeIn(files, (file, signal) => shelf.pick(file, ids, signal)),
+    download: () => takeIn(downloadable, (record, signal) => shelf.download(record, signal)),
+    cancel: () => running.current?.abort(),
+    confirm: (blank: Blank) =>
+      shelf.keep(blank).then(
+        () => note({ paperId: blank.paperId, blank }, true),
+        () => note({ paperId: blank.paperId, cause: 'notKept' }),
+      ),
+    reject: (blank: Blank) => setToConfirm((before) => without(before, blank)),
   };
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { Watch } from '../../utils/pdf/inWorker';
 
 type PdfTools = typeof import('../../utils/pdf/inWorker');
 
@@ -9,19 +10,32 @@ interface Making<Result> {
   result?: Result;
 }
 
-/** Makes PDFs on demand; their code is loaded only then. */
-export function useMaking<Result>(make: (tools: PdfTools, onProgress: (done: number) => void) => Promise<Result>) {
+/** Makes PDFs on demand; their code is loaded only then. `discard`, a new start and leaving all cancel the work. */
+export function useMaking<Result, Options extends unknown[] = []>(
+  make: (tools: PdfTools, watch: Watch, ...options: Options) => Promise<Result>,
+) {
   const [making, setMaking] = useState<Making<Result>>({});
-  function start() {
-    setMaking({ done: 0 });
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function start(...options: Options) {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
+    const update = (next: (now: Making<Result>) => Making<Result>) => signal.aborted || setMaking(next);
     // Progress comes over its own channel from the worker, and may arrive after the result.
-    const onProgress = (done: number) => setMaking((now) => (now.done === undefined ? now : { done }));
+    const onProgress = (done: number) => void update((now) => (now.done === undefined ? now : { done }));
+    setMaking({ done: 0 });
     import('../../utils/pdf/inWorker')
-      .then((tools) => make(tools, onProgress))
+      .then((tools) => make(tools, { onProgress, signal }, ...options))
       .then(
-        (result) => setMaking({ result }),
-        () => setMaking({ hasFailed: true }),
+        (result) => update(() => ({ result })),
+        () => update(() => ({ hasFailed: true })),
       );
   }
-  return { ...making, start, discard: () => setMaking({}) };
+
+  function discard() {
+    running.current?.abort();
+    setMaking({});
+  }
+  return { ...making, start, discard };
 }

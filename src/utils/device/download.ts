@@ -1,8 +1,9 @@
 import { CapacitorHttp } from '@capacitor/core';
 import { toByteArray } from 'base64-js';
+import { unlessAborted } from './abort';
+import { isPhone } from './platform';
 
-/** Follows redirects. Phones only: the authorities send no CORS header, so a web page cannot fetch their files. */
-export async function download(url: string): Promise<Uint8Array> {
+async function fromAuthority(url: string): Promise<Blob> {
   const response = await CapacitorHttp.get({
     url,
     responseType: 'arraybuffer',
@@ -14,5 +15,15 @@ export async function download(url: string): Promise<Uint8Array> {
   const base64: unknown = response.data;
   if (response.status !== 200 || typeof base64 !== 'string') throw new Error(`HTTP ${response.status}`);
   // Android breaks its Base64 into lines.
-  return toByteArray(base64.replaceAll('\n', ''));
+  return new Blob([toByteArray(base64.replaceAll('\n', '')).slice()]);
 }
+
+async function throughOwnServer(id: string, signal: AbortSignal): Promise<Blob> {
+  const response = await fetch(`/blanks/${id}.pdf`, { signal, referrerPolicy: 'no-referrer' });
+  if (!response.ok) throw new Error(`HTTP ${response.status}`);
+  return response.blob();
+}
+
+/** The authorities send no CORS header, so a web page gets their files through the server that it came from. */
+export const downloadBlank = ({ id, url }: { id: string; url: string }, signal: AbortSignal): Promise<Blob> =>
+  isPhone ? unlessAborted(fromAuthority(url), signal) : throughOwnServer(id, signal);

@@ -1,12 +1,10 @@
-import { APPLICANT } from '../../interfaces/condition';
 import type { FilledPaper, NeededProof } from '../../interfaces/filledPaper';
-import type { Interview } from '../../interfaces/interview';
 import type { Translate } from '../../interfaces/ports';
-import type { PrintJob, PrintPaper } from '../../interfaces/printing';
-import { formatDate } from '../text/format';
-import { givenName, scopeName } from '../text/wording';
+import type { PrintJob, PrintPaper, PrintWords } from '../../interfaces/printing';
+import { scopeName } from '../text/wording';
+import { applicantName, applicationWords, letterhead, signersOf, type Addressing, type Answers } from './letterhead';
 
-export function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper): PrintPaper {
+function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper): PrintPaper {
   const whereToSign = german(`papers.${paper.id}.sign`, { defaultValue: '' });
   return { key, id: paper.id, title: paper.title, forName: scopeName(german, scope), whereToSign, boxes };
 }
@@ -17,26 +15,32 @@ function boxesForBlank({ paper, boxes, boxesIn }: FilledPaper, blanks: PrintJob[
   return boxesIn[edition ?? paper.edition] ?? boxes;
 }
 
-interface Application {
-  interview: Interview;
-  title: string;
-  papers: FilledPaper[];
-  proofs: NeededProof[];
-  tickedProofs: readonly string[];
+interface Additions extends Addressing {
+  blanks: PrintJob['blanks'];
+  tickedProofs?: readonly string[];
+  /** By the proof's key. */
+  proofFiles?: Record<string, Blob[]>;
 }
 
-export function printJob(german: Translate, application: Application, blanks: PrintJob['blanks']): PrintJob {
-  const { interview, title, papers, proofs, tickedProofs } = application;
-  const applicant = interview.entries.get(APPLICANT);
+export function printJob(
+  application: Answers & { papers: FilledPaper[]; proofs: NeededProof[] },
+  words: PrintWords,
+  { blanks, tickedProofs = [], proofFiles = {}, officeAddress, signatures }: Additions,
+): PrintJob {
+  const { interview, german, papers, proofs } = application;
+  const own = applicationWords(words, interview.template.id);
   return {
-    title,
-    applicantName: applicant && givenName(applicant),
-    date: formatDate(interview.today),
-    papers: papers.map((copy) => printPaper(german, { ...copy, boxes: boxesForBlank(copy, blanks) })),
+    title: own.subject,
+    applicantName: applicantName(interview),
+    head: letterhead({ interview, german }, words, own, officeAddress),
+    request: own.request,
+    signers: signersOf(interview, own, signatures),
+    papers: papers.map((copy) => printPaper(german.t, { ...copy, boxes: boxesForBlank(copy, blanks) })),
     proofs: proofs.map(({ key, id, scope }) => ({
-      text: german(`proofs.${id}`),
-      forName: scopeName(german, scope),
+      text: german.t(`proofs.${id}`),
+      forName: scopeName(german.t, scope),
       ticked: tickedProofs.includes(key),
+      files: proofFiles[key] ?? [],
     })),
     blanks,
   };

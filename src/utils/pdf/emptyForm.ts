@@ -1,13 +1,17 @@
 import {
   PDFArray,
   PDFDict,
+  PDFHexString,
   PDFName,
   PDFRef,
   PDFStream,
+  PDFString,
   type PDFDocument,
   type PDFField,
   type PDFObject,
+  type PDFPage,
 } from '@cantoo/pdf-lib';
+import type { BlankRecord } from '../../interfaces/blank';
 import { drawBox } from './appearance';
 import { typeOf } from './formFields';
 
@@ -17,7 +21,25 @@ export function deleteKeys(dict: PDFDict, ...keys: string[]): void {
   for (const key of keys) dict.delete(PDFName.of(key));
 }
 
-function emptyField(field: PDFField): void {
+export const annotationsOf = ({ node, doc }: PDFPage): PDFDict[] =>
+  (node.Annots()?.asArray() ?? []).map((entry) => doc.context.lookup(entry)).filter((one) => one instanceof PDFDict);
+
+export const isLink = (annotation: PDFDict): boolean => annotation.get(PDFName.of('Subtype')) === PDFName.of('Link');
+
+/** Whether someone has filled in a field or added a comment or drawing. */
+export function hasEntries(document: PDFDocument): boolean {
+  const isSet = (value: PDFObject | undefined) =>
+    value instanceof PDFString || value instanceof PDFHexString
+      ? value.decodeText().trim() !== ''
+      : value instanceof PDFName && value !== PDFName.of('Off');
+  const isMarkup = (one: PDFDict) => !isLink(one) && one.get(PDFName.of('Subtype')) !== PDFName.of('Widget');
+  const fields = document.getForm().getFields();
+  return (
+    fields.some((field) => isSet(field.acroField.V())) || document.getPages().flatMap(annotationsOf).some(isMarkup)
+  );
+}
+
+function emptyField(field: PDFField, record: BlankRecord): void {
   const type = typeOf(field);
   const widgets = field.acroField.getWidgets();
   // A field inherits the value of its parents.
@@ -25,7 +47,9 @@ function emptyField(field: PDFField): void {
   for (const widget of widgets) {
     deleteKeys(widget.dict, 'V', 'DV', 'RV');
     if (type === 'checkbox' || type === 'radio') widget.setAppearanceState(PDFName.of('Off'));
-    else if (type !== 'button') drawBox(widget);
+    // Some viewers add a signature as a button with a picture.
+    else if (type !== 'button' || !record.fields[field.getName()]) drawBox(widget);
+    widget.MK()?.delete(PDFName.of('I'));
   }
 }
 
@@ -36,8 +60,8 @@ function removeMarkup(document: PDFDocument, fields: PDFField[]): void {
     const kept: PDFObject[] = [];
     for (const entry of node.Annots()?.asArray() ?? []) {
       const annotation = document.context.lookupMaybe(entry, PDFDict);
-      const isLink = annotation?.get(PDFName.of('Subtype')) === PDFName.of('Link');
-      if (annotation && (isLink || widgets.has(annotation))) kept.push(entry);
+      if (annotation && isLink(annotation)) deleteKeys(annotation, 'AP');
+      if (annotation && (isLink(annotation) || widgets.has(annotation))) kept.push(entry);
       // The structure tree may still point to it.
       else if (entry instanceof PDFRef) document.context.delete(entry);
     }
@@ -58,10 +82,10 @@ export function dropUnreachableObjects({ context }: PDFDocument): void {
 }
 
 /** Removes all that someone may have added: values, comments, drawn signatures, attachments and metadata. */
-export function emptyForm(document: PDFDocument): void {
+export function emptyForm(document: PDFDocument, record: BlankRecord): void {
   const form = document.getForm();
   const fields = form.getFields();
-  fields.forEach(emptyField);
+  for (const field of fields) emptyField(field, record);
   removeMarkup(document, fields);
   // With NeedAppearances a viewer would redraw the answers in the form's own font, which lacks most letters.
   deleteKeys(form.acroForm.dict, 'NeedAppearances', 'SigFlags');

@@ -1,5 +1,6 @@
 import {
   AnnotationFlags,
+  PDFBool,
   PDFButton,
   PDFCheckBox,
   PDFDocument,
@@ -9,15 +10,17 @@ import {
   PDFSignature,
   PDFTextField,
   ParseSpeeds,
+  type LoadOptions,
   type PDFField,
+  type PDFPage,
   type PDFWidgetAnnotation,
 } from '@cantoo/pdf-lib';
-import type { FieldType } from '../../interfaces/blank';
+import type { FieldType, SignatureBox } from '../../interfaces/blank';
 
 /** The Familienkasse's files are encrypted with the empty password. */
-export async function openForm(bytes: Uint8Array): Promise<PDFDocument> {
+export async function openForm(bytes: Uint8Array, decryption: LoadOptions = { password: '' }): Promise<PDFDocument> {
   const document = await PDFDocument.load(bytes, {
-    password: '',
+    ...decryption,
     updateMetadata: false,
     parseSpeed: ParseSpeeds.Fastest,
   });
@@ -28,6 +31,13 @@ export async function openForm(bytes: Uint8Array): Promise<PDFDocument> {
 
 export const save = (document: PDFDocument): Promise<Uint8Array> =>
   document.save({ updateFieldAppearances: false, objectsPerTick: Infinity });
+
+const OWN_PAGE_MARK = PDFName.of('Antragshilfe');
+
+/** Every page that the app makes is marked, so that it is not taken for a blank one. */
+export const markAsOwn = ({ node }: PDFPage): void => node.set(OWN_PAGE_MARK, PDFBool.True);
+
+export const isOwnPage = ({ node }: PDFPage): boolean => node.has(OWN_PAGE_MARK);
 
 export function typeOf(field: PDFField): FieldType | undefined {
   if (field instanceof PDFTextField) return 'text';
@@ -58,4 +68,13 @@ export function pageFinder(document: PDFDocument): (widget: PDFWidgetAnnotation)
     }
   });
   return (widget) => pages.get(widget.dict);
+}
+
+export function signaturePlace(document: PDFDocument, fields: Map<string, PDFField>, box: SignatureBox) {
+  const [widget] = fields.get(box.dateField)?.acroField.getWidgets() ?? [];
+  const page = widget && pageFinder(document)(widget);
+  if (!page) return undefined;
+  const date = widget.getRectangle();
+  const { gap, width, height } = box;
+  return { page, x: date.x + date.width + gap, y: date.y + date.height - height, width, height };
 }

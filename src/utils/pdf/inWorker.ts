@@ -1,33 +1,64 @@
 import { proxy, type Remote } from 'comlink';
 import type { BlankRecord } from '../../interfaces/blank';
-import type { Blank, PrintJob, PrintPaper, PrintWords, Refusal } from '../../interfaces/printing';
+import type {
+  Blank,
+  FileRefusal,
+  Letter,
+  Output,
+  PdfFile,
+  PrintJob,
+  PrintResult,
+  PrintWords,
+} from '../../interfaces/printing';
+import { unlessAborted } from '../device/abort';
 import { withWorker } from '../device/worker';
+import type { ReadText } from './check/recognise';
+import type { Photograph } from './package/proofPages';
 import type { PdfTasks } from './papers.worker';
 
-const LARGEST_BLANK_BYTES = 25_000_000;
+const LARGEST_FILE_BYTES = 25_000_000;
 
-const inWorker = <Result>(work: (tasks: Remote<PdfTasks>) => Promise<Result>) =>
-  withWorker(new Worker(new URL('./papers.worker.ts', import.meta.url), { type: 'module' }), work);
+/** Aborting ends the worker, and rejects. */
+const inWorker = <Result>(work: (tasks: Remote<PdfTasks>) => Promise<Result>, signal?: AbortSignal) =>
+  withWorker(
+    new Worker(new URL('./papers.worker.ts', import.meta.url), { type: 'module' }),
+    (tasks: Remote<PdfTasks>) => unlessAborted(work(tasks), signal),
+  );
 
-async function readText(bytes: Uint8Array) {
-  const { openPdf } = await import('./pdfjs');
-  const { printedText } = await import('./printedText');
-  const opening = openPdf(bytes);
-  try {
-    return await printedText(await opening.promise);
-  } finally {
-    await opening.destroy();
-  }
+const readText: ReadText = async (bytes) => (await import('./pdfjs')).readText(bytes);
+
+const photograph: Photograph = async (pdf, pages) => (await import('./pdfjs')).pagesAsJpegs(pdf, pages);
+
+async function withBytes<Result>(
+  file: Blob,
+  use: (bytes: Uint8Array) => Promise<Result>,
+): Promise<Result | FileRefusal> {
+  return file.size > LARGEST_FILE_BYTES ? { cause: 'tooLarge' } : use(new Uint8Array(await file.arrayBuffer()));
 }
 
-export async function recogniseFile(file: Blob, records: BlankRecord[]): Promise<Blank | Refusal> {
-  if (file.size > LARGEST_BLANK_BYTES) return { cause: 'tooLarge' };
-  const bytes = new Uint8Array(await file.arrayBuffer());
-  return inWorker<Blank | Refusal>((tasks) => tasks.recognise(bytes, records, proxy(readText)));
+export const recogniseFile = (file: Blob, records: BlankRecord[], origin: Blank['trust'], signal?: AbortSignal) =>
+  withBytes(file, (bytes) =>
+    inWorker<Blank | FileRefusal>((tasks) => tasks.recognise(bytes, records, proxy(readText), origin), signal),
+  );
+
+/** The number of pages, or one of `tooLarge`, `inflates`, `notPdf`, `damaged` and `password`. */
+export const checkProofPdf = (file: Blob) =>
+  withBytes(file, (bytes) => inWorker<{ pages: number } | FileRefusal>((tasks) => tasks.checkProof(bytes)));
+
+export interface Watch {
+  onProgress?: (done: number) => void;
+  signal?: AbortSignal;
 }
 
-export const makePapers = (job: PrintJob, words: PrintWords, onProgress: (done: number) => void) =>
-  inWorker((tasks) => tasks.printApplication(job, words, proxy(onProgress)));
+export const makeFiles = (
+  job: PrintJob,
+  words: PrintWords,
+  output: Output,
+  { onProgress = () => undefined, signal }: Watch = {},
+): Promise<PrintResult> =>
+  inWorker((tasks) => tasks.makeFiles(job, words, output, proxy(photograph), proxy(onProgress)), signal);
 
-export const makeLetter = (paper: PrintPaper, words: PrintWords) =>
-  inWorker((tasks) => tasks.informalLetter(paper, words));
+export const makeLetter = async (letter: Letter, words: PrintWords, name = words.files.letter): Promise<PdfFile> => ({
+  name,
+  bytes: await inWorker((tasks) => tasks.makeLetter(letter, words)),
+});

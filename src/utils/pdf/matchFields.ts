@@ -11,6 +11,8 @@ export interface FieldMatch {
   /** How many of the recorded names occur at all, from 0 to 1. */
   shareOfNames: number;
   isFillable: boolean;
+  /** Some field is on no page, so that its value would be stored but never shown. */
+  isDetached: boolean;
 }
 
 export const stateIn = (edition: Edition | undefined, field: string, state: string): string =>
@@ -53,5 +55,6 @@ export function matchFields(document: PDFDocument, record: BlankRecord, edition:
     fields,
     shareOfNames: namesFound / recorded.length,
     isFillable: fields.size / recorded.length >= SHARE_NEEDED,
+    isDetached: [...fields.values()].some((field) => !field.acroField.getWidgets().every(pageOf)),
   };
 }

@@ -1,11 +1,13 @@
 import fontUrl from '@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf?url';
 import { expose } from 'comlink';
-import type { PrintJob, PrintPaper, PrintWords } from '../../interfaces/printing';
-import { informalLetter } from './informalLetter';
-import type { Press } from './press';
+import type { Letter, Output, PrintJob, PrintWords } from '../../interfaces/printing';
+import { recognise } from './check/recognise';
+import { save } from './formFields';
+import { writeLetter } from './own/letter';
+import { makeFiles, type Workshop } from './package/makeFiles';
+import { checkProof } from './package/proofPages';
+import { newPrintout, type Press } from './press';
 import { typefaceOf } from './printable';
-import { printApplication } from './printApplication';
-import { recognise } from './recognise';
 
 async function pressFor(words: PrintWords): Promise<Press> {
   const font = await fetch(fontUrl);
@@ -14,9 +16,19 @@ async function pressFor(words: PrintWords): Promise<Press> {
 
 const tasks = {
   recognise,
-  printApplication: async (job: PrintJob, words: PrintWords, onProgress: (done: number) => void) =>
-    printApplication(job, await pressFor(words), onProgress),
-  informalLetter: async (paper: PrintPaper, words: PrintWords) => informalLetter(paper, await pressFor(words)),
+  checkProof,
+  makeFiles: async (
+    job: PrintJob,
+    words: PrintWords,
+    output: Output,
+    photograph: Workshop['photograph'],
+    onProgress: Workshop['onProgress'],
+  ) => makeFiles(job, output, { press: await pressFor(words), photograph, onProgress }),
+  async makeLetter(letter: Letter, words: PrintWords) {
+    const printout = await newPrintout(letter.subject, await pressFor(words));
+    await writeLetter(printout, letter);
+    return save(printout.document);
+  },
 };
 
 export type PdfTasks = typeof tasks;

@@ -1,7 +1,6 @@
-import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
+import { PDFDocument, PrintScaling, type PDFFont } from '@cantoo/pdf-lib';
 import type { FilledBox } from '../../interfaces/filledPaper';
 import type { BoxNote, PrintPaper, PrintWords } from '../../interfaces/printing';
-import { TEXT_WIDTH, type PageWriter } from './pageWriter';
 import type { Typeface } from './printable';
 
 /** What every PDF is made with. */
@@ -10,10 +9,14 @@ export interface Press {
   words: PrintWords;
 }
 
+/** A PDF in the making. */
+export interface Printout {
+  document: PDFDocument;
+  font: PDFFont;
+  press: Press;
+}
+
 const LINE_TO_WRITE_ON = '_'.repeat(24);
-const ITEM_WIDTH = 44;
-const CAPTION_WIDTH = 200;
-const GUTTER = 10;
 
 export const printableOrLine = (text: string | undefined, { typeface }: Press): string =>
   text && typeface.canPrint(text) ? text : LINE_TO_WRITE_ON;
@@ -31,17 +34,14 @@ export const gapsIn = ({ key, boxes }: PrintPaper, { typeface }: Press): BoxNote
     return kind ? { paperKey: key, box, kind } : [];
   });
 
-/** The Jobcenter's scanners read barcodes, so a printer must not shrink the pages. */
-export function describe(document: PDFDocument, title: string): void {
+/** Continues `document` if there is one. */
+export async function newPrintout(title: string, press: Press, document?: PDFDocument): Promise<Printout> {
+  document ??= await PDFDocument.create({ updateMetadata: false });
   document.setTitle(title);
   document.setLanguage('de');
+  // The Jobcenter's scanners read barcodes, so a printer must not shrink the pages.
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-}
-
-export async function newDocument(title: string): Promise<PDFDocument> {
-  const document = await PDFDocument.create({ updateMetadata: false });
-  describe(document, title);
-  return document;
+  return { document, font: await press.typeface.embedIn(document), press };
 }
 
 export function paperHeading({ id, title, forName }: PrintPaper, press: Press): string {
@@ -49,17 +49,5 @@ export function paperHeading({ id, title, forName }: PrintPaper, press: Press): 
   return forName ? `${paper} – ${printableOrLine(forName, press)}` : paper;
 }
 
-export function numberPages(writer: PageWriter, { words }: Press, date: string): void {
-  writer.footers((page, pages) => `${words.madeWith} ${date} · ${words.page} ${page}/${pages}`);
-}
-
-export function writeBoxRow(writer: PageWriter, box: FilledBox, value: string, { words }: Press): void {
-  const caption = box.row ? `${box.caption} (${words.row} ${box.row})` : box.caption;
-  const valueX = ITEM_WIDTH + CAPTION_WIDTH;
-  writer.write(
-    { text: box.item, size: 12, width: ITEM_WIDTH - GUTTER / 2 },
-    { text: caption, size: 11, x: ITEM_WIDTH, width: CAPTION_WIDTH - GUTTER, muted: true },
-    { text: value, size: 14, x: valueX, width: TEXT_WIDTH - valueX },
-  );
-  writer.rule(3);
-}
+export const proofHeading = ({ text, forName }: { text: string; forName?: string }, press: Press): string =>
+  forName ? `${printableOrLine(forName, press)}: ${text}` : text;

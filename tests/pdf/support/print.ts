@@ -1,10 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { CONTENT_FOLDER, readJson } from '../../../scripts/content/diskContent';
 import { printJob } from '../../../src/utils/papers/printJob';
+import { recognise } from '../../../src/utils/pdf/check/recognise';
+import { makeFiles } from '../../../src/utils/pdf/package/makeFiles';
 import { typefaceOf } from '../../../src/utils/pdf/printable';
-import { printApplication } from '../../../src/utils/pdf/printApplication';
-import { recognise } from '../../../src/utils/pdf/recognise';
 import { bytesOf, recordOf, records } from './forms';
 import { readText } from './readPdf';
 import { blankFile } from './standIns';
@@ -13,7 +14,17 @@ const font = createRequire(import.meta.url).resolve('@expo-google-fonts/arimo/40
 
 export const press = { typeface: typefaceOf(bytesOf(font)), words: readJson(join(CONTENT_FOLDER, 'print.json')) };
 
-export const pick = (bytes) => recognise(bytes, records, readText);
+/** Poppler stands in for the browser's canvas. */
+export const photograph = async (pdf, pages) =>
+  pages.map((page) => {
+    const options = ['-jpeg', '-scale-to', '2000', '-f', page, '-l', page, '-'].map(String);
+    return new Uint8Array(execFileSync('pdftoppm', options, { input: pdf, maxBuffer: Infinity }));
+  });
+
+export const make = (job, output, onProgress = () => undefined) =>
+  makeFiles(job, output, { press, photograph, onProgress });
+
+export const pick = (bytes, origin) => recognise(bytes, records, readText, origin);
 
 async function accepted(bytes) {
   const blank = await pick(bytes);
@@ -28,20 +39,22 @@ export function blankOf(id) {
   return blanks.get(id);
 }
 
-/** Prints a household's application, on blanks unless told otherwise. */
-export async function printRun({ german, interview, template, filled, proofs }, { withBlanks = true } = {}) {
-  const ids = withBlanks ? [...new Set(filled.map(({ paper }) => paper.id))].filter(recordOf) : [];
-  const title = german.t(`forms.${template.id}.title`);
-  const application = {
-    interview,
-    title,
-    papers: filled,
-    proofs,
-    tickedProofs: proofs.slice(0, 1).map(({ key }) => key),
-  };
-  const job = printJob(german.t, application, await Promise.all(ids.map(blankOf)));
-  return { job, ...(await printApplication(job, press)) };
+/** A household's application, with every blank except those in `lacking`. */
+export async function jobFor({ german, interview, filled, proofs }, { lacking = [], ...additions } = {}) {
+  const ids = [...new Set(filled.map(({ paper }) => paper.id))].filter((id) => recordOf(id) && !lacking.includes(id));
+  const blanks = additions.blanks ?? (await Promise.all(ids.map(blankOf)));
+  return printJob({ interview, german, papers: filled, proofs }, press.words, { blanks, ...additions });
 }
+
+/** The papers that have a blank: each as an editable file, and all flat in one. */
+async function printForms(job) {
+  const papers = job.papers.filter(({ id }) => job.blanks.some(({ record }) => record.id === id));
+  const { files, notes } = await make(job, 'editable');
+  const [forPrinting] = papers.length > 0 ? (await make({ ...job, papers }, 'papers')).files : [];
+  return { job, notes, forPrinting, forms: files.map((file, index) => ({ ...file, paperKey: papers[index].key })) };
+}
+
+export const printRun = async (run) => printForms(await jobFor(run));
 
 export const textBox = (field, text, more = {}) => ({
   item: '9',
@@ -58,19 +71,24 @@ export const tickBox = (field, state) => ({
   writes: [{ field, tick: true, state }],
 });
 
+export const bareJob = (more) => ({
+  title: 'Antrag',
+  applicantName: 'Jörg Weiß',
+  head: { sender: ['Jörg Weiß'], recipient: ['Amt'], date: '05.01.2027', references: [] },
+  request: [],
+  signers: [],
+  papers: [],
+  proofs: [],
+  blanks: [],
+  ...more,
+});
+
 /** Fills one file with these boxes. */
 export async function printBoxes(bytes, boxes) {
   const blank = await accepted(bytes);
   const { id } = blank.record;
-  const paper = { key: id, id, title: `Formular ${id}`, boxes };
-  const job = {
-    title: 'Antrag',
-    applicantName: 'Jörg Weiß',
-    date: '05.01.2027',
-    papers: [paper],
-    proofs: [],
-    blanks: [blank],
-  };
-  const result = await printApplication(job, press);
+  const result = await printForms(
+    bareJob({ papers: [{ key: id, id, title: `Formular ${id}`, boxes }], blanks: [blank] }),
+  );
   return { ...result, bytes: result.forms[0].bytes, kinds: result.notes.map(({ kind }) => kind) };
 }

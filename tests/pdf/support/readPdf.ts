@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { printedText } from '../../../src/utils/pdf/printedText';
+import { printedText } from '../../../src/utils/pdf/check/printedText';
 
 async function withPdf(bytes, read) {
   const opening = getDocument({ data: Uint8Array.from(bytes), verbosity: 0 });

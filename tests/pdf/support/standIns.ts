@@ -30,16 +30,22 @@ function addField(form, page, field, x, y) {
 }
 
 /** A form with these fields, `{ name, type, page, states?, tooltip? }`, and this edition line on its pages. */
-export async function formWith(fields, line = '') {
+export async function formWith(fields, line = '', pages = 0) {
   const document = await PDFDocument.create();
   const font = await document.embedFont(StandardFonts.Helvetica);
   const form = document.getForm();
-  for (let number = 1; number <= Math.max(...fields.map((field) => field.page)); number++) {
+  for (let number = 1; number <= Math.max(pages, ...fields.map((field) => field.page)); number++) {
     const page = document.addPage([595, 842]);
     page.drawText(`Stand-in, not the official form. ${line}`, { x: 20, y: 10, size: 8, font });
+    let signatures = 0;
     for (const [index, field] of fields.filter((one) => one.page === number).entries()) {
-      const [x, y] = [20 + 190 * Math.floor(index / ROWS), 805 - 22 * (index % ROWS)];
-      page.drawText(field.name.slice(0, 60), { x, y: y + 15.5, size: 5, font });
+      // As on the real forms, a signature's box stands to the right of its date.
+      const isSigned = field.name.includes('Unterschrift');
+      const [x, y] = isSigned
+        ? [160, 100 - 45 * signatures++]
+        : [20 + 190 * Math.floor(index / ROWS), 805 - 19 * (index % ROWS)];
+      if (isSigned) page.drawRectangle({ x: 339, y: y - 22, width: 243, height: 36, borderWidth: 0.5 });
+      page.drawText(field.name.slice(0, 60), { x, y: y + 15, size: 4, font });
       // pdf-lib reads a dot as a step down the field tree, which cannot end in nothing.
       const { dict } = addField(form, page, { ...field, name: `f${number}-${index}` }, x, y).acroField;
       dict.set(PDFName.of('T'), PDFHexString.fromText(field.name));
@@ -77,7 +83,9 @@ export function berlinFields(id) {
 }
 
 export const standIn = (id) =>
-  berlinParts[id] ? formWith(berlinFields(id)) : formWith(describedFields(id), recordOf(id).editions[0].line);
+  berlinParts[id]
+    ? formWith(berlinFields(id))
+    : formWith(describedFields(id), recordOf(id).editions[0].line, recordOf(id).editions[0].pages);
 
 /** The real blank where one is held, else a stand-in made from the paper's description. */
 export async function blankFile(id) {

@@ -1,14 +1,16 @@
-import { PDFBool, PDFName, PageSizes, grayscale, type PDFDocument, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
-import { wrap } from './fitText';
-import { tidy } from './printable';
+import { PageSizes, grayscale, type PDFPage } from '@cantoo/pdf-lib';
+import { wrap } from '../fitText';
+import { markAsOwn } from '../formFields';
+import type { Printout } from '../press';
+import { tidy } from '../printable';
 
-/** Set on every page that the app makes, so that a filled form is not taken for a blank one. */
-export const OWN_PAGE_MARK = 'Antragshilfe';
-
+export const MM = 72 / 25.4;
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
-const MARGIN = 56;
+const MARGIN = 20 * MM;
+/** Wide enough to be punched and filed. */
+const LEFT = 25 * MM;
 const LEADING = 1.3;
-export const TEXT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
+export const TEXT_WIDTH = PAGE_WIDTH - LEFT - MARGIN;
 
 export interface Cell {
   text: string;
@@ -22,33 +24,30 @@ export interface Cell {
 /** Sets text down A4 pages that it appends to a document, and never lets it run off a page. */
 export class PageWriter {
   readonly pages: PDFPage[] = [];
-  private y = 0;
-  private readonly widths = new Map<string, number>();
+  /** How far the page is used, from its top edge. */
+  depth = PAGE_HEIGHT;
 
   constructor(
-    private readonly document: PDFDocument,
-    private readonly font: PDFFont,
+    readonly printout: Printout,
     /** Repeated at the top of each page. */
     public header: Cell[] = [],
   ) {}
 
-  private get page(): PDFPage {
+  get page(): PDFPage {
     return this.pages.at(-1) ?? this.newPage();
   }
 
-  private readonly measure = (text: string): number =>
-    Array.from(text).reduce((sum, letter) => {
-      const width = this.widths.get(letter) ?? this.font.widthOfTextAtSize(letter, 1);
-      this.widths.set(letter, width);
-      return sum + width;
-    }, 0);
+  /** Where the next line starts, in the page's own coordinates. */
+  get corner() {
+    return { x: LEFT, y: PAGE_HEIGHT - this.depth };
+  }
 
   newPage(): PDFPage {
-    const page = this.document.addPage(PageSizes.A4);
-    page.node.set(PDFName.of(OWN_PAGE_MARK), PDFBool.True);
-    page.setFont(this.font);
+    const page = this.printout.document.addPage(PageSizes.A4);
+    markAsOwn(page);
+    page.setFont(this.printout.font);
     this.pages.push(page);
-    this.y = PAGE_HEIGHT - MARGIN;
+    this.depth = MARGIN;
     for (const cell of this.header) this.write(cell);
     if (this.header.length > 0) this.rule(8, 0);
     return page;
@@ -56,23 +55,22 @@ export class PageWriter {
 
   /** Starts a new page unless this much room is left. */
   reserve(height: number): void {
-    if (this.y - height < MARGIN) this.newPage();
+    if (this.corner.y - height < MARGIN) this.newPage();
   }
 
   skip(height: number): void {
-    this.y -= height;
+    this.depth += height;
   }
 
-  rule(space = 4, grey = 0.75): void {
-    const y = this.y - space;
-    const ends = { start: { x: MARGIN, y }, end: { x: MARGIN + TEXT_WIDTH, y } };
-    this.page.drawLine({ ...ends, thickness: 0.5, color: grayscale(grey) });
+  rule(space = 4, grey = 0.75, width = TEXT_WIDTH): void {
+    const y = this.corner.y - space;
+    this.page.drawLine({ start: { x: LEFT, y }, end: { x: LEFT + width, y }, thickness: 0.5, color: grayscale(grey) });
     this.skip(2 * space);
   }
 
   /** At the left margin, beside the line that is written next. */
   tickBox(size: number, ticked: boolean): void {
-    const [x, y] = [MARGIN, this.y - size * 1.15];
+    const [x, y] = [LEFT, this.corner.y - size * 1.15];
     this.page.drawSquare({ x, y, size, borderWidth: 0.8, borderColor: grayscale(0) });
     if (!ticked) return;
     this.page.drawLine({ start: { x, y }, end: { x: x + size, y: y + size } });
@@ -83,7 +81,7 @@ export class PageWriter {
   write(...cells: Cell[]): void {
     const columns = cells.map((cell) => {
       const width = cell.width ?? TEXT_WIDTH - (cell.x ?? 0);
-      return { ...cell, lines: wrap(tidy(cell.text), width / cell.size, this.measure) };
+      return { ...cell, lines: wrap(tidy(cell.text), width / cell.size, this.printout.press.typeface.measure) };
     });
     const largest = Math.max(...cells.map(({ size }) => size));
     const lineHeight = largest * LEADING;
@@ -92,7 +90,7 @@ export class PageWriter {
     for (let index = 0; index < lineCount; index++) {
       this.reserve(lineHeight);
       for (const { lines, size, x = 0, muted } of columns) {
-        const place = { x: MARGIN + x, y: this.y - largest };
+        const place = { x: LEFT + x, y: this.corner.y - largest };
         const line = lines[index];
         if (line) this.page.drawText(line, { ...place, size, color: grayscale(muted ? 0.3 : 0) });
       }
@@ -100,10 +98,20 @@ export class PageWriter {
     }
   }
 
-  footers(textFor: (page: number, pages: number) => string): void {
+  /** Stays with the first lines of what follows. */
+  heading(text: string, size = 14): void {
+    this.reserve(110);
+    this.skip(size);
+    this.write({ text, size });
+    this.rule(4, 0);
+  }
+
+  /** Numbers the pages and says where they come from. */
+  footers(date: string, remark?: string): void {
+    const { words } = this.printout.press;
     this.pages.forEach((page, index) => {
-      const text = textFor(index + 1, this.pages.length);
-      page.drawText(text, { x: MARGIN, y: MARGIN / 2, size: 9, color: grayscale(0.3) });
+      const parts = [remark, `${words.madeWith} ${date}`, `${words.page} ${index + 1}/${this.pages.length}`];
+      page.drawText(parts.filter(Boolean).join(' · '), { x: LEFT, y: MARGIN / 2, size: 8, color: grayscale(0.3) });
     });
   }
 }

@@ -1,0 +1,35 @@
+import type { PrintJob, PrintPaper } from '../../../interfaces/printing';
+import { paperHeading, valueOrLine, type Press, type Printout } from '../press';
+import { writeBoxRow } from './boxRow';
+import { endLetter, startLetter, writeParagraphs } from './letter';
+import { SIGNATURE_HEIGHT } from './signatures';
+
+const DECLARATION_HEIGHT = 170;
+
+/** Without the main form it is the application itself; with it, only its annex. */
+const replacesMainForm = (job: PrintJob, papers: PrintPaper[]) => papers[0] === job.papers[0];
+
+export const ownSubject = (job: PrintJob, papers: PrintPaper[], { words }: Press): string =>
+  replacesMainForm(job, papers) ? job.title : `${words.own.annexSubject}: ${job.title}`;
+
+/** A letter with every answer of the papers that have no blank, under the official item numbers. */
+export async function writeOwnApplication(printout: Printout, job: PrintJob, papers: PrintPaper[]): Promise<void> {
+  const { press } = printout;
+  const { own } = press.words;
+  const writer = startLetter(printout, job.head, ownSubject(job, papers, press));
+  writeParagraphs(writer, [...(replacesMainForm(job, papers) ? job.request : [own.annexIntro]), own.intro]);
+  const { header } = writer;
+  for (const paper of papers) {
+    const heading = paperHeading(paper, press);
+    writer.heading(heading, 12);
+    writer.header = [...header, { text: heading, size: 10 }];
+    for (const box of paper.boxes) if (box.value || box.gap) writeBoxRow(writer, box, valueOrLine(box, press));
+    if (paper.boxes.length === 0) writeParagraphs(writer, [own.follows]);
+    writer.header = header;
+  }
+  writer.reserve(DECLARATION_HEIGHT + job.signers.length * SIGNATURE_HEIGHT);
+  writer.heading(own.declarationTitle, 12);
+  writeParagraphs(writer, own.declaration);
+  await endLetter(writer, { signers: job.signers, date: job.head.date });
+  writer.footers(job.head.date, own.notOfficial);
+}

@@ -1,0 +1,70 @@
+import type { BoxNote, PrintJob, PrintPaper } from '../../../interfaces/printing';
+import { enter, fillForm, openBlank } from '../fillForm';
+import { FlatBlank } from '../flatten';
+import { signaturePlace } from '../formFields';
+import { addOverflowPage } from '../own/overflowPage';
+import { ownSubject, writeOwnApplication } from '../own/ownApplication';
+import { drawSignature } from '../own/signatures';
+import { paperHeading, type Press, type Printout } from '../press';
+
+/** A paper of the package, which can be a file of its own or be appended to one. */
+export interface Part {
+  /** Names no person: other apps and the recipient's inbox show a file's name. */
+  title: string;
+  /** Its line on the cover sheet. */
+  heading: string;
+  appendTo: (printout: Printout) => Promise<void>;
+}
+
+export const blankFor = ({ blanks }: PrintJob, { id }: PrintPaper) => blanks.find(({ record }) => record.id === id);
+
+async function appendForm(printout: Printout, job: PrintJob, paper: PrintPaper, flat: FlatBlank): Promise<BoxNote[]> {
+  const { press } = printout;
+  const { document, record, fields } = flat.blank;
+  const { entries, overflow, notes } = fillForm(flat.blank, paper, press);
+  const signed = job.signers.flatMap(({ png, ...signer }) => {
+    const box = record.signatureBoxes?.find(({ role }) => role === signer.role);
+    return png
+      ? { ...signer, png, dateField: box?.dateField, place: box && signaturePlace(document, fields, box) }
+      : [];
+  });
+  const dateFields = [...signed.map(({ dateField }) => dateField), signed[0] && record.applicationDateField];
+  const dates = dateFields.flatMap((name) => enter(fields.get(name ?? ''), job.head.date, press) ?? []);
+
+  const pages = flat.appendCopy(printout.document, printout.font, [...entries, ...dates]);
+  for (const { png, place } of signed) {
+    const page = place && pages[place.page - 1];
+    if (page) await drawSignature(page, png, place);
+  }
+  await addOverflowPage(printout, { job, paper, boxes: overflow, signers: signed.filter(({ place }) => !place) });
+  return notes;
+}
+
+/** The official forms with their values fixed to the pages, and the app's own application for all that have no blank. */
+export function paperParts(job: PrintJob, press: Press, onNotes: (notes: BoxNote[]) => void): Part[] {
+  // The copies of a paper follow each other, so one open blank is enough.
+  let flat: FlatBlank | undefined;
+  const forms = job.papers.flatMap((paper): Part | [] => {
+    const blank = blankFor(job, paper);
+    if (!blank) return [];
+    return {
+      title: paper.title,
+      heading: paperHeading(paper, press),
+      async appendTo(printout) {
+        if (flat?.blank.record !== blank.record) flat = new FlatBlank(await openBlank(blank));
+        onNotes(await appendForm(printout, job, paper, flat));
+      },
+    };
+  });
+
+  const rest = job.papers.filter((paper) => !blankFor(job, paper));
+  if (!rest.some(({ boxes }) => boxes.length > 0)) return forms;
+  const title = ownSubject(job, rest, press);
+  const answered = rest.filter(({ boxes }) => boxes.length > 0).map(({ id }) => id);
+  const own: Part = {
+    title,
+    heading: `${title} – ${press.words.own.inPlaceOf} ${[...new Set(answered)].join(', ')}`,
+    appendTo: (printout) => writeOwnApplication(printout, job, rest),
+  };
+  return rest[0] === job.papers[0] ? [own, ...forms] : [...forms, own];
+}

@@ -1,0 +1,120 @@
+import { describe, expect, test } from 'vitest';
+import { CONTENT_FOLDER, readJson } from '../../scripts/content/diskContent';
+import { shortLetter } from '../../src/utils/papers/letterhead';
+import { writeLetter } from '../../src/utils/pdf/own/letter';
+import { newPrintout } from '../../src/utils/pdf/press';
+import { runHousehold } from '../support/households';
+import { signaturePng } from './support/pictures';
+import { jobFor, make, press } from './support/print';
+import { inkAdded, readPages, readText, render, textOf } from './support/readPdf';
+
+const officeAddress = ['Jobcenter Berlin Neukölln', 'Beispielstraße 27', '12053 Berlin'];
+const formIds = readJson(`${CONTENT_FOLDER}/catalog.json`).forms.map(({ id }) => id);
+const squeeze = (text) => text.replace(/\s/g, '');
+const millimetres = ({ x, y }) => ({ left: (x * 25.4) / 72, top: 297 - (y * 25.4) / 72 });
+
+async function printed(letter) {
+  const printout = await newPrintout(letter.subject, press);
+  await writeLetter(printout, letter);
+  return printout.document.save();
+}
+
+const letterFor = async (formId, added) =>
+  shortLetter(await runHousehold('letter', 'letter'), press.words, formId, added);
+
+describe('a letter', () => {
+  test.each(formIds)('the short one for %s is one dated page', async (formId) => {
+    const pages = await readPages(await printed(await letterFor(formId, { officeAddress })));
+    expect(pages).toHaveLength(1);
+    for (const part of [
+      'Şükrü Yıldız',
+      '00.00.1960',
+      'Weserstraße 7b',
+      '12047 Berlin',
+      '05.01.2027',
+      'beantrage ich',
+    ]) {
+      expect(pages[0].text).toContain(part);
+    }
+  });
+
+  test.each([
+    ['a usual address', officeAddress],
+    [
+      'a long one',
+      [
+        'Bezirksamt Charlottenburg-Wilmersdorf von Berlin',
+        'Amt für Soziales',
+        'Fachbereich 2',
+        'Team 712',
+        'Beispieldamm 177',
+        '10713 Berlin',
+      ],
+    ],
+  ])('%s, and nothing else, stands in the window of DIN 5008', async (_, address) => {
+    const runs = await readText(await printed(await letterFor('jobcenter-first', { officeAddress: address })));
+    const isInWindow = ({ left, top }) => left >= 24.9 && left < 105 && top > 62.7 && top <= 90;
+    const seen = runs.filter((run) => isInWindow(millimetres(run))).map(({ text }) => text);
+    expect(squeeze(seen.join(''))).toBe(squeeze(address.join('')));
+  });
+
+  test('a long one runs on to numbered pages, and never prints an empty glyph', async () => {
+    const paragraphs = ['Mein Name ist محمد Ali.', 'Ein Satz. '.repeat(900)];
+    const pages = await readPages(
+      await printed({ ...(await letterFor('kindergeld')), paragraphs, enclosures: ['Bescheid'] }),
+    );
+    expect(pages[0].text).toMatch(/Mein Name ist _+ Ali.*Seite 1\/3/);
+    expect(pages.at(-1).text).toMatch(/^Şükrü Yıldız.*Unterschrift.*Anlagen:.*Bescheid/);
+  });
+
+  test.each([
+    ['jobcenter-renewal', true],
+    ['kindergeld', false],
+    ['kinderzuschlag', false],
+  ])('for %s a drawn signature is printed: %s', async (formId, isPrinted) => {
+    const versions = [{}, { signatures: { applicant: signaturePng } }].map(async (added) =>
+      render(await printed(await letterFor(formId, added))),
+    );
+    const [[plain], [signed]] = await Promise.all(versions);
+    expect(inkAdded(plain, signed, [0, 0, 595, 842]) > 500).toBe(isPrinted);
+  });
+});
+
+test.each([
+  ['single-mother', 'jobcenter-first'],
+  ['couple-two-children', 'jobcenter-renewal'],
+  ['couple-two-children', 'kindergeld'],
+  ['working-parents', 'kinderzuschlag'],
+  ['widow', 'grundsicherung'],
+  ['sick-tenant', 'lebensunterhalt'],
+])(
+  "with no blank, the app's own application for %s, %s holds every answer under its item",
+  async (household, formId) => {
+    const job = await jobFor(await runHousehold(household, formId), { blanks: [], officeAddress });
+    expect(job.head.sender).toEqual([
+      job.applicantName,
+      expect.stringMatching(/\D \d/),
+      expect.stringMatching(/^\d{5} \D/),
+    ]);
+    const [{ bytes }] = (await make(job, 'papers')).files;
+    const text = await textOf(bytes);
+    expect(text).toMatch(
+      /12053 Berlin.*05\.01\.2027.*beantrage ich.*Kein amtliches Formular.*Ich versichere.*Unterschrift/s,
+    );
+
+    // The columns of a row are written line by line, so only first words follow each other.
+    let rest = squeeze(text);
+    const firstWord = (words) => words.split(/\s/)[0].slice(0, 8);
+    const rows = job.papers.flatMap(({ boxes }) => boxes.filter(({ value }) => value));
+    for (const part of rows.flatMap(({ item, caption, value }) => [item, caption, value].map(firstWord))) {
+      expect(rest.includes(part), part).toBe(true);
+      rest = rest.slice(rest.indexOf(part) + part.length);
+    }
+  },
+);
+
+test('someone who writes their own name and address gets lines for them', async () => {
+  const job = await jobFor(await runHousehold('anonymous', 'jobcenter-first'), { blanks: [] });
+  const [first] = await readPages((await make(job, 'papers')).files[0].bytes);
+  expect(first.text).toMatch(/^_+ _+ _+ .*An das Jobcenter _+/);
+});
