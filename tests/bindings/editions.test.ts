@@ -12,7 +12,7 @@ async function printed(household, formId, paperId) {
   const widgets = widgetsOf(await readPages(forms[0].bytes)).filter(({ value }) => value);
   return {
     fields: widgets.map(({ name }) => name),
-    notes: notes.map(({ box, kind }) => `${kind} ${box.item} ${box.caption}`),
+    notes: notes.filter(({ box }) => !box.surplus).map(({ box, kind }) => `${kind} ${box.item} ${box.caption}`),
   };
 }
 

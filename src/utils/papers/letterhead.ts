@@ -60,7 +60,7 @@ export function letterhead(
   const { interview } = answers;
   const scope = interview.entries.get(APPLICANT) ?? interview.root;
   const filled = (boxes: Box[]) =>
-    fillBoxes({ ...answers, copyNumber: 1, isFinished: true, gaps: new Set() }, scope, boxes).filter(
+    fillBoxes({ ...answers, edition: '', copyNumber: 1, isFinished: true, gaps: new Set() }, scope, boxes).filter(
       ({ value, gap }) => value || gap,
     );
   const address = officeAddress?.map((line) => line.trim()).filter(Boolean) ?? [];
