@@ -2,6 +2,7 @@ import { IonBackButton, IonButtons, IonContent, IonFooter, IonHeader, IonToolbar
 import { createContext, use, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { holdTaps, releaseTaps } from './holdTaps';
 import { useFieldInView, useScrollPosition } from './scrolling';
+import { usePage } from './stack/pageContext';
 
 export interface PageProps {
   back?: { label: string; onBack: () => void };
@@ -23,6 +24,7 @@ export const PageBanner = createContext<ReactNode>(null);
 
 export function Page({ back, bar, actions, alarm, subject = '', engaged, children }: PageProps) {
   const content = useRef<HTMLIonContentElement>(null);
+  const { isCurrent } = usePage();
   useScrollPosition(content, subject);
   useFieldInView(content);
   useLayoutEffect(holdTaps, [subject]);
@@ -31,7 +33,8 @@ export function Page({ back, bar, actions, alarm, subject = '', engaged, childre
   }, [engaged, subject]);
 
   return (
-    <div className="ion-page">
+// Ionic shows the outer page to screen readers for as long as it slides.
+<div className="ion-page" aria-hidden={isCurrent ? undefined : true}>
       <IonHeader className="ion-no-border">
         <IonToolbar>
           <IonButtons className="top-bar">

@@ -35,7 +35,7 @@ export function StackPage({ pathname, children }: Props) {
   const state = useMemo(() => ({ isCurrent, kept: visit.kept }), [isCurrent, visit]);
 
   return (
-    <IonPage ref={page} inert={!isCurrent} aria-hidden={isCurrent ? undefined : true}>
+    <IonPage ref={page} inert={!isCurrent}>
       <PageContext key={visit.id} value={state}>
         {!isCovered && (isCurrent || mayMove()) && children(visit.search)}
       </PageContext>
