@@ -70,7 +70,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
         </Notice>
       )}
       <DraftDates draft={draft} />
-<SummaryList view={view} />
+      <SummaryList view={view} />
       <div className="stack tight">
         <Button icon={copyOutline} onClick={() => copy(selectCopyText(interview, german))}>
           {t('summary.copyAll')}
@@ -89,7 +89,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
             {t('backupEntry.one')}
           </Button>
         </div>
-        <DraftActions draft={draft} onDeleted={navigation.home} />
+        <DraftActions draft={draft} leave={navigation.home} />
       </div>
     </SubPage>
   );

@@ -42,7 +42,6 @@
   min-width: 0;
   padding: 0;
   border: 0;
-  scroll-margin: 24px;
 }
 
 .field-label {
@@ -60,7 +59,6 @@
   color: var(--pen);
   font-size: 1.125rem;
   font-weight: 500;
-  scroll-margin: 40px 0 56px;
 }
 
 .input:focus-visible {

@@ -86,6 +86,11 @@ ion-content {
   --padding-end: var(--padding-start);
 }
 
+/* Room for a field's label above it and its error below. */
+ion-content::part(scroll) {
+  scroll-padding-block: 40px 56px;
+}
+
 .sheet {
   min-height: 100%;
   max-width: var(--column);

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
 import { Button } from '../../ui/Button';
+import { usePage } from '../../ui/stack/pageContext';
 import { readTitle, titleExcess } from '../../utils/text/draftTitle';
 import { confirm, saved } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
@@ -9,14 +10,24 @@ import { TitleField } from './TitleField';
 
 interface Props {
   draft: FormDraft;
-  onDeleted?: () => void;
+  /** Leaves a page that is about this draft. It is deleted once that page is no longer on top. */
+  leave?: () => void;
   /** Further buttons, before Rename and Delete. */
   children?: ReactNode;
 }
 
-export function DraftActions({ draft, onDeleted, children }: Props) {
+export function DraftActions({ draft, leave, children }: Props) {
   const { t } = useWording();
   const [typed, setTyped] = useState<string>();
+  const { isCurrent } = usePage();
+  const isDoomed = useRef(false);
+  useEffect(
+    () => () => {
+      if (isDoomed.current) void saved(deleteDraft(draft.id));
+      isDoomed.current = false;
+    },
+    [isCurrent, draft.id],
+  );
 
   async function rename(title: string): Promise<void> {
     if (titleExcess(title) > 0) return;
