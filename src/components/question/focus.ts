@@ -15,8 +15,9 @@ function fieldAt(screen: Element, { questionId, entryId = '' }: Position): Eleme
 export function focusField(screen: Element, position: Position): void {
   requestAnimationFrame(() => {
     const field = fieldAt(screen, position);
-    field?.querySelector<HTMLElement>(CONTROLS)?.focus({ preventScroll: true });
-    field?.scrollIntoView({ block: 'nearest' });
+    const control = field?.querySelector<HTMLElement>('input:checked') ?? field?.querySelector<HTMLElement>(CONTROLS);
+    control?.focus({ preventScroll: true });
+    (control ?? field)?.scrollIntoView({ block: 'center' });
     field?.querySelector('[role="alert"]')?.scrollIntoView({ block: 'nearest' });
   });
 }
