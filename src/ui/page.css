@@ -89,6 +89,7 @@ ion-content {
 /* Room for a field's label above it and its error below. */
 ion-content::part(scroll) {
   scroll-padding-block: 40px 56px;
+  overflow-anchor: none;
 }
 
 .sheet {

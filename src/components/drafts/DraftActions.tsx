@@ -23,7 +23,7 @@ export function DraftActions({ draft, leave, children }: Props) {
   const isDoomed = useRef(false);
   useEffect(
     () => () => {
-      if (isDoomed.current) void saved(deleteDraft(draft.id));
+      if (isDoomed.current) void saved(userData.deleteDraft(draft.id));
       isDoomed.current = false;
     },
     [isCurrent, draft.id],
@@ -37,7 +37,9 @@ export function DraftActions({ draft, leave, children }: Props) {
   async function remove(): Promise<void> {
     const message = `${draft.title}\n\n${t('drafts.deleteWarning')}`;
     if (!(await confirm({ title: t('drafts.deleteTitle'), message, ok: t('drafts.delete') }))) return;
-    if (await saved(userData.deleteDraft(draft.id))) onDeleted?.();
+    isDoomed.current = leave !== undefined;
+    if (leave) leave();
+    else await saved(userData.deleteDraft(draft.id));
   }
 
   return typed === undefined ? (
