@@ -61,6 +61,8 @@ export const RENAMED: Record<string, string> = {
 };
 
 export const RENAMED_PROOFS: Record<string, string> = {
+  sozSponsorProof: 'sponsorDeclaration',
+  sozMaintenanceProof: 'maintenanceAgreement',
   sozDivorceProof: 'divorceDecree',
   sozResettlerProof: 'resettlerCertificate',
 };
