@@ -10,7 +10,8 @@ const config: CapacitorConfig = {
   // Plugin calls carry answers, and debug builds would log them.
   loggingBehavior: 'none',
   zoomEnabled: true,
-  android: { minWebViewVersion },
+  // Huawei numbers its web view itself: 14 is Chromium 99, and 15 is Chromium 114.
+  android: { minWebViewVersion, minHuaweiWebViewVersion: 15 },
   ios: { allowsLinkPreview: false },
   server: { errorPath: 'unsupported.html' },
   plugins: {

@@ -17,11 +17,13 @@
     <h1>Antragshilfe</h1>
     <p>
       Die App kann nicht starten. Schließen Sie die App und öffnen Sie sie neu. Wenn das nicht hilft: Aktualisieren Sie
-      auf Android „Android System WebView“ und „Chrome“ im Play Store. Ihre Entwürfe bleiben erhalten.
+      auf Android „Android System WebView“ und „Chrome“ im Play Store, auf Huawei „Huawei WebView“ in der AppGallery.
+      Ihre Entwürfe bleiben erhalten.
     </p>
     <p lang="en">
       The app cannot start. Close the app and open it again. If that does not help: on Android, update “Android System
-      WebView” and “Chrome” in the Play Store. Your drafts are kept.
+      WebView” and “Chrome” in the Play Store, or on a Huawei phone “Huawei WebView” in the AppGallery. Your drafts are
+      kept.
     </p>
   </body>
 </html>

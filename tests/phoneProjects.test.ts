@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import capacitorConfig from '../capacitor.config';
 import { devDependencies, version } from '../package.json';
+import { systemScreenStandIns } from './e2e/support/standIns/systemScreens';
 
 const read = (path) => readFileSync(path, 'utf8');
 const plugins = Object.keys(devDependencies).filter(
@@ -45,6 +46,20 @@ describe('the Android project', () => {
     );
   });
 
+  it('turns away a Huawei web view that is older than the app needs', () => {
+    expect(capacitorConfig.android.minHuaweiWebViewVersion).toBe(15);
+  });
+
+  it("registers the app's own plugin, with the methods of its stand-in, and may look for a dictation popup", () => {
+    const source = (name) => read(`android/app/src/main/java/org/antragshilfe/app/${name}.java`);
+    expect(source('MainActivity')).toMatch(/registerPlugin\(SystemScreensPlugin.class\);\s+super.onCreate/);
+    const methods = [...source('SystemScreensPlugin').matchAll(/@PluginMethod\s+public void (\w+)/g)];
+    expect(methods.map(([, name]) => name)).toEqual(
+      Object.keys(systemScreenStandIns({ platform: 'android' }).SystemScreens),
+    );
+    expect(manifest).toMatch(/<queries>[^]*android.speech.action.RECOGNIZE_SPEECH/);
+  });
+
   it('has the version and every plugin', () => {
     expect(read('android/app/build.gradle')).toContain(`versionName "${version}"`);
     for (const name of plugins) expect(read('android/capacitor.settings.gradle')).toContain(`/${name}/android'`);
@@ -61,7 +76,10 @@ describe('the iOS project', () => {
     expect(read('ios/App/App/PrivacyInfo.xcprivacy')).toMatch(/CA92\.1[^]*C617\.1/);
     for (const file of ['Info.plist', 'de.lproj/InfoPlist.strings', 'en.lproj/InfoPlist.strings']) {
       expect(read(`ios/App/App/${file}`).match(/NS\w+UsageDescription/g)).toEqual([
+        'NSCameraUsageDescription',
         'NSMicrophoneUsageDescription',
+        'NSPhotoLibraryAddUsageDescription',
+        'NSPhotoLibraryUsageDescription',
         'NSSpeechRecognitionUsageDescription',
       ]);
     }

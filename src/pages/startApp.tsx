@@ -6,6 +6,7 @@ import { openStore } from '../storage/openStore';
 import { currentWording, loadPacks, switchLanguage } from '../storage/texts';
 import { startAppearance } from '../utils/device/appearance';
 import { watchEviction } from '../utils/device/eviction';
+import { onResume } from '../utils/device/lifecycle';
 import { isPhone } from '../utils/device/platform';
 import { startWebApp } from '../utils/device/webApp';
 import { languageOf, preferredLanguage } from '../utils/text/languages';
@@ -39,6 +40,10 @@ export async function startApp(container: HTMLElement): Promise<void> {
   watchEviction();
   // Drafts that could not be read keep their reminders.
   if (isPhone && !failure) keepRemindersInStep();
-  // Files that were shared just before the app was ended.
-  if (isPhone) import('../utils/device/shareFiles').then((files) => files.removeExportedFiles()).catch(() => undefined);
+  if (isPhone) {
+    const tidy = () =>
+      void import('../utils/device/shareFiles').then((files) => files.removeOldExports()).catch(() => undefined);
+    tidy();
+    onResume(tidy);
+  }
 }

@@ -2,13 +2,14 @@ import { useRef, type ReactNode } from 'react';
 
 interface Props {
   multiple?: boolean;
+  accept?: string;
   onFiles: (files: File[]) => void;
   /** The control that opens the picker. */
   children: (open: () => void) => ReactNode;
 }
 
-/** It accepts any type, since a download or a messenger may have changed a file's name. */
-export function FilePicker({ multiple, onFiles, children }: Props) {
+/** Without `accept` it takes any type, since a download or a messenger may have changed a file's name. */
+export function FilePicker({ multiple, accept, onFiles, children }: Props) {
   const input = useRef<HTMLInputElement>(null);
   return (
     <>
@@ -17,6 +18,7 @@ export function FilePicker({ multiple, onFiles, children }: Props) {
         ref={input}
         type="file"
         multiple={multiple}
+        accept={accept}
         hidden
         onChange={({ target }) => {
           onFiles([...(target.files ?? [])]);

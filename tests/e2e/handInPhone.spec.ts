@@ -81,8 +81,21 @@ for (const platform of platforms) {
       expect(name).toBe('Antrag.pdf');
       expect(await textOf(bytes)).toMatch(/Şule.*Mia.*Can/s);
 
+      const save = button(page, 'Save on this phone');
+      await expect(save).toHaveCount(platform === 'android' ? 1 : 0);
+      if (platform === 'android') {
+        await save.click();
+        await expect.poll(() => phone.saved).toEqual([{ name, bytes }]);
+      }
+
+      // A mail app may read the file long after the preview was left.
+      const exported = () => [...phone.files.keys()].filter((path) => path.startsWith('/CACHE/exports/'));
       await button(page, 'Back').click();
-      await expect.poll(() => phone.files.size).toBe(0);
+      await expect(button(page, 'Make the papers')).toBeVisible();
+      expect(exported()).toHaveLength(2);
+      await page.clock.setFixedTime(new Date(NOW).getTime() + 3_600_000);
+      await phone.emit('App', 'resume');
+      await expect.poll(exported).toEqual([]);
     } finally {
       server.close();
     }

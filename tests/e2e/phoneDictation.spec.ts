@@ -89,11 +89,11 @@ for (const platform of platforms) {
 
     test('says when dictation is unavailable, and when the connection is to blame', async ({ page }) => {
       const phone = await openFirstQuestion(page, platform, noticeAccepted);
-      phone.speech.available = false;
+      const repair = phone.fail('SpeechRecognition.start', 'Speech recognition service is not available.');
       await microphone(page).click();
       await expect(message(page)).toContainText('Dictation unavailable');
 
-      phone.speech.available = true;
+      repair();
       phone.online = false;
       await startListening(page, phone);
       await phone.speech.end(4);
@@ -123,7 +123,46 @@ for (const platform of platforms) {
   });
 }
 
+test.describe('only on android', () => {
+  test('without a speech service nothing is started', async ({ page }) => {
+    const phone = await openFirstQuestion(page, 'android', noticeAccepted);
+    phone.speech.available = false;
+    await microphone(page).click();
+    await expect(message(page)).toContainText('Dictation unavailable');
+    expect(phone.callsTo('SpeechRecognition.start')).toEqual([]);
+  });
+
+  test('without a popup the app listens by itself, until the speaker or Stop ends it', async ({ page }) => {
+    const phone = await openFirstQuestion(page, 'android', noticeAccepted);
+    phone.speech.hasPopup = false;
+    await dictate(page, phone, 'Olena');
+    await expect(firstName(page)).toHaveValue('Olena');
+
+    await startListening(page, phone);
+    phone.speech.finalResult = 'Maria';
+    await button(page, 'Stop').click();
+    await expect(firstName(page)).toHaveValue('Olena Maria');
+
+    await startListening(page, phone);
+    await phone.speech.end();
+    await expect(message(page)).toContainText('Nothing was understood');
+    expect(phone.speech.hasCrashed).toBe(false);
+  });
+});
+
 test.describe('only on ios', () => {
+  test("the dictation language counts, not the phone's", async ({ page }) => {
+    const phone = await openFirstQuestion(page, 'ios', noticeAccepted);
+    phone.speech.phoneLanguage = 'fa-IR';
+    await dictate(page, phone, 'Olena');
+    await expect(firstName(page)).toHaveValue('Olena');
+
+    phone.speech.languages = ['fa-IR'];
+    await microphone(page).click();
+    await expect(message(page)).toContainText('cannot take dictation in this language');
+    expect(phone.speech.listening).toBe(false);
+  });
+
   test('a denied microphone that only start() reports is explained', async ({ page }) => {
     const phone = await openFirstQuestion(page, 'ios', noticeAccepted);
     Object.assign(phone.speech, { recognition: 'granted', microphone: 'denied' });

@@ -6,6 +6,7 @@ import { isSamePassword, isTooShort, SHORTEST_PASSWORD } from '../../storage/bac
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
 import { shareFiles } from '../../utils/device/shareFiles';
+import { SaveToPhone } from '../shell/SaveToPhone';
 import { useWording } from '../state/useWording';
 import { BackupContents, DraftCount, draftsIn, type Extent } from './BackupContents';
 import { BackupStep } from './BackupStep';
@@ -38,10 +39,11 @@ function ShareBackup({ file, drafts, parent }: Props & { file: BackupFile }) {
       failure={sharing.message}
     >
       <DraftCount drafts={drafts} />
-{!file.isWhole && <Notice tone="warning">{t('refusal.documentLost')}</Notice>}
+      {!file.isWhole && <Notice tone="warning">{t('refusal.documentLost')}</Notice>}
       <Notice title={sharing.result?.hasLeft ? undefined : t('backup.ready')}>
         <bdi>{file.name}</bdi>
       </Notice>
+      <SaveToPhone files={[file]} onSaved={() => sharing.run(() => Promise.resolve({ hasLeft: true }))} />
       <p>{t('backup.keepSafe')}</p>
     </BackupStep>
   );

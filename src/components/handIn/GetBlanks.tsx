@@ -2,12 +2,15 @@ import { cloudDownloadOutline, folderOpenOutline } from 'ionicons/icons';
 import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { FilePicker } from '../../ui/FilePicker';
-import { isPhone } from '../../utils/device/platform';
+import { isPhone, platform } from '../../utils/device/platform';
 import { useWording } from '../state/useWording';
 import { BlankReceipts } from './BlankReceipts';
 import { ConfirmBlank } from './ConfirmBlank';
 import type { Blanks } from './useBlanks';
 import { Working } from './Working';
+
+// Without a type, iOS first offers the camera and the photos. Android would hide a PDF that a messenger has renamed.
+const acceptedType = platform === 'ios' ? 'application/pdf' : undefined;
 
 export function GetBlanks({ blanks }: { blanks: Blanks }) {
   const { t } = useWording();
@@ -33,7 +36,7 @@ export function GetBlanks({ blanks }: { blanks: Blanks }) {
           {t('blanks.from', { host: hosts.join(', ') })} {isPhone && t('blanks.seesAddress')}
         </p>
       )}
-      <FilePicker multiple onFiles={(files) => void blanks.pick(files)}>
+      <FilePicker multiple accept={acceptedType} onFiles={(files) => void blanks.pick(files)}>
         {(open) => (
           <Button look={isComplete || hosts.length > 0 ? 'quiet' : 'secondary'} icon={folderOpenOutline} onClick={open}>
             {t('blanks.pick')}

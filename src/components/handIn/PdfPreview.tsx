@@ -1,11 +1,12 @@
 import { downloadOutline, shareOutline } from 'ionicons/icons';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { PdfFile } from '../../interfaces/printing';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import '../../ui/preview.css';
 import { isPhone } from '../../utils/device/platform';
-import { removeExportedFiles, shareFiles } from '../../utils/device/shareFiles';
+import { shareFiles } from '../../utils/device/shareFiles';
+import { SaveToPhone } from '../shell/SaveToPhone';
 import { SubPage } from '../shell/SubPage';
 import { useWording } from '../state/useWording';
 import { PdfPages } from './PdfPages';
@@ -22,12 +23,11 @@ interface Props {
 export function PdfPreview({ title, shown, files, onBack, children }: Props) {
   const { t } = useWording();
   const [state, setState] = useState<'sharing' | 'failed'>();
-  // What cannot be removed now goes at the next start.
-  useEffect(() => () => void removeExportedFiles().catch(() => undefined), []);
+  const exported = files.map((file) => ({ ...file, type: 'application/pdf' }));
 
   function share() {
     setState('sharing');
-    shareFiles(files.map((file) => ({ ...file, type: 'application/pdf' }))).then(
+    shareFiles(exported).then(
       () => setState(undefined),
       () => setState('failed'),
     );
@@ -47,6 +47,7 @@ export function PdfPreview({ title, shown, files, onBack, children }: Props) {
   return (
     <SubPage title={title} onBack={onBack} actions={action} alarm={alarm}>
       {children}
+      <SaveToPhone files={exported} />
       <p className="muted small">{t('preview.personal')}</p>
       <PdfPages key={`${shown.name} ${shown.bytes.length}`} bytes={shown.bytes} />
     </SubPage>

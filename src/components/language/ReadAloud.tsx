@@ -4,14 +4,29 @@ import { Button } from '../../ui/Button';
 import { hasVoice, speak, stopSpeaking } from '../../utils/device/speaker';
 import { languageOf } from '../../utils/text/languages';
 import { toast } from '../shell/dialogs';
-import { useLoaded } from '../state/useLoaded';
 import { useWording } from '../state/useWording';
+
+/** Only a Yes is kept, since a voice may turn up later. */
+const voiced = new Set<string>();
+
+function useHasVoice(locale: string): boolean {
+  const [found, setFound] = useState<string>();
+  useEffect(() => {
+    if (voiced.has(locale)) return;
+    void hasVoice(locale).then((has) => {
+      if (!has) return;
+      voiced.add(locale);
+      setFound(locale);
+    });
+  }, [locale]);
+  return found === locale || voiced.has(locale);
+}
 
 /** `text` gives bundled text only. Hidden where the device has no voice for the language. */
 export function ReadAloud({ text }: { text: () => string }) {
   const { t, language } = useWording();
   const { locale } = languageOf(language);
-  const available = useLoaded(`voice ${locale}`, () => hasVoice(locale));
+  const available = useHasVoice(locale);
   const [speaking, setSpeaking] = useState(false);
   useEffect(() => stopSpeaking, [locale]);
   if (!available) return null;

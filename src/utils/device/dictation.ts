@@ -2,8 +2,9 @@ import { SpeechRecognition } from '@capacitor-community/speech-recognition';
 import { onBackground } from './lifecycle';
 import { isOnline } from './network';
 import { platform } from './platform';
+import { SystemScreens } from './systemScreens';
 
-export type DictationProblem = 'denied' | 'offline' | 'unavailable' | 'nothingHeard';
+export type DictationProblem = 'denied' | 'offline' | 'unavailable' | 'noLanguage' | 'nothingHeard';
 
 /** Neither is set when the user cancelled. */
 export interface DictationResult {
@@ -14,29 +15,42 @@ export interface DictationResult {
 export interface DictationOptions {
   /** A locale such as `de-DE`. */
   language: string;
-  /** Closes the microphone on iOS. Android's popup has its own controls. */
+  /** Closes the microphone. Android's popup has its own controls. */
   stop: AbortSignal;
-  /** iOS only: the microphone is open, and this has been heard so far. */
+  /** Not with Android's popup: the microphone is open, and this has been heard so far. */
   onListening: (heard: string) => void;
 }
 
-/** iOS has no silence detection, and with a language it lacks it would listen for ever. */
+/** iOS has no silence detection. */
 const silenceLimitMs = 8000;
 /** After the microphone closes, iOS may still correct or add the last words. */
 const lastWordsMs = 1000;
 
 // The plugin's errors have messages but no codes.
 const androidCancelled = '0';
-const androidNoMatch = '1';
-const permissionErrors = ['Missing permission', 'User denied access to microphone'];
+const androidNoMatch = ['1', 'No match', 'No speech input'];
+const permissionErrors = ['Missing permission', 'Insufficient permissions', 'User denied access to microphone'];
 
-async function listenInPopup({ language, stop }: DictationOptions): Promise<string> {
+/** Some phones have a speech service but no popup, and the plugin ends the app if it is asked for one there. */
+async function listenOnAndroid({ language, stop, onListening }: DictationOptions): Promise<string> {
+  const { value: popup } = await SystemScreens.hasDictationPopup();
   if (stop.aborted) return '';
-  const { matches } = await SpeechRecognition.start({ language, partialResults: false, popup: true });
-  return matches?.[0] ?? '';
+  const heard = SpeechRecognition.start({ language, partialResults: false, popup });
+  if (popup) return (await heard).matches?.[0] ?? '';
+  // The plugin's stop() never settles; the words come through start().
+  const close = () => void SpeechRecognition.stop();
+  stop.addEventListener('abort', close);
+  onListening('');
+  const stopWatching = onBackground(close);
+  try {
+    return (await heard).matches?.[0] ?? '';
+  } finally {
+    stop.removeEventListener('abort', close);
+    stopWatching();
+  }
 }
 
-async function listenInApp({ language, stop, onListening }: DictationOptions): Promise<string> {
+async function listenOnIos({ language, stop, onListening }: DictationOptions): Promise<string> {
   if (stop.aborted) return '';
   let heard = '';
   let isOpen = false;
@@ -85,18 +99,27 @@ async function unlessOffline(problem: DictationProblem): Promise<DictationResult
   return { problem: (await isOnline().catch(() => true)) ? problem : 'offline' };
 }
 
+/** On iOS `available()` answers for the phone's language, and with a language it lacks the phone would listen in vain. */
+async function obstacleTo(language: string): Promise<DictationResult | undefined> {
+  if (platform !== 'ios')
+    return (await SpeechRecognition.available()).available ? undefined : unlessOffline('unavailable');
+  const languages = (await SpeechRecognition.getSupportedLanguages()).languages as string[];
+  return languages.some((one) => one.replace('_', '-') === language) ? undefined : { problem: 'noLanguage' };
+}
+
 async function listen(options: DictationOptions): Promise<DictationResult> {
   try {
     if (!(await hasPermission())) return { problem: 'denied' };
-    if (!(await SpeechRecognition.available()).available) return await unlessOffline('unavailable');
-    const text = (await (platform === 'ios' ? listenInApp : listenInPopup)(options)).trim();
+    const obstacle = await obstacleTo(options.language);
+    if (obstacle) return obstacle;
+    const text = (await (platform === 'ios' ? listenOnIos : listenOnAndroid)(options)).trim();
     if (text) return { text };
     return options.stop.aborted ? {} : await unlessOffline('nothingHeard');
   } catch (error) {
     const { message } = error as Error;
-    if (message === androidCancelled) return {};
+    if (message === androidCancelled || options.stop.aborted) return {};
     if (permissionErrors.includes(message)) return { problem: 'denied' };
-    return unlessOffline(message === androidNoMatch ? 'nothingHeard' : 'unavailable');
+    return unlessOffline(androidNoMatch.includes(message) ? 'nothingHeard' : 'unavailable');
   }
 }
 

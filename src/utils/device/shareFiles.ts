@@ -1,7 +1,9 @@
 import { Directory, Filesystem } from '@capacitor/filesystem';
 import { Share } from '@capacitor/share';
 import { ignoreIfMissing, writePhoneFile } from './phoneFile';
+import { v4 as uuid } from 'uuid';
 import { isPhone } from './platform';
+import { SystemScreens } from './systemScreens';
 
 export interface ExportFile {
   name: string;
@@ -17,20 +19,45 @@ const OBJECT_URL_LIFETIME_MS = 60_000;
 
 const blobOf = ({ bytes, type }: ExportFile): Blob => new Blob([bytes.slice()], { type });
 
-/** Not done right after sharing, because on Android the receiving app reads the files after the sheet has closed. */
+// Android tells nobody when the receiving app has read a file, and a mail app may do so only on sending.
+const EXPORT_LIFETIME_MS = 60 * 60_000;
+
+function unlessMissing(error: unknown): undefined {
+  if ((error as { code?: string }).code !== FOLDER_DOES_NOT_EXIST) throw error;
+}
+
+const removeFolder = (path: string) =>
+  Filesystem.rmdir({ ...exportFolder, path, recursive: true }).catch(unlessMissing);
+
 export async function removeExportedFiles(): Promise<void> {
-  if (!isPhone) return;
-  await Filesystem.rmdir({ ...exportFolder, recursive: true }).catch(ignoreIfMissing);
+  if (isPhone) await removeFolder(exportFolder.path);
+}
+
+/** Removes what no other app can still be waiting for. Each export has a folder whose name starts with its time. */
+export async function removeOldExports(): Promise<void> {
+  const listing = await Filesystem.readdir(exportFolder).catch(unlessMissing);
+  for (const { name, type } of listing?.files ?? []) {
+    const path = `${exportFolder.path}/${name}`;
+    if (type === 'file') await Filesystem.deleteFile({ ...exportFolder, path });
+    else if (Math.abs(Date.now() - parseInt(name)) >= EXPORT_LIFETIME_MS) await removeFolder(path);
+  }
+}
+
+async function writeExport(files: ExportFile[]) {
+  const folder = `${exportFolder.path}/${Date.now()}-${uuid()}`;
+  const written = [];
+  for (const { name, bytes, type } of files) {
+    const path = `${folder}/${name}`;
+    const { uri } = await Filesystem.writeFile({ ...exportFolder, path, data: fromByteArray(bytes), recursive: true });
+    written.push({ uri, name, type });
+  }
+  return { folder, written };
 }
 
 async function openShareSheet(files: ExportFile[]): Promise<boolean> {
-  await removeExportedFiles();
-  const uris: string[] = [];
-  for (const file of files) {
-    uris.push(await writePhoneFile({ ...exportFolder, path: `${exportFolder.path}/${file.name}` }, blobOf(file)));
-  }
+  const { written } = await writeExport(files);
   try {
-    await Share.share({ files: uris });
+    await Share.share({ files: written.map(({ uri }) => uri) });
     return true;
   } catch (error) {
     if ((error as Error).message !== 'Share canceled') throw error;
@@ -50,4 +77,16 @@ async function downloadInBrowser(files: ExportFile[]): Promise<void> {
 /** The share sheet on a phone, where closing it gives false and is no error, and a download on the web. */
 export function shareFiles(files: ExportFile[]): Promise<boolean> {
   return isPhone ? openShareSheet(files) : downloadInBrowser(files).then(() => true);
+}
+
+/** On Android, asks for a place for each file in turn. False if the user gives up. */
+export async function saveFiles(files: ExportFile[]): Promise<boolean> {
+  const { folder, written } = await writeExport(files);
+  try {
+    for (const file of written) if (!(await SystemScreens.saveAs(file)).saved) return false;
+    return true;
+  } finally {
+    // What cannot be removed now goes with the old exports.
+    await removeFolder(folder).catch(() => undefined);
+  }
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { speechStandIns } from '../../../tests/e2e/support/standIns/speech';
 
 describe.each(['android', 'ios'])('reading aloud on %s', (platform) => {
@@ -18,10 +18,30 @@ describe.each(['android', 'ios'])('reading aloud on %s', (platform) => {
     await expect(speak('Привіт', 'uk')).rejects.toThrow('No voice');
   });
 
-  it('has no voice without a speech engine', async () => {
-    const { TextToSpeech, hasVoice } = await start();
-    TextToSpeech.getSupportedVoices = () => Promise.reject(new Error('No engine'));
-    expect(await hasVoice('de')).toBe(false);
+  it("leaves the voice to the system, in the language's own variety where there is one", async () => {
+    const { phone, speak } = await start();
+    phone.voices.unshift({ lang: 'de-AT', localService: true });
+    void speak('Eins', 'de-DE');
+    await vi.waitFor(() => expect(phone.reading).toMatchObject({ lang: 'de-DE', voice: undefined }));
+  });
+
+  it('waits for a speech engine that starts late, and gives up on one that never does', async () => {
+    const { phone, hasVoice } = await start();
+    await hasVoice('de');
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+    phone.speechEngineStarted = false;
+    const never = hasVoice('de');
+    await vi.waitFor(() => expect(vi.getTimerCount()).toBe(1));
+    await vi.runAllTimersAsync();
+    expect(await never).toBe(false);
+
+    const late = hasVoice('de');
+    await vi.waitFor(() => expect(vi.getTimerCount()).toBe(1));
+    await vi.advanceTimersByTimeAsync(2000);
+    phone.speechEngineStarted = true;
+    await vi.runAllTimersAsync();
+    expect(await late).toBe(true);
   });
 
   it('ends a reading that is replaced or stopped', async () => {

@@ -1,44 +1,38 @@
 import { isPhone } from './platform';
 
-type Voice = Pick<SpeechSynthesisVoice, 'lang' | 'localService'>;
+type Voice = Pick<SpeechSynthesisVoice, 'lang' | 'localService' | 'default'>;
 
 const loadPlugin = () => import('@capacitor-community/text-to-speech');
-const voiceListDelayMs = 1000;
+const VOICE_LIST_TRIES = 10;
+const VOICE_LIST_PAUSE_MS = 500;
 
 /** Ends the wait for the text being read. */
 let endReading: (() => void) | undefined;
 
-/** Browsers fill their list of voices some time after it is first asked for. */
-function browserVoicesListed(): Promise<unknown> {
-  return new Promise((resolve) => {
-    speechSynthesis.addEventListener('voiceschanged', resolve, { once: true });
-    setTimeout(resolve, speechSynthesis.getVoices().length > 0 ? 0 : voiceListDelayMs);
-  });
-}
-
+/** Until its speech engine has started, a browser lists no voice and Android rejects, just as without an engine. */
 async function listVoices(): Promise<Voice[]> {
-  if (!isPhone) {
-    if (!('speechSynthesis' in window)) return [];
-    await browserVoicesListed();
-  }
   const { TextToSpeech } = await loadPlugin();
-  return (await TextToSpeech.getSupportedVoices()).voices;
+  for (let tries = 1; ; tries++) {
+    const { voices } = await TextToSpeech.getSupportedVoices().catch(() => ({ voices: [] }));
+    if (voices.length > 0 || tries === VOICE_LIST_TRIES) return voices;
+    await new Promise((resolve) => setTimeout(resolve, VOICE_LIST_PAUSE_MS));
+  }
 }
 
 const baseLanguage = (tag: string) => tag.split(/[-_]/)[0];
 
-/** Only voices on the device count, because any other sends the text to a server. */
-async function findVoice(lang: string): Promise<{ voice: number; lang: string } | undefined> {
+/**
+ * A language counts only with a voice on the device. A phone is told just the language, and reads with the voice that
+ * its user has set. A browser is told the voice, since it might otherwise take one on a server.
+ */
+async function findVoice(lang: string): Promise<{ voice?: number; lang: string } | undefined> {
   const voices = await listVoices();
-  const index = voices.findIndex((voice) => voice.localService && baseLanguage(voice.lang) === baseLanguage(lang));
-  const found = voices[index];
-  return found && { voice: index, lang: found.lang };
+  const local = voices.filter((voice) => voice.localService && baseLanguage(voice.lang) === baseLanguage(lang));
+  const found = local.find((voice) => voice.default) ?? local.find((voice) => voice.lang === lang) ?? local[0];
+  return found && { voice: isPhone ? undefined : voices.indexOf(found), lang: found.lang };
 }
 
-export function hasVoice(lang: string): Promise<boolean> {
-  // Android rejects when it has no speech engine.
-  return findVoice(lang).then(Boolean, () => false);
-}
+export const hasVoice = (lang: string): Promise<boolean> => findVoice(lang).then(Boolean, () => false);
 
 /** Resolves when the text has been read, stopped or replaced by another. */
 export function speak(text: string, lang: string): Promise<void> {

@@ -4,6 +4,7 @@ import { notificationStandIns } from './standIns/notifications';
 import { speechStandIns } from './standIns/speech';
 import { storageStandIns } from './standIns/storage';
 import { systemStandIns } from './standIns/system';
+import { systemScreenStandIns } from './standIns/systemScreens';
 
 export const platforms = ['android', 'ios'];
 
@@ -54,7 +55,14 @@ class Phone {
   constructor(page, platform) {
     this.page = page;
     this.platform = platform;
-    const standIns = [storageStandIns, systemStandIns, speechStandIns, fileStandIns, notificationStandIns];
+    const standIns = [
+      storageStandIns,
+      systemStandIns,
+      systemScreenStandIns,
+      speechStandIns,
+      fileStandIns,
+      notificationStandIns,
+    ];
     /** Replace a method here to change how it behaves. */
     this.plugins = Object.assign({}, ...standIns.map((make) => make(this)));
   }

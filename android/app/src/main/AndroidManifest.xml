@@ -41,6 +41,13 @@
         </provider>
     </application>
 
+    <!-- Without this, Android 11 and later hide from the app whether a dictation popup is installed. -->
+    <queries>
+        <intent>
+            <action android:name="android.speech.action.RECOGNIZE_SPEECH" />
+        </intent>
+    </queries>
+
     <!-- Fetching an official blank form. The plugins add the microphone, network state and notifications. -->
     <uses-permission android:name="android.permission.INTERNET" />
     <!-- A reminder is due on a day, not at a minute. -->

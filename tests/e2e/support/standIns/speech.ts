@@ -8,17 +8,27 @@ function androidRecognition(speech) {
       if (speech.microphone === 'prompt') speech.microphone = speech.userAllows ? 'granted' : 'prompt-with-rationale';
       return permission();
     },
-    start() {
+    available: () => ({ available: speech.available }),
+    start({ popup }) {
       if (!speech.available) reject('Speech recognition service is not available.', 'UNAVAILABLE');
       if (speech.microphone !== 'granted') reject('Missing permission');
+      // The plugin starts the activity unchecked, and the bridge rethrows on the app's own thread.
+      if (popup && !speech.hasPopup) {
+        speech.hasCrashed = true;
+        return never();
+      }
       speech.listening = true;
       return new Promise((resolve, fail) => {
         speech.say = (text) => resolve({ matches: [text, 'a worse match'] });
         // The popup's result code: 0 for cancelled, 1 for no match, 4 for a network error.
-        speech.end = (resultCode = 0) => fail(new Error(String(resultCode)));
+        speech.end = (resultCode = 0) => fail(new Error(popup ? String(resultCode) : 'No speech input'));
+        if (!popup) speech.finish = () => (speech.finalResult ? speech.say(speech.finalResult) : speech.end());
       }).finally(() => (speech.listening = false));
     },
-    stop: never,
+    stop() {
+      speech.finish?.();
+      return never();
+    },
   };
 }
 
@@ -30,6 +40,9 @@ function iosRecognition(speech, emit) {
     return emit('listeningState', { status: 'stopped' });
   };
   return {
+    // Answers for the phone's language, whichever is dictated.
+    available: () => ({ available: speech.available && speech.languages.includes(speech.phoneLanguage) }),
+    getSupportedLanguages: () => ({ languages: speech.languages }),
     // Ignores the microphone.
     checkPermissions: () => ({ speechRecognition: speech.recognition }),
     requestPermissions() {
@@ -56,8 +69,9 @@ function iosRecognition(speech, emit) {
 }
 
 function textToSpeech(phone) {
-  /** `{ text, finish }` while a text is being read. */
+  /** `{ text, lang, voice, finish }` while a text is being read. */
   phone.reading = undefined;
+  phone.speechEngineStarted = true;
   phone.voices = ['de-DE', 'en-GB'].map((lang) => ({ lang, name: lang, voiceURI: lang, localService: true }));
 
   function stop() {
@@ -67,11 +81,15 @@ function textToSpeech(phone) {
   }
   return {
     stop: async () => stop(),
-    getSupportedVoices: () => ({ voices: phone.voices }),
-    speak({ text, lang }) {
+    // Android's engine has no list of voices before it has started.
+    async getSupportedVoices() {
+      if (!phone.speechEngineStarted) reject('Attempt to invoke interface method on a null object reference');
+      return { voices: phone.voices };
+    },
+    speak({ text, lang, voice }) {
       if (!phone.voices.some((voice) => voice.lang === lang)) reject('This language is not supported.');
       stop();
-      return new Promise((finish) => (phone.reading = { text, finish }));
+      return new Promise((finish) => (phone.reading = { text, lang, voice, finish }));
     },
   };
 }
@@ -80,20 +98,21 @@ export function speechStandIns(phone) {
   /** While `listening`, `say(text)` is the user speaking and `end()` is the system ending the dictation. */
   const speech = (phone.speech = {
     available: true,
+    hasPopup: true,
+    hasCrashed: false,
+    languages: ['de-DE', 'en-GB', 'uk-UA'],
+    phoneLanguage: 'en-GB',
     microphone: 'prompt',
     recognition: 'prompt',
     userAllows: true,
     listening: false,
-    /** What iOS reports after the microphone has closed. */
+    /** What is reported after the microphone has closed. */
     finalResult: undefined,
   });
   const emit = (eventName, data) => phone.emit('SpeechRecognition', eventName, data);
 
   return {
-    SpeechRecognition: {
-      available: () => ({ available: speech.available }),
-      ...(phone.platform === 'ios' ? iosRecognition(speech, emit) : androidRecognition(speech)),
-    },
+    SpeechRecognition: phone.platform === 'ios' ? iosRecognition(speech, emit) : androidRecognition(speech),
     TextToSpeech: textToSpeech(phone),
   };
 }
