@@ -79,8 +79,9 @@
   font: 700 1rem/1.45 var(--sans);
 }
 
+/* Takes no room, but stays a live region, so that its first message is announced. */
 .question .field > div:empty {
-  display: none;
+  position: absolute;
 }
 
 .lines {

@@ -1,7 +1,7 @@
 import { Directory, Filesystem } from '@capacitor/filesystem';
 import { Share } from '@capacitor/share';
-import { ignoreIfMissing, writePhoneFile } from './phoneFile';
 import { v4 as uuid } from 'uuid';
+import { ignoreIfMissing, writePhoneFile } from './phoneFile';
 import { isPhone } from './platform';
 import { SystemScreens } from './systemScreens';
 
@@ -13,21 +13,16 @@ export interface ExportFile {
 
 // Android's FileProvider shares from the cache only, and no system backup includes it.
 const exportFolder = { directory: Directory.Cache, path: 'exports' };
+// Android tells nobody when the receiving app has read a file, and a mail app may do so only on sending.
+const EXPORT_LIFETIME_MS = 60 * 60_000;
 // Chromium drops all but the first ten downloads of a burst.
 const PAUSE_BETWEEN_DOWNLOADS_MS = 200;
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
 const blobOf = ({ bytes, type }: ExportFile): Blob => new Blob([bytes.slice()], { type });
 
-// Android tells nobody when the receiving app has read a file, and a mail app may do so only on sending.
-const EXPORT_LIFETIME_MS = 60 * 60_000;
-
-function unlessMissing(error: unknown): undefined {
-  if ((error as { code?: string }).code !== FOLDER_DOES_NOT_EXIST) throw error;
-}
-
 const removeFolder = (path: string) =>
-  Filesystem.rmdir({ ...exportFolder, path, recursive: true }).catch(unlessMissing);
+  Filesystem.rmdir({ ...exportFolder, path, recursive: true }).catch(ignoreIfMissing);
 
 export async function removeExportedFiles(): Promise<void> {
   if (isPhone) await removeFolder(exportFolder.path);
@@ -35,7 +30,7 @@ export async function removeExportedFiles(): Promise<void> {
 
 /** Removes what no other app can still be waiting for. Each export has a folder whose name starts with its time. */
 export async function removeOldExports(): Promise<void> {
-  const listing = await Filesystem.readdir(exportFolder).catch(unlessMissing);
+  const listing = await Filesystem.readdir(exportFolder).catch(ignoreIfMissing);
   for (const { name, type } of listing?.files ?? []) {
     const path = `${exportFolder.path}/${name}`;
     if (type === 'file') await Filesystem.deleteFile({ ...exportFolder, path });
@@ -46,10 +41,9 @@ export async function removeOldExports(): Promise<void> {
 async function writeExport(files: ExportFile[]) {
   const folder = `${exportFolder.path}/${Date.now()}-${uuid()}`;
   const written = [];
-  for (const { name, bytes, type } of files) {
-    const path = `${folder}/${name}`;
-    const { uri } = await Filesystem.writeFile({ ...exportFolder, path, data: fromByteArray(bytes), recursive: true });
-    written.push({ uri, name, type });
+  for (const file of files) {
+    const uri = await writePhoneFile({ ...exportFolder, path: `${folder}/${file.name}` }, blobOf(file));
+    written.push({ uri, name: file.name, type: file.type });
   }
   return { folder, written };
 }
