@@ -21,6 +21,8 @@ async function measure(page, { household, application }) {
     await page.locator('ion-content:has([data-screen])').evaluate((content) => content.scrollToTop());
     await page.screenshot({ path: `${values.shots}/${household}-${String(screens.length).padStart(2, '0')}.png` });
   };
+  // tsx wraps named functions in this helper, also those that are sent to the page.
+  await page.addInitScript('globalThis.__name = (named) => named');
   await openApp(page);
   await startForm(page, application);
   await answerAsHousehold(page, household, application, { onScreen });
@@ -30,7 +32,9 @@ async function measure(page, { household, application }) {
 /** The totals go to standard output, and everything else to standard error. */
 function report({ household, application, ...limits }, screens) {
   for (const [index, { id, words, overflow, text }] of values.screens ? screens.entries() : []) {
-    console.error(`${index + 1}. ${id}: ${words} words${overflow > 0 ? `, scrolls by ${overflow} px` : ''}\n     ${text}`);
+    console.error(
+      `${index + 1}. ${id}: ${words} words${overflow > 0 ? `, scrolls by ${overflow} px` : ''}\n     ${text}`,
+    );
   }
   const totals = {
     screens: screens.length,
@@ -44,6 +48,11 @@ function report({ household, application, ...limits }, screens) {
   }
 }
 
+const GIVE_UP_MS = 10 * 60_000;
+setTimeout(() => {
+  throw new Error('The measurement did not finish');
+}, GIVE_UP_MS).unref();
+
 const server = createServer(sirv('dist', { single: true }));
 await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
 const browser = await chromium.launch(config.use.launchOptions);
@@ -51,7 +60,11 @@ try {
   const wanted = LIMITS.filter((run) => positionals.every((name) => [run.household, run.application].includes(name)));
   const results = await Promise.all(
     wanted.map(async (run) => {
-      const page = await browser.newPage({ ...config.use, ...config.use.contextOptions, baseURL: `http://127.0.0.1:${server.address().port}` });
+      const page = await browser.newPage({
+        ...config.use,
+        ...config.use.contextOptions,
+        baseURL: `http://127.0.0.1:${server.address().port}`,
+      });
       return measure(page, run);
     }),
   );

@@ -4,9 +4,10 @@ import { TextInput } from '../../ui/TextInput';
 import { onBackground } from '../../utils/device/lifecycle';
 import { dateInWords } from '../../utils/input/monthNames';
 import { readDate } from '../../utils/input/readDate';
-import { formatDate, today } from '../../utils/text/format';
+import { formatDate } from '../../utils/text/format';
 import { inLatinDigits } from '../question/inLatinDigits';
 import { saveFailure, toast } from '../shell/dialogs';
+import { useToday } from '../state/useToday';
 import { useWording } from '../state/useWording';
 
 interface Props {
@@ -24,7 +25,7 @@ export function DateField({ label, help, allowFuture, stored, save }: Props) {
   const [typed, setTyped] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const text = typed ?? formatDate(stored ?? '');
-  const { value, error } = readDate({ allowFuture }, text, today(), language);
+  const { value, error } = readDate({ allowFuture }, text, useToday(), language);
 
   function finish(report: (problem: string) => void): void {
     if (typed === undefined) return;

@@ -61,6 +61,7 @@ export function DraftQuestions({ opened, wanted, ...flow }: Props) {
       {...flow}
       {...{ template, answers, position, earlier, bar }}
       draftId={draft.id}
+      today={interview.today}
       opensAt={wanted}
       title={draft.title}
       notice={<TemplateUpdateNotice {...opened} />}

@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { applyChanges } from '../../utils/form/answers';
 import { positionOf } from '../../utils/form/scope';
 import { selectInterview } from '../../utils/form/selectors';
-import { today } from '../../utils/text/format';
+import { useToday } from '../state/useToday';
 import { useWording } from '../state/useWording';
 import { QuestionScreen } from './QuestionScreen';
 
@@ -26,7 +26,8 @@ const startOf = (screen: Screen | undefined) => screen && positionOf(screen.step
 /** Runs a template in memory. Nothing is stored. */
 export function UnsavedInterview({ template, title, onExit, finishedWith, children }: Props) {
   const { t } = useWording();
-  const interviewOf = (answers: AnswerIndex) => selectInterview(template, answers, today());
+  const today = useToday();
+  const interviewOf = (answers: AnswerIndex) => selectInterview(template, answers, today);
   const [{ answers, position }, setState] = useState((): { answers: AnswerIndex; position?: Position } => {
     if (finishedWith) return { answers: finishedWith };
     const none = new Map();
@@ -50,7 +51,7 @@ export function UnsavedInterview({ template, title, onExit, finishedWith, childr
   );
   return (
     <QuestionScreen
-      {...{ template, title, answers, position, save, bar }}
+      {...{ template, title, answers, position, today, save, bar }}
       onFinish={() => undefined}
       onBackOut={onExit}
     />

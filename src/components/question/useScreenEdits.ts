@@ -6,11 +6,10 @@ import { storedSameFor, type SameFor } from '../../utils/form/sameFor';
 import { keyOf } from '../../utils/form/scope';
 import { editsOfTicks, onArrival, withCopies, type Visit } from '../../utils/form/screenEdits';
 import type { Ticks } from '../../utils/form/ticks';
-import { today as currentDay } from '../../utils/text/format';
 import { useWording } from '../state/useWording';
 
 /** There is no `draftId` where nothing is stored. */
-export type Shown = Pick<Visit, 'template' | 'answers' | 'position'> & { draftId?: string };
+export type Shown = Pick<Visit, 'template' | 'answers' | 'position' | 'today'> & { draftId?: string };
 
 interface State {
   key: string;
@@ -28,9 +27,8 @@ function arriveAt(visit: Visit, restored: Edits = new Map()): State {
 }
 
 /** Holds what is typed on the current screen, and shows the interview as it would be with that saved. */
-export function useScreenEdits({ template, answers, position, draftId = '' }: Shown, restored?: Edits) {
+export function useScreenEdits({ template, answers, position, today, draftId = '' }: Shown, restored?: Edits) {
   const { language } = useWording();
-  const today = currentDay();
   const { questionId, entryId } = position;
   const visit = useMemo(
     (): Visit => ({ template, answers, position: { questionId, entryId }, draftId, today, language }),
