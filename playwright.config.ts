@@ -29,7 +29,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `node bin/antragshilfe.js --port ${port} --dir "${process.env.DIST_DIR ?? 'dist'}"`,
+    command: `node bin/antragshilfe.js --no-blanks --port ${port} --dir "${process.env.DIST_DIR ?? 'dist'}"`,
     url: baseURL,
   },
 });

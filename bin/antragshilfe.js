@@ -9,12 +9,13 @@ import sirv from 'sirv';
 import { blanksHandler } from './blanks.js';
 
 const host = '127.0.0.1';
-const usage = `Usage: antragshilfe [--port N] [--dir FOLDER]
+const usage = `Usage: antragshilfe [--port N] [--dir FOLDER] [--no-blanks]
 
 Serves the app to this computer only. The browser keeps drafts per address, so keep to one port.
 
   --port N      The port (default 8080; 0 picks a free one)
   --dir FOLDER  Another build of the app
+  --no-blanks   Never fetch the official blank forms from the authorities
   --help        This text`;
 
 function fail(message) {
@@ -28,6 +29,7 @@ function readOptions() {
       options: {
         port: { type: 'string', default: '8080' },
         dir: { type: 'string', default: fileURLToPath(new URL('../dist', import.meta.url)) },
+        'no-blanks': { type: 'boolean' },
         help: { type: 'boolean', short: 'h' },
       },
     }).values;
@@ -43,9 +45,11 @@ function setHeaders(response, path) {
   response.setHeader('X-Frame-Options', 'DENY');
 }
 
-function handlerFor(dir) {
+function handlerFor(dir, passesBlanks) {
   const addresses = join(dir, 'blanks.json');
-  const blanks = blanksHandler(existsSync(addresses) ? JSON.parse(readFileSync(addresses, 'utf8')) : {});
+  const blanks = blanksHandler(
+    passesBlanks && existsSync(addresses) ? JSON.parse(readFileSync(addresses, 'utf8')) : {},
+  );
   // `dev` looks for each file when it is asked for. Otherwise one that a new build has removed would end the server.
   const files = sirv(dir, { dev: true, single: true, ignores: '^/assets/', etag: true, setHeaders });
   const compress = compression();
@@ -58,11 +62,11 @@ function handlerFor(dir) {
   };
 }
 
-function serve({ port, dir }) {
+function serve({ port, dir, 'no-blanks': noBlanks }) {
   if (!/^\d+$/.test(port) || Number(port) > 65535) fail(`--port takes a number from 0 to 65535, not "${port}".`);
   if (!existsSync(join(dir, 'index.html'))) fail(`There is no built app in ${dir}. Run "npm run build" first.`);
 
-  const server = createServer(handlerFor(dir));
+  const server = createServer(handlerFor(dir, !noBlanks));
   server.on('error', (error) =>
     fail(error.code === 'EADDRINUSE' ? `Port ${port} is in use. Choose another with --port.` : error.message),
   );

@@ -52,7 +52,7 @@ export interface ApplicationWords {
   /** `ink`: the law asks for writing, so a drawn signature is never printed. */
   signature: 'drawn' | 'ink';
   /** Who signs beside the applicant; the id is the role. */
-  signers?: Needed[];
+  signers?: (Needed & Pick<Signer, 'declares'>)[];
   /** Numbers by which the office finds the case. */
   references?: Box[];
 }
@@ -67,12 +67,19 @@ export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' 
     string
   >;
   own: Record<
-    'notOfficial' | 'intro' | 'annexSubject' | 'annexIntro' | 'inPlaceOf' | 'follows' | 'declarationTitle',
+    | 'notOfficial'
+    | 'intro'
+    | 'annexSubject'
+    | 'annexIntro'
+    | 'inPlaceOf'
+    | 'edition'
+    | 'follows'
+    | 'declarationTitle'
+    | 'declaration'
+    | 'receipt',
     string
-  > & {
-    declaration: string[];
-  };
-  cover: Record<'subject' | 'intro' | 'laterIntro' | 'enclosed' | 'toFollow' | 'copy', string>;
+  >;
+  cover: Record<'subject' | 'intro' | 'laterIntro' | 'enclosed' | 'toFollow', string>;
   files: Record<'answerSheet' | 'forPrinting' | 'letter' | 'cover' | 'proof' | 'part', string>;
   letter: Record<'greeting' | 'closing' | 'date' | 'signature' | 'enclosures' | 'receipt', string> & {
     /** What the short letter says after the request. */
@@ -90,6 +97,8 @@ export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' 
 export interface Signer {
   role: SignerRole;
   name?: string;
+  /** What their signature means on the app's own application, if not just that the answers are true. */
+  declares?: string;
   /** The drawn signature, cropped, on a transparent ground. Without it the place stays empty. */
   png?: Uint8Array;
 }
@@ -118,6 +127,7 @@ export interface PrintPaper {
   key: string;
   id: string;
   title: string;
+  edition?: string;
   forName?: string;
   whereToSign?: string;
   boxes: FilledBox[];

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { CONTENT_FOLDER, readJson } from '../../scripts/content/diskContent';
-import { shortLetter } from '../../src/utils/papers/letterhead';
+import { shortLetter, signersOf } from '../../src/utils/papers/letterhead';
 import { writeLetter } from '../../src/utils/pdf/own/letter';
 import { newPrintout } from '../../src/utils/pdf/press';
-import { runHousehold } from '../support/households';
+import { householdIds, readHousehold, runHousehold } from '../support/households';
 import { signaturePng } from './support/pictures';
 import { jobFor, make, press } from './support/print';
 import { inkAdded, readPages, readText, render, textOf } from './support/readPdf';
@@ -117,4 +117,25 @@ test('someone who writes their own name and address gets lines for them', async 
   const job = await jobFor(await runHousehold('anonymous', 'jobcenter-first'), { blanks: [] });
   const [first] = await readPages((await make(job, 'papers')).files[0].bytes);
   expect(first.text).toMatch(/^_+ _+ _+ .*An das Jobcenter _+/);
+});
+
+test.each(Object.entries(press.words.applications).filter(([, { signers }]) => signers))(
+  'each further signer of %s is called for by some household, and not by all',
+  async (formId, own) => {
+    const households = householdIds().filter((id) => readHousehold(id).applications?.[formId]);
+    const runs = await Promise.all(households.map((id) => runHousehold(id, formId)));
+    for (const { id } of own.signers) {
+      const signs = runs.map(({ interview }) => signersOf(interview, own).some(({ role }) => role === id));
+      expect(new Set(signs), id).toEqual(new Set([true, false]));
+    }
+  },
+);
+
+test('a renewal names the number of the Bedarfsgemeinschaft', async () => {
+  const run = await runHousehold('couple-two-children', 'jobcenter-renewal');
+  const { value } = run.filled[0].boxes.find(({ item }) => item === '4');
+  expect((await jobFor(run, { blanks: [] })).head.references).toContainEqual({
+    caption: 'Nummer der Bedarfsgemeinschaft',
+    value,
+  });
 });

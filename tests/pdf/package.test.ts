@@ -64,7 +64,7 @@ describe('proofs', () => {
     // Banks lock their statements against changes, with an empty password for reading.
     const locked = through('qpdf --encrypt  bank 256 -- 0.pdf out.pdf', statement);
     const [cover, { name, bytes }] = await sent(await photo(), locked);
-    expect(await textOf(cover.bytes)).toMatch(/reiche ich Unterlagen nach.*Beigefügt:.*Mia: Kontoauszüge/);
+    expect(await textOf(cover.bytes)).toMatch(/reiche ich Unterlagen nach.*Beigefügt:.*Kontoauszüge.*: Mia/);
     expect(name).toBe('02-Nachweis-Kontoauszuege-der-letzten-3-Monate.pdf');
     expect((await readPages(bytes)).map(({ text }) => text)).toEqual(['', 'Kontostand']);
     expect([holds(statement, 'GEHEIM'), holds(bytes, 'GEHEIM'), holds(bytes, '/Encrypt')]).toEqual([
@@ -129,7 +129,7 @@ describe.runIf(hasForms)('the package', () => {
     }
     expect(await textOf(files.at(-2).bytes)).toMatch(/Weitere Angaben.*ergänzend.*Mia.*Can/s);
     const [enclosed, toFollow] = (await textOf(files[0].bytes)).split('Wird nachgereicht');
-    expect(enclosed).toMatch(/Hauptantrag.*anstelle von KI/);
+    expect(enclosed).toMatch(/Hauptantrag.*anstelle von: Anlage KI/);
     expect(enclosed).toContain(job.proofs[0].text);
     expect(toFollow).toContain(job.proofs.at(-1).text);
   });

@@ -43,6 +43,7 @@ export function signersOf(
   const others = needed(interview, own.signers ?? []).map(({ id, scope }) => ({
     role: id as SignerRole,
     name: givenName(scope) || undefined,
+    declares: own.signers?.find((signer) => signer.id === id)?.declares,
   }));
   return [{ role: 'applicant' as const, name: applicantName(interview) }, ...others].map((signer) => ({
     ...signer,
@@ -78,11 +79,15 @@ export function letterhead(
 /** The one page that secures the month, from the applicant's name, birth date and address. */
 export function shortLetter(answers: Answers, words: PrintWords, formId: string, added: Addressing = {}): Letter {
   const own = applicationWords(words, formId);
+  const head = letterhead(answers, words, own, added.officeAddress);
   return {
-    ...letterhead(answers, words, own, added.officeAddress),
+    ...head,
     subject: own.subject,
     paragraphs: [...own.request, ...words.letter.short],
-    signers: signersOf(answers.interview, { ...own, signers: [] }, added.signatures),
+    signers: signersOf(answers.interview, { ...own, signers: [] }, added.signatures).map((signer) => ({
+      ...signer,
+      name: head.sender[0],
+    })),
     asksForReceipt: true,
   };
 }

@@ -6,7 +6,15 @@ import { applicantName, applicationWords, letterhead, signersOf, type Addressing
 
 function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper): PrintPaper {
   const whereToSign = german(`papers.${paper.id}.sign`, { defaultValue: '' });
-  return { key, id: paper.id, title: paper.title, forName: scopeName(german, scope), whereToSign, boxes };
+  return {
+    key,
+    id: paper.id,
+    title: paper.title,
+    edition: paper.edition,
+    forName: scopeName(german, scope),
+    whereToSign,
+    boxes,
+  };
 }
 
 /** The boxes of the edition that will be filled. */

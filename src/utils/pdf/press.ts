@@ -1,6 +1,6 @@
 import { PDFDocument, PrintScaling, type PDFFont } from '@cantoo/pdf-lib';
 import type { FilledBox } from '../../interfaces/filledPaper';
-import type { BoxNote, PrintPaper, PrintWords } from '../../interfaces/printing';
+import type { BoxNote, PrintPaper, PrintProof, PrintWords } from '../../interfaces/printing';
 import type { Typeface } from './printable';
 
 /** What every PDF is made with. */
@@ -44,10 +44,15 @@ export async function newPrintout(title: string, press: Press, document?: PDFDoc
   return { document, font: await press.typeface.embedIn(document), press };
 }
 
-export function paperHeading({ id, title, forName }: PrintPaper, press: Press): string {
-  const paper = title.includes(id) ? title : `${title} (${id})`;
-  return forName ? `${paper} – ${printableOrLine(forName, press)}` : paper;
-}
+export const paperHeading = ({ title, forName }: PrintPaper, press: Press): string =>
+  forName ? `${title} – ${printableOrLine(forName, press)}` : title;
 
-export const proofHeading = ({ text, forName }: { text: string; forName?: string }, press: Press): string =>
-  forName ? `${printableOrLine(forName, press)}: ${text}` : text;
+/** One line for each kind of proof, with everyone whom it is about. */
+export function proofLines(proofs: PrintProof[], press: Press): string[] {
+  return [...new Set(proofs.map(({ text }) => text))].map((text) => {
+    const names = proofs.flatMap((proof) =>
+      proof.text === text && proof.forName ? printableOrLine(proof.forName, press) : [],
+    );
+    return names.length > 0 ? `${text}: ${names.join(', ')}` : text;
+  });
+}

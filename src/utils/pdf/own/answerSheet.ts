@@ -1,6 +1,6 @@
 import type { FilledBox } from '../../../interfaces/filledPaper';
 import type { BoxNote, PrintJob, PrintPaper, PrintWords } from '../../../interfaces/printing';
-import { gapsIn, paperHeading, printableOrLine, proofHeading, type Printout } from '../press';
+import { gapsIn, paperHeading, printableOrLine, proofLines, type Printout } from '../press';
 import { writeBoxRow } from './boxRow';
 import { PageWriter } from './pageWriter';
 
@@ -34,7 +34,7 @@ function writeChecklist(writer: PageWriter, { proofs }: PrintJob): void {
   for (const proof of proofs) {
     writer.reserve(6 * TICK_BOX_SIZE);
     writer.tickBox(TICK_BOX_SIZE, proof.ticked || proof.files.length > 0);
-    writer.write({ text: proofHeading(proof, press), size: TICK_BOX_SIZE, x: 2 * TICK_BOX_SIZE });
+    writer.write({ text: proofLines([proof], press).join(), size: TICK_BOX_SIZE, x: 2 * TICK_BOX_SIZE });
     writer.skip(6);
   }
 }

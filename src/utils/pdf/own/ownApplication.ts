@@ -20,7 +20,9 @@ export async function writeOwnApplication(printout: Printout, job: PrintJob, pap
   writeParagraphs(writer, [...(replacesMainForm(job, papers) ? job.request : [own.annexIntro]), own.intro]);
   const { header } = writer;
   for (const paper of papers) {
-    const heading = paperHeading(paper, press);
+    // The item numbers change between editions.
+    const edition = /\d/.test(paper.edition ?? '') ? ` (${own.edition} ${paper.edition ?? ''})` : '';
+    const heading = paperHeading(paper, press) + edition;
     writer.heading(heading, 12);
     writer.header = [...header, { text: heading, size: 10 }];
     for (const box of paper.boxes) if (box.value || box.gap) writeBoxRow(writer, box, valueOrLine(box, press));
@@ -29,7 +31,7 @@ export async function writeOwnApplication(printout: Printout, job: PrintJob, pap
   }
   writer.reserve(DECLARATION_HEIGHT + job.signers.length * SIGNATURE_HEIGHT);
   writer.heading(own.declarationTitle, 12);
-  writeParagraphs(writer, own.declaration);
+  writeParagraphs(writer, [own.declaration, ...job.signers.flatMap(({ declares }) => declares ?? []), own.receipt]);
   await endLetter(writer, { signers: job.signers, date: job.head.date });
   writer.footers(job.head.date, own.notOfficial);
 }

@@ -1,4 +1,4 @@
-import type { BoxNote, Output, PdfFile, PrintJob, PrintProof, PrintResult } from '../../../interfaces/printing';
+import type { BoxNote, Output, PdfFile, PrintJob, PrintResult } from '../../../interfaces/printing';
 import { setField } from '../editableForm';
 import { fillForm, openBlank } from '../fillForm';
 import { hideScreenOnlyLayers } from '../flatten';
@@ -7,7 +7,7 @@ import { writeAnswerSheet } from '../own/answerSheet';
 import { writeCoverSheet } from '../own/coverSheet';
 import { addOverflowPage } from '../own/overflowPage';
 import { PageWriter } from '../own/pageWriter';
-import { gapsIn, newPrintout, paperHeading, proofHeading, type Press } from '../press';
+import { gapsIn, newPrintout, paperHeading, proofLines, type Press } from '../press';
 import { fileName } from './fileName';
 import { blankFor, paperParts, type Part } from './parts';
 import { addProofPages, type Photograph } from './proofPages';
@@ -25,32 +25,27 @@ interface Order extends Workshop {
   onNotes: (notes: BoxNote[]) => void;
 }
 
-type PackagePart = Part & { isProof?: boolean };
+type PackagePart = Omit<Part, 'heading'> & { isProof?: boolean };
 
 /** Cover sheet, papers and proofs. `onPaper`: proofs that the user has ticked go into the same envelope. */
 function packageParts({ job, press, photograph, onNotes }: Order, onPaper: boolean): PackagePart[] {
-  const { cover, files } = press.words;
+  const { files } = press.words;
   const papers = paperParts(job, press, onNotes);
-  const proofs = job.proofs
-    .filter((proof) => proof.files.length > 0)
-    .map((proof): PackagePart => ({
+  const withFiles = job.proofs.filter((proof) => proof.files.length > 0);
+  const copied = job.proofs.filter((proof) => onPaper && proof.ticked && !withFiles.includes(proof));
+  const owed = job.proofs.filter((proof) => !withFiles.includes(proof) && !copied.includes(proof));
+  const notAsked = job.papers.filter(({ boxes }) => boxes.length === 0).map((paper) => paperHeading(paper, press));
+  const enclosed = [...papers.map(({ heading }) => heading), ...proofLines([...withFiles, ...copied], press)];
+  const toFollow = [...notAsked, ...proofLines(owed, press)];
+  return [
+    { title: files.cover, appendTo: (printout) => writeCoverSheet(printout, job, enclosed, toFollow) },
+    ...papers,
+    ...withFiles.map((proof): PackagePart => ({
       title: `${files.proof} ${proof.text}`,
-      heading: proofHeading(proof, press),
       isProof: true,
       appendTo: ({ document }) => addProofPages(document, proof.files, photograph),
-    }));
-  const withoutFiles = job.proofs.filter((proof) => proof.files.length === 0);
-  const isCopied = ({ ticked }: PrintProof) => onPaper && ticked;
-  const enclosed = [
-    ...[...papers, ...proofs].map(({ heading }) => heading),
-    ...withoutFiles.filter(isCopied).map((proof) => `${proofHeading(proof, press)} (${cover.copy})`),
+    })),
   ];
-  const toFollow = [
-    ...job.papers.filter(({ boxes }) => boxes.length === 0).map((paper) => paperHeading(paper, press)),
-    ...withoutFiles.filter((proof) => !isCopied(proof)).map((proof) => proofHeading(proof, press)),
-  ];
-  const appendTo: Part['appendTo'] = (printout) => writeCoverSheet(printout, job, enclosed, toFollow);
-  return [{ title: files.cover, heading: '', appendTo }, ...papers, ...proofs];
 }
 
 async function inOneFile({ job, press, onProgress }: Order, parts: PackagePart[], duplex: boolean): Promise<PdfFile[]> {

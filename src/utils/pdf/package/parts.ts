@@ -60,10 +60,10 @@ export function paperParts(job: PrintJob, press: Press, onNotes: (notes: BoxNote
   const rest = job.papers.filter((paper) => !blankFor(job, paper));
   if (!rest.some(({ boxes }) => boxes.length > 0)) return forms;
   const title = ownSubject(job, rest, press);
-  const answered = rest.filter(({ boxes }) => boxes.length > 0).map(({ id }) => id);
+  const answered = rest.filter(({ boxes }) => boxes.length > 0).map((paper) => paper.title);
   const own: Part = {
     title,
-    heading: `${title} – ${press.words.own.inPlaceOf} ${[...new Set(answered)].join(', ')}`,
+    heading: `${title}, ${press.words.own.inPlaceOf}: ${[...new Set(answered)].join('; ')}`,
     appendTo: (printout) => writeOwnApplication(printout, job, rest),
   };
   return rest[0] === job.papers[0] ? [own, ...forms] : [...forms, own];

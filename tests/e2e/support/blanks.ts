@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test';
+import { blankFile } from '../../pdf/support/standIns';
+
+/** Stands in for the server's passing through of blanks. Gives the ids that were asked for. */
+export async function serveBlanks(page, fileOf = blankFile) {
+  const asked = [];
+  await page.route(/\/blanks\/[^/]+\.pdf$/, async (route) => {
+    const [, id] = /([^/]+)\.pdf$/.exec(route.request().url());
+    asked.push(id);
+    const bytes = await fileOf(id);
+    await route.fulfill(bytes ? { contentType: 'application/pdf', body: Buffer.from(bytes) } : { status: 502 });
+  });
+  return asked;
+}
+
+/** Picks files, given as their bytes by their names. */
+export async function pickBlanks(page, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose files' }).click();
+  const payload = ([name, bytes]) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+  await (await chooser).setFiles(Object.entries(files).map(payload));
+}
+
+export const darkPixels = (canvas) =>
+  canvas
+    .getContext('2d')
+    .getImageData(0, 0, canvas.width, canvas.height)
+    .data.filter((value) => value < 80).length;
+
+export async function expectFirstPageDrawn(page) {
+  const first = page.getByRole('img', { name: /^Page 1 of/ });
+  await first.scrollIntoViewIfNeeded({ timeout: 60_000 });
+  expect(await first.locator('canvas').evaluate(darkPixels)).toBeGreaterThan(3000);
+}
