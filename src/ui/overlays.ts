@@ -37,9 +37,9 @@ export interface ToastAction {
 const SHORT_MESSAGE = 30;
 
 /** A short message goes by itself. Advice, or a message with an action, stays until it is closed. */
-export async function showToast(message: string, closeLabel: string, action?: ToastAction): Promise<void> {
+export async function showToast(message: string, closeLabel: string, ...actions: ToastAction[]): Promise<void> {
   await (await toastController.getTop())?.dismiss();
-  const stays = action !== undefined || message.length > SHORT_MESSAGE;
+  const stays = actions.length > 0 || message.length > SHORT_MESSAGE;
   const toast = await toastController.create({
     message,
     cssClass: 'app-toast',
@@ -48,7 +48,7 @@ export async function showToast(message: string, closeLabel: string, action?: To
     layout: stays ? 'stacked' : 'baseline',
     animated: mayMove(),
     duration: stays ? 0 : 3000,
-    buttons: stays ? [...(action ? [action] : []), { text: closeLabel, role: 'cancel' }] : undefined,
+    buttons: stays ? [...actions, { text: closeLabel, role: 'cancel' }] : undefined,
   });
   await toast.present();
 }

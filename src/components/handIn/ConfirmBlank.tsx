@@ -12,7 +12,9 @@ export function ConfirmBlank({ blank, blanks }: { blank: Blank; blanks: Blanks }
   const { t } = useWording();
   const [title] = usePaperTitles([blank.paperId]) ?? [];
   const start = useRef<HTMLDivElement>(null);
-  useEffect(() => start.current?.scrollIntoView({ block: 'center' }), []);
+  useEffect(() => {
+    start.current?.scrollIntoView({ block: 'center' });
+  }, []);
   return (
     <div className="stack tight" data-confirm-blank={blank.paperId}>
       <div ref={start}>

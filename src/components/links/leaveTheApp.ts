@@ -1,5 +1,6 @@
 import { userData } from '../../storage/appData';
 import { currentWording } from '../../storage/texts';
+import type { ToastAction } from '../../ui/overlays';
 import { openUrl } from '../../utils/device/browser';
 import { copyText } from '../../utils/device/clipboard';
 import { isOnline } from '../../utils/device/network';
@@ -9,32 +10,34 @@ import { confirm, copy, saved, toast } from '../shell/dialogs';
 
 const open = (url: string) => openUrl(url).catch(() => toast(currentWording.getState().t('links.failed')));
 
-export async function openLink(url: string): Promise<void> {
+/** Behind a VPN a phone may report no connection though it has one, so the message lets the user go on. */
+async function ifOnline(proceed: () => Promise<void>, ...otherActions: ToastAction[]): Promise<void> {
   const { t } = currentWording.getState();
-  if (!(await isOnline())) {
-    toast(t('links.offline'), { text: t('links.copyAddress'), handler: () => copy(url) });
-  } else if (
-    await confirm({
-      title: t('links.leaving'),
-      message: t('links.opens', { site: new URL(url).host }),
-      ok: t('common.continue'),
-    })
-  ) {
-    await open(url);
-  }
+  if (await isOnline()) return proceed();
+  toast(t('links.offline'), ...otherActions, { text: t('links.tryAnyway'), handler: () => void proceed() });
 }
 
-async function handOver(text: string, from: string, to: string, agree: () => Promise<boolean>): Promise<void> {
+export function openLink(url: string): Promise<void> {
   const { t } = currentWording.getState();
-  if (!(await isOnline())) {
-    toast(t('links.offline'));
-  } else if (await agree()) {
+  const question = {
+    title: t('links.leaving'),
+    message: t('links.opens', { site: new URL(url).host }),
+    ok: t('common.continue'),
+  };
+  const askAndOpen = async () => {
+    if (await confirm(question)) await open(url);
+  };
+  return ifOnline(askAndOpen, { text: t('links.copyAddress'), handler: () => copy(url) });
+}
+
+const handOver = (text: string, from: string, to: string, agree: () => Promise<boolean>): Promise<void> =>
+  ifOnline(async () => {
+    if (!(await agree())) return;
     await copyText(text).then(
       () => open(translatorUrl(text, from, to)),
-      () => toast(t('common.copyFailed')),
+      () => toast(currentWording.getState().t('common.copyFailed')),
     );
-  }
-}
+  });
 
 const notice = (message: string) => {
   const { t } = currentWording.getState();

@@ -17,8 +17,8 @@ export function inform(title: string, message: string): void {
   void showAlert({ title, message, ok: text()('common.close') });
 }
 
-export function toast(message: string, action?: ToastAction): void {
-  void showToast(message, text()('common.close'), action);
+export function toast(message: string, ...actions: ToastAction[]): void {
+  void showToast(message, text()('common.close'), ...actions);
 }
 
 export function saveFailure(error: unknown): string {

@@ -56,7 +56,8 @@ export function blankShelf(records: BlankRecord[], draftId: string) {
     const { paperId, bytes, trust = 'unverified' } = stored;
     if (stored.checkedAgainst === stampOf(paperId)) return { paperId, blank: { ...stored, trust } };
     const receipt = await judge(new Blob([bytes.slice()]), trust);
-    if (receipt.cause !== 'appFailed' && (owner !== undefined || !receipt.blank)) await removeBlank(paperId, owner);
+    // One that now needs confirming comes back only for the draft that confirms it.
+    if (receipt.cause !== 'appFailed') await removeBlank(paperId, owner);
     return keepIfSure({ ...receipt, paperId });
   }
 

@@ -47,7 +47,10 @@ export async function inWebKit(use) {
     async function until(script, ...args) {
       let result;
       await expect
-        .poll(async () => (result = await run(script, ...args)), { timeout: 60_000, message: String(args) })
+        .poll(async () => (result = await run(script, ...args)), {
+          timeout: 40_000,
+          message: String(args[0] ?? script),
+        })
         .toBeTruthy();
       return result;
     }

@@ -7,7 +7,7 @@ const HEADER_RANGE = 2048;
 const TRAILER_RANGE = 4096;
 
 /** One character for each byte. */
-export const latin1 = (bytes: Uint8Array): string => new TextDecoder('latin1').decode(bytes);
+const latin1 = (bytes: Uint8Array): string => new TextDecoder('latin1').decode(bytes);
 
 /** Without what a download or a mail program has appended. */
 export function wholePdf(bytes: Uint8Array): Uint8Array {

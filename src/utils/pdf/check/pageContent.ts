@@ -9,9 +9,8 @@ import {
   type ContentStreamOperand,
   type PDFPage,
 } from '@cantoo/pdf-lib';
-import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { checksum } from '../fingerprint';
-import { latin1 } from './openPicked';
 
 export type Area = Record<'left' | 'bottom' | 'right' | 'top', number>;
 
@@ -58,7 +57,7 @@ const areaOf = (points: Point[]): Area =>
 
 function codesOf(operand: ContentStreamOperand): string {
   if (Array.isArray(operand)) return operand.map(codesOf).join('');
-  return typeof operand === 'object' && 'bytes' in operand ? latin1(operand.bytes as Uint8Array) : '';
+  return typeof operand === 'object' && 'bytes' in operand ? bytesToHex(operand.bytes as Uint8Array) : '';
 }
 
 /** The parser skips pictures that stand in the stream itself, so each is announced by an operator of its own. */
