@@ -3,17 +3,18 @@ import { createServer } from 'node:http';
 import { parseArgs } from 'node:util';
 import sirv from 'sirv';
 import config from '../../playwright.config';
-import { openApp, startForm } from '../e2e/support/app';
+import { householdDraft, openApp, startForm } from '../e2e/support/app';
 import { answerAsHousehold } from '../e2e/support/driver';
+import { confirmReview } from '../e2e/support/review';
 import { LIMITS } from './limits';
-import { measureScreen } from './measure';
+import { measureReview, measureScreen } from './measure';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { screens: { type: 'boolean' }, shots: { type: 'string' } },
 });
 
-async function measure(page, { household, application }) {
+async function measure(page, { household, application, after }) {
   const screens = [];
   const onScreen = async () => {
     screens.push(await page.evaluate(measureScreen));
@@ -23,14 +24,22 @@ async function measure(page, { household, application }) {
   };
   // tsx wraps named functions in this helper, also those that are sent to the page.
   await page.addInitScript('globalThis.__name = (named) => named');
-  await openApp(page);
-  await startForm(page, application);
+  if (after) {
+    const drafts = await Promise.all(after.map((form) => householdDraft(household, form, { status: 'complete' })));
+    await openApp(page, { drafts, path: `/form/${application}/review/${drafts[0].draft.householdId}` });
+    await confirmReview(page, async () =>
+      screens.push(await page.locator('ion-content').last().evaluate(measureReview)),
+    );
+  } else {
+    await openApp(page);
+    await startForm(page, application);
+  }
   await answerAsHousehold(page, household, application, { onScreen });
   return screens;
 }
 
 /** The totals go to standard output, and everything else to standard error. */
-function report({ household, application, ...limits }, screens) {
+function report({ household, application, after, ...limits }, screens) {
   for (const [index, { id, words, overflow, text }] of values.screens ? screens.entries() : []) {
     console.error(
       `${index + 1}. ${id}: ${words} words${overflow > 0 ? `, scrolls by ${overflow} px` : ''}\n     ${text}`,
@@ -41,7 +50,7 @@ function report({ household, application, ...limits }, screens) {
     words: screens.reduce((sum, { words }) => sum + words, 0),
     scrolling: screens.filter(({ overflow }) => overflow > 0).length,
   };
-  console.log(JSON.stringify({ household, application, ...totals }));
+  console.log(JSON.stringify({ household, application, after, ...totals }));
   for (const [name, total] of Object.entries(totals).filter(([name, total]) => total > limits[name])) {
     console.error(`${household}, ${application}: ${name} ${total}, at most ${limits[name]}`);
     process.exitCode = 1;

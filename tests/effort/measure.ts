@@ -23,3 +23,10 @@ export function measureScreen() {
     text: words.join(' '),
   };
 }
+
+/** The review of known facts counts as a screen. */
+export async function measureReview(content) {
+  const { scrollHeight, clientHeight } = await content.getScrollElement();
+  const text = content.innerText.replace(/\s+/g, ' ');
+  return { id: 'review', words: text.split(' ').length, overflow: scrollHeight - clientHeight, text };
+}

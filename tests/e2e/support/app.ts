@@ -97,7 +97,7 @@ export async function storedValue(page, draftId, questionId) {
 export async function startForm(page, templateId) {
   await page.locator(`[data-template-id="${templateId}"]`).click();
   await expect(page).toHaveURL(/\/form\//);
-  await mainAction(page).click();
+  await page.locator('ion-footer ion-button').first().click();
   await expect(page.locator('[data-screen]')).toBeVisible();
 }
 
