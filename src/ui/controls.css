@@ -144,8 +144,8 @@
 
 .option input {
   flex: none;
-  width: 1.4em;
-  height: 1.4em;
+  width: max(24px, 1.15em);
+  height: max(24px, 1.15em);
   margin: 0;
   accent-color: var(--pen);
 }
@@ -184,16 +184,20 @@
 
 ion-toggle {
   --track-background: var(--rule);
-  --handle-background: var(--sheet);
+  --handle-background: var(--pencil);
+  --handle-background-checked: var(--pen);
+  padding-inline-end: 3px;
   min-height: var(--target);
   font-size: 1em;
 }
 
-ion-toggle.md {
-  --handle-background: var(--pencil);
+ion-toggle.ios {
+  --handle-background-checked: var(--on-pen);
+  --handle-box-shadow: none;
 }
 
 ion-toggle::part(label) {
+  margin-inline-end: 8px;
   white-space: normal;
 }
 
@@ -213,6 +217,10 @@ ion-searchbar.searchbar-left-aligned .searchbar-input {
   min-height: var(--target);
 }
 
+ion-searchbar.md.searchbar-left-aligned .searchbar-input {
+  padding-inline: calc(24px + 1.3rem) 8px;
+}
+
 ion-searchbar.md .searchbar-search-icon {
   top: 0;
   height: 100%;
@@ -222,7 +230,7 @@ ion-searchbar.md .searchbar-search-icon {
   display: flex;
   flex-wrap: wrap;
   gap: 6px;
-  font-size: 0.9375rem;
+  font-size: min(0.9375rem, 6.5vw);
 }
 
 .chips .option {

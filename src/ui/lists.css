@@ -52,6 +52,7 @@ ion-item.row::part(native):focus-visible,
 
 .row .row-text {
   padding-block: 10px;
+  line-height: 1.35;
 }
 
 .row-text > .quiet {
@@ -164,7 +165,7 @@ ion-progress-bar {
   --inner-padding-end: 14px;
 }
 
-.folds .fold {
+.folds {
   margin-inline: -14px;
 }
 
@@ -204,4 +205,26 @@ ion-item.row:not(.ion-activatable) > .icon:first-child {
 
 .bullets {
   padding-inline-start: 1.1em;
+}
+
+/* Large text on a narrow screen: the words get the room of the icons. */
+@container (max-width: 12em) {
+  .row > .icon:first-child {
+    display: none;
+  }
+
+  .row > .row-text + * {
+    margin-inline-start: 2px;
+  }
+
+  .row > .row-text + .icon,
+  .row > .row-text + * > .icon {
+    font-size: 0.7em;
+  }
+
+  .row-text,
+  .option,
+  .notice {
+    hyphens: auto;
+  }
 }

@@ -6,18 +6,18 @@ ion-alert.app-alert {
 
 ion-alert.app-alert .alert-title {
   color: var(--ink);
-  font: 700 1.2rem/1.25 var(--serif);
+  font: 700 min(1.2rem, 8.5vw) / 1.25 var(--serif);
 }
 
 ion-alert.app-alert .alert-message {
   color: var(--ink);
-  font-size: 1rem;
+  font-size: min(1rem, 7.5vw);
   white-space: pre-line;
 }
 
 ion-alert.app-alert .alert-button {
   min-height: var(--target);
-  font-size: 1rem;
+  font-size: min(1rem, 7.5vw);
   font-weight: 600;
   text-transform: none;
   white-space: normal;
@@ -27,7 +27,7 @@ ion-toast.app-toast {
   --background: var(--ink);
   --color: var(--paper);
   --button-color: var(--paper);
-  font-size: 1rem;
+  font-size: min(1rem, 7.5vw);
 }
 
 ion-toast.app-toast::part(button) {

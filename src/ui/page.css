@@ -58,20 +58,22 @@ ion-buttons.top-bar {
 
 .action-bar {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
   padding: 10px var(--gutter);
   font-size: min(1.0625rem, 7.5vw);
 }
 
-.action-bar > ion-button {
+.action-bar > ion-button.button.button {
   --padding-start: 10px;
   --padding-end: 10px;
-  flex: 1 1 auto;
+  flex: 1 1 0;
+  min-width: min-content;
   overflow-wrap: break-word;
 }
 
-.action-bar > .primary {
-  flex-grow: 3;
+.action-bar > ion-button.button.button.primary {
+  flex-grow: 2;
 }
 
 .page-alarm {
@@ -98,6 +100,7 @@ ion-content::part(scroll) {
   margin: 0 auto;
   padding: 16px var(--gutter) calc(32px + var(--ion-safe-area-bottom, 0px));
   padding-inline-start: calc(var(--gutter) + 10px);
+  container-type: inline-size;
   background: linear-gradient(var(--margin), var(--margin)) 12px 0 / 1px 100% no-repeat;
 }
 

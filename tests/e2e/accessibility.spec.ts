@@ -9,14 +9,19 @@ function layoutFaults() {
   const faults = [];
   for (const element of document.querySelectorAll('ion-app :not(option, input, textarea, select, ion-backdrop)')) {
     const { left, right, width } = element.getBoundingClientRect();
-    if (width === 0) continue;
+    // Text for screen readers is one pixel wide, and a progress bar hides its own unfilled part.
+    if (width <= 1 || element.matches('ion-progress-bar')) continue;
     if (left < -1 || right > innerWidth + 1) faults.push(`outside ${describe(element)}`);
-    if (element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1)
+    const isShortened = getComputedStyle(element).textOverflow === 'ellipsis';
+    if (!isShortened && element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1)
       faults.push(`overflowing ${describe(element)}`);
   }
-  for (const element of document.querySelectorAll('button, select, .option, .input')) {
+  for (const element of document.querySelectorAll('button, select, .option, .input, ion-button, ion-back-button, ion-toggle, .row')) {
     const { width, height } = element.getBoundingClientRect();
-    if (Math.min(width, height) < 44) faults.push(`small ${describe(element)}`);
+    if (width > 0 && Math.min(width, height) < 44) faults.push(`small ${describe(element)}`);
+  }
+  for (const text of document.querySelectorAll('ion-button > .button-text')) {
+    if (text.getBoundingClientRect().width > text.parentElement.offsetWidth) faults.push(`cut ${describe(text)}`);
   }
   return faults;
 }
@@ -44,7 +49,6 @@ for (const language of ['de', 'uk', 'ar']) {
     test.slow();
     await page.setViewportSize({ width: 320, height: 640 });
     await tour(page, { language, textSize: 200 }, async (name) => {
-      await page.addStyleTag({ content: '* { content-visibility: visible !important }' });
       await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
       expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
     });

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { alert, button, heading, openApp, stored } from './support/app';
+import { button, heading, openApp, stored } from './support/app';
 import { everything } from './support/database';
 import { answerAsHousehold } from './support/driver';
 
@@ -26,11 +26,16 @@ test('the guide points to a form and stores nothing', async ({ page }) => {
 test('the glossary is searched without umlauts, and a term in a text can be tapped', async ({ page }) => {
   await openApp(page, { path: '/glossary' });
   await page.getByLabel('Search for a word').fill('vermoegen');
-  await expect(page.locator('dt').first()).toHaveText('Vermögen');
+  await expect(page.locator('.row-title').first()).toHaveText('Vermögen');
   await page.goto('/info/citizen');
   await button(page, 'Bedarfsgemeinschaft').first().click();
-  await expect(alert(page).getByRole('heading')).toHaveText('Bedarfsgemeinschaft');
-  await expect(alert(page)).toContainText('partner');
+  const sheet = page.locator('ion-modal');
+  await expect(page.getByRole('dialog', { name: 'Bedarfsgemeinschaft' })).toBeVisible();
+  await expect(sheet).toContainText('partner');
+  await button(sheet, 'Close').click();
+  await expect(sheet).toHaveCount(0);
+  await button(page, 'Bedarfsgemeinschaft').first().click();
+  await expect(sheet).toContainText('partner');
 });
 
 test('AI tips warn, and a prompt can be copied', async ({ page, context }) => {
@@ -38,14 +43,14 @@ test('AI tips warn, and a prompt can be copied', async ({ page, context }) => {
   await openApp(page, { path: '/ai-tips' });
   await expect(page.locator('.notice.warning')).toContainText(/never/i);
   await button(page, 'Copy').first().click();
-  const prompt = await page.locator('.rows p').first().textContent();
+  const prompt = await page.locator('.row p').first().textContent();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(prompt);
 });
 
 test('settings are kept', async ({ page }) => {
   await openApp(page, { path: '/settings' });
   await page.getByLabel('Translation target language').selectOption('ti');
-  await page.getByLabel('Voice input').click();
+  await page.getByRole('switch', { name: 'Voice input' }).click();
   await page.getByLabel('Text size').selectOption('200');
   await expect(page.locator('html')).toHaveCSS('font-size', '32px');
   expect(await stored(page, 'settings')).toMatchObject({ translateTarget: 'ti', voiceEnabled: false, textSize: 200 });

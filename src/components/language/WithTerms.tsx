@@ -1,17 +1,8 @@
-import { memo, type KeyboardEvent } from 'react';
+import { memo, useState, type KeyboardEvent } from 'react';
 import type { GlossaryTerm } from '../../interfaces/catalog';
 import { glossary } from '../../storage/bundledContent';
-import { currentWording } from '../../storage/texts';
 import { markTerms } from '../../utils/text/glossary';
-import { inform } from '../shell/dialogs';
-
-const explain = ({ id, term }: GlossaryTerm) => inform(term, currentWording.getState().t(`glossary.${id}`));
-
-function onKey(event: KeyboardEvent, term: GlossaryTerm): void {
-  if (event.key !== 'Enter' && event.key !== ' ') return;
-  event.preventDefault();
-  explain(term);
-}
+import { TermSheet } from './TermSheet';
 
 // Right-to-left text would show the groups of a phone number, or a minus sign, in reverse order.
 const FIGURES = /(\B-\d[\d,]*|\d[\d.]*(?:[ -](?:[A-Z] )?\d[\d.]*)*\d)/;
@@ -29,7 +20,16 @@ const isolateFigures = (text: string) =>
 
 /** Bundled text whose glossary terms can be tapped. Needs the text pack `glossary`. */
 export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
-  return markTerms(glossary, text).map(({ text: piece, term }) =>
+  // Each tap makes a new sheet, also for the same term.
+  const [tapped, setTapped] = useState<{ term: GlossaryTerm; taps: number }>();
+  const explain = (term: GlossaryTerm) => setTapped({ term, taps: (tapped?.taps ?? 0) + 1 });
+  function onKey(event: KeyboardEvent, term: GlossaryTerm): void {
+    if (event.key !== 'Enter' && event.key !== ' ') return;
+    event.preventDefault();
+    explain(term);
+  }
+
+  const pieces = markTerms(glossary, text).map(({ text: piece, term }) =>
     term ? (
       // A real button would not wrap with the line around it.
       <span
@@ -47,4 +47,5 @@ export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
       isolateFigures(piece)
     ),
   );
+  return <>{pieces}{tapped && <TermSheet key={tapped.taps} term={tapped.term} />}</>;
 });

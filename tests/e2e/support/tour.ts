@@ -47,6 +47,10 @@ export async function tour(page, settings, check) {
   for (const name of ['settings', 'disclaimer', 'sources', 'ai-tips', 'glossary', 'guide', 'backup', 'nowhere'])
     await visit(name, `/${name}`);
   await visit('topic', '/info/citizen');
+  await visit('term', '/info/citizen', async () => {
+    await page.locator('.term').first().click();
+    await page.locator('ion-modal ion-button').click({ trial: true });
+  });
   await visit('form', '/form/jobcenter-first');
   await visit('letter', '/form/jobcenter-first/letter');
   await visit('review', `/form/kindergeld/review/${householdId}`);
