@@ -177,7 +177,7 @@
 }
 
 .tools {
-  column-gap: 16px;
+  column-gap: 12px;
   margin-top: auto;
   border-top: 1px solid var(--rule);
 }
@@ -186,7 +186,8 @@ ion-toggle {
   --track-background: var(--rule);
   --handle-background: var(--pencil);
   --handle-background-checked: var(--pen);
-  padding-inline-end: 3px;
+  display: flex;
+  align-items: center;
   min-height: var(--target);
   font-size: 1em;
 }
@@ -196,9 +197,15 @@ ion-toggle.ios {
   --handle-box-shadow: none;
 }
 
+/* On Android the handle stands out beyond the track. */
+ion-toggle.md::part(track) {
+  margin-inline-end: 4px;
+}
+
 ion-toggle::part(label) {
   margin-inline-end: 8px;
   white-space: normal;
+  overflow-wrap: anywhere;
 }
 
 ion-searchbar.searchbar-left-aligned {

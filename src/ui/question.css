@@ -4,7 +4,7 @@
 
 /* It stands above every question, which large text would push off the screen. */
 .chapters {
-  font-size: min(0.875rem, 4.7vw);
+  font-size: min(0.875rem, 6.5vw);
 }
 
 .chapters p,

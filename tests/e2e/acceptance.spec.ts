@@ -86,7 +86,7 @@ test('3. hidden answers leave the Summary, the progress and the copy, and return
   for (const id of FOLLOW_UPS) await expect(row(page, id)).toHaveCount(0);
   expect(await progress()).toBeLessThan(before);
   await button(page, 'Copy all').click();
-  await expect.poll(() => clipboard(page)).toContain('Sonstige Einkünfte: Nein');
+  await expect.poll(() => clipboard(page)).toContain('sonstige Einkünfte: Nein');
   expect(await clipboard(page)).not.toContain('Stiftung Nord');
 
   await editFromSummary(page, 'otherIncome', 'yes');
@@ -114,11 +114,13 @@ test('4. an amount is validated', async ({ page }) => {
 
 test('5. Mark complete is refused while a required answer is missing', async ({ page }) => {
   const widow = await householdDraft('widow', 'grundsicherung', { id: 'd' });
-  widow.answers = widow.answers.filter(({ questionId }) => questionId !== 'lastName');
+  widow.answers = widow.answers.filter(
+    ({ questionId, entryId }) => questionId !== 'lastName' || entryId !== 'applicant',
+  );
   await openApp(page, { drafts: [widow], path: '/draft/d/summary' });
   await button(page, 'Mark complete').click();
   await expect(page.getByRole('alert')).toContainText('Missing answers: 1');
-  await expect(row(page, 'lastName')).toContainText('Answer missing');
+  await expect(page.locator('[data-problem="applicant/lastName"]')).toContainText('Answer missing');
   expect((await stored(page, 'drafts'))[0].status).toBe('draft');
 
   await button(page, 'Go to the first open question').click();

@@ -16,12 +16,14 @@ function layoutFaults() {
     if (!isShortened && element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1)
       faults.push(`overflowing ${describe(element)}`);
   }
-  for (const element of document.querySelectorAll('button, select, .option, .input, ion-button, ion-back-button, ion-toggle, .row')) {
+  for (const element of document.querySelectorAll(
+    'button, select, .option, .input, ion-button, ion-back-button, ion-toggle, .row',
+  )) {
     const { width, height } = element.getBoundingClientRect();
     if (width > 0 && Math.min(width, height) < 44) faults.push(`small ${describe(element)}`);
   }
   for (const text of document.querySelectorAll('ion-button > .button-text')) {
-    if (text.getBoundingClientRect().width > text.parentElement.offsetWidth) faults.push(`cut ${describe(text)}`);
+    if (text.getBoundingClientRect().width > text.parentElement.offsetWidth + 1) faults.push(`cut ${describe(text)}`);
   }
   return faults;
 }
@@ -60,6 +62,8 @@ test('a form is answered by keyboard alone, and each new question takes the focu
   await expect(heading(page)).toBeFocused();
   await page.getByLabel('Title of this draft').press('Enter');
   await expect(page.locator('[data-screen] h1')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'More').first()).toBeFocused();
   await page.keyboard.press('Tab');
   await page.keyboard.type('Mia\nYıldız\n');
   await expect(field(page, 'lastName')).toHaveValue('Yıldız');

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, heading, openApp, stored } from './support/app';
+import { button, field, heading, openApp, stored } from './support/app';
 import { everything } from './support/database';
 import { answerAsHousehold } from './support/driver';
 
@@ -67,7 +67,7 @@ test('read aloud speaks bundled text only, and is hidden without a voice', async
   });
   await openApp(page, { path: '/form/kindergeld' });
   await button(page, 'Start').click();
-  await page.getByLabel('Last name').fill('Lindner');
+  await field(page, 'lastName').fill('Lindner');
   await button(page, 'Read aloud').click();
   await expect.poll(() => page.evaluate(() => window.spoken.join())).toContain(await heading(page).textContent());
   expect(await page.evaluate(() => window.spoken.join())).not.toContain('Lindner');

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { textOf } from '../pdf/support/readPdf';
-import { button, field, heading, mainAction, NOW, openApp, startForm } from './support/app';
+import { button, field, heading, mainAction, NOW, openApp, startForm, stored } from './support/app';
 import { answerAsHousehold } from './support/driver';
 
 /** Each test serves its own copy of the app, so that it can stop the server or publish a new version. */
@@ -64,6 +64,7 @@ test('every form opens offline, in a language chosen only then', async ({ page, 
   await button(page, 'Settings').click();
   await page.getByLabel('Language', { exact: true }).selectOption('de');
   await expect(heading(page)).toHaveText('Einstellungen');
+  await expect.poll(async () => (await stored(page, 'settings')).language).toBe('de');
   for (const { id } of JSON.parse(readFileSync('src/storage/content/catalog.json', 'utf8')).forms) {
     await page.goto('/');
     await startForm(page, id);
@@ -71,7 +72,7 @@ test('every form opens offline, in a language chosen only then', async ({ page, 
   }
 });
 
-test('an update waits until the app has been closed', async ({ page, site }) => {
+test('an update interrupts no question, and is offered on Home', async ({ page, site }) => {
   await openApp(page);
   await keptForOffline(page);
   await startForm(page, 'kindergeld');
@@ -89,14 +90,12 @@ test('an update waits until the app has been closed', async ({ page, site }) => 
   await page.keyboard.type('na');
   await expect(field(page, 'firstName')).toHaveValue('Olena');
   await expect(page).toHaveTitle(/^Antragshilfe/);
+  await expect(button(page, 'Reload')).toHaveCount(0);
   await button(page, 'Save and exit').click();
   await expect(heading(page)).toHaveText('Antragshilfe');
 
-  await expect(async () => {
-    await page.goto('about:blank');
-    await page.goto('/');
-    expect(await page.title()).toBe('New version');
-  }).toPass();
+  await button(page, 'Reload').click();
+  await expect(page).toHaveTitle('New version');
   await page.getByRole('button', { name: /05\.01\.2027.*\d %/ }).click();
   await expect(field(page, 'firstName')).toHaveValue('Olena');
 });

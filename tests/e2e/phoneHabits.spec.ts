@@ -7,7 +7,7 @@ test.describe("android's Back", () => {
   test('saves, goes to the previous question, then Home, then leaves the app', async ({ page }) => {
     const phone = await openFirstQuestion(page, 'android');
     await next(page);
-    await field(page, 'birthPlace').fill('Kyjiw');
+    await field(page, 'birthDate').fill('17.02.1992');
     await phone.pressBack();
     await expect(firstName(page)).toBeVisible();
     await phone.pressBack();
@@ -18,7 +18,7 @@ test.describe("android's Back", () => {
 
     await reopenDraft(page, phone);
     await next(page);
-    await expect(field(page, 'birthPlace')).toHaveValue('Kyjiw');
+    await expect(field(page, 'birthDate')).toHaveValue('17.02.1992');
   });
 
   test('asks before it drops text that cannot be saved', async ({ page }) => {
@@ -87,6 +87,14 @@ for (const platform of platforms) {
       await expect(field(page, 'lastName')).toBeInViewport();
       await next(page);
       await expect(field(page, 'birthDate')).toHaveAttribute('inputmode', 'decimal');
+    });
+
+    test('a lower field stays above the keyboard, which opens after the tap', async ({ page }) => {
+      await openFirstQuestion(page, platform);
+      const lowest = page.locator('input.input').last();
+      await lowest.click();
+      await page.setViewportSize({ width: 390, height: 400 });
+      await expect(lowest).toBeInViewport({ ratio: 1 });
     });
 
     test('a link needs a connection and a confirm, then opens in the browser', async ({ page }) => {

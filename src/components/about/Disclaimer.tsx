@@ -20,8 +20,8 @@ export function Disclaimer({ open }: { open?: boolean }) {
   const notices = Object.entries(ICONS).map(([id, icon]) => ({
     id,
     icon,
-    heading: t(`disclaimer.${id}.heading`),
-    text: [id === 'privacy' ? stored : '', t(`disclaimer.${id}.text`)].join('\n'),
+    heading: id === 'privacy' ? stored : t(`disclaimer.${id}.heading`),
+    text: [id === 'privacy' && !isPhone ? t('disclaimer.browserRisks') : '', t(`disclaimer.${id}.text`)].join('\n'),
   }));
   return (
     <div className="stack tight">

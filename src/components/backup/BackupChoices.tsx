@@ -1,6 +1,7 @@
 import { folderOpenOutline, lockClosedOutline } from 'ionicons/icons';
 import { inspectFile } from '../../storage/backup/format';
 import { FilePicker } from '../../ui/FilePicker';
+import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { paths, useNavigation } from '../navigation';
@@ -20,22 +21,19 @@ export function BackupChoices() {
   return (
     <SubPage title={t('backupEntry.title')} parent={paths.settings}>
       <p>{t('backup.intro')}</p>
-      <ul className="rows">
+      <List>
         {hasDrafts && (
-          <li>
-            <Row title={t('backup.make')} icon={lockClosedOutline} onClick={() => navigation.open(paths.backUpAll)} />
-          </li>
+          <Row title={t('backup.make')} icon={lockClosedOutline} onClick={() => navigation.open(paths.backUpAll)} />
         )}
-        <li>
-          <FilePicker onFiles={([file]) => file && picking.run(async () => (await inspectFile(file)) ?? file)}>
-            {(open) => (
-              <Row title={t('backup.open')} icon={folderOpenOutline} onClick={open}>
-                <span className="muted small">{t('backup.choose')}</span>
-              </Row>
-            )}
-          </FilePicker>
-        </li>
-      </ul>
+
+        <FilePicker onFiles={([file]) => file && picking.run(async () => (await inspectFile(file)) ?? file)}>
+          {(open) => (
+            <Row title={t('backup.open')} icon={folderOpenOutline} onClick={open}>
+              <span className="muted small">{t('backup.choose')}</span>
+            </Row>
+          )}
+        </FilePicker>
+      </List>
       {picking.message && <Notice tone="error">{picking.message}</Notice>}
     </SubPage>
   );

@@ -3,6 +3,8 @@ import { userData } from '../../storage/appData';
 import type { Backup } from '../../storage/backup/format';
 import { importBackup } from '../../storage/backup/importBackup';
 import type { ImportPlan } from '../../storage/backup/planImport';
+import { List } from '../../ui/List';
+import { Row } from '../../ui/Row';
 import { formatDay } from '../../utils/text/format';
 import { saveFailure, toast } from '../shell/dialogs';
 import { useNavigation } from '../navigation';
@@ -44,17 +46,16 @@ export function ImportPreview({ backup, plan: { arrivals, documents }, onBack }:
       onAction={hasNews ? () => void add() : navigation.home}
     >
       {documents.length > 0 && <p className="ink">{t('backup.newDocuments', { number: documents.length })}</p>}
-      <ul className="rows long">
+      <List>
         {arrivals.map(({ draft, fate }) => (
-          <li key={draft.id} className="padded row-text">
-            <bdi className="row-title">{draft.title}</bdi>
+          <Row key={draft.id} title={<bdi>{draft.title}</bdi>}>
             <span className="muted small">{formTitle(t, draft.templateId)}</span>
-{draft.applicantName && <bdi className="muted small">{draft.applicantName}</bdi>}
+            {draft.applicantName && <bdi className="muted small">{draft.applicantName}</bdi>}
             <span className="muted small">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
             <span className={fate === 'same' ? 'done' : 'ink'}>{t(`backup.${fate}`)}</span>
-          </li>
+          </Row>
         ))}
-      </ul>
+      </List>
     </BackupStep>
   );
 }
