@@ -63,7 +63,7 @@ test.each([
 
 test('the copy answers no address with Ja', async () => {
   const { copy } = await changed('large-family', 'jobcenter-first');
-  expect(copy).toContain('Ist der Arbeitsort an der Adresse des Arbeitgebers?');
+  expect(copy).toContain('Ist der Arbeitsort an der Adresse des Arbeitgebers: Ja');
   expect(copy).not.toMatch(/(Anschrift der Arbeitsstätte|Straße|Ort): (Ja|Nein)$/m);
 });
 
@@ -88,7 +88,9 @@ test.each([
   ['widow', ['grundsicherung', 'jobcenter-renewal'], 'ownPension', 'incomePayer'],
 ])('%s, %j: the later office knows %s, %s', async (household, forms, entryId, questionId) => {
   const [, { taken }] = await runInTurn(household, forms);
-  expect(taken.get(entryId)?.get(questionId)?.value).toBe((await runHousehold(household, forms[0])).household.answers[entryId][questionId]);
+  expect(taken.get(entryId)?.get(questionId)?.value).toBe(
+    (await runHousehold(household, forms[0])).household.answers[entryId][questionId],
+  );
 });
 
 describe('each paper prints a kind of income in its own words', () => {
@@ -109,8 +111,22 @@ describe('each paper prints a kind of income in its own words', () => {
     ['renewal-hostel', 'jobcenter-renewal', paid('sickPay'), 'WBA', '20 Monatliche Höhe #1', '70,00 wöchentl.'],
     ['widow', 'grundsicherung', paid('bafoeg'), 'GruSi', 'VII Ausbildungsförderung: Person 1', '70,00 EUR wöchentl.'],
     ['widow', 'grundsicherung', paid('platforms'), 'GruSi', 'VII Sonstige Einkünfte: Person 1', '70,00 EUR wöchentl.'],
-    ['sick-tenant', 'lebensunterhalt', paid('shortTime'), 'SozA', 'VIII Bezeichnung #1', 'Leistungen der Agentur für Arbeit'],
-    ['working-parents', 'kinderzuschlag', gets('asylum'), 'KiZ1-AnA', '5 Einnahmen: ich', 'Lohnabrechnungen, Bürgergeld/Sozialhilfe/Asylleistungen'],
+    [
+      'sick-tenant',
+      'lebensunterhalt',
+      paid('shortTime'),
+      'SozA',
+      'VIII Bezeichnung #1',
+      'Leistungen der Agentur für Arbeit',
+    ],
+    [
+      'working-parents',
+      'kinderzuschlag',
+      gets('asylum'),
+      'KiZ1-AnA',
+      '5 Einnahmen: ich',
+      'Lohnabrechnungen, Bürgergeld/Sozialhilfe/Asylleistungen',
+    ],
   ])('%s, %s: %j', async (household, form, values, paper, box, expected) =>
     expect((await changed(household, form, values)).printed[paper][box]).toBe(expected),
   );
