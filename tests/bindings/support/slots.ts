@@ -11,11 +11,11 @@ function bindingsOf(box) {
   return (box.parts ?? [box]).map(({ field }) => ({ field }));
 }
 
-export function slotsOf(boxes, row) {
+function allSlots(boxes, row) {
   const inRow = (names) => (Array.isArray(names) ? names[row ?? 0] : names);
   return boxes.flatMap((box) => {
-    if (box.capacity) return Array.from({ length: box.capacity }, (_, index) => slotsOf(box.boxes, index)).flat();
-    if (box.boxes) return slotsOf(box.boxes, row);
+    if (box.capacity) return Array.from({ length: box.capacity }, (_, index) => allSlots(box.boxes, index)).flat();
+    if (box.boxes) return allSlots(box.boxes, row);
     // Where each printed row has its own item number, the box names them all: `9/15`.
     const item = box.item.split('/')[row] ?? box.item;
     return bindingsOf(box)
@@ -30,3 +30,8 @@ export function slotsOf(boxes, row) {
       .filter(({ field }) => field);
   });
 }
+
+/** The same boxes may stand twice, under conditions that exclude each other. */
+export const slotsOf = (boxes) => [
+  ...new Map(allSlots(boxes).map((slot) => [Object.values(slot).join(), slot])).values(),
+];
