@@ -189,6 +189,7 @@ ion-toggle {
   display: flex;
   align-items: center;
   min-height: var(--target);
+  overflow: hidden;
   font-size: 1em;
 }
 
@@ -197,8 +198,8 @@ ion-toggle.ios {
   --handle-box-shadow: none;
 }
 
-/* On Android the handle stands out beyond the track. */
-ion-toggle.md::part(track) {
+/* The handle and the focus ring stand out beyond the track. */
+ion-toggle::part(track) {
   margin-inline-end: 4px;
 }
 

@@ -9,8 +9,8 @@ function layoutFaults() {
   const faults = [];
   for (const element of document.querySelectorAll('ion-app :not(option, input, textarea, select, ion-backdrop)')) {
     const { left, right, width } = element.getBoundingClientRect();
-    // Text for screen readers is one pixel wide, and a progress bar hides its own unfilled part.
-    if (width <= 1 || element.matches('ion-progress-bar')) continue;
+    // Text for screen readers is one pixel wide, and progress bars and toggles slide an empty box out of sight.
+    if (width <= 1 || element.matches('ion-progress-bar, ion-toggle')) continue;
     if (left < -1 || right > innerWidth + 1) faults.push(`outside ${describe(element)}`);
     const isShortened = getComputedStyle(element).textOverflow === 'ellipsis';
     if (!isShortened && element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1)

@@ -23,6 +23,7 @@ test('dates are checked and kept, and Home shows an end that is near', async ({ 
   await expect(page.getByText(/January.*2027/)).toBeVisible();
   await expect(remind(page)).toHaveCount(0);
   await button(page, 'Back').click();
+  await expect(notice(page)).toBeVisible();
   await page.reload();
   await expect(notice(page)).toContainText('The award ends on 31.01.2027');
   expect(await stored(page, 'drafts')).toMatchObject([

@@ -136,6 +136,7 @@ test('a rendering error shows a way back, with the data intact', async ({ page }
   });
   await mainAction(page).click();
   await expect(heading(page)).toHaveText('This page cannot be shown');
+  await page.evaluate(() => delete document.createElement);
   await button(page, 'Go to Home').click();
   await button(page, /^Olena/).click();
   await expect(field(page, 'birthDate')).toBeVisible();
@@ -147,7 +148,7 @@ test(`${MAX_DRAFTS} drafts fit, and one more is refused`, async ({ page }) => {
   await openApp(page, { values: storedValues(drafts) });
   await startForm(page, 'jobcenter-first');
   await page.goto('/form/kindergeld');
-  await mainAction(page).click();
+  await button(page, 'Start').click();
   await expect(toast(page)).toContainText(`You can keep at most ${MAX_DRAFTS} drafts.`);
   expect(await stored(page, 'drafts')).toHaveLength(MAX_DRAFTS);
 });
