@@ -96,18 +96,19 @@
   border-inline-start: 2px solid var(--pen);
 }
 
-.chips {
+.halves,
+.chips.unfolded {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 6px;
 }
 
-.chips > * {
+.chips.unfolded > * {
   max-width: 100%;
 }
 
-.chips.halves > * {
+.halves > * {
   flex: 1 1 6em;
 }
 

@@ -11,7 +11,7 @@ interface Props {
 /** Yes and No side by side, for an answer that starts empty. */
 export function YesNo({ control, value, onPick }: Props) {
   return (
-    <div {...control} className="chips halves" role="radiogroup" aria-invalid={undefined}>
+    <div {...control} className="halves" role="radiogroup" aria-invalid={undefined}>
       {(['yes', 'no'] as const).map((option) => (
         <div key={option} data-option={option}>
           <Option group={control.id} value={option} checked={value === option} onCheck={() => onPick(option)}>

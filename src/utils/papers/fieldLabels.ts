@@ -1,6 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 import type { Interview, Scope, Step } from '../../interfaces/interview';
-import { judge } from '../form/conditions';
+import { holds, judge } from '../form/conditions';
 import { entriesOf, entryFor, scopeAsking } from '../form/scope';
 import { isCertain, NO, YES } from '../form/verdict';
 import { readsByQuestion, USES, type BoxRead, type Turn } from './boxReads';
@@ -15,20 +15,22 @@ export interface FormPlace {
   isVerbatim: boolean;
 }
 
-function take(interview: Interview, scope: Scope, turn: Turn): Scope[] {
+function take(interview: Interview, scope: Scope, turn: Turn, mustHold: boolean): Scope[] {
   if ('to' in turn) return [entryFor(interview, scope, turn.to) ?? []].flat();
   const scopes = 'each' in turn ? entriesOf(interview, scope, turn.each).entries : [scope];
-  return scopes.filter((one) => judge(interview, one, turn.where) !== NO);
+  return scopes.filter((one) =>
+    mustHold ? holds(interview, one, turn.where) : judge(interview, one, turn.where) !== NO,
+  );
 }
 
 // Ways share their beginnings, and a turn always follows the same earlier ones.
-const reachedIn = weakMapMemoize<(interview: Interview) => Map<Turn, Scope[]>>(() => new Map());
+const reachedIn = weakMapMemoize<(interview: Interview, mustHold: boolean) => Map<Turn, Scope[]>>(() => new Map());
 
-function follow(interview: Interview, way: Turn[]): Scope[] {
-  const reached = reachedIn(interview);
+function follow(interview: Interview, way: Turn[], mustHold = false): Scope[] {
+  const reached = reachedIn(interview, mustHold);
   let scopes = [interview.root];
   for (const turn of way) {
-    scopes = reached.get(turn) ?? [...new Set(scopes.flatMap((scope) => take(interview, scope, turn)))];
+    scopes = reached.get(turn) ?? [...new Set(scopes.flatMap((scope) => take(interview, scope, turn, mustHold)))];
     reached.set(turn, scopes);
   }
   return scopes;
@@ -36,11 +38,19 @@ function follow(interview: Interview, way: Turn[]): Scope[] {
 
 const isAbout = ({ question, scope }: Step, other: Scope) => scopeAsking(other, question.id) === scope;
 
+/** A text box that is filled as things stand comes before any that only a later answer might call for. */
+const PREFERENCES = [
+  ...USES.slice(0, USES.indexOf('mark')).map((use) => ({ use, mustHold: true })),
+  ...USES.map((use) => ({ use, mustHold: false })),
+];
+
 /** The closest reads of an answer, on the first paper that has one. */
 function closestReads(interview: Interview, step: Step): BoxRead[] {
   const all = readsByQuestion(interview.template).get(step.question.id) ?? [];
-  for (const use of USES) {
-    const own = all.filter((read) => read.use === use && follow(interview, read.way).some((one) => isAbout(step, one)));
+  for (const { use, mustHold } of PREFERENCES) {
+    const own = all.filter(
+      (read) => read.use === use && follow(interview, read.way, mustHold).some((one) => isAbout(step, one)),
+    );
     if (own.length > 0) return own.filter(({ paper }) => paper === own[0]?.paper);
   }
   return [];
