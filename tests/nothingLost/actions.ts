@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { decodeBackup, encodeBackup } from '../../src/storage/backup/format';
-import { importDrafts } from '../../src/storage/backup/importDrafts';
+import { importBackup } from '../../src/storage/backup/importBackup';
 import { acceptTemplateUpdate, markComplete, saveAnswers, startDraft } from '../../src/storage/draftActions';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { screenAfter, screenBefore, screenIndexOf } from '../../src/utils/form/navigation';
@@ -8,20 +8,23 @@ import { positionOf } from '../../src/utils/form/scope';
 import { knownFacts } from '../../src/utils/household/knownFacts';
 import { reviewOf, takenAnswers } from '../../src/utils/household/review';
 import { TODAY } from '../support/households';
-import { changesOf, form, noteOf, othersIn, takenFrom, visibleKeys, withAnswers } from './model';
+import { page } from '../support/memoryStore';
+import { statesOfImport } from './importModel';
+import { changesOf, form, noteOf, othersIn, sharedIn, takenFrom, visibleKeys, withAnswers, withDocuments } from './model';
 
 // An action gives `run`, what the user does, and `after`, the model once that is acknowledged; or nothing if it does
 // not apply. `between` lists the states in which a failure may leave the model, besides before and after.
+// With `isKept`, the app holds on to what has failed and stores it later.
 
 const MOST_DRAFTS = 5;
+const MOST_DOCUMENTS = 6;
 
 const changed = ({ model, draft }, fields) => model.map((one) => (one === draft ? { ...one, ...fields } : one));
 
 function save(world, values, route = screenAfter) {
   const { data, id, draft, version } = world;
   const answers = withAnswers(draft.answers, values);
-  const isOpen = visibleKeys(answers, version).some((key) => !(key in answers));
-  const isComplete = draft.isComplete && !isOpen && isDeepStrictEqual(answers, draft.answers);
+  const isComplete = draft.isComplete && isDeepStrictEqual(answers, draft.answers);
   const changes = changesOf(values);
   const move = (interview) => {
     const screen = route(interview, screenIndexOf(interview, changes[0]));
@@ -31,6 +34,7 @@ function save(world, values, route = screenAfter) {
     run: () => saveAnswers(data, id, form(version), changes, move),
     after: changed(world, { answers, isComplete }),
     between: [changed(world, { isComplete: false })],
+    isKept: true,
   };
 }
 
@@ -46,32 +50,44 @@ function answer(world, route) {
   return save(world, { [key]: replyTo(world, key) }, route);
 }
 
-function start({ data, model, version, unique }, answers, changes = async () => []) {
+function start({ data, model, version, unique }, household, answers, changes = async () => []) {
   const title = unique();
   if (model.length >= MOST_DRAFTS) return;
+  const documents = { shared: sharedIn(model, household), own: [] };
   return {
-    run: async () => startDraft(data, form(version), title, await changes()),
-    after: [...model, { title, version, isComplete: false, answers }],
+    run: async () => startDraft(data, form(version), title, await changes(), { householdId: household }),
+    after: [...model, { title, household, version, isComplete: false, answers, ...documents }],
   };
 }
 
+function addDocuments({ data, id, draft, model, pick, unique }, replaced = []) {
+  const [shared, own] = [[unique(), unique()].slice(pick([0, 1])), [unique()].slice(pick([0, 1]))];
+  const pages = [...shared.map((text) => page(text)), ...own.map((text) => page(text, { draftId: id }))];
+  const kept = (texts) => texts.filter((text) => !replaced.some((one) => one.text === text));
+  return {
+    run: () => data.documents.add(draft.household, pages, replaced.map((one) => one.id)),
+    after: withDocuments(
+      model,
+      draft.household,
+      (texts) => [...kept(texts), ...shared],
+      (texts, index) => [...kept(texts), ...(model[index] === draft ? own : [])],
+    ),
+  };
+}
+
+const someDocument = ({ documents, draft, pick }) => pick(documents.filter((one) => one.householdId === draft.household));
+
 export const onAnyState = {
-  start: (world) => start(world, {}),
-  import({ data, stored, model, backup, unique }) {
-    const suffix = unique();
-    const isSame = (one, other) => isDeepStrictEqual({ ...one, title: '' }, { ...other, title: '' });
-    const added = backup.stored.flatMap(({ draft }, index) => {
-      const incoming = backup.model[index];
-      if (!stored.some((here) => here.draft.id === draft.id)) return incoming;
-      const isTwin = (here, at) =>
-        (here.draft.id === draft.id || here.draft.createdAt === draft.createdAt) && isSame(model[at], incoming);
-      return stored.some(isTwin) ? [] : { ...incoming, title: `${incoming.title} ${suffix}` };
-    });
-    if (added.length === 0 || model.length >= MOST_DRAFTS) return;
-    const file = encodeBackup(backup.stored);
+  start: (world) => start(world, world.pick(['h1', 'h2', 'h3']), {}),
+  import(world) {
+    const suffix = world.unique();
+    const states = statesOfImport(world, suffix);
+    if (isDeepStrictEqual(states.at(-1), world.model) || world.model.length >= MOST_DRAFTS) return;
+    const file = encodeBackup(world.backup.stored);
     return {
-      run: () => importDrafts(data, decodeBackup(file), (title) => `${title} ${suffix}`),
-      after: [...model, ...added],
+      run: async () => importBackup(world.data, await decodeBackup(file), (title) => `${title} ${suffix}`),
+      after: states.at(-1),
+      between: states,
     };
   },
   changeSettings: ({ data, model, unique }) => ({
@@ -99,7 +115,7 @@ export const onADraft = {
   },
   takeOver(world) {
     const { data, id, draft, version } = world;
-    return start(world, takenFrom(draft.answers, version), async () => {
+    return start(world, draft.household, takenFrom(draft.answers, version), async () => {
       const source = evaluate(form(version), await data.readAnswers(id), TODAY);
       return takenAnswers(
         reviewOf(knownFacts([{ draft: { updatedAt: '' }, interview: source }]), form(version), TODAY),
@@ -133,6 +149,30 @@ export const onADraft = {
     const title = world.unique();
     return { run: () => world.data.updateDraft(world.id, { title }), after: changed(world, { title }) };
   },
+  addDocuments: (world) => world.documents.length < MOST_DOCUMENTS && addDocuments(world),
+  replaceDocument(world) {
+    const replaced = someDocument(world);
+    return replaced && world.documents.length < MOST_DOCUMENTS && addDocuments(world, [replaced]);
+  },
+  reorderDocument(world) {
+    const moved = someDocument(world);
+    const labels = moved && { [moved.id]: { order: moved.order + 10 } };
+    return moved && { run: () => world.data.documents.update(moved.householdId, labels), after: world.model };
+  },
+  removeDocument(world) {
+    const gone = someDocument(world);
+    return (
+      gone && {
+        run: () => world.data.documents.remove(gone.householdId, [gone.id]),
+        after: withDocuments(world.model, gone.householdId, (texts) => texts.filter((text) => text !== gone.text)),
+      }
+    );
+  },
+  deleteHousehold: ({ data, model, draft, pick }) =>
+    pick([true, false]) && {
+      run: () => data.deleteHousehold(draft.household),
+      after: model.filter(({ household }) => household !== draft.household),
+    },
   delete: ({ data, id, model, draft }) => ({
     run: () => data.deleteDraft(id),
     after: model.filter((one) => one !== draft),

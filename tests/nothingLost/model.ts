@@ -82,13 +82,27 @@ export const changesOf = (values) =>
     return { questionId, entryId: entryId || undefined, reply: value === undefined ? undefined : { value } };
   });
 
-/** Stored drafts in the model's terms. */
-export const modelOf = (stored) =>
-  stored.map(({ draft, answers }) => ({
+/** Everything stored, as a backup would hold it, in the model's terms. A document is known by its text. */
+export async function modelOf({ drafts, documents }) {
+  const texts = await Promise.all(documents.map(({ content }) => content.text()));
+  const textsOf = (belongs) => texts.filter((_, n) => belongs(documents[n])).sort();
+  return drafts.map(({ draft, answers }) => ({
     title: draft.title,
+    household: draft.householdId,
     version: draft.templateVersion,
     isComplete: draft.status === 'complete',
-    answers: Object.fromEntries(
-      answers.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value]),
-    ),
+    answers: Object.fromEntries(answers.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value])),
+    shared: textsOf(({ householdId, draftId }) => householdId === draft.householdId && !draftId),
+    own: textsOf(({ draftId }) => draftId === draft.id),
   }));
+}
+
+export const sharedIn = (model, household) => model.find((one) => one.household === household)?.shared ?? [];
+
+/** Edits the lists of documents in one household: the shared one, and each draft's own. */
+export const withDocuments = (model, household, editShared, editOwn = editShared) =>
+  model.map((one, index) =>
+    one.household === household
+      ? { ...one, shared: [...editShared(one.shared)].sort(), own: [...editOwn(one.own, index)].sort() }
+      : one,
+  );

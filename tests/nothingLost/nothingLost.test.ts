@@ -3,21 +3,23 @@ import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { afterAll, expect, test, vi } from 'vitest';
 import { wordingFor } from '../../scripts/content/diskContent';
+import { gatherBackup } from '../../src/storage/backup/contents';
+import { saveWaiting } from '../../src/storage/draftActions';
 import { indexAnswers } from '../../src/utils/form/answers';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { selectCopyText } from '../../src/utils/form/summary';
 import { fillPapers } from '../../src/utils/papers/fillPapers';
 import { TODAY } from '../support/households';
-import { everyDraft, memoryStore, startOn, windowLock } from '../support/memoryStore';
+import { memoryStore, startOn, windowLock } from '../support/memoryStore';
 import { onADraft, onAnyState } from './actions';
 import { form, modelOf, papers, visibleKeys } from './model';
 
 const STEPS = 10_000;
+const KEYS = ['inTransit', 'answers', 'draft', 'documents', 'documentsCopy', 'file'];
 const WRITES = [
-  ...['formatVersion', 'settings', 'inTransit', 'answers', 'drafts:lastGood', 'drafts', 'setAside'].map(
-    (key) => `set ${key}`,
-  ),
-  ...['remove answers', 'remove inTransit', 'clear'],
+  ...[...KEYS, 'formatVersion', 'settings', 'drafts', 'setAside', 'damage'].map((key) => `set ${key}`),
+  ...KEYS.map((key) => `remove ${key}`),
+  ...['clear', 'clear files'],
 ];
 /** A stop ends the app before or after a write. A failure rejects one write, which may have happened all the same. */
 const FAULTS = ['stop before', 'stop after', 'fail before', 'fail after'];
@@ -37,13 +39,13 @@ function seeded(seed) {
 /** Runs something while one of its writes may go wrong. Says whether it was acknowledged, and whether the app ended. */
 async function withFault(store, { pick }, met, run) {
   const fault = pick([...FAULTS, 'full', 'none', 'none', 'none']);
-  let countdown = pick([0, 0, 1, 1, 2, 2, 3, 4, 5, 6]);
+  let countdown = pick([0, 0, 1, 1, 2, 2, 3, 3, 4, 4, 5, 6, 7, 8, 10]);
   let [isHit, isStopped] = [fault === 'full', false];
   if (fault === 'full') store.fill();
   store.intercept = (call, perform) => {
     if (isStopped) throw new Error('Stopped');
     if (!FAULTS.includes(fault) || /^(get|keys)/.test(call) || countdown-- !== 0) return perform();
-    met.add(`${fault} ${call.replace(/(answers|setAside):.*/, '$1')}`);
+    met.add(`${fault} ${call.split(':')[0]}`);
     [isHit, isStopped] = [true, fault.startsWith('stop')];
     if (fault.endsWith('after')) perform();
     throw new Error('I/O error');
@@ -78,26 +80,37 @@ test.each([
   const store = memoryStore();
   const met = new Set();
   const done = new Set();
-  const startAll = () => Promise.all(Array.from({ length: windowCount }, () => startOn(store, lock)));
+  const journal = lock && memoryStore();
+  const saveKept = (data) => saveWaiting(data, async () => form(version));
+  async function start(on = store, more = { journal }) {
+    const data = await startOn(on, lock, more);
+    await data.removeLeftovers();
+    await data.checkDrafts();
+    return data;
+  }
+  const startAll = () => Promise.all(Array.from({ length: windowCount }, () => start()));
   let windows = await startAll();
-  let [stored, model, version] = [[], [], 1];
+  let [stored, model, documents, version] = [{ drafts: [], documents: [] }, [], [], 1];
   let backup = { stored, model };
 
   /** What a start would find just now must be one of these states. It is tried on a copy, which it may tidy. */
   async function expectOneOf(states, step) {
-    const copy = memoryStore(store.values);
-    stored = await everyDraft(await startOn(copy));
-    model = modelOf(stored);
-    if (!states.some((state) => isDeepStrictEqual(state, model))) expect(model, step).toEqual(states[0]);
+    const copy = memoryStore(store.values, store.bytes);
+    const data = await start(copy, {});
+    stored = await gatherBackup(data, data.state.getState().drafts.map(({ id }) => id));
+    model = await modelOf(stored);
+    documents = await Promise.all(stored.documents.map(async (one) => ({ ...one, text: await one.content.text() })));
+    if (states && !states.some((state) => isDeepStrictEqual(state, model))) expect(model, step).toEqual(states[0]);
+
+    const owners = stored.drafts.flatMap(({ draft }) => [draft.id, draft.householdId]);
     const leftOver = [...copy.values.keys()].filter(
-      (key) =>
-        key === 'inTransit' || (key.startsWith('answers:') && !stored.some(({ draft }) => key.endsWith(draft.id))),
+      (key) => key === 'inTransit' || (/^(answers|draft|documents\w*):/.test(key) && !owners.includes(key.split(':')[1])),
     );
-    deepStrictEqual(leftOver, [], step);
+    deepStrictEqual([leftOver, stored.isWhole, copy.bytes.size], [[], true, documents.length], step);
   }
 
   async function restart() {
-    await withFault(store, random, met, () => startOn(store, lock));
+    await withFault(store, random, met, start);
     windows = await startAll();
   }
 
@@ -111,10 +124,11 @@ test.each([
       data: pick(windows),
       stored,
       model,
+      documents,
       backup,
       version,
       draft: model[index],
-      id: stored[index]?.draft.id,
+      id: stored.drafts[index]?.draft.id,
     };
     const action = actions[name](world);
     if (!action) continue;
@@ -123,7 +137,15 @@ test.each([
     const label = `step ${step++}: ${name}`;
     if (isAcknowledged) done.add(name);
     await expectOneOf(isAcknowledged ? [action.after] : [model, action.after, ...(action.between ?? [])], label);
-    if (model[index]) checkOutputs(stored[index], model[index], version);
+    // A browser's journal outlives the page. A phone keeps a failed save only while the app runs.
+    if (!isAcknowledged && action.isKept && (journal || !isStopped)) {
+      if (isStopped) await restart();
+      const data = isStopped ? windows[0] : world.data;
+      await data.unsaved.adopt();
+      await saveKept(data);
+      await expectOneOf([action.after], `${label}, tried again`);
+    }
+    if (model[index]) checkOutputs(stored.drafts[index], model[index], version);
 
     const event = pick([...Array(30).keys(), 'export', 'export', 'newEdition', 'restart', 'cutOff']);
     if (event === 'export') backup = { stored, model };
@@ -131,10 +153,16 @@ test.each([
     if (!isStopped && event !== 'restart' && event !== 'cutOff') continue;
     await restart();
     if (event === 'cutOff' && model.length > 0) {
-      store.values.set('drafts', store.values.get('drafts').slice(0, -pick([1, 50, 200])));
+      const key = pick(['drafts', 'drafts', `documents:${model[0].household}`].filter((one) => store.values.has(one)));
+      const cut = pick([0, 1, 50, 200]);
+      if (cut === 0) store.values.delete(key);
+      else store.values.set(key, store.values.get(key).slice(0, -cut));
       await restart();
     }
-    await expectOneOf([model], `${label}, then a restart`);
+    const before = new Set(model);
+    await expectOneOf(undefined, `${label}, then a restart`);
+    // A rebuilt list is in the order of creation, in which an imported draft may stand further up.
+    deepStrictEqual(new Set(model), before, label);
   }
 
   expect(FAULTS.flatMap((fault) => WRITES.map((write) => `${fault} ${write}`)).filter((one) => !met.has(one))).toEqual(
