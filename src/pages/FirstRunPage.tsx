@@ -13,7 +13,7 @@ import { leaveApp } from '../utils/device/lifecycle';
 
 function accept(): void {
   // The stack of pages does not exist yet, and will begin at this address.
-  history.replaceState(null, '', paths.home);
+  if (location.pathname !== paths.backup) history.replaceState(null, '', paths.home);
   const accepted = { disclaimerAcceptedAt: new Date().toISOString(), disclaimerVersion: DISCLAIMER_VERSION };
   void saved(userData.updateSettings(accepted));
 }

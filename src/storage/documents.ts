@@ -93,15 +93,14 @@ export function createDocuments(session: Session) {
       }),
 
     remove: (householdId: string, ids: string[]) =>
-      session.queued(() =>
-        deleting(
-          session,
-          ids.map((documentId) => ({ householdId, documentId })),
-          async () => listOf(householdId).write((await listOf(householdId).read()).filter(({ id }) => !ids.includes(id))),
-          async () => {
-            for (const id of ids) await files.remove(fileName(householdId, id));
-          },
-        ),
-      ),
+      session.queued(() => {
+        const list = listOf(householdId);
+        const unlist = async () => list.write((await list.read()).filter(({ id }) => !ids.includes(id)));
+        const transits = ids.map((documentId) => ({ householdId, documentId }));
+        return deleting(session, transits, unlist, async () => {
+          for (const id of ids) await files.remove(fileName(householdId, id));
+          await unlist();
+        });
+      }),
   };
 }

@@ -88,12 +88,12 @@ export function saveAnswers(
 
 /** Tries again to store the answers that could not be. `state.unsaved` says whether any are left. */
 export async function saveWaiting(data: UserData, templateOf: (id: string) => Promise<FormTemplate>): Promise<void> {
-  const { unsaved, drafts } = data.state.getState();
-  for (const id of unsaved?.draftIds ?? []) {
-    const draft = drafts.find((one) => one.id === id);
-    if (!draft) data.unsaved.drop(({ draftId }) => draftId === id);
-    else await templateOf(draft.templateId).then((template) => saveAnswers(data, id, template, [])).catch(() => undefined);
+  async function retry(id: string): Promise<void> {
+    const [found] = await data.readDrafts((draft) => draft.id === id);
+    if (found) await saveAnswers(data, id, await templateOf(found.draft.templateId), []);
+    else data.unsaved.drop(({ draftId }) => draftId === id);
   }
+  for (const id of data.state.getState().unsaved?.draftIds ?? []) await retry(id).catch(() => undefined);
 }
 
 export async function markComplete(data: UserData, draftId: string, template: FormTemplate) {

@@ -14,16 +14,10 @@ const saveWhatWaits = (): Promise<void> => saveWaiting(userData, content.templat
 
 /** Tries unsaved answers again after each deletion, and now and then, since room can also come from outside the app. */
 function keepSaving(): void {
-  let timer: ReturnType<typeof setInterval> | undefined;
-  function follow(): void {
-    if (userData.state.getState().unsaved) timer ??= setInterval(() => void saveWhatWaits(), RETRY_MS);
-    else timer = void clearInterval(timer);
-  }
+  setInterval(() => void saveWhatWaits(), RETRY_MS);
   userData.state.subscribe((now, before) => {
     if (now.documentsRevision !== before.documentsRevision) void saveWhatWaits();
-    follow();
   });
-  follow();
 }
 
 /** Another window may also have written while this page waited in the browser's history. */

@@ -12,9 +12,10 @@ async function rebuild(session: Session, id: string): Promise<FormDraft | undefi
   const draft = copy ?? (await import('./guessDraft')).guessDraft(id, answers, await session.setup.templates());
   if (!draft) return undefined;
   const isWhole = !session.state.getState().damage.some(({ key }) => key === answersKey(id));
-  const updatedAt = answers.reduce((last, one) => (one.updatedAt > last ? one.updatedAt : last), draft.createdAt);
-  const isComplete = draft.status === 'complete' && isWhole;
-  return { ...draft, updatedAt, status: isComplete ? 'complete' : 'draft', progress: isComplete ? 100 : undefined };
+  const last = answers.sort((a, b) => a.updatedAt.localeCompare(b.updatedAt)).at(-1);
+  const updatedAt = last?.updatedAt ?? draft.createdAt;
+  if (draft.status === 'complete' && isWhole) return { ...draft, updatedAt, progress: 100 };
+  return { ...draft, updatedAt, status: 'draft', currentQuestionId: last?.questionId ?? null, currentEntryId: last?.entryId };
 }
 
 /** Puts back into the list each draft whose answers are still there. A list that is lost must not lose them. */

@@ -4,6 +4,7 @@ import { documentSchema, type StoredDocument } from '../interfaces/document';
 import { draftSchema } from '../interfaces/draft';
 import { settingsSchema, type Settings } from '../interfaces/settings';
 import { answersCodec, draftsCodec, listCodec, singleCodec } from './codecs';
+import { ignoreIfFull } from './errors';
 import { createRecord, type RecordOptions, type StoredRecord } from './records';
 
 export const FORMAT_VERSION = 2;
@@ -39,7 +40,7 @@ function documentList(options: RecordOptions, householdId: string) {
     // The copy goes first, so that it never holds a document whose deletion was confirmed.
     async write(documents) {
       await copy.read();
-      await copy.write(documents);
+      await copy.write(documents).catch(ignoreIfFull);
       await list.write(documents);
     },
     async remove(keys) {

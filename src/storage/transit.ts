@@ -21,7 +21,7 @@ async function removeDocuments(session: Session, householdId: string, transits: 
     if (id && !kept.some((one) => one.id === id)) await setup.files.remove(fileName(householdId, id));
   }
   // Also where nothing has changed, since the list's copy must not name a file that has gone.
-  if (keys.some((key) => isListOf(householdId, key))) await list.write(kept);
+  if (keys.some((key) => isListOf(householdId, key))) await list.write(kept).catch(ignoreIfFull);
 }
 
 const isListOf = (householdId: string, key: string): boolean =>
@@ -52,6 +52,8 @@ async function note({ tables }: Session, transits: Transit[]): Promise<void> {
 }
 
 export async function adding(session: Session, transits: Transit[], add: () => Promise<void>): Promise<void> {
+  // What is added may have the id of something that is only half deleted.
+  await tidyUp(session);
   await note(session, transits);
   try {
     await add();
@@ -67,15 +69,14 @@ export async function deleting(
   session: Session,
   transits: Transit[],
   unlist: () => Promise<void>,
-  makeRoom: () => Promise<void>,
+  unlistWhenFull: () => Promise<void>,
 ): Promise<void> {
   await note(session, transits).catch(ignoreIfFull);
   try {
     await unlist().catch(async (error: unknown) => {
       ignoreIfFull(error);
       // A full store may refuse even a shorter list.
-      await makeRoom();
-      await unlist();
+      await unlistWhenFull();
     });
     await tidyUp(session, transits);
   } finally {

@@ -76,14 +76,12 @@ describe('saving', () => {
 });
 
 describe('the clock', () => {
-  const withAge = templateOf([ask('people', 'list', { includesApplicant: true, required: false })], {
-    forEach: 'people',
-    questions: [ask('born', 'date', { format: 'birthDate' }), ask('school', 'text', { showIf: [{ age: { from: 15 } }] })],
-  });
+  const isOlder = [{ questionId: 'born', age: { from: 15 } }];
+  const withAge = templateOf([ask('born', 'date'), ask('school', 'text', { showIf: isOlder })]);
 
   it('changes nothing in a complete draft that is only looked at', async () => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date('2027-01-05T12:00') });
-    id = await startDraft(data, withAge, 'Child', [...say('people', 'none'), { ...say('born', '2012-01-06')[0], entryId: 'applicant' }]);
+    id = await startDraft(data, withAge, 'Child', say('born', '2012-01-06'));
     await markComplete(data, id, withAge);
     const before = store.values.get('drafts');
     vi.setSystemTime(new Date('2031-01-01T12:00'));
@@ -135,6 +133,19 @@ describe('deleting', () => {
     await save('town', 'Leipzig');
     expect(await valuesAfterRestart()).toEqual([['Olena', 'Leipzig']]);
     expect(keysWith(large)).toEqual([]);
+  });
+
+  it('deletes in a store that takes no write at all, and writes the shorter list with the next save', async () => {
+    const old = await startDraft(data, template, 'Old', say('name', 'Omar'));
+    store.intercept = (call, perform) => {
+      if (call.startsWith('set')) throw new DOMException('Full', 'QuotaExceededError');
+      return perform();
+    };
+    await data.deleteDraft(old);
+    expect([keysWith(old), titles(data)]).toEqual([[], ['First']]);
+    store.intercept = (_, perform) => perform();
+    await save('town', 'Leipzig');
+    expect(await valuesAfterRestart()).toEqual([['Olena', 'Leipzig']]);
   });
 
   it('leaves nothing after Delete all data, whatever saves wait before or after it', async () => {

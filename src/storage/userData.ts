@@ -45,14 +45,13 @@ export function createUserData(setup: Setup) {
   async function deleteDrafts(isDeleted: (draft: FormDraft) => boolean): Promise<void> {
     const drafts = await tables.drafts.read();
     const deleted = drafts.filter(isDeleted);
-    await deleting(
-      session,
-      deleted.map(transitOf),
-      () => tables.drafts.write(drafts.filter((draft) => !isDeleted(draft))),
-      async () => {
-        for (const { id } of deleted) await tables.answers(id).remove(await session.storedKeys());
-      },
-    );
+    const others = drafts.filter((draft) => !isDeleted(draft));
+    async function makeRoomFirst(): Promise<void> {
+      for (const { id } of deleted) await tables.answers(id).remove(await session.storedKeys());
+      await tables.drafts.read();
+      await tables.drafts.writeOrHold(others);
+    }
+    await deleting(session, deleted.map(transitOf), () => tables.drafts.write(others), makeRoomFirst);
     unsaved.drop(({ draftId }) => deleted.some(({ id }) => id === draftId));
     await dismissDamage((key) => deleted.some(({ id }) => id === draftIdIn(key))).catch(() => undefined);
   }
@@ -62,6 +61,16 @@ export function createUserData(setup: Setup) {
     const damage = await tables.damage.read();
     const kept = damage.filter(({ key }) => !isDismissed(key));
     if (kept.length < damage.length) await (kept.length > 0 ? tables.damage.write(kept) : tables.damage.remove(['damage']));
+  }
+
+  /** Finishes a deletion of all data that was stopped, or failed, between the answers and the documents. */
+  async function removeLeftovers(): Promise<void> {
+    if ((await session.storedKeys()).length === 0) await setup.files.clear().catch(() => undefined);
+  }
+
+  async function noteFormat(): Promise<void> {
+    await removeLeftovers();
+    await tables.formatVersion.write(FORMAT_VERSION);
   }
 
   return {
@@ -90,7 +99,7 @@ export function createUserData(setup: Setup) {
     updateSettings: (patch: Partial<Settings>) =>
       queued(async () => {
         const settings = { ...(await tables.settings.read()), ...patch };
-        await tables.formatVersion.write(FORMAT_VERSION);
+        await noteFormat();
         await tables.settings.write(settings);
         state.setState({ settings });
       }),
@@ -101,7 +110,7 @@ export function createUserData(setup: Setup) {
         const ids = [...(await tables.drafts.read()), ...added.map(({ draft }) => draft)].map(({ id }) => id);
         if (ids.length > MAX_DRAFTS) throw new StoreRefusal('tooManyDrafts', MAX_DRAFTS);
         if (new Set(ids).size < ids.length) throw new Error('A draft has this id');
-        await tables.formatVersion.write(FORMAT_VERSION);
+        await noteFormat();
         const transits = added.map(({ draft }) => transitOf(draft));
         await adding(session, transits, () => addToList(tables, added));
       }),
@@ -152,23 +161,18 @@ export function createUserData(setup: Setup) {
     /** The answers go first. Documents that are left go with `removeLeftovers`. */
     deleteAll: () =>
       session.instead(async () => {
-        try {
-          // Whatever is left of format 1 would come back at the next start.
-          await setup.formerValues?.clear();
-          await setup.values.clear();
-        } finally {
-          session.forget();
+        // Whatever is left of format 1 would come back at the next start.
+        const outcomes = await Promise.allSettled([setup.formerValues?.clear(), setup.values.clear()]);
+        session.forget();
+        if ((await session.storedKeys()).length === 0) {
+          unsaved.drop(() => true);
+          state.setState(state.getInitialState());
+          await Promise.all([setup.files.clear(), setup.journal?.clear()]);
         }
-        unsaved.drop(() => true);
-        state.setState(state.getInitialState());
-        await Promise.all([setup.files.clear(), setup.journal?.clear()]);
+        for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
       }),
 
-    /** Finishes a deletion of all data that was stopped, or failed, between the answers and the documents. */
-    removeLeftovers: () =>
-      queued(async () => {
-        if ((await session.storedKeys()).length === 0) await setup.files.clear();
-      }),
+    removeLeftovers: () => queued(removeLeftovers),
 
     dismissDamage: () => queued(() => dismissDamage(() => true)),
   };

@@ -24,7 +24,8 @@ export function Button(props: Props) {
       {...rest}
       className={look}
       fill={FILLS[look]}
-      aria-disabled={busy ? 'true' : undefined}
+      // Ionic passes a changed value on to its inner button, but not a removal.
+      aria-disabled={'busy' in props ? Boolean(busy) : undefined}
       onClick={busy ? undefined : onClick}
     >
       {icon && <Icon icon={icon} directional={directional} />}

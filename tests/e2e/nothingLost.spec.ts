@@ -9,14 +9,13 @@ import {
   mainAction,
   next,
   openApp,
-  startForm,
   stored,
   storedDraft,
   storedValue,
   storedValues,
   toast,
 } from './support/app';
-import { deleteDraft, everything, olena, storedKeys, storedText } from './support/storage';
+import { deleteDraft, everything, olena, startEmpty, storedKeys, storedText } from './support/storage';
 
 test('two tabs that save at once keep both answers, and neither revives a deleted draft', async ({ page, context }) => {
   await openApp(page, { drafts: [await olena()], path: '/draft/A' });
@@ -146,7 +145,7 @@ test('a rendering error shows a way back, with the data intact', async ({ page }
 test(`${MAX_DRAFTS} drafts fit, and one more is refused`, async ({ page }) => {
   const drafts = await Promise.all(Array.from({ length: MAX_DRAFTS - 1 }, (_, n) => olena({ id: `d${n}` })));
   await openApp(page, { values: storedValues(drafts) });
-  await startForm(page, 'jobcenter-first');
+  await startEmpty(page, 'jobcenter-first');
   await page.goto('/form/kindergeld');
   await button(page, 'Start').click();
   await expect(toast(page)).toContainText(`You can keep at most ${MAX_DRAFTS} drafts.`);

@@ -20,6 +20,7 @@ import {
   everything,
   fillQuota,
   olena,
+  startEmpty,
   storedKeys,
   storedText,
   storeText,
@@ -112,7 +113,7 @@ test('a cut-off draft list comes back, and the log holds no answer', async ({ pa
   await storeText(page, 'drafts', (await storedText(page, 'drafts')).slice(0, -1));
   await page.goto('/');
   await expect(damageNotice(page)).toBeVisible();
-  await startForm(page, 'jobcenter-renewal');
+  await startEmpty(page, 'jobcenter-renewal');
   expect(await stored(page, 'drafts')).toEqual([before, expect.anything()]);
   expect(await storedValue(page, before.id, 'firstName')).toBe('Olena');
   expect(log.join()).toContain('"drafts" is damaged');

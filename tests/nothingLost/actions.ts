@@ -2,12 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { decodeBackup, encodeBackup } from '../../src/storage/backup/format';
 import { importBackup } from '../../src/storage/backup/importBackup';
 import { acceptTemplateUpdate, markComplete, saveAnswers, startDraft } from '../../src/storage/draftActions';
-import { evaluate } from '../../src/utils/form/evaluate';
 import { screenAfter, screenBefore, screenIndexOf } from '../../src/utils/form/navigation';
 import { positionOf } from '../../src/utils/form/scope';
-import { knownFacts } from '../../src/utils/household/knownFacts';
-import { reviewOf, takenAnswers } from '../../src/utils/household/review';
-import { TODAY } from '../support/households';
 import { page } from '../support/memoryStore';
 import { statesOfImport } from './importModel';
 import { changesOf, form, noteOf, othersIn, sharedIn, takenFrom, visibleKeys, withAnswers, withDocuments } from './model';
@@ -50,12 +46,12 @@ function answer(world, route) {
   return save(world, { [key]: replyTo(world, key) }, route);
 }
 
-function start({ data, model, version, unique }, household, answers, changes = async () => []) {
+function start({ data, model, version, unique }, household, answers) {
   const title = unique();
   if (model.length >= MOST_DRAFTS) return;
   const documents = { shared: sharedIn(model, household), own: [] };
   return {
-    run: async () => startDraft(data, form(version), title, await changes(), { householdId: household }),
+    run: () => startDraft(data, form(version), title, changesOf(answers), { householdId: household }),
     after: [...model, { title, household, version, isComplete: false, answers, ...documents }],
   };
 }
@@ -113,16 +109,7 @@ export const onADraft = {
     const gone = world.pick(others);
     return gone && save(world, { '/people': others.filter((id) => id !== gone).join() || 'none' });
   },
-  takeOver(world) {
-    const { data, id, draft, version } = world;
-    return start(world, draft.household, takenFrom(draft.answers, version), async () => {
-      const source = evaluate(form(version), await data.readAnswers(id), TODAY);
-      return takenAnswers(
-        reviewOf(knownFacts([{ draft: { updatedAt: '' }, interview: source }]), form(version), TODAY),
-        { groups: {}, someoneJoined: false },
-      );
-    });
-  },
+  startWithKnown: (world) => start(world, world.draft.household, takenFrom(world.draft.answers, world.version)),
   markComplete: (world) =>
     visibleKeys(world.draft.answers, world.version).every((key) => key in world.draft.answers) && {
       run: () => markComplete(world.data, world.id, form(world.version)),

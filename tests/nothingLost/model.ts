@@ -8,20 +8,21 @@ export const noteOf = (version) => `note${version}`;
 /** Each version drops the note of the one before, and asks for a new one. */
 const formOf = (version) => ({
   ...templateOf(
-    [ask('people', 'list', { includesApplicant: true, lasts: 'always' })],
+    [ask('people', 'list', { includesApplicant: true })],
     {
       forEach: 'people',
       questions: [
-        ask('name', 'text', { lasts: 'always' }),
+        ask('name', 'text'),
         ask('works', 'yesno'),
         ask('employer', 'text', { showIf: when('works') }),
       ],
     },
     [
-      ask('rents', 'yesno'),
-      ask('sublets', 'yesno', { showIf: when('rents') }),
+      // Lasting facts are not asked again when a person is added, which this model does not cover.
+      ask('rents', 'yesno', { lasts: 'always' }),
+      ask('sublets', 'yesno', { showIf: when('rents'), lasts: 'always' }),
       ask('subtenant', 'text', { showIf: when('sublets') }),
-      ask('landlord', 'text', { showIf: when('rents'), lasts: 'always' }),
+      ask('landlord', 'text', { showIf: when('rents') }),
       ask(noteOf(version), 'text'),
     ],
   ),

@@ -36,9 +36,8 @@ function substanceOf({ draft, answers }: DraftWithAnswers): string {
   const recorded = Object.entries<unknown>(draft)
     .filter(([field, value]) => !INCIDENTAL.has(field) && value !== undefined && JSON.stringify(value) !== '[]')
     .map(([field, value]) => JSON.stringify([field, Array.isArray(value) ? value.map(inOrder).sort() : inOrder(value)]));
-  const replies = answers.map(({ entryId, questionId, value, waiver, shownOptions }) =>
-    JSON.stringify([entryId, questionId, value, waiver, shownOptions]),
-  );
+  const bookkeeping = { id: undefined, draftId: undefined, updatedAt: undefined, takenOver: undefined };
+  const replies = answers.map((answer) => inOrder({ ...answer, ...bookkeeping }));
   return [...recorded, ...replies].sort().join();
 }
 

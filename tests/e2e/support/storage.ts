@@ -13,6 +13,10 @@ export async function fillQuota(page) {
   const browser = await page.context().newCDPSession(page);
   const { origin } = new URL(page.url());
   await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  // Chromium goes on for up to 30 seconds with the room that it last knew of.
+  const probe = () => storeValues(page, { probe: 'x' }).then(() => 'fits', () => 'refused');
+  await expect.poll(probe, { timeout: 45_000, intervals: [500] }).toBe('refused');
+  await storeValues(page, { probe: null });
   return () => browser.send('Storage.overrideQuotaForOrigin', { origin });
 }
 
@@ -55,4 +59,11 @@ export async function deleteDraft(page, id) {
 export async function untilChecked(page) {
   const copies = JSON.parse(await storedText(page, 'drafts')).map(({ id }) => `draft:${id}`);
   await expect.poll(() => storedKeys(page)).toEqual(expect.arrayContaining(copies));
+}
+
+/** Starts a draft without what the household knows. */
+export async function startEmpty(page, templateId) {
+  await page.locator(`[data-template-id="${templateId}"]`).click();
+  await button(page, 'Start').click();
+  await expect(page.locator('[data-screen]')).toBeVisible();
 }
