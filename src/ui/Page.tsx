@@ -19,7 +19,7 @@ export interface PageProps {
   children: ReactNode;
 }
 
-/** What stands below the top bar of every page. */
+/** What stands below the top bar of every page, unless the page has an `alarm` of its own. */
 export const PageBanner = createContext<ReactNode>(null);
 
 export function Page({ back, bar, actions, alarm, subject = '', engaged, children }: PageProps) {
@@ -33,22 +33,16 @@ export function Page({ back, bar, actions, alarm, subject = '', engaged, childre
   }, [engaged, subject]);
 
   return (
-// Ionic shows the outer page to screen readers for as long as it slides.
-<div className="ion-page" aria-hidden={isCurrent ? undefined : true}>
+    // Ionic shows the outer page to screen readers for as long as it slides.
+    <div className="ion-page" aria-hidden={isCurrent ? undefined : true}>
       <IonHeader className="ion-no-border">
         <IonToolbar>
           <IonButtons className="top-bar">
-            {back && (
-              <IonBackButton
-                defaultHref="/"
-                text={back.label}
-                {...{ onClick: back.onBack }}
-              />
-            )}
+            {back && <IonBackButton defaultHref="/" text={back.label} {...{ onClick: back.onBack }} />}
             {bar}
           </IonButtons>
         </IonToolbar>
-        {use(PageBanner)}
+        {!alarm && use(PageBanner)}
       </IonHeader>
       <IonContent ref={content}>
         <div className="sheet">{children}</div>

@@ -28,7 +28,7 @@ for (const platform of platforms) {
       page.on('console', (line) => line.type() === 'error' && errors.push(line.text()));
       await page.clock.setFixedTime(NOW);
       await phone.launch();
-      await expect(page.getByText('encrypted and stored only on this phone')).toBeAttached();
+      await expect(page.getByText('stored only on this phone, encrypted')).toBeVisible();
       await button(page, 'I understand').click();
       await startForm(page, 'kindergeld');
       await answerAsHousehold(page, 'couple-two-children', 'kindergeld');

@@ -31,7 +31,9 @@ const rows = (page) => page.locator('[data-draft-id]');
 const unsavedNotice = (page) => page.locator('[data-unsaved]:visible');
 const damageNotice = (page) => page.getByText('Some saved data was damaged');
 
-test('an answer that finds no room is told on every screen, holds back the papers, and is saved later', async ({ page }) => {
+test('an answer that finds no room is told on every screen, holds back the papers, and is saved later', async ({
+  page,
+}) => {
   const drafts = [
     await householdDraft('single', 'jobcenter-first', { id: 'A', status: 'complete' }),
     await olena({ id: 'old' }),
@@ -42,7 +44,7 @@ test('an answer that finds no room is told on every screen, holds back the paper
   await field(page, 'street').fill('Neue Straße');
   await mainAction(page).click();
   await expect(page.getByRole('alert')).toContainText(/Could not save – try again.*The storage is full/);
-  await button(unsavedNotice(page), 'Go to Home').click();
+  await button(page, 'Go to Home').click();
   await expect(rows(page)).toHaveCount(2);
   for (const path of ['/', '/settings', '/draft/A/summary', '/draft/A/hand-in']) {
     await page.goto(path);
@@ -150,7 +152,9 @@ test('drafts come back when the list and its copies are gone, and cut-off answer
   expect(await stored(page, 'drafts')).toMatchObject([{ title: 'Mine' }, { id: 'B', templateId: 'grundsicherung' }]);
 });
 
-test('Delete all data deletes the answers while other stores fail, and the documents at the next start', async ({ page }) => {
+test('Delete all data deletes the answers while other stores fail, and the documents at the next start', async ({
+  page,
+}) => {
   await openApp(page, { drafts: [await olena()], path: '/settings' });
   await storeFiles(page, { 'household.page': [1, 2, 3] });
   await page.evaluate(() => {

@@ -44,10 +44,14 @@ async function withFault(store, { pick }, met, run) {
   if (fault === 'full') store.fill();
   store.intercept = (call, perform) => {
     if (isStopped) throw new Error('Stopped');
-    if (!FAULTS.includes(fault) || /^(get|keys)/.test(call) || countdown-- !== 0) return perform();
-    met.add(`${fault} ${call.split(':')[0]}`);
-    [isHit, isStopped] = [true, fault.startsWith('stop')];
-    if (fault.endsWith('after')) perform();
+    if (isHit || /^(get|keys)/.test(call)) return perform();
+    // A rare kind of write gets the faults that it has not met yet.
+    const kind = call.split(':')[0];
+    const struck = FAULTS.find((one) => !met.has(`${one} ${kind}`)) ?? (countdown-- === 0 ? fault : 'none');
+    if (struck === 'none') return perform();
+    met.add(`${struck} ${kind}`);
+    [isHit, isStopped] = [true, struck.startsWith('stop')];
+    if (struck.endsWith('after')) perform();
     throw new Error('I/O error');
   };
   const isAcknowledged = await run().then(
@@ -86,6 +90,7 @@ test.each([
     const data = await startOn(on, lock, more);
     await data.removeLeftovers();
     await data.checkDrafts();
+    for (const { householdId } of data.state.getState().drafts) await data.documents.list(householdId);
     return data;
   }
   const startAll = () => Promise.all(Array.from({ length: windowCount }, () => start()));
@@ -97,14 +102,18 @@ test.each([
   async function expectOneOf(states, step) {
     const copy = memoryStore(store.values, store.bytes);
     const data = await start(copy, {});
-    stored = await gatherBackup(data, data.state.getState().drafts.map(({ id }) => id));
+    stored = await gatherBackup(
+      data,
+      data.state.getState().drafts.map(({ id }) => id),
+    );
     model = await modelOf(stored);
     documents = await Promise.all(stored.documents.map(async (one) => ({ ...one, text: await one.content.text() })));
     if (states && !states.some((state) => isDeepStrictEqual(state, model))) expect(model, step).toEqual(states[0]);
 
     const owners = stored.drafts.flatMap(({ draft }) => [draft.id, draft.householdId]);
     const leftOver = [...copy.values.keys()].filter(
-      (key) => key === 'inTransit' || (/^(answers|draft|documents\w*):/.test(key) && !owners.includes(key.split(':')[1])),
+      (key) =>
+        key === 'inTransit' || (/^(answers|draft|documents\w*):/.test(key) && !owners.includes(key.split(':')[1])),
     );
     deepStrictEqual([leftOver, stored.isWhole, copy.bytes.size], [[], true, documents.length], step);
   }
