@@ -11,6 +11,7 @@ async function printed(household, formId, paperId) {
   const { forms, notes } = await printRun({ ...run, filled: run.filled.filter(({ paper }) => paper.id === paperId) });
   const widgets = widgetsOf(await readPages(forms[0].bytes)).filter(({ value }) => value);
   return {
+    values: Object.fromEntries(widgets.map(({ name, value }) => [name, value])),
     fields: widgets.map(({ name }) => name),
     notes: notes.filter(({ box }) => !box.surplus).map(({ box, kind }) => `${kind} ${box.item} ${box.caption}`),
   };
@@ -29,5 +30,13 @@ describe.runIf(hasForms)('the renewal on the real form of 04/2026', () => {
     expect(fields).toContain('chbxWohnenEigentum');
     expect(fields).not.toContain('chbxWohnenMiete');
     expect(notes).toEqual(['onPaper 14 Genutzte Wohnfläche (m²)']);
+  });
+});
+
+test.runIf(hasForms)('a third job is announced beside the second', async () => {
+  const { values } = await printed('large-family', 'jobcenter-first', 'EK');
+  expect(values).toMatchObject({
+    txtfAGName: 'Paketdienst Nord',
+    txtfAG2Name: 'Restaurant Zeder (weitere: siehe Beiblatt)',
   });
 });
