@@ -211,7 +211,8 @@ test('an edit from the Summary asks what it reveals, and only a real change reop
     await field(page, id).fill('5');
   }
   await next(page);
-  await expect(page.locator('[data-answer="applicant/otherIncome"]')).toBeInViewport();
+  await expect(page.getByText('100 % · Draft')).toBeInViewport();
+  await expect(page.locator('[data-answer="applicant/otherIncome"]')).toContainText('Yes');
   expect((await stored(page, 'drafts'))[0].status).toBe('draft');
 });
 
