@@ -1,11 +1,10 @@
-import { PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
-import { once } from 'node:events';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { join } from 'node:path';
-import { createDeflate } from 'node:zlib';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { recognise } from '../../src/utils/pdf/check/recognise';
 import { WHY_SKIPPED, bytesOf, formsFolder, hasForms, officialFile, records } from './support/forms';
+import { inflatingPdf } from './support/inflatingPdf';
 import { signaturePng } from './support/pictures';
 import { pick, printBoxes } from './support/print';
 import { readText, valuesOf } from './support/readPdf';
@@ -16,28 +15,11 @@ const awkward = (name) => bytesOf(join(formsFolder, 'awkward', `${name}.pdf`));
 const joined = (...parts) => new Uint8Array(Buffer.concat(parts.map((part) => Buffer.from(part))));
 
 describe('a file of 900 kB that unpacks to 900 MB', () => {
-  let packed;
-  beforeAll(async () => {
-    const deflate = createDeflate({ strategy: 3 });
-    const chunks = [];
-    deflate.on('data', (chunk) => chunks.push(chunk));
-    const spaces = Buffer.alloc(9_000_000, ' ');
-    for (let count = 0; count < 100; count++) deflate.write(spaces);
-    await once(deflate.end(), 'end');
-    packed = new Uint8Array(Buffer.concat(chunks));
-  }, 60_000);
-
   test.each([
-    ['a page', {}],
-    ['a stream of objects', { Type: 'Hidden', N: 1, First: 4 }],
-  ])('is refused when it is %s', async (_, entries) => {
-    const document = await PDFDocument.create();
-    const { context } = document;
-    const stream = PDFRawStream.of(context.obj({ Filter: 'FlateDecode', ...entries }), packed);
-    document.addPage().node.set(PDFName.Contents, context.register(stream));
-    // pdf-lib would not write a stream of objects that it has not made itself.
-    const saved = Buffer.from(await document.save({ useObjectStreams: false })).toString('latin1');
-    const bytes = new Uint8Array(Buffer.from(saved.replace('/Hidden', '/ObjStm'), 'latin1'));
+    ['a page', 'Stream'],
+    ['a stream of objects', 'ObjStm'],
+  ])('is refused when it is %s', async (_, type) => {
+    const bytes = await inflatingPdf(type);
     const before = process.memoryUsage().arrayBuffers;
     expect(await pick(bytes)).toEqual({ cause: 'inflates' });
     expect(process.memoryUsage().arrayBuffers - before).toBeLessThan(150_000_000);

@@ -1,5 +1,5 @@
 import fontUrl from '@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf?url';
-import { expose } from 'comlink';
+import { expose, transfer } from 'comlink';
 import type { Letter, Output, PrintJob, PrintWords } from '../../interfaces/printing';
 import { recognise } from './check/recognise';
 import { save } from './formFields';
@@ -17,13 +17,10 @@ async function pressFor(words: PrintWords): Promise<Press> {
 const tasks = {
   recognise,
   checkProof,
-  makeFiles: async (
-    job: PrintJob,
-    words: PrintWords,
-    output: Output,
-    photograph: Workshop['photograph'],
-    onProgress: Workshop['onProgress'],
-  ) => makeFiles(job, output, { press: await pressFor(words), photograph, onProgress }),
+  async makeFiles(job: PrintJob, words: PrintWords, output: Output, photograph: Workshop['photograph'], onProgress: Workshop['onProgress']) {
+    const result = await makeFiles(job, output, { press: await pressFor(words), photograph, onProgress });
+    return transfer(result, result.files.map(({ bytes }) => bytes.buffer));
+  },
   async makeLetter(letter: Letter, words: PrintWords) {
     const printout = await newPrintout(letter.subject, await pressFor(words));
     await writeLetter(printout, letter);

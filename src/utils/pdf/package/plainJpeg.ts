@@ -31,5 +31,5 @@ export function plainJpeg(bytes: Uint8Array): Uint8Array {
     at = end;
   }
   keep([0xff, END]);
-  return plain.slice(0, length);
+  return plain.subarray(0, length);
 }
