@@ -41,8 +41,8 @@ function age() {
     [Blob.prototype, 'bytes'],
     [ReadableStream.prototype, 'values'],
   ];
-  for (const [owner, names] of lacking) for (const name of names.split(' ')) delete owner[name];
-  delete ReadableStream.prototype[Symbol.asyncIterator];
+  for (const [owner, names] of lacking) for (const name of names.split(' ')) Reflect.deleteProperty(owner, name);
+  Reflect.deleteProperty(ReadableStream.prototype, Symbol.asyncIterator);
 }
 
 test.skip(!hasForms, WHY_SKIPPED);

@@ -19,7 +19,9 @@ const MAIN = [
 ];
 
 const applications = [...new Set([...MAIN, ...householdIds()])].flatMap((id) =>
-  Object.keys(readHousehold(id).applications ?? {}).map((form) => [id, form]),
+  Object.entries(readHousehold(id).applications ?? {})
+    .filter(([, { papers = [] }]) => papers.length > 0)
+    .map(([form]) => [id, form]),
 );
 
 const emptyPages = new Map();

@@ -45,7 +45,7 @@ export function PdfPreview({ title, shown, files, onBack, children }: Props) {
   );
   const alarm = state === 'failed' && <Notice tone="error">{t('preview.shareFailed')}</Notice>;
   return (
-    <SubPage title={title} onBack={onBack} actions={action} alarm={alarm}>
+    <SubPage title={title} subject="preview" onBack={onBack} actions={action} alarm={alarm}>
       {children}
       <SaveToPhone files={exported} />
       <p className="muted small">{t('preview.personal')}</p>
