@@ -39,7 +39,12 @@ export async function answerAsHousehold(
   const names = new Map();
   const nameOf = (id) => names.get(id) ?? id;
   const idOf = (name) => [...names].find(([, known]) => known === name)?.[0] ?? name;
-  const givenFor = (entryId, questionId) => household.answers[nameOf(entryId)]?.[questionId];
+
+  /** A household's ticks serve all its forms, and this one may offer fewer. */
+  function givenFor(entryId, questionId) {
+    const step = (interview.entries.get(nameOf(entryId)) ?? interview.root).steps.get(questionId);
+    return step?.question.type === 'multi' ? step.value : household.answers[nameOf(entryId)]?.[questionId];
+  }
 
   async function fillList(element, question, wanted) {
     const entries = element.locator(':scope > [data-entry-id]:not([data-entry-id="applicant"])');
@@ -58,7 +63,9 @@ export async function answerAsHousehold(
     if (question.type === 'list') return fillList(element, question, splitValues(given));
     const byHand = household.onPaper && question.waivers?.includes('onPaper') && (given || question.required);
     if (byHand || given?.waiver === 'onPaper') {
-      return element.locator('xpath=ancestor::*[*[@data-waiver="onPaper"]][1]/*[@data-waiver="onPaper"]//input').check();
+      return element
+        .locator('xpath=ancestor::*[*[@data-waiver="onPaper"]][1]/*[@data-waiver="onPaper"]//input')
+        .check();
     }
     if (given === undefined) return;
     if (given.waiver) return element.getByRole('checkbox').check();
@@ -85,7 +92,9 @@ export async function answerAsHousehold(
 
   async function fillSameFor({ sameFor }) {
     const [entryId, questionId] = (await page.locator('[data-screen]').getAttribute('data-screen')).split('/');
-    const { differing } = storedSameFor(interview.screens[screenIndexOf(interview, { questionId, entryId: nameOf(entryId) })]);
+    const { differing } = storedSameFor(
+      interview.screens[screenIndexOf(interview, { questionId, entryId: nameOf(entryId) })],
+    );
     const element = page.locator('[data-same-for]');
     await option(element, differing.length > 0 ? 'no' : 'yes').check();
     if (sameFor.includes(',')) for (const name of differing) await person(element, idOf(name)).check();
