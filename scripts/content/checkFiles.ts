@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { catalogSchema, sourceSchema, termSchema, topicSchema } from '../../src/interfaces/catalog';
 import { amountsSchema } from '../../src/interfaces/amounts';
+import { officesFileSchema } from '../../src/interfaces/delivery';
 import { paperFileSchema } from '../../src/interfaces/paper';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { libraryFileSchema } from '../../src/interfaces/question';
@@ -17,6 +18,7 @@ const SCHEMAS: [RegExp, v.GenericSchema][] = [
   [/^sections\//, sectionFileSchema],
   [/^proofs\//, v.array(neededSchema)],
   [/^papers\/.*\/paper/, paperFileSchema],
+  [/^offices/, officesFileSchema],
   [/^amounts/, amountsSchema],
 ];
 

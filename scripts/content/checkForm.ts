@@ -1,7 +1,9 @@
 import type { Catalog, Source } from '../../src/interfaces/catalog';
+import type { OfficesFile } from '../../src/interfaces/delivery';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { createContentLoader } from '../../src/storage/contentLoader';
 import { GERMAN } from '../../src/utils/text/translator';
+import { checkHandIn } from './checkHandIn';
 import { checkPaper, type KnownFields } from './checkPaper';
 import { checkQuestions } from './checkQuestions';
 import { wordingFor } from './diskContent';
@@ -30,6 +32,7 @@ export async function checkForm(files: ContentFiles, id: string): Promise<string
     references.repeat(proof.forEach, proof.showIf, ROOT, `proof ${proof.id}`);
     needText(`proofs.${proof.id}`);
   }
+  if (template.handIn) checkHandIn(template, await content.file<OfficesFile>('offices'), references);
   const outcomes = template.outcomes ?? [];
   for (const outcome of outcomes) {
     references.conditions(outcome.showIf, ROOT, `outcome ${outcome.id}`);

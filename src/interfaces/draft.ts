@@ -31,6 +31,19 @@ export interface Change {
   reply?: Reply;
 }
 
+/** One time that something went to the office. */
+const sendingSchema = v.object({
+  /** The purpose of its documents: the package as it went, and the receipt. */
+  id: v.string(),
+  on: v.string(),
+  route: v.string(),
+  /** The keys of the proofs that were still to follow after it. */
+  owed: v.array(v.string()),
+  /** Only proofs, after the application. */
+  isLater: v.optional(v.boolean()),
+});
+export type Sending = v.InferOutput<typeof sendingSchema>;
+
 export const draftSchema = v.object({
   id: v.string(),
   /** A household is the set of drafts that share this id. */
@@ -49,6 +62,14 @@ export const draftSchema = v.object({
   /** It began with a review of what its household knows, so their answers are shown as hints. */
   reviewed: v.optional(v.boolean()),
   tickedProofs: v.optional(v.array(v.string())),
+  /** Where handing in was left. */
+  handInStep: v.optional(v.picklist(['check', 'proofs', 'sign', 'send', 'laterProofs', 'laterSend'])),
+  handInRoute: v.optional(v.string()),
+  /** The latest one of a household serves all its drafts for that office. */
+  officeAddress: v.optional(v.object({ officeId: v.string(), lines: v.array(v.string()), notedAt: v.string() })),
+  /** The last day that a letter from the office has set. It wins over the template's rule. */
+  dueOn: v.optional(v.string()),
+  sendings: v.optional(v.array(sendingSchema)),
   handedInOn: v.optional(v.string()),
   awardEndsOn: v.optional(v.string()),
   remind: v.optional(v.boolean()),

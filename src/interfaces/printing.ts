@@ -44,13 +44,9 @@ export interface FileRefusal {
 
 /** What the app's own papers say for one application. */
 export interface ApplicationWords {
-  /** The first line of the address, unless the office's whole address is known. */
-  office: string;
   subject: string;
   /** Follows the greeting, in the short letter and in the app's own application. */
   request: string[];
-  /** `ink`: the law asks for writing, so a drawn signature is never printed. */
-  signature: 'drawn' | 'ink';
   /** Who signs beside the applicant; the id is the role. */
   signers?: (Needed & Pick<Signer, 'declares'>)[];
   /** Numbers by which the office finds the case. */
@@ -122,6 +118,16 @@ export interface Letter extends Letterhead {
   asksForReceipt?: boolean;
 }
 
+/** What a letter says; handing in adds the addresses, the date, the signatures and the enclosures. */
+export interface LetterText extends Pick<Letter, 'subject' | 'paragraphs' | 'asksForReceipt'> {
+  /** Names the file, so it names no person. */
+  title: string;
+  /** After those that every letter states. */
+  references?: Letterhead['references'];
+  /** Who signs beside the applicant. */
+  signers?: Signer[];
+}
+
 /** One copy of a paper, as plain data that a worker can receive. */
 export interface PrintPaper {
   key: string;
@@ -149,6 +155,8 @@ export interface PrintJob {
   head: Letterhead;
   request: string[];
   signers: Signer[];
+  /** Takes the place of the cover sheet and the papers. */
+  letter?: Pick<LetterText, 'subject' | 'paragraphs' | 'asksForReceipt'>;
   papers: PrintPaper[];
   proofs: PrintProof[];
   blanks: { blank: Blank; record: BlankRecord }[];
@@ -158,10 +166,11 @@ export interface PrintJob {
  * - `papers`: one file to read before signing, with the filled forms and the app's own application for the rest.
  * - `forSending`: cover sheet, each of those papers and each proof as files of their own, none above 5 MB.
  * - `forPrinting`: the same in one file, each paper starting on a new sheet.
+ * - `forOnlineForm`: the answer sheet to copy from, and each proof as a file to attach.
  * - `editable`: each official form with its fields, never signed.
  * - `answerSheet`: every answer by item, to copy from.
  */
-export type Output = 'papers' | 'forSending' | 'forPrinting' | 'editable' | 'answerSheet';
+export type Output = 'papers' | 'forSending' | 'forPrinting' | 'forOnlineForm' | 'editable' | 'answerSheet';
 
 /** A box that the user has to look at before handing the paper in. `overflow`: the form has no room or no field for it. */
 export interface BoxNote {

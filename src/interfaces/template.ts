@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Amounts } from './amounts';
+import { handInSchema } from './delivery';
 import type { Paper } from './paper';
 import { conditionsSchema, repeatEntries, type Condition, type Repeat } from './condition';
 import { askingSchema, factSchema, type Asking, type FactDefinition } from './question';
@@ -73,6 +74,7 @@ export const templateFileSchema = v.strictObject({
   onlineSourceId: v.optional(v.string()),
   /** The question that asks when the award to be renewed ends. */
   asksAwardEndIn: v.optional(v.string()),
+  handIn: v.optional(v.array(handInSchema)),
   informalLetter: v.optional(v.string()),
   outcomes: v.optional(
     v.array(

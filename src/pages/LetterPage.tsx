@@ -9,14 +9,26 @@ import { SubPage } from '../components/shell/SubPage';
 import { catalogEntry, useTemplate } from '../components/state/useTemplate';
 import { useGerman, usePacks, useWording } from '../components/state/useWording';
 import type { Interview } from '../interfaces/interview';
-import { printWords } from '../storage/printWords';
+import { deliveryOf } from '../utils/handIn/delivery';
+import { printJob } from '../utils/papers/printJob';
+import { offices, printWords } from '../storage/printWords';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { shortLetter, type Answers } from '../utils/papers/letterhead';
 
 function Letter({ answers, formId, onBack }: { answers: Answers; formId: string; onBack: () => void }) {
   const { t } = useWording();
-  const making = useMaking(({ makeLetter }) => makeLetter(shortLetter(answers, printWords, formId), printWords));
+  const form = useTemplate(formId);
+  const making = useMaking(async ({ makeFiles }) => {
+    const delivery = deliveryOf(answers.interview, offices, form?.handIn);
+    if (!delivery) throw new Error('No office');
+    const job = printJob(
+      { ...answers, delivery, papers: [], proofs: [], letter: shortLetter(printWords, formId) },
+      printWords,
+      {},
+    );
+    return (await makeFiles(job, printWords, 'papers')).files[0];
+  });
   const start = useEffectEvent(making.start);
   useEffect(() => start(), []);
 

@@ -1,11 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { CONTENT_FOLDER, readJson } from '../../scripts/content/diskContent';
-import { shortLetter, signersOf } from '../../src/utils/papers/letterhead';
+import { deliveryOf } from '../../src/utils/handIn/delivery';
+import { otherSigners, shortLetter } from '../../src/utils/papers/letterhead';
+import { printJob } from '../../src/utils/papers/printJob';
 import { writeLetter } from '../../src/utils/pdf/own/letter';
 import { newPrintout } from '../../src/utils/pdf/press';
 import { householdIds, readHousehold, runHousehold } from '../support/households';
 import { signaturePng } from './support/pictures';
-import { jobFor, make, press } from './support/print';
+import { jobFor, make, offices, press } from './support/print';
 import { inkAdded, readPages, readText, render, textOf } from './support/readPdf';
 
 const officeAddress = ['Jobcenter Berlin Neukölln', 'Beispielstraße 27', '12053 Berlin'];
@@ -19,8 +21,17 @@ async function printed(letter) {
   return printout.document.save();
 }
 
-const letterFor = async (formId, added) =>
-  shortLetter(await runHousehold('letter', 'letter'), press.words, formId, added);
+async function letterFor(formId, added = {}) {
+  const { interview, german } = await runHousehold('letter', 'letter');
+  const delivery = deliveryOf(interview, offices, readJson(`${CONTENT_FOLDER}/forms/${formId}.json`).handIn);
+  const letter = shortLetter(press.words, formId);
+  const { head, signers } = printJob(
+    { interview, german, delivery, papers: [], proofs: [], letter },
+    press.words,
+    added,
+  );
+  return { ...head, ...letter, signers };
+}
 
 describe('a letter', () => {
   test.each(formIds)('the short one for %s is one dated page', async (formId) => {
@@ -125,7 +136,7 @@ test.each(Object.entries(press.words.applications).filter(([, { signers }]) => s
     const households = householdIds().filter((id) => readHousehold(id).applications?.[formId]);
     const runs = await Promise.all(households.map((id) => runHousehold(id, formId)));
     for (const { id } of own.signers) {
-      const signs = runs.map(({ interview }) => signersOf(interview, own).some(({ role }) => role === id));
+      const signs = runs.map(({ interview }) => otherSigners(interview, own.signers).some(({ role }) => role === id));
       expect(new Set(signs), id).toEqual(new Set([true, false]));
     }
   },

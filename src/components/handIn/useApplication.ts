@@ -4,6 +4,9 @@ import type { FilledPaper, NeededProof } from '../../interfaces/filledPaper';
 import type { Interview } from '../../interfaces/interview';
 import type { Wording } from '../../interfaces/ports';
 import { content } from '../../storage/bundledContent';
+import { offices } from '../../storage/printWords';
+import { deliveryOf } from '../../utils/handIn/delivery';
+import type { Delivery } from '../../interfaces/delivery';
 import { fillPapers } from '../../utils/papers/fillPapers';
 import { needed } from '../../utils/papers/neededPapers';
 import { useLoaded } from '../state/useLoaded';
@@ -12,6 +15,7 @@ import { useGerman, usePacks } from '../state/useWording';
 export interface Application {
   interview: Interview;
   german: Wording;
+  delivery: Delivery;
   papers: FilledPaper[];
   proofs: NeededProof[];
   /** Of every form that the app knows, so that a picked file can be named even if it is not needed. */
@@ -27,11 +31,13 @@ export function useApplication(interview: Interview): Application | undefined {
     Promise.all([content.proofs(template), content.fileOrFolder<BlankRecord>('blanks')]),
   );
   return useMemo(() => {
-    if (!isWorded || !german || !loaded) return undefined;
+    const delivery = deliveryOf(interview, offices);
+    if (!delivery || !isWorded || !german || !loaded) return undefined;
     const [proofs, records] = loaded;
     return {
       interview,
       german,
+      delivery,
       papers: fillPapers(interview, interview.template.papers, german),
       proofs: needed(interview, proofs),
       records,

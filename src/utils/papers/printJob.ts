@@ -1,8 +1,10 @@
+import type { SignerRole } from '../../interfaces/blank';
+import type { Delivery } from '../../interfaces/delivery';
 import type { FilledPaper, NeededProof } from '../../interfaces/filledPaper';
 import type { Translate } from '../../interfaces/ports';
-import type { PrintJob, PrintPaper, PrintWords } from '../../interfaces/printing';
+import type { ApplicationWords, LetterText, PrintJob, PrintPaper, PrintWords } from '../../interfaces/printing';
 import { scopeName } from '../text/wording';
-import { applicantName, applicationWords, letterhead, signersOf, type Addressing, type Answers } from './letterhead';
+import { applicantName, applicationWords, letterhead, otherSigners, type Answers } from './letterhead';
 
 function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper): PrintPaper {
   const whereToSign = german(`papers.${paper.id}.sign`, { defaultValue: '' });
@@ -23,26 +25,50 @@ function boxesForBlank({ paper, boxes, boxesIn }: FilledPaper, blanks: PrintJob[
   return boxesIn[edition ?? paper.edition] ?? boxes;
 }
 
-interface Additions extends Addressing {
-  blanks: PrintJob['blanks'];
+/** What is handed in: papers, or a letter in their place. */
+export interface Contents extends Answers {
+  delivery: Delivery;
+  papers: FilledPaper[];
+  proofs: NeededProof[];
+  letter?: LetterText;
+}
+
+export type Drawings = Partial<Record<SignerRole, Uint8Array>>;
+
+/** What the user adds to the answers when handing in. */
+export interface Additions {
+  blanks?: PrintJob['blanks'];
   tickedProofs?: readonly string[];
   /** By the proof's key. */
   proofFiles?: Record<string, Blob[]>;
+  /** The office's name and address, line by line. */
+  officeAddress?: string[];
+  signatures?: Drawings;
 }
 
 export function printJob(
-  application: Answers & { papers: FilledPaper[]; proofs: NeededProof[] },
+  contents: Contents,
   words: PrintWords,
-  { blanks, tickedProofs = [], proofFiles = {}, officeAddress, signatures }: Additions,
+  { blanks = [], tickedProofs = [], proofFiles = {}, officeAddress, signatures = {} }: Additions,
 ): PrintJob {
-  const { interview, german, papers, proofs } = application;
-  const own = applicationWords(words, interview.template.id);
+  const { interview, german, delivery, papers, proofs, letter } = contents;
+  const own: ApplicationWords = letter
+    ? { subject: letter.title, request: [] }
+    : applicationWords(words, interview.template.id);
+  const head = letterhead(contents, words, own.references, officeAddress);
+  const name = applicantName(interview) ?? (letter && head.sender[0]);
+  const others = letter?.signers ?? otherSigners(interview, own.signers);
   return {
     title: own.subject,
-    applicantName: applicantName(interview),
-    head: letterhead({ interview, german }, words, own, officeAddress),
+    applicantName: name,
+    head: { ...head, references: [...head.references, ...(letter?.references ?? [])] },
     request: own.request,
-    signers: signersOf(interview, own, signatures),
+    // Where the law asks for ink, no drawing is passed on.
+    signers: [{ role: 'applicant' as const, name }, ...others].map((signer) => ({
+      ...signer,
+      png: delivery.signature === 'drawn' ? signatures[signer.role] : undefined,
+    })),
+    letter: letter && { subject: letter.subject, paragraphs: letter.paragraphs, asksForReceipt: letter.asksForReceipt },
     papers: papers.map((copy) => printPaper(german.t, { ...copy, boxes: boxesForBlank(copy, blanks) })),
     proofs: proofs.map(({ key, id, scope }) => ({
       text: german.t(`proofs.${id}`),

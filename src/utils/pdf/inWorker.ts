@@ -1,15 +1,6 @@
 import { proxy, type Remote } from 'comlink';
 import type { BlankRecord } from '../../interfaces/blank';
-import type {
-  Blank,
-  FileRefusal,
-  Letter,
-  Output,
-  PdfFile,
-  PrintJob,
-  PrintResult,
-  PrintWords,
-} from '../../interfaces/printing';
+import type { Blank, FileRefusal, Output, PrintJob, PrintResult, PrintWords } from '../../interfaces/printing';
 import { unlessAborted } from '../device/abort';
 import { withWorker } from '../device/worker';
 import type { ReadText } from './check/recognise';
@@ -57,8 +48,3 @@ export const makeFiles = (
   { onProgress = () => undefined, signal }: Watch = {},
 ): Promise<PrintResult> =>
   inWorker((tasks) => tasks.makeFiles(job, words, output, proxy(photograph), proxy(onProgress)), signal);
-
-export const makeLetter = async (letter: Letter, words: PrintWords, name = words.files.letter): Promise<PdfFile> => ({
-  name,
-  bytes: await inWorker((tasks) => tasks.makeLetter(letter, words)),
-});

@@ -1,12 +1,10 @@
 import fontUrl from '@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf?url';
 import { expose, transfer } from 'comlink';
-import type { Letter, Output, PrintJob, PrintWords } from '../../interfaces/printing';
+import type { Output, PrintJob, PrintWords } from '../../interfaces/printing';
 import { recognise } from './check/recognise';
-import { save } from './formFields';
-import { writeLetter } from './own/letter';
 import { makeFiles, type Workshop } from './package/makeFiles';
 import { checkProof } from './package/proofPages';
-import { newPrintout, type Press } from './press';
+import type { Press } from './press';
 import { typefaceOf } from './printable';
 
 async function pressFor(words: PrintWords): Promise<Press> {
@@ -20,11 +18,6 @@ const tasks = {
   async makeFiles(job: PrintJob, words: PrintWords, output: Output, photograph: Workshop['photograph'], onProgress: Workshop['onProgress']) {
     const result = await makeFiles(job, output, { press: await pressFor(words), photograph, onProgress });
     return transfer(result, result.files.map(({ bytes }) => bytes.buffer));
-  },
-  async makeLetter(letter: Letter, words: PrintWords) {
-    const printout = await newPrintout(letter.subject, await pressFor(words));
-    await writeLetter(printout, letter);
-    return save(printout.document);
   },
 };
 

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { CONTENT_FOLDER, readJson } from '../../../scripts/content/diskContent';
+import { deliveryOf } from '../../../src/utils/handIn/delivery';
 import { printJob } from '../../../src/utils/papers/printJob';
 import { recognise } from '../../../src/utils/pdf/check/recognise';
 import { makeFiles } from '../../../src/utils/pdf/package/makeFiles';
@@ -13,6 +14,8 @@ import { blankFile } from './standIns';
 const font = createRequire(import.meta.url).resolve('@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf');
 
 export const press = { typeface: typefaceOf(bytesOf(font)), words: readJson(join(CONTENT_FOLDER, 'print.json')) };
+
+export const offices = readJson(join(CONTENT_FOLDER, 'offices.json'));
 
 /** Poppler stands in for the browser's canvas. */
 export const photograph = async (pdf, pages) =>
@@ -43,7 +46,8 @@ export function blankOf(id) {
 export async function jobFor({ german, interview, filled, proofs }, { lacking = [], ...additions } = {}) {
   const ids = [...new Set(filled.map(({ paper }) => paper.id))].filter((id) => recordOf(id) && !lacking.includes(id));
   const blanks = additions.blanks ?? (await Promise.all(ids.map(blankOf)));
-  return printJob({ interview, german, papers: filled, proofs }, press.words, { blanks, ...additions });
+  const delivery = deliveryOf(interview, offices);
+  return printJob({ interview, german, delivery, papers: filled, proofs }, press.words, { blanks, ...additions });
 }
 
 /** The papers that have a blank: each as an editable file, and all flat in one. */

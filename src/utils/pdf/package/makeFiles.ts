@@ -5,6 +5,7 @@ import { hideScreenOnlyLayers } from '../flatten';
 import { save } from '../formFields';
 import { writeAnswerSheet } from '../own/answerSheet';
 import { writeCoverSheet } from '../own/coverSheet';
+import { writeLetter } from '../own/letter';
 import { addOverflowPage } from '../own/overflowPage';
 import { PageWriter } from '../own/pageWriter';
 import { gapsIn, newPrintout, paperHeading, proofLines, type Press } from '../press';
@@ -27,6 +28,14 @@ interface Order extends Workshop {
 
 type PackagePart = Omit<Part, 'heading'> & { isProof?: boolean };
 
+function letterPart(
+  { head, title, signers }: PrintJob,
+  letter: NonNullable<PrintJob['letter']>,
+  enclosures: string[],
+): PackagePart {
+  return { title, appendTo: (printout) => writeLetter(printout, { ...head, ...letter, signers, enclosures }) };
+}
+
 /** Cover sheet, papers and proofs. `onPaper`: proofs that the user has ticked go into the same envelope. */
 function packageParts({ job, press, photograph, onNotes }: Order, onPaper: boolean): PackagePart[] {
   const { files } = press.words;
@@ -38,7 +47,9 @@ function packageParts({ job, press, photograph, onNotes }: Order, onPaper: boole
   const enclosed = [...papers.map(({ heading }) => heading), ...proofLines([...withFiles, ...copied], press)];
   const toFollow = [...notAsked, ...proofLines(owed, press)];
   return [
-    { title: files.cover, appendTo: (printout) => writeCoverSheet(printout, job, enclosed, toFollow) },
+    job.letter
+      ? letterPart(job, job.letter, enclosed)
+      : { title: files.cover, appendTo: (printout) => writeCoverSheet(printout, job, enclosed, toFollow) },
     ...papers,
     ...withFiles.map((proof): PackagePart => ({
       title: `${files.proof} ${proof.text}`,
@@ -59,12 +70,17 @@ async function inOneFile({ job, press, onProgress }: Order, parts: PackagePart[]
     onProgress((index + 1) / (parts.length + 1));
   }
   hideScreenOnlyLayers(document);
-  return [{ name: press.words.files.forPrinting, bytes: await save(document) }];
+  const isApplication = job.papers.length > 0;
+  return [
+    {
+      name: isApplication ? press.words.files.forPrinting : fileName(undefined, parts[0]?.title ?? job.title),
+      bytes: await save(document),
+    },
+  ];
 }
 
-async function forSending(order: Order): Promise<PdfFile[]> {
+async function asSeparateFiles(order: Order, parts: PackagePart[]): Promise<PdfFile[]> {
   const { press, photograph, onProgress } = order;
-  const parts = packageParts(order, false);
   const files: PdfFile[] = [];
   for (const [index, { title, isProof, appendTo }] of parts.entries()) {
     const printout = await newPrintout(title, press);
@@ -72,7 +88,12 @@ async function forSending(order: Order): Promise<PdfFile[]> {
     hideScreenOnlyLayers(printout.document);
     const pieces = await saveWithinLimits(printout.document, photograph, isProof ? 'small' : 'whole');
     const suffix = (piece: number) => (pieces.length > 1 ? `${press.words.files.part}-${piece + 1}` : '');
-    files.push(...pieces.map((bytes, piece) => ({ name: fileName(index + 1, title, suffix(piece)), bytes })));
+    files.push(
+      ...pieces.map((bytes, piece) => ({
+        name: fileName(parts.length > 1 ? index + 1 : undefined, title, suffix(piece)),
+        bytes,
+      })),
+    );
     onProgress((index + 1) / parts.length);
   }
   return files;
@@ -101,10 +122,26 @@ async function answerSheet({ job, press }: Order): Promise<PdfFile[]> {
   return [{ name: press.words.files.answerSheet, bytes: await save(printout.document) }];
 }
 
+async function forOnlineForm(order: Order): Promise<PdfFile[]> {
+  const parts = packageParts(order, false);
+  if (order.job.letter) return asSeparateFiles(order, parts);
+  return [
+    ...(await answerSheet(order)),
+    ...(await asSeparateFiles(
+      order,
+      parts.filter(({ isProof }) => isProof),
+    )),
+  ];
+}
+
+const toSign = (order: Order): PackagePart[] =>
+  order.job.letter ? packageParts(order, true).slice(0, 1) : paperParts(order.job, order.press, order.onNotes);
+
 const makers: Record<Output, (order: Order) => Promise<PdfFile[]>> = {
-  papers: (order) => inOneFile(order, paperParts(order.job, order.press, order.onNotes), false),
+  papers: (order) => inOneFile(order, toSign(order), false),
   forPrinting: (order) => inOneFile(order, packageParts(order, true), true),
-  forSending,
+  forSending: (order) => asSeparateFiles(order, packageParts(order, false)),
+  forOnlineForm,
   editable,
   answerSheet,
 };

@@ -1,0 +1,65 @@
+import dayjs from 'dayjs';
+import { APPLICANT } from '../../interfaces/condition';
+import type { Delivery, HandInRule, Office, OfficesFile } from '../../interfaces/delivery';
+import type { FormDraft } from '../../interfaces/draft';
+import type { Interview } from '../../interfaces/interview';
+import { holds } from '../form/conditions';
+import { findStep } from '../form/scope';
+
+const answerTo = ({ entries, root }: Interview, questionId = ''): string | undefined =>
+  findStep(entries.get(APPLICANT) ?? root, questionId)?.value;
+
+function deliveryBy(file: OfficesFile, office: Office, procedureId: string): Delivery {
+  const procedure = file.procedures[procedureId];
+  if (!procedure) throw new Error(`offices.json has no procedure ${procedureId}`);
+  const routes = procedure.routes.flatMap((id) => {
+    const route = file.routes[id];
+    return route && office.routes.includes(id) ? { id, ...route } : [];
+  });
+  return { office, routes, signature: procedure.signature, notes: procedure.notes ?? [] };
+}
+
+/** Undefined while the answer that names the office is missing. */
+export function deliveryOf(
+  interview: Interview,
+  file: OfficesFile,
+  rules: HandInRule[] = interview.template.handIn ?? [],
+): Delivery | undefined {
+  const rule = rules.find(({ showIf }) => holds(interview, interview.root, showIf));
+  if (!rule) return undefined;
+  const id = (typeof rule.office === 'string' ? rule.office : answerTo(interview, rule.office.questionId)) ?? '';
+  const office = file.offices[id];
+  return office && { ...deliveryBy(file, { id, ...office }, rule.procedure), lastDay: rule.lastDay };
+}
+
+/** For proofs that follow: they need no form, whatever the application needed. */
+export const laterDelivery = ({ office }: Delivery, file: OfficesFile): Delivery =>
+  deliveryBy(file, office, file.laterProcedure);
+
+const endOfMonth = (day: string): string => dayjs(day).endOf('month').format('YYYY-MM-DD');
+
+/** The day by which it has to arrive so that nothing is lost. */
+export function lastDayOf({ lastDay }: Delivery, interview: Interview, today: string): string | undefined {
+  if (!lastDay) return undefined;
+  if (lastDay === 'today') return today;
+  const answer = lastDay === 'awardEnd' ? answerTo(interview, interview.template.asksAwardEndIn) : undefined;
+  const awardEnd = answer?.length === 'YYYY-MM'.length ? endOfMonth(answer) : answer;
+  return awardEnd && awardEnd >= today ? awardEnd : endOfMonth(today);
+}
+
+/** What the household last noted for this office, else the office's one address. */
+export function addressOf(office: Office, household: readonly FormDraft[]): string[] | undefined {
+  const [latest] = household
+    .flatMap(({ officeAddress }) => (officeAddress?.officeId === office.id ? officeAddress : []))
+    .sort((a, b) => b.notedAt.localeCompare(a.notedAt));
+  return latest?.lines.length ? latest.lines : office.address;
+}
+
+/** The finder with the applicant's postcode, where it takes one. */
+export function finderWithPostcode({ finder }: Office, interview: Interview, file: OfficesFile): string | undefined {
+  const postcode = answerTo(interview, file.postcodeIn);
+  if (!finder?.postcodeParameter || !postcode) return undefined;
+  const url = new URL(finder.url);
+  url.searchParams.set(finder.postcodeParameter, postcode);
+  return url.href;
+}
