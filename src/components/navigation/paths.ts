@@ -5,6 +5,23 @@ const query = (position: Position | undefined) =>
     ? `?${new URLSearchParams({ question: position.questionId, entry: position.entryId ?? '' }).toString()}`
     : '';
 
+/** What a new letter is begun with. Days are YYYY-MM-DD. */
+export interface LetterStart {
+  householdId?: string;
+  /** An office's id. */
+  office?: string;
+  /** The date of the letter that is answered, or of the application that is meant. */
+  date?: string;
+  fileNumber?: string;
+  /** The last day for the letter. */
+  dueOn?: string;
+}
+
+function letterQuery(start: LetterStart): string {
+  const given = Object.entries<string | undefined>({ ...start }).filter((pair): pair is [string, string] => !!pair[1]);
+  return given.length > 0 ? `?${new URLSearchParams(given).toString()}` : '';
+}
+
 export const paths = {
   home: '/',
   disclaimer: '/disclaimer',
@@ -19,6 +36,9 @@ export const paths = {
   form: (templateId: string) => `/form/${templateId}`,
   letter: (templateId: string) => `/form/${templateId}/letter`,
   review: (templateId: string, householdId: string) => `/form/${templateId}/review/${householdId}`,
+  write: '/write',
+  noMoney: '/no-money',
+  newLetter: (templateId: string, start: LetterStart = {}) => `/write/${templateId}${letterQuery(start)}`,
   question: (draftId: string) => `/draft/${draftId}`,
   edit: (draftId: string, position?: Position) => `/draft/${draftId}/edit${query(position)}`,
   overview: (draftId: string) => `/draft/${draftId}/overview`,
