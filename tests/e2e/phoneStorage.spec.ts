@@ -61,7 +61,7 @@ for (const platform of platforms) {
       await button(page, 'Settings').click();
       await button(page, 'Delete all data').click();
       await expect(button(page, 'I understand')).toBeVisible();
-      expect([phone.preferences.size, phone.keychain.size, phone.files.size]).toEqual([0, 0, 0]);
+      await expect.poll(() => [phone.preferences.size, phone.keychain.size, phone.files.size]).toEqual([0, 0, 0]);
       expect(errors).toEqual([]);
     });
 
