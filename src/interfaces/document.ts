@@ -29,7 +29,10 @@ export const documentSchema = v.object({
 export type StoredDocument = v.InferOutput<typeof documentSchema>;
 
 /** What may change about a stored document. Its content never does. */
-export type DocumentLabel = Pick<StoredDocument, 'kind' | 'purpose' | 'order' | 'draftId' | 'date' | 'name' | 'details'>;
+export type DocumentLabel = Pick<
+  StoredDocument,
+  'kind' | 'purpose' | 'order' | 'draftId' | 'date' | 'name' | 'details'
+>;
 
 /** Without an `order` it comes last, and without `pages` it has one. Only an import gives `id` and `createdAt`. */
 export interface NewDocument

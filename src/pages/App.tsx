@@ -26,7 +26,13 @@ export function App({ failure }: { failure?: OpenFailure }) {
   return (
     <Shell>
       <ErrorBoundary fallback={(retry) => <FailurePage kind="render" onRetry={retry} />}>
-        {failure ? <FailurePage kind={failure} /> : <PageBanner value={BANNER}><Routes /></PageBanner>}
+        {failure ? (
+          <FailurePage kind={failure} />
+        ) : (
+          <PageBanner value={BANNER}>
+            <Routes />
+          </PageBanner>
+        )}
       </ErrorBoundary>
     </Shell>
   );

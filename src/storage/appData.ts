@@ -14,11 +14,10 @@ async function titledTemplates(): Promise<FormTemplate[]> {
   return templates.map((one) => ({ ...one, title: t(`forms.${one.id}.title`, { defaultValue: one.title }) }));
 }
 
-export const userData = createUserData(
-{
- ...device,
- templates: titledTemplates,
- defaults: {
+export const userData = createUserData({
+  ...device,
+  templates: titledTemplates,
+  defaults: {
     disclaimerAcceptedAt: null,
     disclaimerVersion: 0,
     translateTarget: usualTarget(navigator.languages),

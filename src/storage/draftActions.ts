@@ -75,12 +75,18 @@ export function saveAnswers(
   return data.unsaved.save(draftId, changes, (allChanges) =>
     data.updateAnswers(draftId, (draft, before) => {
       const answers = selectChanged(template, before, allChanges(before), draftId);
-      const edited: Partial<FormDraft> = answers === before ? {} : { status: 'draft', updatedAt: new Date().toISOString() };
+      const edited: Partial<FormDraft> =
+        answers === before ? {} : { status: 'draft', updatedAt: new Date().toISOString() };
       const after = { ...draft, ...edited };
       const interview = selectInterview(template, answers, draftDay(after, today()));
       const progress = after.status === 'complete' ? 100 : selectProgress(interview);
       const position = move?.(interview);
-      const patch = { ...edited, progress, applicantName: applicantName(interview), ...(!keepPosition && at(position)) };
+      const patch = {
+        ...edited,
+        progress,
+        applicantName: applicantName(interview),
+        ...(!keepPosition && at(position)),
+      };
       return { answers, patch, onSaved: () => position && onMoved?.(position) };
     }),
   );

@@ -15,7 +15,13 @@ async function rebuild(session: Session, id: string): Promise<FormDraft | undefi
   const last = answers.sort((a, b) => a.updatedAt.localeCompare(b.updatedAt)).at(-1);
   const updatedAt = last?.updatedAt ?? draft.createdAt;
   if (draft.status === 'complete' && isWhole) return { ...draft, updatedAt, progress: 100 };
-  return { ...draft, updatedAt, status: 'draft', currentQuestionId: last?.questionId ?? null, currentEntryId: last?.entryId };
+  return {
+    ...draft,
+    updatedAt,
+    status: 'draft',
+    currentQuestionId: last?.questionId ?? null,
+    currentEntryId: last?.entryId,
+  };
 }
 
 /** Puts back into the list each draft whose answers are still there. A list that is lost must not lose them. */
@@ -29,7 +35,11 @@ export async function relistLostDrafts(session: Session, keys: string[]): Promis
     if (!id || known.has(id)) continue;
     const draft = keys.includes(answersKey(id)) && (await rebuild(session, id));
     if (draft) rebuilt.push(draft);
-    else if (!keys.includes(answersKey(id))) await tables.draftCopy(id).remove(keys).catch(() => undefined);
+    else if (!keys.includes(answersKey(id)))
+      await tables
+        .draftCopy(id)
+        .remove(keys)
+        .catch(() => undefined);
   }
   if (rebuilt.length === 0) return;
 

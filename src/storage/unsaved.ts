@@ -53,7 +53,11 @@ export function createUnsaved({ state, setup: { journal } }: Session) {
     drop,
 
     /** `write` stores what `allChanges` gives: first those that are still waiting, then these. */
-    async save(draft: string, changes: Change[], write: (allChanges: (stored: AnswerIndex) => Change[]) => Promise<void>) {
+    async save(
+      draft: string,
+      changes: Change[],
+      write: (allChanges: (stored: AnswerIndex) => Change[]) => Promise<void>,
+    ) {
       const own: Save = { id: uuid(), draftId: draft, updatedAt: new Date().toISOString(), changes, state: 'underWay' };
       if (changes.length > 0) {
         saves.push(own);

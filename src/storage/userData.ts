@@ -60,7 +60,8 @@ export function createUserData(setup: Setup) {
     state.setState(({ damage }) => ({ damage: damage.filter(({ key }) => !isDismissed(key)) }));
     const damage = await tables.damage.read();
     const kept = damage.filter(({ key }) => !isDismissed(key));
-    if (kept.length < damage.length) await (kept.length > 0 ? tables.damage.write(kept) : tables.damage.remove(['damage']));
+    if (kept.length < damage.length)
+      await (kept.length > 0 ? tables.damage.write(kept) : tables.damage.remove(['damage']));
   }
 
   /** Finishes a deletion of all data that was stopped, or failed, between the answers and the documents. */

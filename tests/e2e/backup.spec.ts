@@ -15,7 +15,17 @@ import {
   storedValues,
   toast,
 } from './support/app';
-import { choose, documentOf, download, lock, openBackupPage, password, PASSWORD, share, unlock } from './support/backup';
+import {
+  choose,
+  documentOf,
+  download,
+  lock,
+  openBackupPage,
+  password,
+  PASSWORD,
+  share,
+  unlock,
+} from './support/backup';
 import { platforms } from './support/phone';
 import { openPhoneApp } from './support/phoneApp';
 import { breakStorage, storedKeys } from './support/storage';
@@ -23,7 +33,8 @@ import { breakStorage, storedKeys } from './support/storage';
 const QUICK = 2;
 
 const asStored = (value) => JSON.parse(JSON.stringify(value));
-const fileOf = async (drafts, documents = []) => Buffer.from(await (await encryptBackup({ drafts, documents }, PASSWORD, QUICK)).arrayBuffer());
+const fileOf = async (drafts, documents = []) =>
+  Buffer.from(await (await encryptBackup({ drafts, documents }, PASSWORD, QUICK)).arrayBuffer());
 const named = (id, firstName) => storedDraft('kindergeld', { id, title: id }, [['firstName', firstName, 'applicant']]);
 const twoHouseholds = () =>
   Promise.all([
@@ -144,7 +155,10 @@ test('each bad file gets its own message', async ({ page }) => {
   await expect(heading(page)).toHaveText('Drafts in the file: 1');
 });
 
-for (const [platform, pages] of [['web', 300], ['android', 12]]) {
+for (const [platform, pages] of [
+  ['web', 300],
+  ['android', 12],
+]) {
   test(`${pages} pages go into a backup and come out whole, on ${platform}`, async ({ page }) => {
     const contents = Array.from({ length: pages }, (_, n) => randomBytes(n === 0 ? 7_000_000 : 300_000));
     const documents = contents.map((bytes, order) => documentOf(`page-${order}`, bytes, { order }));
@@ -161,7 +175,9 @@ for (const [platform, pages] of [['web', 300], ['android', 12]]) {
     await expect(page.getByLabel(/With photos and documents \(\d+ MB/)).toBeChecked();
     await lock(page);
     const made = await decryptBackup(new Blob([await (phone ? share(page, phone) : download(page))]), PASSWORD);
-    const same = made.documents.map(async ({ content }, n) => contents[n].equals(Buffer.from(await content.arrayBuffer())));
+    const same = made.documents.map(async ({ content }, n) =>
+      contents[n].equals(Buffer.from(await content.arrayBuffer())),
+    );
     expect(await Promise.all(same)).toEqual(contents.map(() => true));
   });
 }
@@ -170,7 +186,11 @@ test('a phone’s full disk is named, and the same file finishes the import late
   const phone = await openPhoneApp(page, 'android');
   await openBackupPage(page);
   await unlock(page, await fileOf([await named('A', 'Olena')], [documentOf('page', 'A proof')]));
-  const makeRoom = phone.fail('Filesystem.writeFile', "'writeFile' failed with: write failed: ENOSPC", 'OS-PLUG-FILE-0013');
+  const makeRoom = phone.fail(
+    'Filesystem.writeFile',
+    "'writeFile' failed with: write failed: ENOSPC",
+    'OS-PLUG-FILE-0013',
+  );
   await button(page, 'Add drafts').click();
   await expect(page.getByRole('alert')).toContainText('The storage is full');
   makeRoom();

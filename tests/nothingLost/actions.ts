@@ -6,7 +6,17 @@ import { screenAfter, screenBefore, screenIndexOf } from '../../src/utils/form/n
 import { positionOf } from '../../src/utils/form/scope';
 import { page } from '../support/memoryStore';
 import { statesOfImport } from './importModel';
-import { changesOf, form, noteOf, othersIn, sharedIn, takenFrom, visibleKeys, withAnswers, withDocuments } from './model';
+import {
+  changesOf,
+  form,
+  noteOf,
+  othersIn,
+  sharedIn,
+  takenFrom,
+  visibleKeys,
+  withAnswers,
+  withDocuments,
+} from './model';
 
 // An action gives `run`, what the user does, and `after`, the model once that is acknowledged; or nothing if it does
 // not apply. `between` lists the states in which a failure may leave the model, besides before and after.
@@ -61,7 +71,12 @@ function addDocuments({ data, id, draft, model, pick, unique }, replaced = []) {
   const pages = [...shared.map((text) => page(text)), ...own.map((text) => page(text, { draftId: id }))];
   const kept = (texts) => texts.filter((text) => !replaced.some((one) => one.text === text));
   return {
-    run: () => data.documents.add(draft.household, pages, replaced.map((one) => one.id)),
+    run: () =>
+      data.documents.add(
+        draft.household,
+        pages,
+        replaced.map((one) => one.id),
+      ),
     after: withDocuments(
       model,
       draft.household,
@@ -71,7 +86,8 @@ function addDocuments({ data, id, draft, model, pick, unique }, replaced = []) {
   };
 }
 
-const someDocument = ({ documents, draft, pick }) => pick(documents.filter((one) => one.householdId === draft.household));
+const someDocument = ({ documents, draft, pick }) =>
+  pick(documents.filter((one) => one.householdId === draft.household));
 
 export const onAnyState = {
   start: (world) => start(world, world.pick(['h1', 'h2', 'h3']), {}),

@@ -89,13 +89,16 @@ describe.each(['a phone', 'a browser'])('the migration on %s', (kind) => {
     ['no version', { formatVersion: undefined }],
   ])('takes a store with %s', async (_, damage) => {
     const values = Object.fromEntries(Object.entries({ ...fixture, ...damage }).filter(([, value]) => value));
-    const byId = async (of) => Object.fromEntries((await everyDraft(await of.start())).map((one) => [one.draft.id, one]));
+    const byId = async (of) =>
+      Object.fromEntries((await everyDraft(await of.start())).map((one) => [one.draft.id, one]));
     expect(await byId(device(kind, values))).toEqual(await byId(device(kind, fixture)));
   });
 
   it('finds the forms again when both lists are lost', async () => {
     const runs = forms.map(({ id }) => recorded.find(({ form }) => form === id));
-    const values = runs.map((run) => storedDraft(run)).map((one) => [`answers:${one.draft.id}`, JSON.stringify(one.answers)]);
+    const values = runs
+      .map((run) => storedDraft(run))
+      .map((one) => [`answers:${one.draft.id}`, JSON.stringify(one.answers)]);
     const data = await device(kind, { formatVersion: '1', ...Object.fromEntries(values) }).start();
     expect(data.state.getState().drafts.map(({ templateId }) => templateId)).toEqual(runs.map(({ form }) => form));
     expect(data.state.getState().damage).toMatchObject([{ key: 'drafts' }]);

@@ -11,11 +11,7 @@ const formOf = (version) => ({
     [ask('people', 'list', { includesApplicant: true })],
     {
       forEach: 'people',
-      questions: [
-        ask('name', 'text'),
-        ask('works', 'yesno'),
-        ask('employer', 'text', { showIf: when('works') }),
-      ],
+      questions: [ask('name', 'text'), ask('works', 'yesno'), ask('employer', 'text', { showIf: when('works') })],
     },
     [
       // Lasting facts are not asked again when a person is added, which this model does not cover.
@@ -92,7 +88,9 @@ export async function modelOf({ drafts, documents }) {
     household: draft.householdId,
     version: draft.templateVersion,
     isComplete: draft.status === 'complete',
-    answers: Object.fromEntries(answers.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value])),
+    answers: Object.fromEntries(
+      answers.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value]),
+    ),
     shared: textsOf(({ householdId, draftId }) => householdId === draft.householdId && !draftId),
     own: textsOf(({ draftId }) => draftId === draft.id),
   }));

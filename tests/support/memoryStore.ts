@@ -76,7 +76,14 @@ export function failCalls(store, pattern, { landed = false } = {}) {
 export const windowLock = createQueue;
 
 export const dataOn = (store, acrossTabs = undefined, more = {}) =>
-  createUserData({ values: store, files: store.files, acrossTabs, defaults: DEFAULTS, templates: async () => [], ...more });
+  createUserData({
+    values: store,
+    files: store.files,
+    acrossTabs,
+    defaults: DEFAULTS,
+    templates: async () => [],
+    ...more,
+  });
 
 /** Starts the app's storage on a store. */
 export async function startOn(store, lock = undefined, more = {}) {

@@ -70,7 +70,11 @@ export function BackupContents({ drafts, extent, onExtent }: Props) {
       )}
       <DraftCount drafts={chosen} />
       {megabytes > 0 && (
-        <Option plain checked={extent.withDocuments} onCheck={(withDocuments) => onExtent({ ...extent, withDocuments })}>
+        <Option
+          plain
+          checked={extent.withDocuments}
+          onCheck={(withDocuments) => onExtent({ ...extent, withDocuments })}
+        >
           {t('backup.withDocuments', { megabytes })}
         </Option>
       )}

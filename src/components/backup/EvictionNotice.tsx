@@ -24,7 +24,9 @@ export function EvictionNotice() {
   const { t } = useWording();
   const navigation = useNavigation();
   const { isPossible, install } = useStore(eviction);
-  const hasWork = useUserState(({ drafts, settings }) => drafts.some((one) => isAtRisk(one, settings.evictionSettledAt)));
+  const hasWork = useUserState(({ drafts, settings }) =>
+    drafts.some((one) => isAtRisk(one, settings.evictionSettledAt)),
+  );
   if (!isPossible || !hasWork) return null;
   return (
     <Notice title={t('eviction.title')}>

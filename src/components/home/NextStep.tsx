@@ -46,7 +46,11 @@ function DraftStep({ latest, drafts }: { latest: FormDraft; drafts: FormDraft[] 
     <Card tone="lead" data-next-step={kind}>
       <h2>{t(`nextStep.${kind}.title`)}</h2>
       <p>
-        {hasOthers && latest.applicantName && <><bdi>{latest.applicantName}</bdi> · </>}
+        {hasOthers && latest.applicantName && (
+          <>
+            <bdi>{latest.applicantName}</bdi> ·{' '}
+          </>
+        )}
         <bdi>{isOnlyOfItsForm ? formTitle(t, latest.templateId) : latest.title}</bdi>
       </p>
       <Button look="primary" onClick={() => open(path)}>

@@ -22,7 +22,12 @@ export async function documentsOf(data: UserData, drafts: FormDraft[]): Promise<
 /** A document that can no longer be opened is left out, so that it does not keep the rest from being saved. */
 export async function gatherBackup(data: UserData, draftIds: string[], withDocuments = true) {
   const drafts = await data.readDrafts(({ id }) => draftIds.includes(id));
-  const listed = withDocuments ? await documentsOf(data, drafts.map(({ draft }) => draft)) : [];
+  const listed = withDocuments
+    ? await documentsOf(
+        data,
+        drafts.map(({ draft }) => draft),
+      )
+    : [];
   const documents: DocumentWithContent[] = [];
   for (const document of listed) {
     try {

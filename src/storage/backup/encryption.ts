@@ -17,7 +17,11 @@ import { normalisePassword } from './password';
 const collect = (stream: ReadableStream<Uint8Array>): Promise<Blob> => new Response(stream).blob();
 
 /** Refuses to make a file that `decryptBackup` would refuse to open. */
-export async function encryptBackup(backup: Backup, password: string, workFactor = WORK_FACTOR): Promise<OrProblem<Blob>> {
+export async function encryptBackup(
+  backup: Backup,
+  password: string,
+  workFactor = WORK_FACTOR,
+): Promise<OrProblem<Blob>> {
   const payload = encodeBackup(backup);
   const encrypter = new Encrypter();
   encrypter.setPassphrase(normalisePassword(password));

@@ -20,7 +20,11 @@ const idOnDevice = ({ fate, draft, twinId }: Arrival): string => twinId ?? (fate
  * Adds what is not here yet, and gives the number of drafts added. Nothing stored changes. The drafts come all or none,
  * and then each household's documents likewise, so that importing the file again finishes what a failure has left.
  */
-export async function importBackup(data: UserData, backup: Backup, copyTitle: (title: string) => string): Promise<number> {
+export async function importBackup(
+  data: UserData,
+  backup: Backup,
+  copyTitle: (title: string) => string,
+): Promise<number> {
   await data.load();
   const { arrivals, documents } = await planImport(data, backup);
   const households = [...new Set(documents.map(({ householdId }) => householdId))].map((id) => ({

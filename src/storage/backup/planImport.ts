@@ -35,7 +35,9 @@ const INCIDENTAL = new Set<string>([
 function substanceOf({ draft, answers }: DraftWithAnswers): string {
   const recorded = Object.entries<unknown>(draft)
     .filter(([field, value]) => !INCIDENTAL.has(field) && value !== undefined && JSON.stringify(value) !== '[]')
-    .map(([field, value]) => JSON.stringify([field, Array.isArray(value) ? value.map(inOrder).sort() : inOrder(value)]));
+    .map(([field, value]) =>
+      JSON.stringify([field, Array.isArray(value) ? value.map(inOrder).sort() : inOrder(value)]),
+    );
   const bookkeeping = { id: undefined, draftId: undefined, updatedAt: undefined, takenOver: undefined };
   const replies = answers.map((answer) => inOrder({ ...answer, ...bookkeeping }));
   return [...recorded, ...replies].sort().join();

@@ -20,7 +20,12 @@ function createGroups() {
   return { add: rankOf, link, leaderOf };
 }
 
-const evened = (text: string): string => text.normalize('NFKC').toLowerCase().replace(/[\s\p{Pd}]+/gu, ' ').trim();
+const evened = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{Pd}]+/gu, ' ')
+    .trim();
 
 /** Who each entry is, as far as its answers say so in full. */
 function identitiesIn(answers: Answer[]): Map<string, string> {
@@ -72,7 +77,8 @@ export function joinHouseholds(drafts: FormerDraft[], settled: FormerDraft[] = [
   for (const { draft } of all) households.add(draft.householdId);
   for (const { draft, people } of all) {
     const applicant = people.get(APPLICANT);
-    for (const other of [draft.id, draft.takenOverFrom, applicant]) if (other) households.link(draft.householdId, other);
+    for (const other of [draft.id, draft.takenOverFrom, applicant])
+      if (other) households.link(draft.householdId, other);
   }
 
   const entries = createGroups();

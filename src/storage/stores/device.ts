@@ -22,4 +22,10 @@ const phoneFiles: FileStore = {
  */
 export const device: Device = isPhone
   ? { values: sealedStore, files: phoneFiles }
-  : { values: webStore, files: webFiles, formerValues: localStore('CapacitorStorage.'), journal: localStore('antragshilfe.unsaved.'), acrossTabs: windowLock };
+  : {
+      values: webStore,
+      files: webFiles,
+      formerValues: localStore('CapacitorStorage.'),
+      journal: localStore('antragshilfe.unsaved.'),
+      acrossTabs: windowLock,
+    };

@@ -35,7 +35,11 @@ export async function writePhoneFile(place: Place, content: Blob): Promise<strin
 export async function readPhoneFile(place: Place): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = new Uint8Array((await Filesystem.stat(place)).size);
   for (let offset = 0; offset < bytes.length; offset += PIECE_BYTES) {
-    const { data } = await Filesystem.readFile({ ...place, offset, length: Math.min(PIECE_BYTES, bytes.length - offset) });
+    const { data } = await Filesystem.readFile({
+      ...place,
+      offset,
+      length: Math.min(PIECE_BYTES, bytes.length - offset),
+    });
     bytes.set(toByteArray(data as string), offset);
   }
   return bytes;

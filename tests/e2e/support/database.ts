@@ -7,11 +7,15 @@ function inDatabase({ databaseName, storeName, values }) {
     opening.onsuccess = () => {
       const transaction = opening.result.transaction(storeName, values ? 'readwrite' : 'readonly');
       const store = transaction.objectStore(storeName);
-      for (const [key, value] of Object.entries(values ?? {})) { if (value === null) store.delete(key); else store.put(Array.isArray(value) ? Uint8Array.from(value) : value, key); }
+      for (const [key, value] of Object.entries(values ?? {})) {
+        if (value === null) store.delete(key);
+        else store.put(Array.isArray(value) ? Uint8Array.from(value) : value, key);
+      }
       const [keys, all] = [store.getAllKeys(), store.getAll()];
       const shown = (value) => (typeof value === 'string' ? value : [...value]);
       transaction.onabort = () => reject(transaction.error);
-      transaction.oncomplete = () => resolve(Object.fromEntries(keys.result.map((key, n) => [key, shown(all.result[n])])));
+      transaction.oncomplete = () =>
+        resolve(Object.fromEntries(keys.result.map((key, n) => [key, shown(all.result[n])])));
       opening.result.close();
     };
   });

@@ -14,7 +14,11 @@ export async function fillQuota(page) {
   const { origin } = new URL(page.url());
   await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
   // Chromium goes on for up to 30 seconds with the room that it last knew of.
-  const probe = () => storeValues(page, { probe: 'x' }).then(() => 'fits', () => 'refused');
+  const probe = () =>
+    storeValues(page, { probe: 'x' }).then(
+      () => 'fits',
+      () => 'refused',
+    );
   await expect.poll(probe, { timeout: 45_000, intervals: [500] }).toBe('refused');
   await storeValues(page, { probe: null });
   return () => browser.send('Storage.overrideQuotaForOrigin', { origin });

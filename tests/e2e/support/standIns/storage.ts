@@ -34,7 +34,8 @@ export function storageStandIns(phone) {
     },
     SecureStorage: {
       internalGetItem: ({ prefixedKey }) => ({ data: usable(prefixedKey, readable()).get(prefixedKey)?.data ?? null }),
-      internalSetItem: ({ prefixedKey, data, access }) => void usable(prefixedKey, writable()).set(prefixedKey, { data, access }),
+      internalSetItem: ({ prefixedKey, data, access }) =>
+        void usable(prefixedKey, writable()).set(prefixedKey, { data, access }),
       internalRemoveItem: ({ prefixedKey }) => ({ success: remove(prefixedKey) }),
       internalGetPrefixedKeys: ({ prefix }) => ({ keys: names(prefix) }),
       internalClearItemsWithPrefix: ({ prefix }) => names(prefix).forEach(remove),
