@@ -1,9 +1,10 @@
 import type { Amounts } from '../../interfaces/amounts';
 
-/** The value that applies on a day. Before the table's first day that is its first value. */
-export function amountOn({ amounts }: Amounts, id: string, day: string): number {
+/** The value that applies on a day. Before the table's first day that is its first value. Columns count from 1. */
+export function amountOn({ amounts }: Amounts, id: string, day: string, column = 1): number {
   const values = Object.entries(amounts[id]?.from ?? {}).sort();
-  const value = (values.filter(([from]) => from <= day).pop() ?? values[0])?.[1];
+  const row = (values.filter(([from]) => from <= day).pop() ?? values[0])?.[1];
+  const value = [row].flat()[column - 1];
   if (value === undefined) throw new Error(`No amount is named ${id}`);
   return value;
 }

@@ -1,0 +1,87 @@
+/** Money is EUR a month. */
+export interface Member {
+  id: string;
+  /** A child is the applicant's or the partner's, unmarried and under 25. */
+  role: 'adult' | 'child';
+  age: number;
+  /** Pay above the Minijob limit, or any pay that is not taxed at a flat rate. */
+  wage?: { gross: number; net: number };
+  minijob?: { gross: number; net: number };
+  /** The state pension. */
+  pension?: { gross: number; net: number };
+  /** Company, Riester or Rürup pension. */
+  extraPension?: number;
+  unemploymentBenefit?: number;
+  maintenance?: number;
+  orphansPension?: number;
+  maintenanceAdvance?: number;
+  otherIncome?: number;
+  /** Maintenance paid under a title. */
+  maintenancePaid?: number;
+  /** Wohngeld takes a tenth off for each. */
+  pays?: { tax?: boolean; health?: boolean; pension?: boolean };
+  getsKindergeld?: boolean;
+  /** At school or in training. */
+  inEducation?: boolean;
+  /** No longer at a general school. */
+  hasLeftSchool?: boolean;
+  pregnant?: boolean;
+  markG?: boolean;
+  /** A degree of disability of 100, or a severe disability with care at home. */
+  severelyDisabled?: boolean;
+  grundrenteYears?: boolean;
+  /** Lives there, but gets another benefit that pays for housing. */
+  excludedFromWohngeld?: boolean;
+}
+
+export interface Family {
+  members: Member[];
+  /** With service charges, without heating and hot water; for owners, what the home costs. */
+  rent: number;
+  heating: number;
+  hotWaterInFlat?: boolean;
+  /** The town's Mietenstufe, 1 to 7. */
+  rentLevel?: number;
+}
+
+/** The legal amounts of one day, by their ids in the table. */
+export type Rates = (id: string, column?: number) => number;
+
+/** One step of a calculation. Its `id` names its wording. */
+export interface CalculationStep {
+  id: string;
+  amount: number;
+  law: string;
+}
+
+export interface Calculation {
+  amount: number;
+  steps: CalculationStep[];
+}
+
+/** `content/places/rent-levels.json`. A town that is not listed has its district's level. */
+export interface RentLevels {
+  lands: Record<string, Record<'towns' | 'districts', Record<string, number>>>;
+}
+
+export interface RentPlace {
+  name: string;
+  land: string;
+  isDistrict: boolean;
+  level: number;
+}
+
+export type EstimatedBenefit =
+  | 'grundsicherungsgeld'
+  | 'grundsicherungImAlter'
+  | 'wohngeld'
+  | 'kinderzuschlag'
+  | 'kindergeld'
+  | 'unterhaltsvorschuss';
+
+/** Benefits that can be had together. Routes exclude each other. */
+export interface Route {
+  id: 'grundsicherung' | 'wohngeld';
+  parts: (Calculation & { benefit: EstimatedBenefit })[];
+  total: number;
+}

@@ -1,0 +1,36 @@
+import type Big from 'big.js';
+import type { Calculation, Family, Member, Rates } from '../../interfaces/estimate';
+import { grossEarnings, netEarnings, unearnedIncome } from './countedIncome';
+import { calculation, least, less, percent, sum, toCents } from './money';
+import { housingCosts, needOf, type Need } from './needs';
+import { allowanceCeiling, grundrenteAllowance, pensionAllowance } from './pensionAllowance';
+
+function allowances(member: Member, rates: Rates): Big {
+  const onEarnings = least(
+    percent(grossEarnings(member), rates('sozialhilfeEarningsPercent')),
+    allowanceCeiling(rates),
+  );
+  return sum([
+    least(toCents(onEarnings), netEarnings(member)),
+    pensionAllowance(member.extraPension, rates),
+    least(grundrenteAllowance(member, rates), member.pension?.net ?? 0),
+  ]);
+}
+
+/** For one person or a couple, all past pension age or with permanent full reduction of earning capacity. */
+export function grundsicherungImAlter(family: Family, rates: Rates): Calculation {
+  const { members } = family;
+  const needs = members.map((member) => needOf(family, member, rates, true));
+  const all = (item: keyof Need) => sum(needs.map((need) => need[item]));
+  const income = sum(members.flatMap((member) => [netEarnings(member), unearnedIncome(member, 'net')]));
+  const free = sum(members.map((member) => allowances(member, rates)));
+  return calculation(less(all('total'), income.minus(free)), [
+    ['standard_rates', all('standard'), '§§ 28, 42 SGB XII'],
+    ['extra_needs', all('extra'), '§ 30 SGB XII'],
+    ['hot_water', all('hotWater'), '§ 30 (7) SGB XII'],
+    ['housing', housingCosts(family), '§§ 35, 42a SGB XII'],
+    ['need', all('total'), '§ 42 SGB XII'],
+    ['income', income, '§§ 43, 82 SGB XII'],
+    ['allowances', free, '§§ 82 (3), (4), 82a SGB XII'],
+  ]);
+}
