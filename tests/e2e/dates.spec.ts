@@ -105,8 +105,8 @@ for (const platform of platforms) {
       await button(page, 'Settings').click();
       await button(page, 'Delete all data').click();
       await expect(button(page, 'I understand')).toBeVisible();
-      expect(times()).toEqual([]);
-      expect(phone.callsTo('LocalNotifications.removeAllDeliveredNotifications')).toHaveLength(1);
+      await expect.poll(times).toEqual([]);
+      await expect.poll(() => phone.callsTo('LocalNotifications.removeAllDeliveredNotifications')).toHaveLength(1);
     });
 
     test('an imported draft gets its reminders', async ({ page }) => {
