@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { FieldType } from '../../src/interfaces/blank';
 
-/** `pdf/*.fields.json`: read from the PDF beside it. */
+/** `pdf/*.fields.json` and `more/*.fields.json`: read from the PDF beside it. */
 export interface SeenInventory {
   printedEdition: string;
   officialUrl: string;
@@ -43,7 +43,8 @@ export interface BerlinInventory {
 
 const read = (...path: string[]): unknown => JSON.parse(readFileSync(join(...path), 'utf8'));
 
-export const readSeen = (folder: string, file: string) => read(folder, 'pdf', `${file}.fields.json`) as SeenInventory;
+export const readSeen = (folder: string, file: string, subfolder = 'pdf') =>
+  read(folder, subfolder, `${file}.fields.json`) as SeenInventory;
 
 export const readDescribed = (folder: string, id: string) =>
   read(folder, 'described', `jobcenter-${id}-2026-10.names.json`) as DescribedInventory;

@@ -8,6 +8,7 @@ import {
   type DescribedInventory,
   type SeenInventory,
 } from './inventories';
+import { landForms, type LandForm } from './landForms';
 
 const jobcenterSeenEarlier = ['HA', 'KDU', 'VM', 'EK'];
 const jobcenterDescribed = ['WEP', 'KI', 'HG', 'VE', 'SV', 'MEB', 'UH1', 'UH2', 'UH3'];
@@ -36,23 +37,32 @@ function seenEdition({ printedEdition, sha256, pages }: SeenInventory): Edition 
   return { name: line.replace(/.* - /, ''), line, sha256, pages };
 }
 
-function seenRecord(id: string, seen: SeenInventory): BlankRecord {
+function seenFields(seen: SeenInventory): BlankRecord['fields'] {
   const fields = seen.fields.map(({ name, type, tooltip, onStates }): [string, RecordedField] => [
     name,
     {
       type,
-      states: type === 'radio' ? onStates : undefined,
+      states: type === 'radio' || (onStates && onStates.length > 1) ? onStates : undefined,
       tooltip: tooltipFingerprint(tooltip),
       cells: printedWithCells.includes(name) || undefined,
     },
   ]);
+  return Object.fromEntries(fields);
+}
+
+function seenRecord(id: string, seen: SeenInventory): BlankRecord {
   return {
     id,
     url: seen.officialUrl,
     linePrefix: seen.printedEdition.replace(/ - .*/, ' - '),
     editions: [seenEdition(seen)],
-    fields: Object.fromEntries(fields),
+    fields: seenFields(seen),
   };
+}
+
+function landRecord(folder: string, { file, edition, ...facts }: LandForm): BlankRecord {
+  const seen = readSeen(folder, file, 'more');
+  return { ...facts, editions: [{ ...edition, sha256: seen.sha256, pages: seen.pages }], fields: seenFields(seen) };
 }
 
 function earlierEdition(seen: SeenInventory, { comparison }: DescribedInventory): Edition {
@@ -118,5 +128,6 @@ export function blankRecords(folder: string): BlankRecord[] {
     { ...seenRecord('WBA', earlier('WBA')), ...jobcenterLine('WBA') },
     ...Object.entries(familienkasseFiles).map(([id, file]) => seenRecord(id, readSeen(folder, file))),
     ...Object.entries(berlinParts).map(([id, part]) => berlinRecord(folder, id, part)),
+    ...landForms.map((form) => landRecord(folder, form)),
   ];
 }

@@ -20,8 +20,8 @@ const renamesSchema = v.record(v.string(), v.string());
 
 const editionSchema = v.strictObject({
   name: v.string(),
-  /** As printed at the foot of the page. */
-  line: v.string(),
+  /** As printed at the foot of the page, if anything is. */
+  line: v.optional(v.string()),
   /** The file's SHA-256, or its beginning. */
   sha256: v.string(),
   pages: v.number(),
@@ -37,11 +37,12 @@ export type Edition = v.InferOutput<typeof editionSchema>;
 const signerRoleSchema = v.picklist(['applicant', 'partner', 'guardian']);
 export type SignerRole = v.InferOutput<typeof signerRoleSchema>;
 
-/** A box that is drawn on the page, `gap` points to the right of its date field and level with its top. */
+/** A box that is drawn on the page, `gap` points to the right of its date field and `drop` points below its top. */
 const signatureBoxSchema = v.strictObject({
   role: signerRoleSchema,
   dateField: v.string(),
   gap: v.number(),
+  drop: v.optional(v.number()),
   width: v.number(),
   height: v.number(),
 });
@@ -57,6 +58,8 @@ export const blankSchema = v.strictObject({
   signatureBoxes: v.optional(v.array(signatureBoxSchema)),
   /** Where an annex asks for the date of the application. */
   applicationDateField: v.optional(v.string()),
+  /** Where the paper asks for the office's own address. */
+  recipientField: v.optional(v.string()),
   /** A caption inside the frame that only the office fills in. */
   officeCaption: v.optional(v.string()),
   /** How the printed edition line starts in every edition. */

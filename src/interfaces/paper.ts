@@ -11,7 +11,7 @@ export type ValueRule =
   | { first: ValueRule[] }
   | { when: Condition[]; then: ValueRule; else?: ValueRule }
   | { for: string; value: ValueRule }
-  | { each: ListRef; where?: Condition[]; value: ValueRule; with?: string }
+  | { each: ListRef; where?: Condition[]; value: ValueRule; with?: string; skip?: number; take?: number }
   | { count: ListRef; where?: Condition[] }
   | { sum: string[]; over?: ListRef; where?: Condition[] }
   | { copyNumber: true }
@@ -19,6 +19,7 @@ export type ValueRule =
 
 const where = v.optional(conditionsSchema);
 const separator = v.optional(v.string());
+const count = v.optional(v.number());
 
 const valueRuleSchema: v.GenericSchema<ValueRule> = v.lazy(() =>
   v.union([
@@ -30,7 +31,7 @@ const valueRuleSchema: v.GenericSchema<ValueRule> = v.lazy(() =>
     v.strictObject({ first: v.array(valueRuleSchema) }),
     v.strictObject({ when: conditionsSchema, then: valueRuleSchema, else: v.optional(valueRuleSchema) }),
     v.strictObject({ for: v.string(), value: valueRuleSchema }),
-    v.strictObject({ each: listRefSchema, where, value: valueRuleSchema, with: separator }),
+    v.strictObject({ each: listRefSchema, where, value: valueRuleSchema, with: separator, skip: count, take: count }),
     v.strictObject({ count: listRefSchema, where }),
     v.strictObject({ sum: v.array(v.string()), over: v.optional(listRefSchema), where }),
     v.strictObject({ copyNumber: v.literal(true) }),
@@ -106,7 +107,14 @@ export const boxesSchema: v.GenericSchema<Box[]> = v.array(
   }),
 );
 
-const blankReasonSchema = v.picklist(['signature', 'signatureDate', 'officeUse', 'pairingUncertain', 'button']);
+const blankReasonSchema = v.picklist([
+  'signature',
+  'signatureDate',
+  'recipient',
+  'officeUse',
+  'pairingUncertain',
+  'button',
+]);
 
 export const paperFileSchema = v.strictObject({
   ...repeatEntries,

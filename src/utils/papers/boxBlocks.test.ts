@@ -27,3 +27,9 @@ test('a block may use another', async () => {
 test('a missing parameter is named', async () => {
   await expect(expand([{ block: 'person' }])).rejects.toThrow('parameter n');
 });
+
+test('a paper without a PDF borrows a block without its fields', async () => {
+  expect(await expand([{ block: 'person', with: { n: 3 }, withoutFields: true }])).toStrictEqual([
+    { for: 'applicant', boxes: [{ item: '9', caption: 'Name 3', text: 'name' }] },
+  ]);
+});

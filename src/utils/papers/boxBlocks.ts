@@ -6,6 +6,8 @@ type Parameters = Record<string, unknown>;
 interface BlockUse {
   block: string;
   with?: Parameters | Parameters[];
+  /** For a paper that has no PDF. */
+  withoutFields?: true;
 }
 
 const isRecord = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
@@ -29,6 +31,15 @@ function withParameters(part: unknown, parameters: Parameters): unknown {
   return Object.fromEntries(Object.entries(filled).filter(([, value]) => value !== null));
 }
 
+const BINDINGS = ['field', 'state', 'parts', 'yes', 'no', 'capacity'];
+
+function unbound<Part extends object>(part: Part): Part {
+  const kept = Object.entries(part).filter(([key]) => !BINDINGS.includes(key));
+  const inner = (key: string, value: unknown) =>
+    key === 'boxes' || key === 'ticks' ? (value as object[]).map(unbound) : value;
+  return Object.fromEntries(kept.map(([key, value]) => [key, inner(key, value)])) as Part;
+}
+
 export type BoxFile = Exclude<Box, { boxes: unknown }> | { boxes: BoxFile[] } | BlockUse;
 
 /** Puts each block's boxes in the place of its use. */
@@ -38,7 +49,8 @@ export async function expandBlocks(boxes: BoxFile[], blockNamed: (name: string) 
     if ('block' in box) {
       const block = await blockNamed(box.block);
       const copies = [box.with ?? {}].flat().flatMap((parameters) => withParameters(block, parameters) as BoxFile[]);
-      expanded.push(...(await expandBlocks(copies, blockNamed)));
+      const own = await expandBlocks(copies, blockNamed);
+      expanded.push(...(box.withoutFields ? own.map(unbound) : own));
     } else expanded.push('boxes' in box ? { ...box, boxes: await expandBlocks(box.boxes, blockNamed) } : box);
   }
   return expanded;

@@ -126,7 +126,8 @@ export function boxValue(reading: Reading, scope: Scope, rule: ValueRule): strin
     return entry ? boxValue(reading, entry, rule.value) : '';
   }
   if ('each' in rule) {
-    const texts = matching(reading, scope, rule.each, rule.where).map((entry) => boxValue(reading, entry, rule.value));
+    const entries = matching(reading, scope, rule.each, rule.where).slice(rule.skip).slice(0, rule.take);
+    const texts = entries.map((entry) => boxValue(reading, entry, rule.value));
     return texts.filter(Boolean).join(rule.with ?? ', ');
   }
   if ('count' in rule) return whole(reading, (own) => String(matching(own, scope, rule.count, rule.where).length));

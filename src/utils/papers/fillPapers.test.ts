@@ -119,3 +119,13 @@ test('each edition gets the shared boxes and its own', () => {
   expect(copy.boxes.map(({ caption }) => caption)).toEqual(['shared', 'now']);
   expect(copy.boxesIn).toMatchObject({ old: [{ caption: 'shared' }, { caption: 'then', value: '', gap: 'onPaper' }] });
 });
+
+test.each([
+  [{ take: 1 }, '1,00'],
+  [{ skip: 1, take: 1 }, '2,00'],
+  [{ skip: 1 }, '2,00; 3,00'],
+  [{ skip: 3 }, ''],
+])('%j of the entries gives %j', (part, value) => {
+  const answers = { accounts: 'a,b,c', 'a/balance': '1.00', 'b/balance': '2.00', 'c/balance': '3.00' };
+  expect(fill({ text: { each: 'accounts', value: 'balance', with: '; ', ...part } }, answers)[0].value).toBe(value);
+});

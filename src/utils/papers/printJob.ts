@@ -19,10 +19,17 @@ function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper
   };
 }
 
-/** The boxes of the edition that will be filled. */
-function boxesForBlank({ paper, boxes, boxesIn }: FilledPaper, blanks: PrintJob['blanks']): FilledPaper['boxes'] {
-  const edition = blanks.find(({ record }) => record.id === paper.id)?.blank.edition;
-  return boxesIn[edition ?? paper.edition] ?? boxes;
+/** The boxes of the edition that will be filled, and the office's address if the blank asks for it. */
+function boxesForBlank(
+  { paper, boxes, boxesIn }: FilledPaper,
+  blanks: PrintJob['blanks'],
+  recipient: string[],
+): FilledPaper['boxes'] {
+  const source = blanks.find(({ record }) => record.id === paper.id);
+  const own = boxesIn[source?.blank.edition ?? paper.edition] ?? boxes;
+  const field = source?.record.recipientField;
+  const value = recipient.filter(Boolean).join(', ');
+  return field ? [{ item: '', caption: '', value, writes: [{ field, text: value }] }, ...own] : own;
 }
 
 /** What is handed in: papers, or a letter in their place. */
@@ -69,7 +76,7 @@ export function printJob(
       png: delivery.signature === 'drawn' ? signatures[signer.role] : undefined,
     })),
     letter: letter && { subject: letter.subject, paragraphs: letter.paragraphs, asksForReceipt: letter.asksForReceipt },
-    papers: papers.map((copy) => printPaper(german.t, { ...copy, boxes: boxesForBlank(copy, blanks) })),
+    papers: papers.map((copy) => printPaper(german.t, { ...copy, boxes: boxesForBlank(copy, blanks, head.recipient) })),
     proofs: proofs.map(({ key, id, scope }) => ({
       text: german.t(`proofs.${id}`),
       forName: scopeName(german.t, scope),

@@ -75,6 +75,6 @@ export function signaturePlace(document: PDFDocument, fields: Map<string, PDFFie
   const page = widget && pageFinder(document)(widget);
   if (!page) return undefined;
   const date = widget.getRectangle();
-  const { gap, width, height } = box;
-  return { page, x: date.x + date.width + gap, y: date.y + date.height - height, width, height };
+  const { gap, drop = 0, width, height } = box;
+  return { page, x: date.x + date.width + gap, y: date.y + date.height - drop - height, width, height };
 }

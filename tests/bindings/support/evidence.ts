@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { readBerlin } from '../../../scripts/blanks/inventories';
 import { berlinParts } from '../../../scripts/blanks/records';
 import { readJson } from '../../../scripts/content/diskContent';
-import { formsFolder, officialFiles, recordOf } from '../../pdf/support/forms';
+import { bytesOf, formsFolder, hasForms, officialFiles, recordOf } from '../../pdf/support/forms';
+import { readPages, widgetsOf } from '../../pdf/support/readPdf';
 import { printedWords, wordsBeside } from './printedWords';
 
 // A place is a text field, or one state of a tick box: `{ field, state, isMark, item, row, label, words }`. `label` is what stands
@@ -53,6 +54,16 @@ function seenPlaces({ path, fields }) {
   });
   return inReadingOrder(places);
 }
+
+/** The field lists in `more/` do not say where each state of a tick box stands, so pdf.js reads that from the file. */
+async function withWidgets(file) {
+  const all = widgetsOf(await readPages(bytesOf(file.path)));
+  const widgetsNamed = (name) =>
+    all.filter((one) => one.name === name).map(({ page, rect, state }) => ({ page, rect, onState: state }));
+  return { ...file, fields: file.fields.map((field) => ({ ...field, widgets: widgetsNamed(field.name) })) };
+}
+
+const files = hasForms ? [...officialFiles('pdf'), ...(await Promise.all(officialFiles('more').map(withWidgets)))] : [];
 
 const describedPlaces = ({ fields }) =>
   fields.flatMap(
@@ -111,7 +122,6 @@ function underRecordedNames(places, { renamed = {}, states = {} }) {
 
 /** What is known of a paper's fields from outside the app: one list of places for each edition seen or described. */
 export function evidenceFor(paperId) {
-  const files = ['pdf', 'more'].flatMap(officialFiles);
   const found = (recordOf(paperId)?.editions ?? []).flatMap((edition) => {
     const file = files.find(({ sha256 }) => sha256 === edition.sha256);
     return file ? { edition: edition.name, places: underRecordedNames(seenPlaces(file), edition) } : [];

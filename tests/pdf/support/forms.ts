@@ -25,4 +25,6 @@ export const bytesOf = (path) => new Uint8Array(readFileSync(path));
 
 /** The real file of a paper, where one is held. */
 export const officialFile = (id) =>
-  officialFiles('pdf').find(({ sha256 }) => recordOf(id).editions.some((edition) => edition.sha256 === sha256));
+  ['pdf', 'more']
+    .flatMap(officialFiles)
+    .find(({ sha256 }) => recordOf(id).editions.some((edition) => edition.sha256 === sha256));

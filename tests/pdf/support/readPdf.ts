@@ -42,7 +42,14 @@ export const widgetsOf = (pages) =>
         const [text] = [widget.fieldValue].flat();
         const state = widget.radioButton ? widget.buttonValue : widget.exportValue;
         const value = widget.fieldType === 'Btn' ? (text === state ? state : '') : (text ?? '');
-        return { name: widget.fieldName, page: number, rect: widget.rect, isTick: widget.fieldType === 'Btn', value };
+        return {
+          name: widget.fieldName,
+          page: number,
+          rect: widget.rect,
+          isTick: widget.fieldType === 'Btn',
+          state,
+          value,
+        };
       }),
   );
 

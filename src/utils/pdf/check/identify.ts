@@ -28,7 +28,7 @@ export function byChecksum(bytes: Uint8Array, records: BlankRecord[]): Identity 
 }
 
 function byPrintedLine(text: string, record: BlankRecord): Identity | [] {
-  const edition = record.editions.find(({ line }) => text.includes(squeeze(line)));
+  const edition = record.editions.find(({ line }) => line && text.includes(squeeze(line)));
   if (edition) return { record, edition, editionName: edition.name };
   const afterName = record.linePrefix ? text.split(squeeze(record.linePrefix).replace(/-$/, '')).slice(1) : [];
   const found = afterName.map((rest) => EDITION.exec(rest)).find(Boolean);
