@@ -82,6 +82,8 @@ export interface BoxGroup {
   edition?: string;
   for?: string;
   rows?: ListRef;
+  /** Leaves out the entry that the paper is about. */
+  notSelf?: boolean;
   where?: Condition[];
   capacity?: number;
   boxes: Box[];
@@ -100,6 +102,7 @@ export const boxesSchema: v.GenericSchema<Box[]> = v.array(
       edition,
       for: v.optional(v.string()),
       rows: v.optional(listRefSchema),
+      notSelf: v.optional(v.boolean()),
       where,
       capacity: v.optional(v.number()),
       boxes: boxesSchema,
@@ -123,7 +126,7 @@ export const paperFileSchema = v.strictObject({
   /** What the paper calls itself in short, where that is not its id. */
   shortName: v.optional(v.string()),
   edition: v.string(),
-  evidence: v.picklist(['seen', 'earlierEditionSeen', 'described', 'namedOnly']),
+  evidence: v.picklist(['seen', 'earlierEditionSeen', 'described', 'namedOnly', 'own']),
   url: v.optional(v.string()),
   blank: v.optional(v.record(blankReasonSchema, v.array(v.string()))),
 });

@@ -130,6 +130,8 @@ export interface LetterText extends Pick<Letter, 'subject' | 'paragraphs' | 'ask
 
 /** One copy of a paper, as plain data that a worker can receive. */
 export interface PrintPaper {
+  /** It follows no official form. */
+  isOwn?: boolean;
   key: string;
   id: string;
   title: string;

@@ -86,9 +86,10 @@ function applies({ interview, isFinished }: Reading, scope: Scope, conditions?: 
   return isFinished || isCertain(verdict) ? isYes(verdict) : undefined;
 }
 
-function fillTable(reading: Reading, scope: Scope, lists: ListRef, { where, capacity, boxes }: BoxGroup): FilledBox[] {
+function fillTable(reading: Reading, scope: Scope, lists: ListRef, group: BoxGroup): FilledBox[] {
+  const { where, notSelf, capacity, boxes } = group;
   const { entries, complete } = entriesOf(reading.interview, scope, lists);
-  const decisions = entries.map((entry) => applies(reading, entry, where));
+  const decisions = entries.map((entry) => !(notSelf && entry === scope) && applies(reading, entry, where));
   const filled = entries
     .filter((_, index) => decisions[index])
     .flatMap((entry, index) => fillBoxes(reading, entry, boxes, { index, surplus: index >= (capacity ?? Infinity) }));

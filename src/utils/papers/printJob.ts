@@ -13,6 +13,7 @@ function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper
     id: paper.id,
     title: paper.title,
     edition: paper.edition,
+    isOwn: paper.evidence === 'own',
     forName: scopeName(german, scope),
     whereToSign,
     boxes,

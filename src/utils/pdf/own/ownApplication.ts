@@ -17,7 +17,8 @@ export async function writeOwnApplication(printout: Printout, job: PrintJob, pap
   const { press } = printout;
   const { own } = press.words;
   const writer = startLetter(printout, job.head, ownSubject(job, papers, press));
-  writeParagraphs(writer, [...(replacesMainForm(job, papers) ? job.request : [own.annexIntro]), own.intro]);
+  const intro = papers.every(({ isOwn }) => isOwn) ? [] : [own.intro];
+  writeParagraphs(writer, [...(replacesMainForm(job, papers) ? job.request : [own.annexIntro]), ...intro]);
   const { header } = writer;
   for (const paper of papers) {
     // The item numbers change between editions.
