@@ -39,7 +39,9 @@ const everydayPlugins: Rolldown.CodeSplittingGroup = {
 const startScript: Rolldown.CodeSplittingGroup = { name: 'start', tags: ['$initial'] };
 
 const installableApp = VitePWA({
-  registerType: 'prompt',
+  strategies: 'injectManifest',
+  srcDir: 'src/utils/device',
+  filename: 'sw.ts',
   injectRegister: false,
   manifest: {
     id: '/',
@@ -56,8 +58,11 @@ const installableApp = VitePWA({
       { src: '/icons/maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
     ],
   },
-  // Everything is kept, all languages too, so that no later choice or update needs the network.
-  workbox: { globPatterns: ['**/*'], globIgnores: ['icons/*-{192,512}.png', '*.webmanifest'], clientsClaim: true },
+  injectManifest: {
+    globPatterns: ['**/*'],
+    globIgnores: ['icons/*-{192,512}.png', '*.webmanifest'],
+    rollupFormat: 'iife',
+  },
 });
 
 export default defineConfig({

@@ -6,6 +6,7 @@ import { BenefitForms } from '../components/home/BenefitForms';
 import { NextStep } from '../components/home/NextStep';
 import { paths, useNavigation } from '../components/navigation';
 import { DamageNotice } from '../components/shell/DamageNotice';
+import { OfflineState } from '../components/shell/OfflineState';
 import { UpdateNotice } from '../components/shell/UpdateNotice';
 import { useUserState } from '../components/state/useUserState';
 import { useWording } from '../components/state/useWording';
@@ -66,6 +67,7 @@ export function HomePage() {
           ))}
         </List>
       </Block>
+      <OfflineState />
       <p className="muted small">{t('app.independent')}</p>
     </Page>
   );

@@ -36,7 +36,7 @@ export async function startApp(container: HTMLElement): Promise<void> {
 
   // What must still work if the connection drops before the web app is kept for offline use.
   setTimeout(() => void loadPacks(['info', 'glossary']).catch(() => undefined), 50);
-  startWebApp();
+  startWebApp(() => currentWording.getState().language);
   watchEviction();
   // Drafts that could not be read keep their reminders.
   if (isPhone && !failure) keepRemindersInStep();

@@ -2,6 +2,8 @@ import { expect, test as base } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { createServer, get } from 'node:http';
+import { stageOf } from '../../src/utils/device/offlineStages';
 import { textOf } from '../pdf/support/readPdf';
 import { button, field, heading, mainAction, NOW, openApp, startForm, stored } from './support/app';
 import { answerAsHousehold } from './support/driver';
@@ -28,8 +30,7 @@ const test = base.extend({
   baseURL: ({ site }, use) => use(site.url.origin),
 });
 
-const keptForOffline = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+const keptForOffline = (page) => page.locator('[data-offline="whole"]').waitFor({ timeout: 60_000 });
 
 async function goOffline(page, site) {
   await keptForOffline(page);
@@ -42,10 +43,10 @@ test('after one visit, a draft is completed and exported offline', async ({ page
   await page.clock.setFixedTime(NOW);
   await page.goto('/');
   await expect(page.getByText('stored only in this browser, without encryption')).toBeVisible();
+  await button(page, 'I understand').click();
   await goOffline(page, site);
   await page.reload();
 
-  await button(page, 'I understand').click();
   await startForm(page, 'kindergeld');
   await answerAsHousehold(page, 'couple-two-children', 'kindergeld');
   await button(page, 'Mark complete').click();
@@ -72,6 +73,41 @@ test('every form opens offline, in a language chosen only then', async ({ page, 
   }
 });
 
+test('on a first visit, 320 kB bring the first screen and 1 MB every form in one’s language', async ({
+  browser,
+  site,
+}) => {
+  const sent = new Map();
+  let isPastForms = false;
+  let beforeWorker;
+  // A line that counts what it carries, and breaks when more than the forms is asked for.
+  const line = createServer((request, response) => {
+    if (request.url === '/sw.js') beforeWorker ??= total();
+    isPastForms ||= stageOf(request.url, 'uk') !== 'forms';
+    if (isPastForms) return response.destroy();
+    get(new URL(request.url, site.url), { headers: request.headers }, (answer) => {
+      answer.on('data', ({ length }) => sent.set(request.url, (sent.get(request.url) ?? 0) + length));
+      answer.pipe(response.writeHead(answer.statusCode, answer.headers));
+    });
+  }).listen(0, '127.0.0.1');
+  await once(line, 'listening');
+  const total = () => [...sent.values()].reduce((sum, length) => sum + length, 0);
+  const page = await browser.newPage({ locale: 'uk', baseURL: `http://127.0.0.1:${line.address().port}` });
+
+  await page.goto('/');
+  await expect(mainAction(page)).toBeVisible();
+  expect(beforeWorker ?? total()).toBeLessThanOrEqual(320_000);
+  await mainAction(page).click();
+  await page.locator('[data-offline="tools"]').waitFor({ timeout: 60_000 });
+  expect(total()).toBeLessThanOrEqual(1_000_000);
+
+  line.close().closeAllConnections();
+  await page.reload();
+  await startForm(page, 'jobcenter-first');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'uk');
+  await page.close();
+});
+
 test('an update interrupts no question, and is offered on Home', async ({ page, site }) => {
   await openApp(page);
   await keptForOffline(page);
@@ -82,7 +118,7 @@ test('an update interrupts no question, and is offered on Home', async ({ page, 
     writeFileSync(`${site.dir}/${name}`, readFileSync(`${site.dir}/${name}`, 'utf8').replace(from, to));
   await site.stop();
   rewrite('index.html', '<title>Antragshilfe', '<title>New version');
-  rewrite('sw.js', /(?<=url:"index\.html",revision:")\w+/, 'new');
+  rewrite('sw.js', /(?<="revision":")\w+(?=","url":"index\.html")/, 'new');
   await site.start();
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
   await expect.poll(() => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting)).toBe(true);

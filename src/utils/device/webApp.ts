@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { completeOfflineCopy, offlineCopy } from './offlineCopy';
 import { isPhone } from './platform';
 
 /** `ready`: a new version has been fetched. `needed`: this one's files are gone, so that only a reload helps. */
@@ -29,7 +30,7 @@ export function startNewVersion(): void {
   }
 }
 
-async function keepForOffline(): Promise<void> {
+async function keepForOffline(language: () => string): Promise<void> {
   registration = await navigator.serviceWorker.register('/sw.js');
   const offer = () => {
     if (registration?.waiting && registration.active && newVersion.getState() === 'none')
@@ -39,14 +40,23 @@ async function keepForOffline(): Promise<void> {
   registration.addEventListener('updatefound', watch);
   watch();
   offer();
+  const { controller } = navigator.serviceWorker;
+  if (controller) await completeOfflineCopy(controller, language);
+  else if (registration.installing) offlineCopy.setState('forms', true);
 }
 
 /** Makes the web app work offline. A new version is fetched in the background, and never reloads a page unasked. */
-export function startWebApp(): void {
+export function startWebApp(language: () => string): void {
   if (isPhone || !import.meta.env.PROD) return;
   window.addEventListener('vite:preloadError', () => void checkVersion());
   if (!('serviceWorker' in navigator)) return;
 
+  // Whatever a lost connection has cut off goes on when it is back, and at the next start.
+  const keep = () => {
+    keepForOffline(language).catch(() => console.warn('The app could not be kept for offline use.'));
+  };
+  window.addEventListener('online', keep);
+  navigator.serviceWorker.addEventListener('controllerchange', keep);
   // Later than the first screen, so that caching does not compete with it.
-  setTimeout(() => void keepForOffline().catch(() => console.warn('The app could not be kept for offline use.')), 1000);
+  setTimeout(keep, 1000);
 }
