@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { receivedSchema } from './received';
 
 /** Stands in for a value: "I will write this on the paper" or "I do not have one". */
 export const waiverSchema = v.picklist(['onPaper', 'notOwned']);
@@ -75,6 +76,14 @@ export const draftSchema = v.object({
   remind: v.optional(v.boolean()),
   /** The end date that the user has dealt with. Another date is due again. */
   settledEnd: v.optional(v.string()),
+  /** The same for `dueOn`. */
+  settledDue: v.optional(v.string()),
+  /** The user has said that the office answered, so no chaser is offered. */
+  gotAnswer: v.optional(v.boolean()),
+  /** Makes it a letter that was received, which has no answers. */
+  received: v.optional(receivedSchema),
+  /** The letter that it answers, or the application that it chases. That wait ends once this is handed in. */
+  replyTo: v.optional(v.string()),
 });
 export type FormDraft = v.InferOutput<typeof draftSchema>;
 

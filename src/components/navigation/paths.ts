@@ -15,6 +15,8 @@ export interface LetterStart {
   fileNumber?: string;
   /** The last day for the letter. */
   dueOn?: string;
+  /** Becomes the draft's `replyTo`. */
+  replyTo?: string;
 }
 
 function letterQuery(start: LetterStart): string {
@@ -36,6 +38,11 @@ export const paths = {
   form: (templateId: string) => `/form/${templateId}`,
   letter: (templateId: string) => `/form/${templateId}/letter`,
   review: (templateId: string, householdId: string) => `/form/${templateId}/review/${householdId}`,
+  received: '/received',
+  receivedKind: (kindId: string) => `/received/${kindId}`,
+  keptLetter: (draftId: string) => `/kept/${draftId}`,
+  editKeptLetter: (draftId: string) => `/kept/${draftId}/edit`,
+  timeline: (householdId: string) => `/timeline/${householdId}`,
   write: '/write',
   noMoney: '/no-money',
   newLetter: (templateId: string, start: LetterStart = {}) => `/write/${templateId}${letterQuery(start)}`,

@@ -30,6 +30,8 @@ const INCIDENTAL = new Set<string>([
   'reviewed',
   'remind',
   'settledEnd',
+  'settledDue',
+  'gotAnswer',
 ] satisfies (keyof FormDraft)[]);
 
 function substanceOf({ draft, answers }: DraftWithAnswers): string {
