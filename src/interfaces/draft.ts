@@ -63,8 +63,14 @@ export const draftSchema = v.object({
   /** It began with a review of what its household knows, so their answers are shown as hints. */
   reviewed: v.optional(v.boolean()),
   tickedProofs: v.optional(v.array(v.string())),
-  /** Where handing in was left. */
-  handInStep: v.optional(v.picklist(['check', 'proofs', 'sign', 'send', 'laterProofs', 'laterSend'])),
+  /** Where handing in was left. After a change to the answers it begins again. */
+  handInStep: v.optional(
+    v.object({
+      step: v.picklist(['check', 'proofs', 'sign', 'send']),
+      isLater: v.optional(v.boolean()),
+      answersAsOf: v.string(),
+    }),
+  ),
   handInRoute: v.optional(v.string()),
   /** The latest one of a household serves all its drafts for that office. */
   officeAddress: v.optional(v.object({ officeId: v.string(), lines: v.array(v.string()), notedAt: v.string() })),

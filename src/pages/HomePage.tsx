@@ -2,6 +2,7 @@ import { bookOutline, chatbubblesOutline, compassOutline, libraryOutline, settin
 import { EvictionNotice } from '../components/backup/EvictionNotice';
 import { DueNotices } from '../components/dates/DueNotices';
 import { DraftList } from '../components/drafts/DraftList';
+import { OwedProofs } from '../components/handIn/OwedProofs';
 import { BenefitForms } from '../components/home/BenefitForms';
 import { NextStep } from '../components/home/NextStep';
 import { paths, useNavigation } from '../components/navigation';
@@ -48,6 +49,7 @@ export function HomePage() {
       <UpdateNotice offered />
       <DueNotices />
       <NextStep />
+      <OwedProofs />
       <Block title={t('drafts.heading')}>
         <DraftList />
       </Block>

@@ -1,77 +1,46 @@
-import { useEffect, useEffectEvent } from 'react';
-import { PdfPreview } from '../components/handIn/PdfPreview';
-import { useMaking } from '../components/handIn/useMaking';
-import { MakingState } from '../components/handIn/Working';
-import { MissingPage } from '../components/shell/MissingPage';
+import { useMemo } from 'react';
+import { ShortLetterSteps } from '../components/handIn/ShortLetterSteps';
 import { paths, useNavigation, useRouteParam } from '../components/navigation';
 import { UnsavedInterview } from '../components/question/UnsavedInterview';
-import { SubPage } from '../components/shell/SubPage';
+import { MissingPage } from '../components/shell/MissingPage';
 import { catalogEntry, useTemplate } from '../components/state/useTemplate';
 import { useGerman, usePacks, useWording } from '../components/state/useWording';
 import type { Interview } from '../interfaces/interview';
-import { deliveryOf } from '../utils/handIn/delivery';
-import { printJob } from '../utils/papers/printJob';
+import type { FormTemplate } from '../interfaces/template';
 import { offices, printWords } from '../storage/printWords';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { shortLetter, type Answers } from '../utils/papers/letterhead';
+import { deliveryOf } from '../utils/handIn/delivery';
+import { shortLetter } from '../utils/papers/letterhead';
 
-function Letter({ answers, formId, onBack }: { answers: Answers; formId: string; onBack: () => void }) {
-  const { t } = useWording();
-  const form = useTemplate(formId);
-  const making = useMaking(async ({ makeFiles }) => {
-    const delivery = deliveryOf(answers.interview, offices, form?.handIn);
-    if (!delivery) throw new Error('No office');
-    const job = printJob(
-      { ...answers, delivery, papers: [], proofs: [], letter: shortLetter(printWords, formId) },
-      printWords,
-      {},
-    );
-    return (await makeFiles(job, printWords, 'papers')).files[0];
-  });
-  const start = useEffectEvent(making.start);
-  useEffect(() => start(), []);
-
-  if (!making.result) {
-    const retry = making.hasFailed && (
-      <Button look="primary" onClick={() => making.start()}>
-        {t('common.retry')}
-      </Button>
-    );
-    return (
-      <SubPage title={t('letter.title')} onBack={onBack} actions={retry}>
-        <MakingState {...making} />
-      </SubPage>
-    );
-  }
-  const file = making.result;
-  return (
-    <PdfPreview title={t('letter.title')} shown={file} files={[file]} onBack={onBack}>
-      <Notice tone="warning" title={t('handInScreen.nothingSent')}>
-        {t('letter.next')}
-      </Notice>
-    </PdfPreview>
-  );
+interface AnsweredProps {
+  interview: Interview;
+  form: FormTemplate;
+  onBack: () => void;
+  onClose: () => void;
 }
 
-function Answered({ interview, formId, onBack }: { interview: Interview; formId: string; onBack: () => void }) {
+function Answered({ interview, form, ...ways }: AnsweredProps) {
   const isWorded = usePacks('handIn');
   const german = useGerman(interview.template.library);
-  return isWorded && german && <Letter answers={{ interview, german }} formId={formId} onBack={onBack} />;
+  const contents = useMemo(() => {
+    const delivery = deliveryOf(interview, offices, form.handIn);
+    if (!german || !delivery) return undefined;
+    // An online form takes the whole application, not a letter.
+    const routes = delivery.routes.filter(({ carries }) => carries !== 'answers');
+    const letter = shortLetter(printWords, form.id);
+    return { interview, german, delivery: { ...delivery, routes }, letter, papers: [], proofs: [] };
+  }, [interview, german, form]);
+  return isWorded && contents && <ShortLetterSteps contents={contents} {...ways} />;
 }
 
-function Questions({ letterId, formId }: { letterId: string; formId: string }) {
+function Questions({ letterId, form }: { letterId: string; form: FormTemplate }) {
   const { t } = useWording();
   const navigation = useNavigation();
   const template = useTemplate(letterId);
+  const close = () => navigation.back(paths.form(form.id));
   return (
     template && (
-      <UnsavedInterview
-        template={template}
-        title={t('letter.notKept')}
-        onExit={() => navigation.back(paths.form(formId))}
-      >
-        {(interview, back) => <Answered interview={interview} formId={formId} onBack={back} />}
+      <UnsavedInterview template={template} title={t('letter.notKept')} onExit={close}>
+        {(interview, back) => <Answered {...{ interview, form }} onBack={back} onClose={close} />}
       </UnsavedInterview>
     )
   );
@@ -80,7 +49,7 @@ function Questions({ letterId, formId }: { letterId: string; formId: string }) {
 function LetterOfForm({ formId }: { formId: string }) {
   const form = useTemplate(formId);
   if (!form) return null;
-  return form.informalLetter ? <Questions letterId={form.informalLetter} formId={formId} /> : <MissingPage />;
+  return form.informalLetter ? <Questions letterId={form.informalLetter} form={form} /> : <MissingPage />;
 }
 
 export function LetterPage() {

@@ -37,7 +37,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   const missing = selectMissing(interview);
   const [firstMissing] = missing;
   const isComplete = draft.status === 'complete';
-  const canHandIn = template.papers.length > 0;
+  const canHandIn = template.handIn !== undefined;
   const handIn = () => navigation.open(paths.handIn(draft.id));
   const complete = () => (firstMissing ? setRefused(true) : void saved(markComplete(userData, draft.id, template)));
 

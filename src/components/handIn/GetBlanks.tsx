@@ -7,12 +7,11 @@ import { useWording } from '../state/useWording';
 import { BlankReceipts } from './BlankReceipts';
 import { ConfirmBlank } from './ConfirmBlank';
 import type { Blanks } from './useBlanks';
-import { Working } from './Working';
 
 // Without a type, iOS first offers the camera and the photos. Android would hide a PDF that a messenger has renamed.
 const acceptedType = platform === 'ios' ? 'application/pdf' : undefined;
 
-export function GetBlanks({ blanks }: { blanks: Blanks }) {
+export function GetBlanks({ blanks, offersDownload }: { blanks: Blanks; offersDownload: boolean }) {
   const { t } = useWording();
   const { fillable, lacking, downloadable, progress, toConfirm } = blanks;
   if (fillable.length === 0) return null;
@@ -22,7 +21,7 @@ export function GetBlanks({ blanks }: { blanks: Blanks }) {
   const [unverified] = progress ? [] : toConfirm;
   const ways = (
     <>
-      {hosts.length > 0 && (
+      {hosts.length > 0 && offersDownload && (
         <Button
           look={isComplete ? 'quiet' : 'secondary'}
           icon={cloudDownloadOutline}
@@ -49,15 +48,7 @@ export function GetBlanks({ blanks }: { blanks: Blanks }) {
   return (
     <Block title={t('blanks.title')}>
       <p>{t(isComplete ? 'blanks.allHere' : 'blanks.help')}</p>
-      {progress ? (
-        <Working
-          label={t('blanks.working', progress)}
-          done={(progress.number - 1) / progress.total}
-          onCancel={blanks.cancel}
-        />
-      ) : (
-        ways
-      )}
+      {!progress && ways}
       {unverified && <ConfirmBlank key={unverified.paperId} blank={unverified} blanks={blanks} />}
       <BlankReceipts receipts={blanks.receipts} isWorking={progress !== undefined} />
     </Block>

@@ -2,6 +2,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
+import '../../ui/preview.css';
 import { useWording } from '../state/useWording';
 
 const WIDEST_CANVAS = 1800;

@@ -1,55 +1,49 @@
-import { downloadOutline, shareOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import type { PdfFile } from '../../interfaces/printing';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import '../../ui/preview.css';
-import { isPhone } from '../../utils/device/platform';
-import { shareFiles } from '../../utils/device/shareFiles';
+import { Field } from '../../ui/Field';
+import { Select } from '../../ui/Select';
 import { SaveToPhone } from '../shell/SaveToPhone';
 import { SubPage } from '../shell/SubPage';
 import { useWording } from '../state/useWording';
 import { PdfPages } from './PdfPages';
+import { asExports, useSharing } from './useSharing';
 
 interface Props {
   title: string;
-  shown: PdfFile;
-  /** What the main action hands over. */
-  files: PdfFile[];
+  /** Undefined while they are made or read. */
+  files: PdfFile[] | undefined;
   onBack: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-export function PdfPreview({ title, shown, files, onBack, children }: Props) {
+/** Shows files one at a time, and hands all of them over. */
+export function PdfPreview({ title, files, onBack, children }: Props) {
   const { t } = useWording();
-  const [state, setState] = useState<'sharing' | 'failed'>();
-  const exported = files.map((file) => ({ ...file, type: 'application/pdf' }));
-
-  function share() {
-    setState('sharing');
-    shareFiles(exported).then(
-      () => setState(undefined),
-      () => setState('failed'),
-    );
-  }
-
-  const action = (
-    <Button
-      look="primary"
-      icon={isPhone ? shareOutline : downloadOutline}
-      disabled={state === 'sharing'}
-      onClick={share}
-    >
-      {t(isPhone ? 'preview.share' : 'preview.download')}
-    </Button>
-  );
-  const alarm = state === 'failed' && <Notice tone="error">{t('preview.shareFailed')}</Notice>;
+  const sharing = useSharing(files);
+  const [picked, setPicked] = useState<string>();
+  const shown = files?.find(({ name }) => name === picked) ?? files?.[0];
   return (
-    <SubPage title={title} subject="preview" onBack={onBack} actions={action} alarm={alarm}>
+    <SubPage title={title} onBack={onBack} actions={sharing.button} alarm={sharing.alarm}>
       {children}
-      <SaveToPhone files={exported} />
-      <p className="muted small">{t('preview.personal')}</p>
-      <PdfPages key={`${shown.name} ${shown.bytes.length}`} bytes={shown.bytes} />
+      {files && shown && (
+        <>
+          <SaveToPhone files={asExports(files)} />
+          <p className="muted small">{t('preview.personal')}</p>
+          {files.length > 1 && (
+            <Field label={t('sending.files', { number: files.length })}>
+              {(control) => (
+                <Select
+                  {...control}
+                  value={shown.name}
+                  options={files.map(({ name }) => ({ value: name, label: name, lang: 'de' }))}
+                  onPick={setPicked}
+                />
+              )}
+            </Field>
+          )}
+          <PdfPages key={shown.name} bytes={shown.bytes} />
+        </>
+      )}
     </SubPage>
   );
 }

@@ -4,17 +4,11 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { useWording } from '../state/useWording';
 
 /** `done` runs from 0 to 1. */
-export function Working({ label, done, onCancel }: { label: string; done: number; onCancel?: () => void }) {
-  const { t } = useWording();
+export function Working({ label, done }: { label: string; done: number }) {
   return (
     <div className="stack tight">
       <p role="status">{label}</p>
       <ProgressBar label={label} percent={Math.round(done * 100)} />
-      {onCancel && (
-        <Button look="quiet" onClick={onCancel}>
-          {t('common.cancel')}
-        </Button>
-      )}
     </div>
   );
 }
@@ -22,13 +16,20 @@ export function Working({ label, done, onCancel }: { label: string; done: number
 export function MakingState({
   done = 0,
   hasFailed,
-  onCancel,
+  onRetry,
 }: {
   done?: number;
   hasFailed?: boolean;
-  onCancel?: () => void;
+  onRetry: () => void;
 }) {
   const { t } = useWording();
-  if (hasFailed) return <Notice tone="error">{t('handInScreen.makeFailed')}</Notice>;
-  return <Working label={t('handInScreen.making')} done={done} onCancel={onCancel} />;
+  if (!hasFailed) return <Working label={t('handInScreen.making')} done={done} />;
+  return (
+    <Notice tone="error">
+      {t('handInScreen.makeFailed')}
+      <Button look="quiet" onClick={onRetry}>
+        {t('common.retry')}
+      </Button>
+    </Notice>
+  );
 }

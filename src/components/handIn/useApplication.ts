@@ -1,38 +1,28 @@
 import { useMemo } from 'react';
 import type { BlankRecord } from '../../interfaces/blank';
-import type { FilledPaper, NeededProof } from '../../interfaces/filledPaper';
-import type { Interview } from '../../interfaces/interview';
-import type { Wording } from '../../interfaces/ports';
-import { content } from '../../storage/bundledContent';
-import { offices } from '../../storage/printWords';
-import { deliveryOf } from '../../utils/handIn/delivery';
 import type { Delivery } from '../../interfaces/delivery';
+import type { Interview } from '../../interfaces/interview';
+import { content } from '../../storage/bundledContent';
 import { fillPapers } from '../../utils/papers/fillPapers';
 import { needed } from '../../utils/papers/neededPapers';
+import type { Contents } from '../../utils/papers/printJob';
 import { useLoaded } from '../state/useLoaded';
-import { useGerman, usePacks } from '../state/useWording';
+import { useGerman } from '../state/useWording';
 
-export interface Application {
-  interview: Interview;
-  german: Wording;
-  delivery: Delivery;
-  papers: FilledPaper[];
-  proofs: NeededProof[];
+export interface Application extends Contents {
   /** Of every form that the app knows, so that a picked file can be named even if it is not needed. */
   records: BlankRecord[];
 }
 
 /** What has to be handed in for these answers; undefined while it loads. */
-export function useApplication(interview: Interview): Application | undefined {
+export function useApplication(interview: Interview, delivery: Delivery): Application | undefined {
   const { template } = interview;
-  const isWorded = usePacks('handIn');
   const german = useGerman(template.library);
   const loaded = useLoaded(`papers ${template.id}`, () =>
     Promise.all([content.proofs(template), content.fileOrFolder<BlankRecord>('blanks')]),
   );
   return useMemo(() => {
-    const delivery = deliveryOf(interview, offices);
-    if (!delivery || !isWorded || !german || !loaded) return undefined;
+    if (!german || !loaded) return undefined;
     const [proofs, records] = loaded;
     return {
       interview,
@@ -42,5 +32,5 @@ export function useApplication(interview: Interview): Application | undefined {
       proofs: needed(interview, proofs),
       records,
     };
-  }, [isWorded, german, loaded, interview]);
+  }, [german, loaded, interview, delivery]);
 }

@@ -55,15 +55,21 @@ export function useBlanks({ papers, records }: Application, draftId: string) {
   }
 
   const blankOf = (paperId: string) => kept?.find((blank) => blank.paperId === paperId);
+  const ready = useMemo(
+    () =>
+      idList.split(',').flatMap((id) => {
+        const blank = kept?.find(({ paperId }) => paperId === id);
+        const record = records.find((one) => one.id === id);
+        return blank && record ? { blank, record } : [];
+      }),
+    [kept, records, idList],
+  );
   const downloadable = wholeSets(fillable, records);
   return {
     isLoaded: kept !== undefined,
     fillable,
     lacking: fillable.filter(({ id }) => !blankOf(id)),
-    ready: fillable.flatMap((record) => {
-      const blank = blankOf(record.id);
-      return blank ? { blank, record } : [];
-    }),
+    ready,
     blankOf,
     downloadable,
     /** Emptied files whose pages could not be verified. None is used until the user has looked at it. */

@@ -10,7 +10,7 @@ interface Making<Result> {
   result?: Result;
 }
 
-/** Makes PDFs on demand; their code is loaded only then. `discard`, a new start and leaving all cancel the work. */
+/** Makes PDFs on demand; their code is loaded only then. A new start and leaving both cancel the work. */
 export function useMaking<Result, Options extends unknown[] = []>(
   make: (tools: PdfTools, watch: Watch, ...options: Options) => Promise<Result>,
 ) {
@@ -32,10 +32,5 @@ export function useMaking<Result, Options extends unknown[] = []>(
         () => update(() => ({ hasFailed: true })),
       );
   }
-
-  function discard() {
-    running.current?.abort();
-    setMaking({});
-  }
-  return { ...making, start, discard };
+  return { ...making, start };
 }

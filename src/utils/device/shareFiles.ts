@@ -48,10 +48,19 @@ async function writeExport(files: ExportFile[]) {
   return { folder, written };
 }
 
-async function openShareSheet(files: ExportFile[]): Promise<boolean> {
+/** What a mail app fills in beside the files. */
+interface Message {
+  subject: string;
+  text: string;
+}
+
+async function openShareSheet(files: ExportFile[], message?: Message): Promise<boolean> {
   const { written } = await writeExport(files);
   try {
-    await Share.share({ files: written.map(({ uri }) => uri) });
+    await Share.share({
+      files: written.map(({ uri }) => uri),
+      ...(message && { title: message.subject, text: message.text }),
+    });
     return true;
   } catch (error) {
     if ((error as Error).message !== 'Share canceled') throw error;
@@ -69,8 +78,8 @@ async function downloadInBrowser(files: ExportFile[]): Promise<void> {
 }
 
 /** The share sheet on a phone, where closing it gives false and is no error, and a download on the web. */
-export function shareFiles(files: ExportFile[]): Promise<boolean> {
-  return isPhone ? openShareSheet(files) : downloadInBrowser(files).then(() => true);
+export function shareFiles(files: ExportFile[], message?: Message): Promise<boolean> {
+  return isPhone ? openShareSheet(files, message) : downloadInBrowser(files).then(() => true);
 }
 
 /** On Android, asks for a place for each file in turn. False if the user gives up. */

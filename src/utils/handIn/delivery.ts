@@ -63,3 +63,21 @@ export function finderWithPostcode({ finder }: Office, interview: Interview, fil
   url.searchParams.set(finder.postcodeParameter, postcode);
   return url.href;
 }
+
+/** What an envelope's window shows. */
+const ADDRESS = { lines: 6, characters: 80 };
+
+/** An address as people type it: on several lines, or on one with commas. */
+export function readAddress(text: string): { lines: string[]; problem?: 'tooLong' | 'notLatin' } {
+  const typed = text
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+  const lines = typed
+    .split(typed.includes('\n') ? '\n' : ',')
+    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
+  if (/[^\p{Script=Latin}\d\s\p{P}+|]/u.test(typed)) return { lines, problem: 'notLatin' };
+  const fits = lines.length <= ADDRESS.lines && lines.every(({ length }) => length <= ADDRESS.characters);
+  return { lines, problem: fits ? undefined : 'tooLong' };
+}

@@ -65,3 +65,7 @@ export function dateInWords(stored: string, language: string): string {
   const [year = 0, month = 0, day = 0] = stored.split('-').map(Number);
   return month === 0 ? String(year) : wordFormat(language, day > 0).format(Date.UTC(year, month - 1, day || 1));
 }
+
+/** A day that is near, such as "31 January". */
+export const dayInWords = (stored: string, language: string): string =>
+  dateFormat(language, { month: 'long', day: 'numeric' }).format(Date.parse(stored));

@@ -1,0 +1,58 @@
+import { documentsOutline } from 'ionicons/icons';
+import { Button } from '../../ui/Button';
+import { Fold } from '../../ui/Fold';
+import { useWording } from '../state/useWording';
+import { MissingAnswers, NeedsCheck } from '../summary/Problems';
+import { GetBlanks } from './GetBlanks';
+import { LastDay } from './LastDay';
+import { PaperList } from './PaperList';
+import { NextButton, StepPage, type Flow } from './StepPage';
+import type { Application } from './useApplication';
+import type { Blanks } from './useBlanks';
+import { Working } from './Working';
+
+interface Props {
+  flow: Flow;
+  draftId: string;
+  application: Application;
+  blanks: Blanks;
+  lastDay: string | undefined;
+}
+
+export function CheckStep({ flow, draftId, application, blanks, lastDay }: Props) {
+  const { t } = useWording();
+  const { interview, papers } = application;
+  const { progress, lacking, receipts, toConfirm } = blanks;
+  // The official forms are one tap away, so that tap is the step's action until it has been tried.
+  const shouldDownload = lacking.some(({ url }) => url) && receipts.length === 0 && toConfirm.length === 0;
+
+  const actions = progress ? (
+    <Button onClick={blanks.cancel}>{t('common.cancel')}</Button>
+  ) : (
+    <>
+      <NextButton flow={flow} look={shouldDownload ? 'secondary' : 'primary'} />
+      {shouldDownload && (
+        <Button look="primary" onClick={() => void blanks.download()}>
+          {t('blanks.download')}
+        </Button>
+      )}
+    </>
+  );
+  const working = progress && (
+    <Working label={t('blanks.working', progress)} done={(progress.number - 1) / progress.total} />
+  );
+
+  return (
+    <StepPage flow={flow} actions={actions} alarm={working}>
+      <LastDay day={lastDay} reason={t(`handIn.${interview.template.id}.date`, { defaultValue: '' })} />
+      <MissingAnswers draftId={draftId} interview={interview} />
+      <NeedsCheck draftId={draftId} interview={interview} />
+      <GetBlanks blanks={blanks} offersDownload={!shouldDownload} />
+      {papers.length > 0 && (
+        <Fold id="papers" icon={documentsOutline} title={`${t('handInScreen.papers')} (${papers.length})`}>
+          <PaperList copies={papers} blanks={blanks} />
+        </Fold>
+      )}
+    </StepPage>
+  );
+}

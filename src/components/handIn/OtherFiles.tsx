@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent } from 'react';
+import { printWords } from '../../storage/printWords';
+import { useWording } from '../state/useWording';
+import { BoxNotes } from './BoxNotes';
+import { PaperNotices } from './PaperNotices';
+import { PdfPreview } from './PdfPreview';
+import { useMaking } from './useMaking';
+import type { Parcel } from './useParcel';
+import { MakingState } from './Working';
+
+export const OTHER_OUTPUTS = ['forPrinting', 'editable', 'answerSheet'] as const;
+export type OtherOutput = (typeof OTHER_OUTPUTS)[number];
+
+/** The same answers in another shape than the chosen route needs. */
+export function OtherFiles({ parcel, output, onBack }: { parcel: Parcel; output: OtherOutput; onBack: () => void }) {
+  const { t } = useWording();
+  const { papers } = parcel.contents;
+  const making = useMaking(async ({ makeFiles }, watch) =>
+    makeFiles(await parcel.withProofs(), printWords, output, watch),
+  );
+  const start = useEffectEvent(making.start);
+  useEffect(() => start(), [output]);
+
+  return (
+    <PdfPreview title={t(`preview.${output}`)} files={making.result?.files} onBack={onBack}>
+      {output === 'editable' && <PaperNotices papers={papers} blanks={parcel.job.blanks} lacking="leftOut" />}
+      {making.result ? (
+        <BoxNotes papers={papers} notes={making.result.notes} />
+      ) : (
+        <MakingState {...making} onRetry={() => making.start()} />
+      )}
+    </PdfPreview>
+  );
+}

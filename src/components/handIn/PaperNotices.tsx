@@ -1,0 +1,33 @@
+import type { FilledPaper } from '../../interfaces/filledPaper';
+import type { Paper } from '../../interfaces/paper';
+import type { PrintJob } from '../../interfaces/printing';
+import { Notice } from '../../ui/Notice';
+import { useWording } from '../state/useWording';
+import { distinctPapers } from './PaperList';
+
+interface Props {
+  papers: FilledPaper[];
+  blanks: PrintJob['blanks'];
+  /** What becomes of a paper without a blank. */
+  lacking: 'ownApplication' | 'leftOut';
+}
+
+/** Names the papers that the app could not fill. */
+export function PaperNotices({ papers, blanks, lacking }: Props) {
+  const { t } = useWording();
+  const unfilled = distinctPapers(papers).filter(({ id }) => !blanks.some(({ record }) => record.id === id));
+  const notice = (key: string, named: Paper[]) =>
+    named.length > 0 && <Notice>{t(`preview.${key}`, { papers: named.map(({ title }) => title).join('; ') })}</Notice>;
+  return (
+    <>
+      {notice(
+        lacking,
+        unfilled.filter(({ boxes }) => boxes.length > 0),
+      )}
+      {notice(
+        'notAsked',
+        unfilled.filter(({ boxes }) => boxes.length === 0),
+      )}
+    </>
+  );
+}

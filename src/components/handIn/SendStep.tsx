@@ -1,0 +1,104 @@
+import { useState, type ReactNode } from 'react';
+import type { Route } from '../../interfaces/delivery';
+import { printWords } from '../../storage/printWords';
+import { Button } from '../../ui/Button';
+import { Fold } from '../../ui/Fold';
+import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { mailFor, OUTPUT_FOR } from '../../utils/handIn/packages';
+import { SaveToPhone } from '../shell/SaveToPhone';
+import { useWording } from '../state/useWording';
+import { AnswersToCopy } from './AnswersToCopy';
+import { LastDayLine } from './LastDay';
+import { NoteHandedIn, type Recording } from './NoteHandedIn';
+import { AddressRow, EditAddress, type Addressing } from './OfficeAddress';
+import { OTHER_OUTPUTS, OtherFiles, type OtherOutput } from './OtherFiles';
+import { PackageRow } from './PackageRow';
+import { PdfPreview } from './PdfPreview';
+import { RouteChoice } from './RouteChoice';
+import { StepPage, type Flow } from './StepPage';
+import { usePackage } from './usePackage';
+import type { Parcel } from './useParcel';
+import { asExports, useSharing } from './useSharing';
+import { MakingState } from './Working';
+
+type View = 'address' | 'package' | 'answers' | 'note' | OtherOutput;
+
+interface Props {
+  flow: Flow;
+  parcel: Parcel;
+  route: Route;
+  onRoute: (id: string) => void;
+  address: Addressing;
+  lastDay?: string;
+  recording?: Recording;
+  children?: ReactNode;
+}
+
+export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recording, children }: Props) {
+  const { t } = useWording();
+  const { contents, job } = parcel;
+  const { office, routes } = contents.delivery;
+  const output = OUTPUT_FOR[route.carries];
+  const { packed, ...making } = usePackage(parcel, output, recording?.shelf);
+  const sharing = useSharing(packed?.files, route.carries === 'mail' ? mailFor(job, printWords) : undefined);
+  const [view, setView] = useState<View>();
+  const onBack = () => setView(undefined);
+
+  if (view === 'address') return <EditAddress {...{ contents, address, onBack }} />;
+  if (view === 'answers') return <AnswersToCopy {...{ parcel, onBack }} />;
+  if (view === 'package') return <PdfPreview title={t('sending.package')} files={packed?.files} onBack={onBack} />;
+  if (view === 'note') return recording && <NoteHandedIn {...{ recording, packed, routes, route, onRoute, onBack }} />;
+  if (view) return <OtherFiles {...{ parcel, onBack }} output={view} />;
+
+  const isTyped = route.carries === 'answers';
+  const lacksSignature = packed?.isSigned === false && flow.steps.includes('sign');
+  const others = OTHER_OUTPUTS.filter((one) => one !== output && (one !== 'editable' || job.blanks.length > 0));
+  const actions = (
+    <>
+      {recording && <Button onClick={() => setView('note')}>{t('sending.done')}</Button>}
+      {isTyped ? (
+        <Button look="primary" onClick={() => setView('answers')}>
+          {t('sending.answers')}
+        </Button>
+      ) : (
+        sharing.button
+      )}
+    </>
+  );
+
+  return (
+    <StepPage flow={flow} actions={actions} alarm={sharing.alarm || (making.hasFailed && <MakingState {...making} />)}>
+      {lastDay && (
+        <p className="person">
+          <LastDayLine day={lastDay} />
+        </p>
+      )}
+      <div className="joined-lists">
+        <AddressRow office={office} lines={address.lines} onClick={() => setView('address')} />
+        <PackageRow done={making.done} packed={packed} route={route} onOpen={() => setView('package')} />
+      </div>
+      {lacksSignature && output === 'forSending' && (
+        <Notice tone="warning" title={t('sending.unsigned')}>
+          <Button look="quiet" onClick={() => flow.go('sign')}>
+            {t('signing.now')}
+          </Button>
+        </Notice>
+      )}
+      {lacksSignature && route.carries === 'paper' && <Notice>{t('sending.signAfterPrinting')}</Notice>}
+      <RouteChoice parcel={parcel} route={route} onPick={onRoute} />
+      {packed && <SaveToPhone files={asExports(packed.files)} />}
+      {children}
+      {job.papers.length > 0 && (
+        <Fold id="other files" title={t('sending.otherFiles')}>
+          <List>
+            {others.map((one) => (
+              <Row key={one} title={t(`preview.${one}`)} onClick={() => setView(one)} />
+            ))}
+          </List>
+        </Fold>
+      )}
+    </StepPage>
+  );
+}

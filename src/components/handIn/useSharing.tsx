@@ -1,0 +1,36 @@
+import { downloadOutline, mailOutline, shareOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import type { PdfFile } from '../../interfaces/printing';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { isPhone } from '../../utils/device/platform';
+import { shareFiles } from '../../utils/device/shareFiles';
+import type { Mail } from '../../utils/handIn/packages';
+import { useWording } from '../state/useWording';
+
+export const asExports = (files: PdfFile[]) => files.map((file) => ({ ...file, type: 'application/pdf' }));
+
+/** The button that hands files to another app, or downloads them, and what to show if that fails. */
+export function useSharing(files: PdfFile[] | undefined, mail?: Mail) {
+  const { t } = useWording();
+  const [state, setState] = useState<'sharing' | 'failed'>();
+
+  function share() {
+    setState('sharing');
+    shareFiles(asExports(files ?? []), mail).then(
+      () => setState(undefined),
+      () => setState('failed'),
+    );
+  }
+
+  const onPhone = mail ? { icon: mailOutline, key: 'sending.toMailApp' } : { icon: shareOutline, key: 'preview.share' };
+  const { icon, key } = isPhone ? onPhone : { icon: downloadOutline, key: 'preview.download' };
+  return {
+    button: (
+      <Button look="primary" icon={icon} disabled={!files || state === 'sharing'} onClick={share}>
+        {t(key)}
+      </Button>
+    ),
+    alarm: state === 'failed' && <Notice tone="error">{t('preview.shareFailed')}</Notice>,
+  };
+}

@@ -1,0 +1,97 @@
+import type { StoredDocument } from '../interfaces/document';
+import type { FormDraft, Sending } from '../interfaces/draft';
+import type { Output, PdfFile } from '../interfaces/printing';
+import type { UserData } from './userData';
+
+/** A package as it leaves the app. Its signatures exist only as part of its pages. */
+export interface Package {
+  id: string;
+  output: Output;
+  /** Names what it holds, apart from the date and the signatures. */
+  contentStamp: string;
+  signatureStamp: string;
+  /** Everyone who has to sign has done so on the screen. */
+  isSigned: boolean;
+  files: PdfFile[];
+}
+
+export type PackageShelf = ReturnType<typeof packageShelf>;
+
+/**
+ * A draft's packages. One is kept as soon as it is made, because the system may end the app while the user is in the
+ * office's portal, and the record has to hold the very files that went.
+ */
+export function packageShelf(data: UserData, { id: draftId, householdId }: Pick<FormDraft, 'id' | 'householdId'>) {
+  const draft = () => data.state.getState().drafts.find(({ id }) => id === draftId);
+  const own = async () => (await data.documents.list(householdId)).filter((one) => one.draftId === draftId);
+  const isSent = ({ purpose }: StoredDocument) => draft()?.sendings?.some(({ id }) => id === purpose);
+  const isCurrent = ({ details }: StoredDocument) => details?.answersAsOf === draft()?.updatedAt;
+  const unsent = async () => (await own()).filter((one) => one.kind === 'package' && !isSent(one));
+  const ids = (documents: StoredDocument[]) => documents.map(({ id }) => id);
+
+  async function remove(documents: StoredDocument[]): Promise<void> {
+    if (documents.length > 0) await data.documents.remove(householdId, ids(documents));
+  }
+
+  async function filesOf(packageId: string): Promise<PdfFile[]> {
+    const documents = (await own()).filter(({ kind, purpose }) => kind === 'package' && purpose === packageId);
+    const read = async (one: StoredDocument) => new Uint8Array(await (await data.documents.read(one)).arrayBuffer());
+    return Promise.all(documents.map(async (one) => ({ name: one.name ?? '', bytes: await read(one) })));
+  }
+
+  return {
+    filesOf,
+
+    /** Without new signatures, a package that was signed earlier serves too. */
+    async find(wanted: Pick<Package, 'output' | 'contentStamp' | 'signatureStamp'>): Promise<Package | undefined> {
+      const found = (await unsent())
+        .filter(isCurrent)
+        .find(
+          ({ details }) =>
+            details?.output === wanted.output &&
+            details.contentStamp === wanted.contentStamp &&
+            (wanted.signatureStamp === '' || details.signatureStamp === wanted.signatureStamp),
+        );
+      if (!found) return undefined;
+      const files = await filesOf(found.purpose);
+      // It may have been discarded meanwhile.
+      if (files.length === 0) return undefined;
+      return { ...wanted, id: found.purpose, isSigned: found.details?.isSigned === true, files };
+    },
+
+    /** Replaces the unsent ones, except the same content for another route. */
+    async keep({ id, files, ...details }: Package): Promise<void> {
+      if ((await own()).some(({ purpose }) => purpose === id)) return;
+      const replaced = (await unsent()).filter(
+        (one) => one.details?.output === details.output || one.details?.contentStamp !== details.contentStamp,
+      );
+      const label = { kind: 'package', purpose: id, draftId } as const;
+      const added = files.map(({ name, bytes }) => ({
+        ...label,
+        name,
+        details: { ...details, answersAsOf: draft()?.updatedAt ?? '' },
+        content: new Blob([bytes.slice()], { type: 'application/pdf' }),
+      }));
+      await data.documents.add(householdId, added, ids(replaced));
+    },
+
+    discardUnsent: async () => remove(await unsent()),
+
+    discardOutdated: async () => remove((await unsent()).filter((one) => !isCurrent(one))),
+
+    /** One write turns the package with this sending's id into a record. */
+    note: (sending: Sending) =>
+      data.updateDraft(draftId, {
+        sendings: [...(draft()?.sendings ?? []), sending],
+        handedInOn: draft()?.sendings?.length ? draft()?.handedInOn : sending.on,
+        handInStep: undefined,
+      }),
+
+    /** Takes back a note, with its package and its receipt. */
+    async forget(sendingId: string): Promise<void> {
+      const sendings = draft()?.sendings?.filter(({ id }) => id !== sendingId) ?? [];
+      await data.updateDraft(draftId, { sendings, handedInOn: sendings[0]?.on });
+      await remove((await own()).filter(({ purpose }) => purpose === sendingId));
+    },
+  };
+}

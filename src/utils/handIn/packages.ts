@@ -1,0 +1,63 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import type { Route } from '../../interfaces/delivery';
+import type { Output, PrintJob, PrintWords } from '../../interfaces/printing';
+
+export const OUTPUT_FOR: Record<Route['carries'], Output> = {
+  files: 'forSending',
+  mail: 'forSending',
+  paper: 'forPrinting',
+  speech: 'forPrinting',
+  answers: 'forOnlineForm',
+};
+
+export const needsPrinter = ({ carries }: Route): boolean => carries === 'paper';
+
+/** Most users have no printer, so the safest route that needs none is chosen at first. */
+export function chosenRoute(routes: Route[], id: string | undefined): Route {
+  const route = routes.find((one) => one.id === id) ?? routes.find((one) => !needsPrinter(one)) ?? routes[0];
+  if (!route) throw new Error('No route leads to this office.');
+  return route;
+}
+
+const digest = (bytes: Uint8Array): string => bytesToHex(sha256(bytes)).slice(0, 32);
+
+/** Equal for two jobs whose packages differ at most in their date and their signatures. */
+export function contentStamp({ head, signers, proofs, blanks, ...rest }: PrintJob): string {
+  const content = [
+    rest,
+    { ...head, date: '' },
+    signers.map(({ role, name }) => [role, name]),
+    proofs.map(({ files, ...proof }) => [proof, files.map(({ size }) => size)]),
+    blanks.map(({ blank }) => [blank.paperId, blank.edition]),
+  ];
+  return digest(utf8ToBytes(JSON.stringify(content)));
+}
+
+/** Empty if nobody has signed. */
+export const signatureStamp = ({ signers }: PrintJob): string =>
+  signers.flatMap(({ png }) => (png ? digest(png) : [])).join('');
+
+/** Whether each proof of a job goes along on this route. One that the user has on paper cannot be uploaded. */
+export const enclosedProofs = ({ proofs }: PrintJob, { carries }: Route): boolean[] =>
+  proofs.map(({ files, ticked }) => files.length > 0 || (ticked && OUTPUT_FOR[carries] === 'forPrinting'));
+
+export interface Mail {
+  subject: string;
+  text: string;
+}
+
+/** Offices sort mail by the numbers in its subject, and may take a message without text for spam. */
+export function mailFor({ title, head, applicantName, letter, papers }: PrintJob, words: PrintWords): Mail {
+  const references = head.references.filter(({ value }) => value).map(({ caption, value }) => `${caption}: ${value}`);
+  const cover = papers.length > 0 ? words.cover.intro : words.cover.laterIntro;
+  const { greeting, closing } = words.letter;
+  return {
+    subject: [letter?.subject ?? title, applicantName, ...references].filter(Boolean).join(', ').replace(/\s+/g, ' '),
+    text: [greeting, ...(letter?.paragraphs ?? [cover]), closing, head.sender.join('\n')].join('\n\n'),
+  };
+}
+
+/** The user adds the recipient: offices' addresses are not known. */
+export const mailtoUrl = ({ subject, text }: Mail): string =>
+  `mailto:?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(text.replace(/\n/g, '\r\n'))}`;
