@@ -68,7 +68,7 @@ export const draftSchema = v.object({
     v.object({
       step: v.picklist(['check', 'proofs', 'sign', 'send']),
       isLater: v.optional(v.boolean()),
-      answersAsOf: v.string(),
+      answersStamp: v.string(),
     }),
   ),
   handInRoute: v.optional(v.string()),

@@ -9,10 +9,12 @@ import { MissingAnswers } from '../components/summary/Problems';
 import type { Delivery } from '../interfaces/delivery';
 import { offices } from '../storage/printWords';
 import { deliveryOf } from '../utils/handIn/delivery';
+import { answersStamp } from '../utils/handIn/packages';
 
-function ToOffice({ draft, interview, delivery }: OpenedDraft & { delivery: Delivery }) {
+function ToOffice({ draft, answers, interview, delivery }: OpenedDraft & { delivery: Delivery }) {
   const application = useApplication(interview, delivery);
-  return application && <HandInSteps key={draft.updatedAt} draft={draft} application={application} />;
+  const stamp = useMemo(() => answersStamp(answers), [answers]);
+  return application && <HandInSteps key={stamp} answersStamp={stamp} draft={draft} application={application} />;
 }
 
 function HandIn(opened: OpenedDraft) {

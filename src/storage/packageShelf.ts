@@ -21,11 +21,15 @@ export type PackageShelf = ReturnType<typeof packageShelf>;
  * A draft's packages. One is kept as soon as it is made, because the system may end the app while the user is in the
  * office's portal, and the record has to hold the very files that went.
  */
-export function packageShelf(data: UserData, { id: draftId, householdId }: Pick<FormDraft, 'id' | 'householdId'>) {
+export function packageShelf(
+  data: UserData,
+  { id: draftId, householdId }: Pick<FormDraft, 'id' | 'householdId'>,
+  answersStamp: string,
+) {
   const draft = () => data.state.getState().drafts.find(({ id }) => id === draftId);
   const own = async () => (await data.documents.list(householdId)).filter((one) => one.draftId === draftId);
   const isSent = ({ purpose }: StoredDocument) => draft()?.sendings?.some(({ id }) => id === purpose);
-  const isCurrent = ({ details }: StoredDocument) => details?.answersAsOf === draft()?.updatedAt;
+  const isCurrent = ({ details }: StoredDocument) => details?.answersStamp === answersStamp;
   const unsent = async () => (await own()).filter((one) => one.kind === 'package' && !isSent(one));
   const ids = (documents: StoredDocument[]) => documents.map(({ id }) => id);
 
@@ -69,7 +73,7 @@ export function packageShelf(data: UserData, { id: draftId, householdId }: Pick<
       const added = files.map(({ name, bytes }) => ({
         ...label,
         name,
-        details: { ...details, answersAsOf: draft()?.updatedAt ?? '' },
+        details: { ...details, answersStamp },
         content: new Blob([bytes.slice()], { type: 'application/pdf' }),
       }));
       await data.documents.add(householdId, added, ids(replaced));

@@ -4,18 +4,20 @@ import { join } from 'node:path';
 import { WHY_SKIPPED, bytesOf, formsFolder, hasForms, officialFiles, records } from '../pdf/support/forms';
 import { edited, real } from '../pdf/support/resave';
 import { standIn } from '../pdf/support/standIns';
-import { alert, button, householdDraft, openApp } from './support/app';
+import { alert, button, householdDraft, mainAction, openApp } from './support/app';
 import { expectFirstPageDrawn, pickBlanks, serveBlanks } from './support/blanks';
 
 const SLOW = { timeout: 60_000 };
 const awkward = (name) => bytesOf(join(formsFolder, 'awkward', name));
 const state = (page, id) => page.locator(`[data-paper-id="${id}"]`);
+const showForms = (page) => button(page, /^Your forms/).click(SLOW);
 
 async function openHandIn(page, household, ids = ['first']) {
   const drafts = await Promise.all(
     ids.map((id) => householdDraft(household, 'jobcenter-first', { id, status: 'complete' })),
   );
   await openApp(page, { drafts, path: '/draft/first/hand-in' });
+  await showForms(page);
 }
 
 test('a phone that wrongly reports no connection can open a link anyway', async ({ page }) => {
@@ -36,7 +38,7 @@ test.describe('blank forms', () => {
     await openHandIn(page, 'single');
     const asked = await serveBlanks(page, (id) => (id === 'KDU' ? real(id) : undefined));
     await button(page, 'Download the blank forms').click();
-    await expect(button(page, 'Download the blank forms')).toBeVisible(SLOW);
+    await expect(mainAction(page)).toHaveText('Next', SLOW);
     await expect(state(page, 'KDU')).toContainText('The app fills it in');
     await expect(page.getByRole('alert')).toContainText(/Hauptantrag.*did not work/);
     await expect(page.getByRole('alert')).not.toContainText('Anlage KI');
@@ -77,8 +79,10 @@ test.describe('blank forms', () => {
     await button(page, 'All pages are empty').click();
     await expect(state(page, 'KI')).toContainText('The app fills it in');
     await page.reload();
+    await showForms(page);
     await expect(state(page, 'KI')).toContainText('The app fills it in');
     await page.goto('/draft/second/hand-in');
+    await showForms(page);
     await expect(state(page, 'KDU')).toContainText('The app fills it in');
     await expect(state(page, 'KI')).toContainText('own application');
   });

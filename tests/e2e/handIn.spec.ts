@@ -1,59 +1,150 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 import { WHY_SKIPPED, hasForms } from '../pdf/support/forms';
 import { readPages, textOf, valuesOf } from '../pdf/support/readPdf';
-import { button, householdDraft, next, openApp } from './support/app';
+import { button, field, heading, householdDraft, next, openApp, openSummary, stored } from './support/app';
 import { expectFirstPageDrawn, serveBlanks } from './support/blanks';
-import { everything } from './support/database';
+import { everything, storedFiles } from './support/database';
+import { download, goToStep, noteHandedIn, packageIsMade, pickRoute, printFile, signOnScreen } from './support/handIn';
 
-async function openFinished(page, household, screen = 'hand-in') {
-  const draft = await householdDraft(household, 'jobcenter-first', { id: 'household', status: 'complete' });
-  await openApp(page, { drafts: [draft], path: `/draft/household/${screen}` });
-}
+const finished = (household, form, id = 'household') => householdDraft(household, form, { id, status: 'complete' });
 
-async function download(page, count = 1) {
-  const downloads = [];
-  const collect = (one) => downloads.push(one);
-  page.on('download', collect);
-  await button(page, 'Download').click();
-  await expect.poll(() => downloads.length).toBe(count);
-  page.off('download', collect);
-  return Promise.all(
-    downloads.map(async (one) => ({ name: one.suggestedFilename(), bytes: readFileSync(await one.path()) })),
-  );
+async function openFinished(page, household, form = 'jobcenter-first', screen = 'hand-in') {
+  await openApp(page, { drafts: [await finished(household, form)], path: `/draft/household/${screen}` });
 }
 
 const expectAccessible = async (page) => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+const hasPicture = ({ bytes }) => /\/Subtype\s*\/Image/.test(Buffer.from(bytes).toString('latin1'));
 
-test('without blanks the app writes its own application, ticks are kept, and PDF code loads only on demand', async ({
-  page,
-}) => {
+async function typeAddress(page, text) {
+  await button(page, /Add the address/).click();
+  await page.getByRole('textbox').fill(text);
+  await button(page, 'Save').click();
+}
+
+test('without blanks the app writes its own application, and PDF code loads only on demand', async ({ page }) => {
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));
-  await openFinished(page, 'single', 'summary');
+  await openFinished(page, 'single', 'jobcenter-first', 'summary');
   await page.getByRole('button', { name: /^Hand in/ }).click();
   await expect(page.getByText('Nothing has been sent yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: /by (31 January|January 31)/ })).toBeVisible();
   await expectAccessible(page);
 
-  const proofs = page.getByRole('checkbox');
-  await proofs.nth(0).check();
-  await proofs.nth(1).check();
-  await expect.poll(async () => JSON.parse((await everything(page)).drafts)[0].tickedProofs).toHaveLength(2);
+  await button(page, 'Next').click();
+  await expect.poll(async () => (await stored(page, 'drafts'))[0].handInStep?.step).toBe('proofs');
   await page.reload();
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
-  expect(requests.filter((url) => /pdf|inWorker|Arimo/i.test(url))).toEqual([]);
+  await expect(heading(page)).toHaveText('Add your proofs');
+  expect(requests.filter((url) => /pdf|inWorker|Arimo|SignHere/i.test(url))).toEqual([]);
 
-  await button(page, 'Make the papers').click();
+  await button(page, 'Next').click();
   await expect(page.getByText('own application replaces these forms')).toContainText(/Hauptantrag.*KDU.*EK.*VM/);
   await expectFirstPageDrawn(page);
-  const [own] = await download(page);
+  await expectAccessible(page);
+  const own = await printFile(page);
+  await expect(page.getByText('After printing, add the date and sign.')).toBeVisible();
+  await expectAccessible(page);
   expect(await textOf(own.bytes)).toMatch(/Jörg Weiß.*beantrage ich.*01\.03\.1985.*Kein amtliches Formular/s);
+
+  await button(page, 'Other files').click();
+  await button(page, 'Answer sheet with checklist').click();
+  expect((await download(page))[0].name).toBe('Antwortblatt.pdf');
   expect(requests.filter((url) => !url.includes(new URL(page.url()).host))).toEqual([]);
 });
 
-test('the informal letter takes three screens and stores nothing', async ({ page }) => {
-  await openApp(page, { path: '/form/jobcenter-first' });
+test('a signed package outlasts a restart, but no change to an answer, and the drawing is not kept', async ({
+  page,
+}) => {
+  await openFinished(page, 'single');
+  await goToStep(page, 'Sign');
+  await signOnScreen(page);
+  await button(page, 'Next').click();
+  await expect(page.getByText('decisions may come online only')).toBeVisible();
+  const signed = await download(page);
+  expect(signed.map(hasPicture)).toEqual([false, true]);
+  expect(Object.keys(await storedFiles(page))).toHaveLength(signed.length);
+
+  await page.reload();
+  expect(await download(page)).toEqual(signed);
+
+  await page.goto('/draft/household/summary');
+  await openSummary(page);
+  await page.locator('[data-answer]', { hasText: 'Jörg' }).first().getByRole('button').first().click();
+  await field(page, 'firstName').fill('Jörn');
+  await button(page, /^(Next|Save|Done)$/).click();
+  await expect(page).toHaveURL(/summary/);
+  await page.goto('/draft/household/hand-in');
+  await expect(heading(page)).toHaveText('Before you hand in');
+  await expect.poll(() => storedFiles(page)).toEqual({});
+  await goToStep(page, 'Send');
+  expect((await download(page)).some(hasPicture)).toBe(false);
+  await expect(page.getByText('A signature is missing')).toBeVisible();
+});
+
+test('both spouses sign for the Sozialamt', async ({ page }) => {
+  await openFinished(page, 'sozialamt-foreign-couple', 'grundsicherung');
+  await goToStep(page, 'Sign');
+  await signOnScreen(page);
+  await expect(page.getByText('Still has to sign')).toHaveCount(1);
+  await signOnScreen(page);
+  await expect(page.getByText('Has signed')).toHaveCount(2);
+  await button(page, 'Next').click();
+  await packageIsMade(page);
+  await expect(page.getByText('A signature is missing')).toBeHidden();
+});
+
+test('where the law asks for ink nobody signs on the screen, and the address serves the next application', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const drafts = await Promise.all(['first', 'second'].map((id) => finished('couple-two-children', 'kindergeld', id)));
+  await openApp(page, { drafts, path: '/draft/first/hand-in' });
+  await goToStep(page, 'Sign');
+  await expect(page.getByText('This needs a signature on paper')).toBeVisible();
+  await expectFirstPageDrawn(page);
+  await expect(button(page, /Sign now|Still has to sign/)).toHaveCount(0);
+
+  await button(page, 'Next').click();
+  await expect(page.locator('.option')).toHaveText([/online form.*No printer/, 'By post']);
+  await button(page, 'Copy the answers').click();
+  await button(page, /Şule$/).first().click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Şule');
+  await button(page, 'Back').click();
+
+  await button(page, /Add the address/).click();
+  await page.getByRole('combobox').selectOption('Berlin');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await stored(page, 'drafts'))[0].officeAddress).toBeDefined();
+  await page.goto('/draft/second/hand-in');
+  expect(await textOf((await printFile(page)).bytes)).toMatch(/Familienkasse Berlin-Brandenburg\s*14465 Potsdam/);
+});
+
+test('with the storage full the package still goes out, and the day can still be noted', async ({ page }) => {
+  await openFinished(page, 'single');
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, ...rest) {
+      if (typeof value !== 'string') throw new DOMException('Full', 'QuotaExceededError');
+      return put.call(this, value, ...rest);
+    };
+  });
+  expect(await textOf((await printFile(page)).bytes)).toContain('Jörg Weiß');
+  await button(page, 'I have handed it in').click();
+  await page.getByLabel('Handed in on').fill('4.1.2028');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Handed in on')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('Handed in on').fill('4.1.2027');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Could not save');
+  await button(page, 'Note only the day and the way').click();
+  await expect(page.locator('[data-sending="post"]')).toBeVisible();
+  await expect(button(page, 'See what you handed in')).toBeHidden();
+  expect((await stored(page, 'drafts'))[0].handedInOn).toBe('2027-01-04');
+});
+
+test('the short letter takes three screens, is addressed and signed, and stores nothing', async ({ page }) => {
+  await openApp(page, { path: '/form/jobcenter-renewal' });
   await page.getByRole('button', { name: /short letter/ }).click();
   const screens = [
     { firstName: 'Olena', lastName: 'Yıldız' },
@@ -61,17 +152,34 @@ test('the informal letter takes three screens and stores nothing', async ({ page
     { street: 'Weserstraße', houseNumber: '7b', postcode: '12047', city: 'Berlin' },
   ];
   for (const answers of screens) {
-    for (const [id, text] of Object.entries(answers)) {
-      await page.locator(`[data-question-id="${id}"]`).getByRole('textbox').fill(text);
-    }
+    for (const [id, text] of Object.entries(answers)) await field(page, id).fill(text);
     await next(page);
   }
+  await typeAddress(page, 'Jobcenter Musterstadt, Am Markt 1, 12345 Musterstadt');
   await expectFirstPageDrawn(page);
+  await signOnScreen(page);
+  await button(page, 'Next').click();
   const [letter] = await download(page);
+  expect(letter.name).toBe('Formloser-Antrag.pdf');
+  expect(hasPicture(letter)).toBe(true);
   expect(await textOf(letter.bytes)).toMatch(
-    /Olena Yıldız.*Weserstraße 7b.*An das Jobcenter.*01\.03\.1985.*05\.01\.2027/,
+    /Olena Yıldız.*Weserstraße 7b.*Jobcenter Musterstadt.*Am Markt 1.*01\.03\.1985.*05\.01\.2027.*Weiterbewilligung/,
   );
   expect(JSON.stringify(await everything(page))).not.toContain('Weser');
+  expect(await storedFiles(page)).toEqual({});
+});
+
+test('a note can be taken back', async ({ page }) => {
+  await openFinished(page, 'single');
+  await goToStep(page, 'Send');
+  await pickRoute(page, 'Take it to the office');
+  await noteHandedIn(page);
+  await expectAccessible(page);
+  await button(page, 'Remove this note').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByText('Nothing has been sent yet')).toBeVisible();
+  await expect.poll(() => storedFiles(page)).toEqual({});
+  expect((await stored(page, 'drafts'))[0].handedInOn).toBeUndefined();
 });
 
 test.describe('with the official forms', () => {
@@ -85,21 +193,15 @@ test.describe('with the official forms', () => {
     await page.reload();
     await expect(page.getByText('All blank forms are on this device.')).toBeVisible();
 
-    await button(page, 'Make the papers').click();
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await expect(page.getByRole('heading', { name: 'Preview' })).toBeVisible({ timeout: 40_000 });
-    await expectFirstPageDrawn(page);
-    await expectAccessible(page);
-
-    const [together] = await download(page);
-    const pages = await readPages(together.bytes);
+    const pages = await readPages((await printFile(page)).bytes);
     expect(pages.find(({ text }) => text.includes('Jobcenter-HA')).text).toMatch(/Şule.*Yıldız.*14\.06\.1992/);
     const annexes = pages.filter(({ text }) => text.includes('Jobcenter-KI') && text.includes('Şule'));
     expect(annexes.map(({ text }) => text.match(/Mia|Can/g))).toEqual([['Mia'], ['Can']]);
 
-    await page.getByRole('radio', { name: 'Forms that you can still edit' }).click();
-    await expect(page.getByRole('radio', { name: 'Forms that you can still edit' })).toBeChecked({ timeout: 40_000 });
-    const separate = await download(page, 8);
+    await button(page, 'Other files').click();
+    await button(page, 'Forms that you can still edit').click();
+    const separate = await download(page);
+    expect(separate).toHaveLength(8);
     expect(separate[0].name).toBe('01-Hauptantrag-Grundsicherungsgeld.pdf');
     expect(await valuesOf(separate[0].bytes)).toMatchObject({ txtfPersonVorname: 'Şule', rbtnWohnsitz: '1' });
   });

@@ -4,7 +4,8 @@ import { createServer } from 'node:http';
 import { WHY_SKIPPED, hasForms, recordOf } from '../pdf/support/forms';
 import { textOf } from '../pdf/support/readPdf';
 import { blankFile } from '../pdf/support/standIns';
-import { button, householdDraft, NOW, storedValues } from './support/app';
+import { button, heading, householdDraft, NOW, storedValues } from './support/app';
+import { goToStep, pickRoute } from './support/handIn';
 import { emulatePhone, platforms } from './support/phone';
 
 const pathOf = (id) => new URL(recordOf(id).url).pathname;
@@ -63,7 +64,8 @@ for (const platform of platforms) {
         expect({ headers, params, data }).toEqual({ headers: { 'Accept-Language': 'de' } });
       }
 
-      await button(page, 'Make the papers').click();
+      await goToStep(page, 'Send');
+      await pickRoute(page, 'By post');
       const share = button(page, 'Share, save or print');
       const mend = phone.fail('Filesystem.writeFile');
       await share.click({ timeout: 40_000 });
@@ -88,10 +90,10 @@ for (const platform of platforms) {
         await expect.poll(() => phone.saved).toEqual([{ name, bytes }]);
       }
 
-      // A mail app may read the file long after the preview was left.
+      // A mail app may read the file long after the step was left.
       const exported = () => [...phone.files.keys()].filter((path) => path.startsWith('/CACHE/exports/'));
       await button(page, 'Back').click();
-      await expect(button(page, 'Make the papers')).toBeVisible();
+      await expect(heading(page)).toHaveText('Read and sign');
       expect(exported()).toHaveLength(2);
       await page.clock.setFixedTime(new Date(NOW).getTime() + 3_600_000);
       await phone.emit('App', 'resume');

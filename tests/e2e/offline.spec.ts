@@ -7,6 +7,7 @@ import { stageOf } from '../../src/utils/device/offlineStages';
 import { textOf } from '../pdf/support/readPdf';
 import { button, field, heading, mainAction, NOW, openApp, startForm, stored } from './support/app';
 import { answerAsHousehold } from './support/driver';
+import { goToStep, printFile } from './support/handIn';
 
 /** Each test serves its own copy of the app, so that it can stop the server or publish a new version. */
 const test = base.extend({
@@ -53,10 +54,9 @@ test('after one visit, a draft is completed and exported offline', async ({ page
   await expect(page.getByText('nothing has been sent yet')).toBeVisible();
   await page.reload();
   await page.getByRole('button', { name: /^Hand in/ }).click();
-  await button(page, 'Make the papers').click();
+  await goToStep(page, 'Sign');
   await expect(page.getByRole('img', { name: /^Page 1 of/ })).toBeVisible({ timeout: 60_000 });
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
-  expect(await textOf(readFileSync(await download.path()))).toMatch(/Şule.*Mia/s);
+  expect(await textOf((await printFile(page)).bytes)).toMatch(/Şule.*Mia/s);
 });
 
 test('every form opens offline, in a language chosen only then', async ({ page, site }) => {

@@ -4,6 +4,7 @@ import { textOf } from '../pdf/support/readPdf';
 import { button, field, heading, mainAction, next, NOW, startForm } from './support/app';
 import { unlock } from './support/backup';
 import { answerAsHousehold } from './support/driver';
+import { printFile } from './support/handIn';
 import { emulatePhone, platforms } from './support/phone';
 import { draftOnHome, firstName, openFirstQuestion, reopenDraft } from './support/phoneApp';
 
@@ -40,10 +41,7 @@ for (const platform of platforms) {
       await button(page, 'Copy all').click();
       await expect.poll(() => phone.clipboard).toContain('Şule');
       await page.getByRole('button', { name: /^Hand in/ }).click();
-      await button(page, 'Make the papers').click();
-      await button(page, 'Share, save or print').click({ timeout: 60_000 });
-      await expect.poll(() => phone.shared).toHaveLength(1);
-      expect(await textOf(phone.shared[0][0].bytes)).toMatch(/Şule.*Mia/s);
+      expect(await textOf((await printFile(page, phone)).bytes)).toMatch(/Şule.*Mia/s);
 
       const written = phone.callsTo('Preferences.set');
       expect(written.map(({ key }) => key.split(':')[0])).toEqual(

@@ -47,7 +47,7 @@ test('WebKit goes from Start to a previewed PDF on a re-saved blank', async ({ b
         return post.call(this, message, ...rest);
       };
     });
-    await until(tap, 'Make the papers');
+    await until(() => document.querySelector('.step-tabs button:nth-last-child(2)')?.click() ?? true);
     await until(
       () =>
         document.querySelector('.pdf-page[role="img"]')?.scrollIntoView() ?? document.querySelector('.pdf-page canvas'),

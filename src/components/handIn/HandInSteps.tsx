@@ -25,13 +25,19 @@ function stepsOf({ proofs }: Contents, isLater: boolean): StepName[] {
   return proofs.length > 0 ? ['check', 'proofs', 'sign', 'send'] : ['check', 'sign', 'send'];
 }
 
-/** Give it a new `key` when an answer changes: the drawings live here and nowhere else. */
-export function HandInSteps({ draft, application }: { draft: FormDraft; application: Application }) {
+interface Props {
+  draft: FormDraft;
+  application: Application;
+  answersStamp: string;
+}
+
+/** Its `key` has to be the stamp, so that a changed answer drops the drawings: they live here and nowhere else. */
+export function HandInSteps({ draft, application, answersStamp }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const { interview, delivery } = application;
   const blanks = useBlanks(application, draft.id);
-  const { shelf, address, place, routeId, goTo, pickRoute } = useHandIn(draft, delivery.office);
+  const { shelf, address, place, routeId, goTo, pickRoute } = useHandIn(draft, delivery.office, answersStamp);
   const isLater = place?.isLater ?? false;
 
   const owedKeys = JSON.stringify(draft.sendings?.at(-1)?.owed ?? []);

@@ -18,10 +18,15 @@ export interface Place {
  * Where the user stands, on which route and with which address. Each is held here as well as in the draft, so that a
  * full storage never stops an application from going out.
  */
-export function useHandIn(draft: FormDraft, office: Office) {
-  const { id, householdId, updatedAt, handInStep } = draft;
-  const shelf = useMemo(() => packageShelf(userData, { id, householdId }), [id, householdId]);
-  const [place, setPlace] = useState<Place | undefined>(handInStep?.answersAsOf === updatedAt ? handInStep : undefined);
+export function useHandIn(draft: FormDraft, office: Office, answersStamp: string) {
+  const { id, householdId, handInStep } = draft;
+  const shelf = useMemo(
+    () => packageShelf(userData, { id, householdId }, answersStamp),
+    [id, householdId, answersStamp],
+  );
+  const [place, setPlace] = useState<Place | undefined>(
+    handInStep?.answersStamp === answersStamp ? handInStep : undefined,
+  );
   const [routeId, setRouteId] = useState(draft.handInRoute);
   const [lines, setLines] = useState(() =>
     addressOf(
@@ -49,7 +54,7 @@ export function useHandIn(draft: FormDraft, office: Office) {
     routeId,
     goTo: (next: Place | undefined) => {
       setPlace(next);
-      remember({ handInStep: next && { ...next, answersAsOf: updatedAt } });
+      remember({ handInStep: next && { ...next, answersStamp } });
     },
     pickRoute: (handInRoute: string) => {
       setRouteId(handInRoute);

@@ -1,7 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Route } from '../../interfaces/delivery';
+import type { AnswerIndex } from '../../interfaces/interview';
 import type { Output, PrintJob, PrintWords } from '../../interfaces/printing';
+import { listAnswers } from '../form/answers';
 
 export const OUTPUT_FOR: Record<Route['carries'], Output> = {
   files: 'forSending',
@@ -21,6 +23,14 @@ export function chosenRoute(routes: Route[], id: string | undefined): Route {
 }
 
 const digest = (bytes: Uint8Array): string => bytesToHex(sha256(bytes)).slice(0, 32);
+
+/** Changes with every change to an answer, also when it is changed back. */
+export function answersStamp(answers: AnswerIndex): string {
+  const lines = listAnswers(answers).map(({ entryId, questionId, value, waiver, updatedAt }) =>
+    JSON.stringify([entryId, questionId, value, waiver, updatedAt]),
+  );
+  return digest(utf8ToBytes(lines.sort().join()));
+}
 
 /** Equal for two jobs whose packages differ at most in their date and their signatures. */
 export function contentStamp({ head, signers, proofs, blanks, ...rest }: PrintJob): string {

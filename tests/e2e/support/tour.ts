@@ -76,8 +76,12 @@ export async function tour(page, settings, check) {
   await visit('summary-refused', '/draft/empty/summary', failNext);
   await visit('hand-in', '/draft/family/hand-in');
   await visit('preview', '/draft/widow/hand-in', async () => {
-    await mainAction(page).click();
+    await page.locator('.step-tabs button').nth(2).click();
     await page.getByRole('img').first().waitFor({ timeout: 60_000 });
+  });
+  await visit('send', '/draft/widow/hand-in', async () => {
+    await page.locator('.step-tabs button').last().click();
+    await page.locator('[data-package].ion-activatable').waitFor({ timeout: 60_000 });
   });
   await visit('confirm', '/settings', async () => {
     await page.locator('ion-button.danger').click();
