@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { catalogSchema, sourceSchema, termSchema, topicSchema } from '../../src/interfaces/catalog';
 import { amountsSchema } from '../../src/interfaces/amounts';
 import { officesFileSchema } from '../../src/interfaces/delivery';
+import { estimateFileSchema } from '../../src/interfaces/estimateFile';
+import { planFileSchema } from '../../src/interfaces/plan';
 import { paperFileSchema } from '../../src/interfaces/paper';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { libraryFileSchema } from '../../src/interfaces/question';
@@ -19,6 +21,8 @@ const SCHEMAS: [RegExp, v.GenericSchema][] = [
   [/^proofs\//, v.array(neededSchema)],
   [/^papers\/.*\/paper/, paperFileSchema],
   [/^offices/, officesFileSchema],
+  [/^estimate/, estimateFileSchema],
+  [/^plan/, planFileSchema],
   [/^amounts/, amountsSchema],
 ];
 

@@ -70,6 +70,7 @@ export class References {
       ('age' in condition && question.type !== 'date') ||
       ('waived' in condition && !question.waivers?.includes(condition.waived)) ||
       ('underAmount' in condition && !this.template.amounts.amounts[condition.underAmount]) ||
+      ('pastAge' in condition && !this.template.amounts.amounts[condition.pastAge]) ||
       ('picksEntry' in condition && !question.optionsFrom);
     if (unfit) this.report(`${place}: the condition does not fit ${question.id}`);
   }

@@ -15,6 +15,7 @@ export type FactCondition = { questionId: string } & (
   | { filled: true }
   | { waived: Waiver }
   | { age: { from?: number; under?: number } }
+  | { pastAge: string }
   | { picksEntry: true }
 );
 
@@ -46,6 +47,7 @@ const conditionSchema: v.GenericSchema<Condition> = v.lazy(() =>
       questionId,
       age: v.strictObject({ from: v.optional(v.number()), under: v.optional(v.number()) }),
     }),
+    v.strictObject({ questionId, pastAge: v.string() }),
     v.strictObject({ questionId, picksEntry: v.literal(true) }),
     v.strictObject({ isApplicant: v.literal(true) }),
     v.strictObject({ entryOf: v.string() }),

@@ -62,6 +62,8 @@ export const draftSchema = v.object({
   applicantName: v.optional(v.string()),
   /** It began with a review of what its household knows, so their answers are shown as hints. */
   reviewed: v.optional(v.boolean()),
+  /** What was chosen on an estimate's result: the route, the outcomes that go into the plan, and the place. */
+  estimate: v.optional(v.object({ route: v.optional(v.string()), outcomes: v.array(v.string()), place: v.optional(v.string()) })),
   tickedProofs: v.optional(v.array(v.string())),
   /** Where handing in was left. After a change to the answers it begins again. */
   handInStep: v.optional(

@@ -7,6 +7,8 @@ export interface Member {
   /** Pay above the Minijob limit, or any pay that is not taxed at a flat rate. */
   wage?: { gross: number; net: number };
   minijob?: { gross: number; net: number };
+  /** From self-employment. */
+  profit?: number;
   /** The state pension. */
   pension?: { gross: number; net: number };
   /** Company, Riester or Rürup pension. */
@@ -57,6 +59,8 @@ export interface CalculationStep {
 export interface Calculation {
   amount: number;
   steps: CalculationStep[];
+  /** Why the amount that the steps lead to is left out. */
+  obstacle?: 'minimumIncome' | 'stillInNeed';
 }
 
 /** `content/places/rent-levels.json`. A town that is not listed has its district's level. */
@@ -84,4 +88,27 @@ export interface Route {
   id: 'grundsicherung' | 'wohngeld';
   parts: (Calculation & { benefit: EstimatedBenefit })[];
   total: number;
+}
+
+export interface ShownPart extends Calculation {
+  benefit: EstimatedBenefit;
+  rounded: number;
+  isNearLimit: boolean;
+  freeAssets: number | undefined;
+}
+
+export interface ShownRoute {
+  id: Route['id'];
+  parts: ShownPart[];
+  /** Of the rounded parts, so that what is shown adds up. */
+  total: number;
+  /** The money would be too little to live on. */
+  isDoubtful: boolean;
+}
+
+/** It has either routes, or the reasons why it gives no number. */
+export interface Estimate {
+  routes: ShownRoute[];
+  reasons: string[];
+  notes: string[];
 }

@@ -21,6 +21,8 @@ const ruleSchema = v.strictObject({
   repeated: v.optional(v.literal(true)),
   /** No entry of the list has picked one of the options that this question offers. */
   leavesOut: v.optional(v.string()),
+  /** Options that `leavesOut` does not miss. */
+  except: v.optional(v.array(v.string())),
   /** The application cannot be marked complete. */
   blocks: v.optional(v.literal(true)),
 });

@@ -6,6 +6,7 @@ import { OwedProofs } from '../components/handIn/OwedProofs';
 import { BenefitForms } from '../components/home/BenefitForms';
 import { NextStep } from '../components/home/NextStep';
 import { paths, useNavigation } from '../components/navigation';
+import { PlanOnDemand } from '../components/plan/PlanOnDemand';
 import { DamageNotice } from '../components/shell/DamageNotice';
 import { OfflineState } from '../components/shell/OfflineState';
 import { UpdateNotice } from '../components/shell/UpdateNotice';
@@ -50,6 +51,7 @@ export function HomePage() {
       <DueNotices />
       <NextStep />
       <OwedProofs />
+      <PlanOnDemand />
       <Block title={t('drafts.heading')}>
         <DraftList />
       </Block>

@@ -41,7 +41,8 @@ const PAGES = {
   [paths.sources]: SourcesPage,
   [paths.aiTips]: AiTipsPage,
   [paths.glossary]: GlossaryPage,
-  [paths.guide]: interviewPage('GuidePage'),
+  [paths.guide]: onDemand('estimate', async () => (await import('./EstimatePage')).EstimatePage),
+  [paths.estimate(':draftId')]: onDemand('stored estimate', async () => (await import('./StoredEstimatePage')).StoredEstimatePage),
   [paths.topic(':benefit')]: TopicPage,
   [paths.form(':templateId')]: interviewPage('FormPage'),
   [paths.review(':templateId', ':householdId')]: onDemand(

@@ -25,7 +25,6 @@ export interface Expectation {
 export interface Household {
   like?: string;
   onPaper?: boolean;
-  guide?: string[];
   applications?: Record<string, Expectation>;
   answers?: Record<string, Record<string, string | { waiver: Waiver }>>;
 }

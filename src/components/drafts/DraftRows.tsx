@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { Button } from '../../ui/Button';
+import { EstimateRow } from '../estimate/EstimateRow';
 import { useWording } from '../state/useWording';
 import { DraftRow } from './DraftRow';
 
@@ -13,7 +14,7 @@ export function DraftRows({ drafts }: { drafts: FormDraft[] }) {
   return (
     <>
       {shown.map((draft) => (
-        <DraftRow key={draft.id} draft={draft} />
+        draft.estimate ? <EstimateRow key={draft.id} draft={draft} /> : <DraftRow key={draft.id} draft={draft} />
       ))}
       {shown.length < drafts.length && (
         <Button look="quiet" onClick={() => setShowsAll(true)}>

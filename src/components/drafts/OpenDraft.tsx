@@ -25,6 +25,8 @@ export interface OpenedDraft {
 interface Props {
   /** For pages that make papers, which must not be made while an answer waits to be stored. */
   savedOnly?: boolean;
+  /** The estimate is no form, and opens on no page of one. */
+  isEstimate?: boolean;
   children: (opened: OpenedDraft) => ReactNode;
 }
 
@@ -75,11 +77,11 @@ function Loader({ draft, savedOnly, children }: Props & { draft: FormDraft }) {
 }
 
 /** Loads the draft that the address names, or explains why it cannot. */
-export function OpenDraft({ savedOnly, children }: Props) {
+export function OpenDraft({ savedOnly, isEstimate, children }: Props) {
   const draftId = useRouteParam('draftId');
   const draft = useUserState(({ drafts }) => drafts.find(({ id }) => id === draftId));
   if (!draft) return <MissingPage reason="draft" />;
-  if (!catalogEntry(draft.templateId)) return <MissingPage reason="form" />;
+  if (isEstimate ? !draft.estimate : !catalogEntry(draft.templateId)) return <MissingPage reason="form" />;
   return (
     <Loader key={draft.id} draft={draft} savedOnly={savedOnly}>
       {children}

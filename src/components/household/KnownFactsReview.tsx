@@ -1,4 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import type { Change } from '../../interfaces/draft';
 import type { Household, KnownFacts } from '../../interfaces/household';
 import type { FormTemplate } from '../../interfaces/template';
 import { catalog } from '../../storage/bundledContent';
@@ -20,10 +21,14 @@ interface Props {
   household: Household;
   known: KnownFacts;
   target: FormTemplate;
+  parent?: string;
+  /** Takes the confirmed answers, where they are not to begin a draft. */
+  onConfirm?: (changes: Change[]) => void;
+  children?: ReactNode;
 }
 
 /** Shows all that the new draft would begin with. Nothing is stored before the user confirms. */
-export function KnownFactsReview({ household, known, target }: Props) {
+export function KnownFactsReview({ household, known, target, parent, onConfirm, children }: Props) {
   const { t } = useWording();
   const { start } = useNewDraft(target);
   const cards = useRef<HTMLDivElement>(null);
@@ -36,7 +41,8 @@ export function KnownFactsReview({ household, known, target }: Props) {
     setHasTried(true);
     if (review.groups.every((group) => replyTo(group, replies))) {
       const changes = [...takenAnswers(review, replies), ...(awardEnd ? [awardEnd.change] : [])];
-      void start(changes, { householdId: household.id, reviewed: true });
+      if (onConfirm) onConfirm(changes);
+      else void start(changes, { householdId: household.id, reviewed: true });
     } else cards.current?.querySelector('[data-open]')?.scrollIntoView();
   }
 
@@ -52,12 +58,13 @@ export function KnownFactsReview({ household, known, target }: Props) {
   );
 
   return (
-    <SubPage title={t('review.title')} parent={paths.form(target.id)}>
+    <SubPage title={t('review.title')} parent={parent ?? paths.form(target.id)}>
       <p>
         <strong>{formTitle(t, target.id)}</strong>
         <br />
         {t(review.groups.length > 0 ? 'review.intro' : 'review.nothing')}
       </p>
+      {children}
       <div className="stack" ref={cards} data-review="">
         {review.groups.filter(({ personId }) => personId).map(card)}
         {review.people && (

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { FormDraft } from '../../interfaces/draft';
 import type { Household } from '../../interfaces/household';
 import type { Translate } from '../../interfaces/ports';
+import { userData } from '../../storage/appData';
 import { householdsOf } from '../../utils/household/households';
 import { useUserState } from '../state/useUserState';
 
@@ -11,6 +12,11 @@ const opened = createStore<string | undefined>(() => undefined);
 
 /** Narrows the app to one household, or widens it to all. */
 export const openHousehold = (id: string | undefined): void => opened.setState(id, true);
+
+/** Opens a household if there are others. */
+export function bringIntoView(id: string): void {
+  if (userData.state.getState().drafts.some(({ householdId }) => householdId !== id)) openHousehold(id);
+}
 
 export function useHouseholds(): Household[] {
   const drafts = useUserState((state) => state.drafts);

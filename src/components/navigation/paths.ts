@@ -34,6 +34,7 @@ export const paths = {
   aiTips: '/ai-tips',
   glossary: '/glossary',
   guide: '/guide',
+  estimate: (draftId: string) => `/estimate/${draftId}`,
   topic: (benefit: string) => `/info/${benefit}`,
   form: (templateId: string) => `/form/${templateId}`,
   letter: (templateId: string) => `/form/${templateId}/letter`,

@@ -5,8 +5,9 @@ import type { AnswerIndex, Interview, Move, Position, Screen } from '../../inter
 import type { FormTemplate } from '../../interfaces/template';
 import { Button } from '../../ui/Button';
 import { applyChanges } from '../../utils/form/answers';
+import { screenAfter } from '../../utils/form/navigation';
 import { positionOf } from '../../utils/form/scope';
-import { selectInterview } from '../../utils/form/selectors';
+import { selectInterview, selectMissing } from '../../utils/form/selectors';
 import { useToday } from '../state/useToday';
 import { useWording } from '../state/useWording';
 import { QuestionScreen } from './QuestionScreen';
@@ -15,28 +16,32 @@ interface Props {
   template: FormTemplate;
   title: string;
   onExit: () => void;
+  /** Answers taken over, whose screens are passed by. */
+  startWith?: AnswerIndex;
   /** Starts after the last question, with these answers. */
   finishedWith?: AnswerIndex;
-  /** The page after the last question. `back` returns to that question. */
-  children: (interview: Interview, back: () => void, answers: AnswerIndex) => ReactNode;
+  /** The page after the last question. `back` returns to that question, `toMissing` to the first open one. */
+  children: (interview: Interview, back: () => void, answers: AnswerIndex, toMissing: () => void) => ReactNode;
 }
 
 const startOf = (screen: Screen | undefined) => screen && positionOf(screen.steps[0]);
 
 /** Runs a template in memory. Nothing is stored. */
-export function UnsavedInterview({ template, title, onExit, finishedWith, children }: Props) {
+export function UnsavedInterview({ template, title, onExit, startWith, finishedWith, children }: Props) {
   const { t } = useWording();
   const today = useToday();
   const interviewOf = (answers: AnswerIndex) => selectInterview(template, answers, today);
   const [{ answers, position }, setState] = useState((): { answers: AnswerIndex; position?: Position } => {
     if (finishedWith) return { answers: finishedWith };
-    const none = new Map();
-    return { answers: none, position: startOf(interviewOf(none).screens[0]) };
+    const given = startWith ?? new Map();
+    return { answers: given, position: startOf(screenAfter(interviewOf(given), -1)) };
   });
 
   if (!position) {
     const interview = interviewOf(answers);
-    return children(interview, () => setState({ answers, position: startOf(interview.screens.slice(-1)[0]) }), answers);
+    const [missing] = selectMissing(interview);
+    const back = () => setState({ answers, position: startOf(interview.screens.slice(-1)[0]) });
+    return children(interview, back, answers, () => setState({ answers, position: missing && positionOf(missing) }));
   }
 
   const save = (changes: Change[], move?: Move) => {

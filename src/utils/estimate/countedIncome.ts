@@ -4,9 +4,9 @@ import { least, less, percent, sum, toCents, ZERO } from './money';
 import { minorsOf } from './needs';
 import { grundrenteAllowance } from './pensionAllowance';
 
-export const grossEarnings = ({ wage, minijob }: Member): Big => sum([wage?.gross, minijob?.gross]);
+export const grossEarnings = ({ wage, minijob, profit }: Member): Big => sum([wage?.gross, minijob?.gross, profit]);
 
-export const netEarnings = ({ wage, minijob }: Member): Big => sum([wage?.net, minijob?.net]);
+export const netEarnings = ({ wage, minijob, profit }: Member): Big => sum([wage?.net, minijob?.net, profit]);
 
 /** All that is not earned by work, without Kindergeld. */
 export const unearnedIncome = (member: Member, pension: 'gross' | 'net'): Big =>

@@ -11,13 +11,8 @@ function parentsHousingShare(isCouple: boolean, children: number, rates: Rates):
   return toEuros(own.times(100).div(own.plus(children * rates('housingMinimumChild'))));
 }
 
-export interface Kinderzuschlag extends Calculation {
-  /** Why the amount that the steps lead to is left out. */
-  obstacle?: 'minimumIncome' | 'stillInNeed';
-}
-
 /** `wohngeld` is what the family would get with it. */
-export function kinderzuschlag(family: Family, wohngeld: number, rates: Rates): Kinderzuschlag {
+export function kinderzuschlag(family: Family, wohngeld: number, rates: Rates): Calculation {
   const { children, parents, needs, gap } = balanceOf(family, rates);
   const adults = adultsOf(family);
   const isCouple = adults.length > 1;

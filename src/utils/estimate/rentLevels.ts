@@ -32,3 +32,7 @@ export function onlyTownNamed(places: readonly RentPlace[], typed: string): Rent
   );
   return namesakes.length === 1 && namesakes[0] && ownName(namesakes[0]) === wanted ? namesakes[0] : undefined;
 }
+
+/** Names a place in a stored estimate. */
+export const placeKey = ({ land, name, isDistrict }: RentPlace): string =>
+  [land, isDistrict ? 'district' : 'town', name].join('/');

@@ -23,6 +23,12 @@ function matchOf(condition: FactCondition): Match {
     return (_, value, __, { template, today }) =>
       value !== '' && Number(value) < amountOn(template.amounts, condition.underAmount, today);
   }
+  if ('pastAge' in condition) {
+    // The month in which the age is reached still counts as before it.
+    return (_, value, __, { template, today }) =>
+      value !== '' &&
+      ageInMonths(value.slice(0, 7), today) > amountOn(template.amounts, condition.pastAge, `${value.slice(0, 4)}-12-31`);
+  }
   if ('waived' in condition) return (step, value) => value === '' && step.stored?.waiver === condition.waived;
   if ('filled' in condition) {
     return (step, value) =>

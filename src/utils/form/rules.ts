@@ -50,15 +50,15 @@ function isRepeated(interview: Interview, step: Step): boolean {
   return first !== undefined && first.scope.entryId !== step.scope.entryId;
 }
 
-function leavesOut({ entries = [] }: Step, questionId: string): boolean {
+function leavesOut({ entries = [] }: Step, questionId: string, except: string[] = []): boolean {
   const picks = entries.flatMap((entry) => entry.steps.get(questionId) ?? []);
-  return picks[0]?.options?.some((option) => picks.every(({ value }) => value !== option)) ?? false;
+  return picks[0]?.options?.some((option) => !except.includes(option) && picks.every(({ value }) => value !== option)) ?? false;
 }
 
 function doubtFrom(interview: Interview, step: Step, value: string, rule: WordedRule): Doubt | undefined {
   if (judge(interview, step.scope, rule.when) !== YES) return undefined;
   if (rule.repeated && !isRepeated(interview, step)) return undefined;
-  if (rule.leavesOut && !leavesOut(step, rule.leavesOut)) return undefined;
+  if (rule.leavesOut && !leavesOut(step, rule.leavesOut, rule.except)) return undefined;
   const doubt: Doubt = { step, textKey: rule.textKey, blocks: rule.blocks === true };
   for (const [limit, side] of [[rule.below, -1] as const, [rule.above, 1] as const]) {
     if (!limit) continue;

@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+import { conditionsSchema } from './condition';
+
+/** A total of answers: one question, or that question of each entry of a list that passes `where`. */
+const sumSchema = v.array(
+  v.strictObject({ questionId: v.string(), over: v.optional(v.string()), where: v.optional(conditionsSchema) }),
+);
+export type AnswerSum = v.InferOutput<typeof sumSchema>;
+
+const remarksSchema = v.array(v.strictObject({ id: v.string(), showIf: conditionsSchema }));
+
+const each = <const Key extends string, Schema extends v.GenericSchema>(keys: Key[], schema: Schema) =>
+  v.strictObject(v.entriesFromList(keys, schema));
+
+/** `content/estimate.json`: how the estimate's answers become a `Family`. */
+export const estimateFileSchema = v.strictObject({
+  people: v.string(),
+  birthDate: v.string(),
+  town: v.string(),
+  period: v.strictObject({ questionId: v.string(), timesAYear: v.record(v.string(), v.number()) }),
+  jobs: each(['list', 'gross', 'net'], v.string()),
+  person: each(
+    ['adult', 'child', 'getsKindergeld', 'inEducation', 'hasLeftSchool', 'pregnant', 'markG', 'grundrenteYears', 'paysTax'],
+    conditionsSchema,
+  ),
+  income: each(
+    ['profit', 'pensionGross', 'pensionNet', 'unemploymentBenefit', 'maintenance', 'orphansPension', 'maintenanceAdvance', 'otherIncome'],
+    sumSchema,
+  ),
+  home: each(['withoutHeating', 'withHeating', 'heating'], sumSchema),
+  household: each(['hotWaterInFlat', 'isRetired', 'mayGetAdvance'], conditionsSchema),
+  /** Where the rules do not reach, so that no number is given. */
+  outOfReach: remarksSchema,
+  notes: remarksSchema,
+  /** The benefits' German names, with soft hyphens for a narrow column. */
+  names: v.record(v.string(), v.string()),
+});
+export type EstimateFile = v.InferOutput<typeof estimateFileSchema>;

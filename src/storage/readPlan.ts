@@ -1,0 +1,25 @@
+import type { OfficesFile } from '../interfaces/delivery';
+import type { EvaluatedDraft } from '../interfaces/household';
+import type { PlanFile, PlanStep } from '../interfaces/plan';
+import type { TemplateFile } from '../interfaces/template';
+import { deliveryOf, lastDayOf } from '../utils/handIn/delivery';
+import { isToDo, planOf } from '../utils/plan/plan';
+import { content } from './bundledContent';
+import { readEvaluatedDrafts } from './evaluatedDrafts';
+
+/** Before there are answers, a form's last rule counts, which is the one without conditions. */
+async function lastDayFor({ draft, templateId }: PlanStep, drafts: EvaluatedDraft[], today: string) {
+  const interview = drafts.find((one) => one.draft === draft)?.interview;
+  const [file] = await content.fileOrFolder<TemplateFile>(`forms/${templateId}`);
+  const rule = interview ? deliveryOf(interview, await content.file<OfficesFile>('offices')) : file?.handIn?.slice(-1)[0];
+  return draft?.dueOn ?? (rule && lastDayOf(rule, interview, today));
+}
+
+export async function readPlan(householdId: string, today: string): Promise<PlanStep[]> {
+  const [{ steps }, drafts] = await Promise.all([content.file<PlanFile>('plan'), readEvaluatedDrafts(householdId, today)]);
+  return Promise.all(
+    planOf(steps, drafts).map(async (step) =>
+      isToDo(step) ? { ...step, lastDay: await lastDayFor(step, drafts, today) } : step,
+    ),
+  );
+}

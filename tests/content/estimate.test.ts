@@ -1,0 +1,127 @@
+import { describe, expect, test } from 'vitest';
+import { content, wordingFor } from '../../scripts/content/diskContent';
+import { betterRoute, estimateOf, pointersOf } from '../../src/utils/estimate/estimateOf';
+import { familyOf } from '../../src/utils/estimate/familyOf';
+import { outcomesOf } from '../../src/utils/form/outcomes';
+import { answerAll, readHousehold } from '../support/households';
+
+const template = await content.template('estimate');
+const file = await content.file('estimate');
+
+/** A household with some answers changed, by entry. */
+function run(id, changed = {}, level = 3) {
+  const { answers } = readHousehold(id);
+  for (const [entry, own] of Object.entries(changed)) answers[entry] = { ...answers[entry], ...own };
+  const { interview, shown } = answerAll(template, { answers });
+  const estimate = estimateOf(interview, file, level);
+  const parts = (routeId) => estimate.routes.find((route) => route.id === routeId).parts;
+  const part = (routeId, name) => parts(routeId).find(({ benefit }) => benefit === name);
+  const pointers = pointersOf(interview, estimate, betterRoute(estimate)).flatMap((one) => one.templateId ?? []);
+  return { interview, shown, estimate, part, pointers };
+}
+
+test.each([
+  ['estimate-family', 9],
+  ['estimate-mother', 9],
+  ['estimate-pensioner', 7],
+])('%s gets a number after at most %i screens', (id, limit) => {
+  const { shown, estimate } = run(id);
+  expect(estimate.reasons).toEqual([]);
+  expect(shown.length).toBeLessThanOrEqual(limit);
+});
+
+describe('from answers to amounts, worked by hand from the statutes', () => {
+  test('a couple with three children', () => {
+    const { part, pointers } = run('estimate-family');
+    // Need 2 × 506 + 390 + 390 + 357 + 1090, less pay 1950 − 378, less 3 × 259, plus 3 × 25.
+    expect(part('grundsicherung', 'grundsicherungsgeld')).toMatchObject({ amount: 965, freeAssets: 35000 });
+    // The parents' need, 1012 + 62 % of 1090, is above their income, so nothing comes off 3 × 297.
+    expect(part('wohngeld', 'kinderzuschlag')).toMatchObject({ amount: 891, freeAssets: 100000 });
+    expect(pointers).toEqual(['wohngeld', 'kinderzuschlag']);
+  });
+
+  test('a mother with a Minijob', () => {
+    const { part, pointers } = run('estimate-mother');
+    expect(part('grundsicherung', 'unterhaltsvorschuss').amount).toBe(299 - 100 + 227);
+    // Need 563 + 202.68 + 390 + 357 + 700, less pay 500 − 180, less 299 + 227 + 518, plus 2 × 25.
+    expect(part('grundsicherung', 'grundsicherungsgeld').amount).toBe(898.68);
+    expect(part('wohngeld', 'kinderzuschlag')).toMatchObject({ amount: 0, obstacle: 'minimumIncome' });
+    expect(pointers).toEqual(['jobcenter-first', 'unterhaltsvorschuss']);
+  });
+
+  test('a pensioner', () =>
+    expect(run('estimate-pensioner').part('grundsicherung', 'grundsicherungImAlter').amount).toBe(563 + 560 - 790));
+
+  test('yearly pay and a total rent', () => {
+    const { interview } = run('estimate-family', {
+      '': { rentKind: 'totalOnly', totalRent: '1090.00' },
+      job: { incomeGross: '30000.00', incomeNet: '23400.00', incomePeriod: 'yearly' },
+    });
+    expect(familyOf(interview, file)).toEqual(familyOf(run('estimate-family').interview, file));
+  });
+
+  test('each kind of income that asks for an amount is counted', () => {
+    const step = run('estimate-pensioner').interview.entries.get('applicant').steps.get('incomeSources');
+    const uncounted = step.options.filter((kind) => {
+      const { interview } = run('estimate-pensioner', { applicant: { incomeSources: kind }, pension: { incomeKind: kind } });
+      const [member] = familyOf(interview, file).members;
+      return interview.entries.has('pension') && !JSON.stringify(member).includes('790');
+    });
+    expect(uncounted).toEqual([]);
+  });
+});
+
+test.each([
+  ['1960-08-31', 'grundsicherungImAlter'],
+  ['1960-09-01', 'grundsicherungsgeld'],
+])('born on %s, pension age is 66 years and 4 months: %s', (birthDate, benefit) =>
+  expect(run('estimate-pensioner', { applicant: { birthDate, incomeSources: 'none' } }).part('grundsicherung', benefit)).toBeDefined(),
+);
+
+test('just beyond a limit the application is still named, and far beyond it is not', () => {
+  const pension = (net) => run('estimate-pensioner', { pension: { incomeGross: net, incomeNet: net } });
+  expect(pension('1130.00').part('grundsicherung', 'grundsicherungImAlter')).toMatchObject({ amount: 0, isNearLimit: true });
+  expect(pension('4000.00').pointers).toEqual([]);
+});
+
+test.each([
+  ['education', { partner: { attendsEducation: 'yes' } }],
+  ['asylum', { partner: { incomeSources: 'asylum' } }],
+  ['residence', { partner: { nationality: 'SY', hasResidencePermit: 'no' } }],
+  ['residence', { applicant: { nationality: 'RO', workKinds: 'none' }, partner: { nationality: 'RO' } }],
+  ['mixed', { partner: { birthDate: '1950-01-01' } }],
+  ['others', { first: { relation: 'parent', birthDate: '1960-01-01' } }],
+  ['others', { first: { birthDate: '2001-06-01' } }],
+  ['unableToWork', { applicant: { ableToWork: 'no', reducedCapacity: 'temporary' }, partner: { ableToWork: 'no', reducedCapacity: 'notAssessed' } }],
+  ['missing', { job: { incomeNet: '' } }],
+  ['missing', { applicant: { incomeSources: 'pension,unemployment', incomes: 'one' }, one: { incomeKind: 'unemployment', incomeNet: '9.00', incomePeriod: 'daily' } }],
+])('no number: %s', (reason, changed) =>
+  expect(run('estimate-family', changed).estimate).toMatchObject({ reasons: [reason], routes: [] }),
+);
+
+test('with no answers there is no number, but a form and advice', () => {
+  const { interview } = answerAll(template, {});
+  expect(estimateOf(interview, file).reasons).toEqual(['missing']);
+  expect(outcomesOf(interview).map(({ id }) => id)).toEqual(['grundsicherungsgeld', 'advice']);
+});
+
+test.each([
+  ['single', 'jobcenter-first'],
+  ['couple-two-children', 'jobcenter-first'],
+  ['widow', 'grundsicherung'],
+  ['sick-tenant', 'lebensunterhalt'],
+  ['working-parents', 'kinderzuschlag'],
+])('the answers of %s point to %s', (id, form) =>
+  expect(outcomesOf(run(id).interview).map(({ templateId }) => templateId)).toContain(form),
+);
+
+test('every step, reason and note has its text', async () => {
+  const { t } = await wordingFor('de', ['estimate']);
+  const routes = ['estimate-family', 'estimate-mother', 'estimate-pensioner'].flatMap((id) => run(id).estimate.routes);
+  const keys = [
+    ...routes.flatMap(({ parts }) => parts.flatMap(({ steps }) => steps.map(({ id }) => `estimate.steps.${id}`))),
+    ...file.outOfReach.map(({ id }) => `estimate.reasons.${id}`),
+    ...file.notes.map(({ id }) => `estimate.notes.${id}`),
+  ];
+  expect(keys.filter((key) => t(key) === key)).toEqual([]);
+});
