@@ -29,6 +29,8 @@ export interface Member {
   hasLeftSchool?: boolean;
   pregnant?: boolean;
   markG?: boolean;
+  /** Full reduction of earning capacity. */
+  reducedCapacity?: boolean;
   /** A degree of disability of 100, or a severe disability with care at home. */
   severelyDisabled?: boolean;
   grundrenteYears?: boolean;

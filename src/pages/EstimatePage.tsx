@@ -14,7 +14,7 @@ import type { AnswerIndex } from '../interfaces/interview';
 import type { FormTemplate } from '../interfaces/template';
 import { userData } from '../storage/appData';
 import { catalog } from '../storage/bundledContent';
-import { keepEstimate } from '../storage/keepEstimate';
+import { keepEstimate } from '../storage/estimates';
 import { Button } from '../ui/Button';
 import { useKept } from '../ui/stack/pageContext';
 import { applyChanges } from '../utils/form/answers';

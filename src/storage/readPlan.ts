@@ -5,20 +5,22 @@ import type { TemplateFile } from '../interfaces/template';
 import { deliveryOf, lastDayOf } from '../utils/handIn/delivery';
 import { isToDo, planOf } from '../utils/plan/plan';
 import { content } from './bundledContent';
+import officesFile from './content/offices.json';
+import planFile from './content/plan.json';
 import { readEvaluatedDrafts } from './evaluatedDrafts';
 
 /** Before there are answers, a form's last rule counts, which is the one without conditions. */
 async function lastDayFor({ draft, templateId }: PlanStep, drafts: EvaluatedDraft[], today: string) {
   const interview = drafts.find((one) => one.draft === draft)?.interview;
   const [file] = await content.fileOrFolder<TemplateFile>(`forms/${templateId}`);
-  const rule = interview ? deliveryOf(interview, await content.file<OfficesFile>('offices')) : file?.handIn?.slice(-1)[0];
+  const rule = interview ? deliveryOf(interview, officesFile as OfficesFile) : file?.handIn?.slice(-1)[0];
   return draft?.dueOn ?? (rule && lastDayOf(rule, interview, today));
 }
 
 export async function readPlan(householdId: string, today: string): Promise<PlanStep[]> {
-  const [{ steps }, drafts] = await Promise.all([content.file<PlanFile>('plan'), readEvaluatedDrafts(householdId, today)]);
+  const drafts = await readEvaluatedDrafts(householdId, today);
   return Promise.all(
-    planOf(steps, drafts).map(async (step) =>
+    planOf((planFile as PlanFile).steps, drafts).map(async (step) =>
       isToDo(step) ? { ...step, lastDay: await lastDayFor(step, drafts, today) } : step,
     ),
   );

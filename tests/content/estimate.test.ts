@@ -3,7 +3,10 @@ import { content, wordingFor } from '../../scripts/content/diskContent';
 import { betterRoute, estimateOf, pointersOf } from '../../src/utils/estimate/estimateOf';
 import { familyOf } from '../../src/utils/estimate/familyOf';
 import { outcomesOf } from '../../src/utils/form/outcomes';
-import { answerAll, readHousehold } from '../support/households';
+import { applyChanges } from '../../src/utils/form/answers';
+import { knownFacts } from '../../src/utils/household/knownFacts';
+import { reviewOf, takenAnswers } from '../../src/utils/household/review';
+import { answerAll, readHousehold, runHousehold } from '../support/households';
 
 const template = await content.template('estimate');
 const file = await content.file('estimate');
@@ -52,6 +55,12 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
   test('a pensioner', () =>
     expect(run('estimate-pensioner').part('grundsicherung', 'grundsicherungImAlter').amount).toBe(563 + 560 - 790));
 
+  test('mark G counts at the Jobcenter for a partner with a full reduction of earning capacity', () => {
+    const partner = { needs: 'disability', disabilityPapers: 'cardG', ableToWork: 'no', reducedCapacity: 'temporary' };
+    // 17 % of 506 is 86.02.
+    expect(run('estimate-family', { partner }).part('grundsicherung', 'grundsicherungsgeld').amount).toBe(1051.02);
+  });
+
   test('yearly pay and a total rent', () => {
     const { interview } = run('estimate-family', {
       '': { rentKind: 'totalOnly', totalRent: '1090.00' },
@@ -63,7 +72,10 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
   test('each kind of income that asks for an amount is counted', () => {
     const step = run('estimate-pensioner').interview.entries.get('applicant').steps.get('incomeSources');
     const uncounted = step.options.filter((kind) => {
-      const { interview } = run('estimate-pensioner', { applicant: { incomeSources: kind }, pension: { incomeKind: kind } });
+      const { interview } = run('estimate-pensioner', {
+        applicant: { incomeSources: kind },
+        pension: { incomeKind: kind },
+      });
       const [member] = familyOf(interview, file).members;
       return interview.entries.has('pension') && !JSON.stringify(member).includes('790');
     });
@@ -75,12 +87,17 @@ test.each([
   ['1960-08-31', 'grundsicherungImAlter'],
   ['1960-09-01', 'grundsicherungsgeld'],
 ])('born on %s, pension age is 66 years and 4 months: %s', (birthDate, benefit) =>
-  expect(run('estimate-pensioner', { applicant: { birthDate, incomeSources: 'none' } }).part('grundsicherung', benefit)).toBeDefined(),
+  expect(
+    run('estimate-pensioner', { applicant: { birthDate, incomeSources: 'none' } }).part('grundsicherung', benefit),
+  ).toBeDefined(),
 );
 
 test('just beyond a limit the application is still named, and far beyond it is not', () => {
   const pension = (net) => run('estimate-pensioner', { pension: { incomeGross: net, incomeNet: net } });
-  expect(pension('1130.00').part('grundsicherung', 'grundsicherungImAlter')).toMatchObject({ amount: 0, isNearLimit: true });
+  expect(pension('1130.00').part('grundsicherung', 'grundsicherungImAlter')).toMatchObject({
+    amount: 0,
+    isNearLimit: true,
+  });
   expect(pension('4000.00').pointers).toEqual([]);
 });
 
@@ -92,9 +109,21 @@ test.each([
   ['mixed', { partner: { birthDate: '1950-01-01' } }],
   ['others', { first: { relation: 'parent', birthDate: '1960-01-01' } }],
   ['others', { first: { birthDate: '2001-06-01' } }],
-  ['unableToWork', { applicant: { ableToWork: 'no', reducedCapacity: 'temporary' }, partner: { ableToWork: 'no', reducedCapacity: 'notAssessed' } }],
+  [
+    'unableToWork',
+    {
+      applicant: { ableToWork: 'no', reducedCapacity: 'temporary' },
+      partner: { ableToWork: 'no', reducedCapacity: 'notAssessed' },
+    },
+  ],
   ['missing', { job: { incomeNet: '' } }],
-  ['missing', { applicant: { incomeSources: 'pension,unemployment', incomes: 'one' }, one: { incomeKind: 'unemployment', incomeNet: '9.00', incomePeriod: 'daily' } }],
+  [
+    'missing',
+    {
+      applicant: { incomeSources: 'pension,unemployment', incomes: 'one' },
+      one: { incomeKind: 'unemployment', incomeNet: '9.00', incomePeriod: 'daily' },
+    },
+  ],
 ])('no number: %s', (reason, changed) =>
   expect(run('estimate-family', changed).estimate).toMatchObject({ reasons: [reason], routes: [] }),
 );
@@ -124,4 +153,14 @@ test('every step, reason and note has its text', async () => {
     ...file.notes.map(({ id }) => `estimate.notes.${id}`),
   ];
   expect(keys.filter((key) => t(key) === key)).toEqual([]);
+});
+
+test('a household known from the Jobcenter form has fewer screens', async () => {
+  const { interview } = await runHousehold('couple-two-children', 'jobcenter-first');
+  const known = knownFacts([{ draft: { updatedAt: '' }, interview }]);
+  const review = reviewOf(known, template, interview.today);
+  const groups = Object.fromEntries(review.groups.map(({ key }) => [key, 'same']));
+  const start = applyChanges(template, new Map(), takenAnswers(review, { groups, someoneJoined: false }), '');
+  const { shown } = answerAll(template, readHousehold('couple-two-children'), start);
+  expect(shown.length).toBeLessThanOrEqual(4);
 });

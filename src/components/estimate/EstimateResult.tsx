@@ -2,9 +2,9 @@ import { locationOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import type { RentLevels } from '../../interfaces/estimate';
-import type { EstimateFile } from '../../interfaces/estimateFile';
 import type { Interview } from '../../interfaces/interview';
 import { content } from '../../storage/bundledContent';
+import { estimateFile as file } from '../../storage/estimates';
 import { Button } from '../../ui/Button';
 import { German } from '../../ui/German';
 import { List } from '../../ui/List';
@@ -22,10 +22,7 @@ import { AdvicePointers, FormPointers } from './Pointers';
 
 export type Choices = NonNullable<FormDraft['estimate']>;
 
-const loadRules = async () => ({
-  file: await content.file<EstimateFile>('estimate'),
-  places: rentPlaces(await content.file<RentLevels>('places/rent-levels')),
-});
+const loadPlaces = async () => rentPlaces(await content.file<RentLevels>('places/rent-levels'));
 
 interface Props {
   interview: Interview;
@@ -40,14 +37,13 @@ interface Props {
 
 export function EstimateResult({ interview, stored, onBack, onAnswerMissing, onKeep, children }: Props) {
   const { t } = useWording();
-  const rules = useLoaded('estimate rules', loadRules);
+  const places = useLoaded('places', loadPlaces);
   const hasTexts = usePacks('info');
   const [routeId, setRouteId] = useKept('route', stored?.route);
   const [picks, setPicks] = useKept<Record<string, string>>('places', {});
   const [isPicking, setIsPicking] = useState(false);
-  if (!rules || !hasTexts) return null;
+  if (!places || !hasTexts) return null;
 
-  const { file, places } = rules;
   const town = interview.root.steps.get(file.town)?.value;
   const pick = picks[town ?? ''] ?? stored?.place;
   const place = pick === undefined ? onlyTownNamed(places, town ?? '') : places.find((one) => placeKey(one) === pick);
@@ -93,7 +89,9 @@ export function EstimateResult({ interview, stored, onBack, onAnswerMissing, onK
             title={place ? <German>{place.name}</German> : t('estimate.place.unknown')}
             onClick={() => setIsPicking(true)}
           >
-            <span className="muted small">{t('estimate.place.level', { level: place?.level ?? LOWEST_RENT_LEVEL })}</span>
+            <span className="muted small">
+              {t('estimate.place.level', { level: place?.level ?? LOWEST_RENT_LEVEL })}
+            </span>
           </Row>
         </List>
       )}

@@ -14,9 +14,16 @@ function written(amount: number): string {
   return [whole.replace(/\B(?=(\d{3})+$)/g, '.'), cents].filter(Boolean).join(',');
 }
 
-/** What any text can name as `{{amount.<id>}}` and `{{amountYear}}`, written as on German papers. */
+/** For an amount that is confirmed beyond the table's year. */
+function latest(table: Amounts, id: string) {
+  const day = [...Object.keys(table.amounts[id]?.from ?? {}), `${table.year}-12-31`].sort().pop() ?? '';
+  return { year: day.slice(0, 4), amount: written(amountOn(table, id, day)) };
+}
+
+/** What any text can name as `{{amount.<id>}}`, `{{amountYear}}` and `{{latest.<id>.amount}}` or `.year`, written as on German papers. */
 export const amountPlaceholders = (table: Amounts) => ({
   amountYear: table.year,
+  latest: Object.fromEntries(Object.keys(table.amounts).map((id) => [id, latest(table, id)])),
   amount: Object.fromEntries(
     Object.keys(table.amounts).map((id) => [id, written(amountOn(table, id, `${table.year}-12-31`))]),
   ),

@@ -65,6 +65,7 @@ function memberOf(interview: Interview, file: EstimateFile, person: Scope): Memb
     hasLeftSchool: is('hasLeftSchool'),
     pregnant: is('pregnant'),
     markG: is('markG'),
+    reducedCapacity: is('reducedCapacity'),
     grundrenteYears: is('grundrenteYears'),
   };
 }

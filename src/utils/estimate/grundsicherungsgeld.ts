@@ -18,7 +18,7 @@ export function grundsicherungsgeld(family: Family, rates: Rates): Calculation {
   const sofortzuschlag = supplemented.length * rates('sofortzuschlag');
   return calculation(benefit.plus(sofortzuschlag), [
     ['standard_rates', all('standard'), '§§ 20, 23 SGB II'],
-    ['extra_needs', all('extra'), '§ 21 (2), (3) SGB II'],
+    ['extra_needs', all('extra'), '§§ 21 (2), (3), 23 SGB II'],
     ['hot_water', all('hotWater'), '§ 21 (7) SGB II'],
     ['housing', housingCosts(family), '§ 22 SGB II'],
     ['need', all('total'), '§ 19 SGB II'],

@@ -40,7 +40,7 @@ export interface Need {
 export const housingCosts = ({ rent, heating }: Family): Big => sum([rent, heating]);
 
 /** One person's need, each item rounded to cents. Mark G counts only for those who cannot be expected to work. */
-export function needOf(family: Family, member: Member, rates: Rates, countsMarkG = false): Need {
+export function needOf(family: Family, member: Member, rates: Rates, countsMarkG = member.reducedCapacity): Need {
   const level = levelOf(family, member);
   const standard = new Big(rates(`regelbedarf${level}`));
   const share = (applies: boolean | undefined, of: Big | number) => (applies ? toCents(percent(standard, of)) : ZERO);

@@ -1,9 +1,13 @@
 import type { FormDraft } from '../interfaces/draft';
+import type { EstimateFile } from '../interfaces/estimateFile';
 import type { AnswerIndex } from '../interfaces/interview';
 import type { FormTemplate } from '../interfaces/template';
 import { listAnswers } from '../utils/form/answers';
+import estimateJson from './content/estimate.json';
 import { at, startDraft } from './draftActions';
 import type { UserData } from './userData';
+
+export const estimateFile = estimateJson as EstimateFile;
 
 /** Stores an estimate in place of its household's earlier one. Returns the household, which is new if none is given. */
 export async function keepEstimate(
