@@ -75,7 +75,7 @@ export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' 
     | 'receipt',
     string
   >;
-  cover: Record<'subject' | 'intro' | 'laterIntro' | 'enclosed' | 'toFollow', string>;
+  cover: Record<'subject' | 'intro' | 'laterIntro' | 'handedInOn' | 'enclosed' | 'toFollow', string>;
   files: Record<'answerSheet' | 'forPrinting' | 'letter' | 'cover' | 'proof' | 'part', string>;
   letter: Record<'greeting' | 'closing' | 'date' | 'signature' | 'enclosures' | 'receipt', string> & {
     /** What the short letter says after the request. */

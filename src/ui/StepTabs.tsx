@@ -1,5 +1,3 @@
-import { checkmark } from 'ionicons/icons';
-import { Icon } from './Icon';
 import './stepTabs.css';
 
 interface Props {
@@ -21,7 +19,7 @@ export function StepTabs({ label, names, current, onPick }: Props) {
           aria-current={index === current ? 'step' : undefined}
           onClick={() => onPick(index)}
         >
-          <span aria-hidden>{index < current ? <Icon icon={checkmark} /> : index + 1}</span>
+          <span aria-hidden>{index + 1}</span>
           <span className="step-name">{name}</span>
         </button>
       ))}

@@ -23,10 +23,6 @@
   cursor: pointer;
 }
 
-.step-tabs button > span {
-  display: flex;
-}
-
 .step-tabs button:active {
   background: var(--pressed);
 }

@@ -130,7 +130,7 @@ test('with the storage full the package still goes out, and the day can still be
     };
   });
   expect(await textOf((await printFile(page)).bytes)).toContain('Jörg Weiß');
-  await button(page, 'I have handed it in').click();
+  await button(page, 'Handed in?').click();
   await page.getByLabel('Handed in on').fill('4.1.2028');
   await button(page, 'Save').click();
   await expect(page.getByLabel('Handed in on')).toHaveAttribute('aria-invalid', 'true');

@@ -11,7 +11,9 @@ import { jobFor, make, offices, press } from './support/print';
 import { inkAdded, readPages, readText, render, textOf } from './support/readPdf';
 
 const officeAddress = ['Jobcenter Berlin Neukölln', 'Beispielstraße 27', '12053 Berlin'];
-const formIds = readJson(`${CONTENT_FOLDER}/catalog.json`).forms.map(({ id }) => id);
+const formIds = readJson(`${CONTENT_FOLDER}/catalog.json`)
+  .forms.map(({ id }) => id)
+  .filter((id) => readJson(`${CONTENT_FOLDER}/forms/${id}.json`).informalLetter);
 const squeeze = (text) => text.replace(/\s/g, '');
 const millimetres = ({ x, y }) => ({ left: (x * 25.4) / 72, top: 297 - (y * 25.4) / 72 });
 

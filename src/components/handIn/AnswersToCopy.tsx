@@ -64,6 +64,7 @@ export function AnswersToCopy({ parcel, onBack }: { parcel: Parcel; onBack: () =
     .filter(({ lines }) => lines.length > 0);
   return (
     <SubPage
+      subject="answers"
       title={t('sending.answers')}
       onBack={onBack}
       actions={<PortalButton contents={parcel.contents} look="primary" />}

@@ -31,6 +31,9 @@ function SendingCard({ draft, sending, shelf, onFiles }: SendingProps) {
     ({ kind, purpose }) => kind === 'package' && purpose === sending.id,
   );
 
+  // The day of the first can be corrected in the Summary.
+  const day = (sending === draft.sendings?.[0] ? draft.handedInOn : undefined) ?? sending.on;
+
   async function forget(): Promise<void> {
     const question = { title: t('record.forget'), message: t('record.forgetText'), ok: t('question.remove') };
     if (await confirm(question)) await saved(shelf.forget(sending.id));
@@ -38,7 +41,7 @@ function SendingCard({ draft, sending, shelf, onFiles }: SendingProps) {
 
   return (
     <Card data-sending={sending.route}>
-      <h2 className="done">{dateInWords(sending.on, language)}</h2>
+      <h2 className="done">{dateInWords(day, language)}</h2>
       <p>
         {[sending.isLater && t('steps.proofs.name'), t(`routes.${sending.route}.name`)].filter(Boolean).join(' · ')}
       </p>
@@ -83,6 +86,8 @@ export function HandInRecord({ draft, shelf, owed, onSendOwed, onAgain }: Props)
     await saved(userData.updateDraft(draft.id, { sendings: sendings.map((one) => ({ ...one, owed: [] })) }));
   }
 
+  const namesFor = (proofId: string) =>
+    owed.flatMap(({ id, scope }) => (id === proofId && scope.parent ? scopeName(t, scope) : [])).join(', ');
   const isOwing = Boolean(sendings.at(-1)?.owed.length);
   const action = (
     <Button look="primary" onClick={owed.length > 0 ? onSendOwed : navigation.home}>
@@ -90,17 +95,23 @@ export function HandInRecord({ draft, shelf, owed, onSendOwed, onAgain }: Props)
     </Button>
   );
   return (
-    <SubPage title={t('record.title')} lead={draft.title} parent={paths.summary(draft.id)} actions={action}>
+    <SubPage
+      subject="record"
+      title={t('record.title')}
+      lead={draft.title}
+      parent={paths.summary(draft.id)}
+      actions={action}
+    >
       {sendings.map((sending) => (
         <SendingCard key={sending.id} {...{ draft, sending, shelf }} onFiles={setFiles} />
       ))}
       {isOwing && (
         <Block title={t('owedProofs.title', { number: owed.length })}>
           <ul className="bullets">
-            {owed.map(({ key, id, scope }) => (
-              <li key={key}>
+            {[...new Set(owed.map(({ id }) => id))].map((id) => (
+              <li key={id}>
                 {t(`proofs.${id}`)}
-                {scope.parent && <bdi className="beside">{scopeName(t, scope)}</bdi>}
+                <bdi className="beside">{namesFor(id)}</bdi>
               </li>
             ))}
           </ul>

@@ -43,8 +43,14 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
   const owedKeys = JSON.stringify(draft.sendings?.at(-1)?.owed ?? []);
   const later = useMemo(() => {
     const proofs = application.proofs.filter(({ key }) => (JSON.parse(owedKeys) as string[]).includes(key));
-    return { ...application, papers: [], proofs, delivery: laterDelivery(application.delivery, offices) };
-  }, [application, owedKeys]);
+    return {
+      ...application,
+      papers: [],
+      proofs,
+      followsOn: draft.handedInOn,
+      delivery: laterDelivery(application.delivery, offices),
+    };
+  }, [application, owedKeys, draft.handedInOn]);
   const contents = isLater ? later : application;
 
   // A signature holds for the pages that were seen, so other blanks need a new one.

@@ -11,7 +11,7 @@ export function LastDayLine({ day }: { day: string }) {
   const { t, language } = useWording();
   const today = useToday();
   const key = day === today ? 'today' : day < today ? 'passed' : 'by';
-  return t(`lastDay.${key}`, { date: dayInWords(day, language) });
+  return t(`lastDay.${key}`, { date: dayInWords(day, language).replace(/ /g, '\u00a0') });
 }
 
 /** That nothing has gone yet, by when it has to arrive, and why. */
@@ -25,12 +25,12 @@ export function LastDay({ day, reason }: { day: string | undefined; reason: stri
           <LastDayLine day={day} />
         </h2>
       )}
+      {day && day >= today && WEEKEND.includes(dayjs(day).day()) && <p>{t('lastDay.weekend')}</p>}
       {reason && (
-        <p>
+        <p className="muted small">
           <WithTerms text={reason} />
         </p>
       )}
-      {day && day >= today && WEEKEND.includes(dayjs(day).day()) && <p>{t('lastDay.weekend')}</p>}
       <p className="hint">
         <strong>{t('handInScreen.nothingSent')}</strong>
         <br />

@@ -68,7 +68,7 @@ export function NoteHandedIn({ recording, packed, routes, route, onRoute, onBack
     </Notice>
   );
   return (
-    <SubPage title={t('record.noteTitle')} onBack={onBack} actions={action} alarm={alarm}>
+    <SubPage subject="note" title={t('record.noteTitle')} onBack={onBack} actions={action} alarm={alarm}>
       <p>{t('record.noteHelp')}</p>
       <Field
         label={t('dates.handedInOn')}

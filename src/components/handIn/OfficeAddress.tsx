@@ -81,7 +81,10 @@ export function EditAddress({ contents, address, onBack }: Props) {
   }
 
   async function leave(): Promise<void> {
-    if (!problem) return save();
+    if (!problem) {
+      save();
+      return;
+    }
     const message = t(`officeAddress.${problem}`);
     if (await confirm({ title: t('input.notSaved'), message, ok: t('common.continue') })) onBack();
   }
@@ -92,7 +95,13 @@ export function EditAddress({ contents, address, onBack }: Props) {
     </Button>
   );
   return (
-    <SubPage title={t('officeAddress.title')} lead={name} onBack={() => void leave()} actions={action}>
+    <SubPage
+      subject="address"
+      title={t('officeAddress.title')}
+      lead={name}
+      onBack={() => void leave()}
+      actions={action}
+    >
       <p>{t('officeAddress.letterWins')}</p>
       {areas && (
         <Field

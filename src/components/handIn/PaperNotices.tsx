@@ -16,8 +16,15 @@ interface Props {
 export function PaperNotices({ papers, blanks, lacking }: Props) {
   const { t } = useWording();
   const unfilled = distinctPapers(papers).filter(({ id }) => !blanks.some(({ record }) => record.id === id));
+  // What follows a colon in a title only describes the paper.
   const notice = (key: string, named: Paper[]) =>
-    named.length > 0 && <Notice>{t(`preview.${key}`, { papers: named.map(({ title }) => title).join('; ') })}</Notice>;
+    named.length > 0 && (
+      <Notice>
+        <span className="small">
+          {t(`preview.${key}`, { papers: named.map(({ title }) => title.split(':')[0]).join(', ') })}
+        </span>
+      </Notice>
+    );
   return (
     <>
       {notice(

@@ -23,7 +23,7 @@ export function PdfPreview({ title, files, onBack, children }: Props) {
   const [picked, setPicked] = useState<string>();
   const shown = files?.find(({ name }) => name === picked) ?? files?.[0];
   return (
-    <SubPage title={title} onBack={onBack} actions={sharing.button} alarm={sharing.alarm}>
+    <SubPage subject="files" title={title} onBack={onBack} actions={sharing.button} alarm={sharing.alarm}>
       {children}
       {files && shown && (
         <>

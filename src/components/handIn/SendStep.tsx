@@ -55,6 +55,11 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   const isTyped = route.carries === 'answers';
   const lacksSignature = packed?.isSigned === false && flow.steps.includes('sign');
   const others = OTHER_OUTPUTS.filter((one) => one !== output && (one !== 'editable' || job.blanks.length > 0));
+  const reminder = sharing.isShared && recording && (
+    <p className="hint" role="status">
+      {t('sending.thenNote')}
+    </p>
+  );
   const actions = (
     <>
       {recording && <Button onClick={() => setView('note')}>{t('sending.done')}</Button>}
@@ -69,7 +74,11 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   );
 
   return (
-    <StepPage flow={flow} actions={actions} alarm={sharing.alarm || (making.hasFailed && <MakingState {...making} />)}>
+    <StepPage
+      flow={flow}
+      actions={actions}
+      alarm={making.hasFailed ? <MakingState {...making} /> : sharing.alarm || reminder}
+    >
       {lastDay && (
         <p className="person">
           <LastDayLine day={lastDay} />

@@ -28,7 +28,7 @@ export function SignHere({ signer, onSigned, onBack }: Props) {
     </Button>
   );
   return (
-    <SubPage title={t('signing.here')} onBack={onBack} actions={use}>
+    <SubPage subject="signature" title={t('signing.here')} onBack={onBack} actions={use}>
       <div className="stack tight">
         <bdi className="person">{signer.name ?? t(`signing.roles.${signer.role}`)}</bdi>
         <p>{t('signing.means')}</p>

@@ -53,6 +53,7 @@ export function StepPage({ flow, children, ...rest }: Props) {
     <SubPage
       {...{ lead, parent, ...rest }}
       title={t(`steps.${current}.title`)}
+      subject={current}
       bar={close}
       onBack={index > 0 ? () => move(flow, -1) : flow.onBack}
     >

@@ -13,12 +13,12 @@ export const asExports = (files: PdfFile[]) => files.map((file) => ({ ...file, t
 /** The button that hands files to another app, or downloads them, and what to show if that fails. */
 export function useSharing(files: PdfFile[] | undefined, mail?: Mail) {
   const { t } = useWording();
-  const [state, setState] = useState<'sharing' | 'failed'>();
+  const [state, setState] = useState<'sharing' | 'shared' | 'failed'>();
 
   function share() {
     setState('sharing');
     shareFiles(asExports(files ?? []), mail).then(
-      () => setState(undefined),
+      (isShared) => setState(isShared ? 'shared' : undefined),
       () => setState('failed'),
     );
   }
@@ -31,6 +31,7 @@ export function useSharing(files: PdfFile[] | undefined, mail?: Mail) {
         {t(key)}
       </Button>
     ),
+    isShared: state === 'shared',
     alarm: state === 'failed' && <Notice tone="error">{t('preview.shareFailed')}</Notice>,
   };
 }

@@ -3,6 +3,7 @@ import type { Delivery } from '../../interfaces/delivery';
 import type { FilledPaper, NeededProof } from '../../interfaces/filledPaper';
 import type { Translate } from '../../interfaces/ports';
 import type { ApplicationWords, LetterText, PrintJob, PrintPaper, PrintWords } from '../../interfaces/printing';
+import { formatDate } from '../text/format';
 import { scopeName } from '../text/wording';
 import { applicantName, applicationWords, letterhead, otherSigners, type Answers } from './letterhead';
 
@@ -39,6 +40,8 @@ export interface Contents extends Answers {
   papers: FilledPaper[];
   proofs: NeededProof[];
   letter?: LetterText;
+  /** For proofs that follow: the day on which the application went. */
+  followsOn?: string;
 }
 
 export type Drawings = Partial<Record<SignerRole, Uint8Array>>;
@@ -59,17 +62,18 @@ export function printJob(
   words: PrintWords,
   { blanks = [], tickedProofs = [], proofFiles = {}, officeAddress, signatures = {} }: Additions,
 ): PrintJob {
-  const { interview, german, delivery, papers, proofs, letter } = contents;
+  const { interview, german, delivery, papers, proofs, letter, followsOn } = contents;
   const own: ApplicationWords = letter
     ? { subject: letter.title, request: [] }
     : applicationWords(words, interview.template.id);
   const head = letterhead(contents, words, own.references, officeAddress);
+  const application = followsOn ? [{ caption: words.cover.handedInOn, value: formatDate(followsOn) }] : [];
   const name = applicantName(interview) ?? (letter && head.sender[0]);
   const others = letter?.signers ?? otherSigners(interview, own.signers);
   return {
     title: own.subject,
     applicantName: name,
-    head: { ...head, references: [...head.references, ...(letter?.references ?? [])] },
+    head: { ...head, references: [...head.references, ...(letter?.references ?? []), ...application] },
     request: own.request,
     // Where the law asks for ink, no drawing is passed on.
     signers: [{ role: 'applicant' as const, name }, ...others].map((signer) => ({

@@ -56,7 +56,7 @@ export async function printFile(page, phone) {
 }
 
 export async function noteHandedIn(page) {
-  await button(page, 'I have handed it in').click();
+  await button(page, 'Handed in?').click();
   await button(page, 'Save').click(MAKING);
   await expect(heading(page)).toHaveText('Handed in');
 }
