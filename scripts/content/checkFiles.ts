@@ -7,6 +7,7 @@ import { planFileSchema } from '../../src/interfaces/plan';
 import { paperFileSchema } from '../../src/interfaces/paper';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { libraryFileSchema } from '../../src/interfaces/question';
+import { lettersFileSchema } from '../../src/interfaces/reply';
 import { neededSchema, sectionFileSchema, templateFileSchema } from '../../src/interfaces/template';
 import { checkRules } from './checkRules';
 
@@ -23,6 +24,7 @@ const SCHEMAS: [RegExp, v.GenericSchema][] = [
   [/^offices/, officesFileSchema],
   [/^estimate/, estimateFileSchema],
   [/^plan/, planFileSchema],
+  [/^letters\./, lettersFileSchema],
   [/^amounts/, amountsSchema],
 ];
 

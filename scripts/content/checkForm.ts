@@ -4,6 +4,7 @@ import type { ContentFiles } from '../../src/interfaces/ports';
 import { createContentLoader } from '../../src/storage/contentLoader';
 import { GERMAN } from '../../src/utils/text/translator';
 import { checkHandIn } from './checkHandIn';
+import { checkLetter } from './checkLetter';
 import { checkPaper, type KnownFields } from './checkPaper';
 import { checkQuestions } from './checkQuestions';
 import { wordingFor } from './diskContent';
@@ -33,6 +34,7 @@ export async function checkForm(files: ContentFiles, id: string): Promise<string
     needText(`proofs.${proof.id}`);
   }
   if (template.handIn) checkHandIn(template, await content.file<OfficesFile>('offices'), references);
+  checkLetter(template, references, t);
   const outcomes = template.outcomes ?? [];
   for (const outcome of outcomes) {
     references.conditions(outcome.showIf, ROOT, `outcome ${outcome.id}`);

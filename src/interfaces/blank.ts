@@ -34,7 +34,7 @@ const editionSchema = v.strictObject({
 });
 export type Edition = v.InferOutput<typeof editionSchema>;
 
-const signerRoleSchema = v.picklist(['applicant', 'partner', 'guardian']);
+const signerRoleSchema = v.picklist(['applicant', 'partner', 'guardian', 'other']);
 export type SignerRole = v.InferOutput<typeof signerRoleSchema>;
 
 /** A box that is drawn on the page, `gap` points to the right of its date field and `drop` points below its top. */

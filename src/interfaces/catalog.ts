@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LETTER_GROUPS } from './reply';
 import { BENEFITS } from './template';
 
 const benefit = v.picklist(BENEFITS);
@@ -11,11 +12,12 @@ export const catalogSchema = v.strictObject({
       id: v.string(),
       benefit,
       title: v.optional(v.string()),
-renewsWith: v.optional(v.string()),
+      renewsWith: v.optional(v.string()),
       /** What to have at hand; each is the text `atHand.<id>`. */
       atHand: v.optional(v.array(v.string())),
     }),
   ),
+  letters: v.array(v.strictObject({ id: v.string(), group: v.picklist(LETTER_GROUPS) })),
 });
 export type Catalog = v.InferOutput<typeof catalogSchema>;
 

@@ -63,7 +63,9 @@ export const draftSchema = v.object({
   /** It began with a review of what its household knows, so their answers are shown as hints. */
   reviewed: v.optional(v.boolean()),
   /** What was chosen on an estimate's result: the route, the outcomes that go into the plan, and the place. */
-  estimate: v.optional(v.object({ route: v.optional(v.string()), outcomes: v.array(v.string()), place: v.optional(v.string()) })),
+  estimate: v.optional(
+    v.object({ route: v.optional(v.string()), outcomes: v.array(v.string()), place: v.optional(v.string()) }),
+  ),
   tickedProofs: v.optional(v.array(v.string())),
   /** Where handing in was left. After a change to the answers it begins again. */
   handInStep: v.optional(
@@ -92,6 +94,10 @@ export const draftSchema = v.object({
   received: v.optional(receivedSchema),
   /** The letter that it answers, or the application that it chases. That wait ends once this is handed in. */
   replyTo: v.optional(v.string()),
+  /** Of a letter to an office. It names its enclosures, and the notices of one change share it. */
+  letterId: v.optional(v.string()),
+  /** The offices that get the same notice once this one is complete. */
+  furtherOffices: v.optional(v.array(v.string())),
 });
 export type FormDraft = v.InferOutput<typeof draftSchema>;
 

@@ -21,7 +21,7 @@ const where = v.optional(conditionsSchema);
 const separator = v.optional(v.string());
 const count = v.optional(v.number());
 
-const valueRuleSchema: v.GenericSchema<ValueRule> = v.lazy(() =>
+export const valueRuleSchema: v.GenericSchema<ValueRule> = v.lazy(() =>
   v.union([
     v.string(),
     v.strictObject({ literal: v.string() }),

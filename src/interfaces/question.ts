@@ -61,6 +61,8 @@ export const factSchema = v.strictObject({
   about: v.optional(v.string()),
   /** An entry of this list goes with the only person who picked it, if these conditions hold for it. */
   onlyIfPicked: v.optional(v.union([v.literal(true), conditionsSchema])),
+  /** The entries of a list for which these hold have left it, so the household no longer knows them. */
+  endsIf: v.optional(conditionsSchema),
   includesApplicant: v.optional(v.boolean()),
   entryName: v.optional(v.array(v.string())),
 });

@@ -4,6 +4,7 @@ import { handInSchema } from './delivery';
 import type { Paper } from './paper';
 import { conditionsSchema, repeatEntries, type Condition, type Repeat } from './condition';
 import { askingSchema, factSchema, type Asking, type FactDefinition } from './question';
+import { letterRulesSchema } from './reply';
 import { rulesSchema } from './rule';
 
 export const BENEFITS = ['citizen', 'social', 'child'] as const;
@@ -75,6 +76,7 @@ export const templateFileSchema = v.strictObject({
   /** The question that asks when the award to be renewed ends. */
   asksAwardEndIn: v.optional(v.string()),
   handIn: v.optional(v.array(handInSchema)),
+  letter: v.optional(letterRulesSchema),
   informalLetter: v.optional(v.string()),
   outcomes: v.optional(
     v.array(

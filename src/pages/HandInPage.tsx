@@ -12,7 +12,7 @@ import { deliveryOf } from '../utils/handIn/delivery';
 import { answersStamp } from '../utils/handIn/packages';
 
 function ToOffice({ draft, answers, interview, delivery }: OpenedDraft & { delivery: Delivery }) {
-  const application = useApplication(interview, delivery);
+  const application = useApplication(draft, interview, delivery);
   const stamp = useMemo(() => answersStamp(answers), [answers]);
   return application && <HandInSteps key={stamp} answersStamp={stamp} draft={draft} application={application} />;
 }

@@ -7,6 +7,7 @@ import { BenefitForms } from '../components/home/BenefitForms';
 import { NextStep } from '../components/home/NextStep';
 import { paths, useNavigation } from '../components/navigation';
 import { PlanOnDemand } from '../components/plan/PlanOnDemand';
+import { LetterShortcuts } from '../components/replies/LetterShortcuts';
 import { DamageNotice } from '../components/shell/DamageNotice';
 import { OfflineState } from '../components/shell/OfflineState';
 import { UpdateNotice } from '../components/shell/UpdateNotice';
@@ -56,6 +57,7 @@ export function HomePage() {
         <DraftList />
       </Block>
       <EvictionNotice />
+      <LetterShortcuts />
       {hasDrafts && (
         <Button icon={compassOutline} onClick={() => open(paths.guide)}>
           {t('guidePage.title')}

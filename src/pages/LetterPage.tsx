@@ -29,7 +29,7 @@ function Answered({ interview, form, ...ways }: AnsweredProps) {
     const letter = shortLetter(printWords, form.id);
     return { interview, german, delivery: { ...delivery, routes }, letter, papers: [], proofs: [] };
   }, [interview, german, form]);
-  return isWorded && contents && <ShortLetterSteps contents={contents} {...ways} />;
+  return isWorded && contents && <ShortLetterSteps formId={form.id} contents={contents} {...ways} />;
 }
 
 function Questions({ letterId, form }: { letterId: string; form: FormTemplate }) {

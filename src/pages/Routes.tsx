@@ -34,6 +34,9 @@ function interviewPage(name: keyof Awaited<ReturnType<typeof loadInterviewPages>
 
 const BackupPage = onDemand('backup', async () => (await import('./BackupPage')).BackupPage);
 
+const replyPage = (name: keyof typeof import('./replyPages')) =>
+  onDemand(name, async () => (await import('./replyPages'))[name]);
+
 const PAGES = {
   [paths.home]: HomePage,
   [paths.disclaimer]: DisclaimerPage,
@@ -42,7 +45,10 @@ const PAGES = {
   [paths.aiTips]: AiTipsPage,
   [paths.glossary]: GlossaryPage,
   [paths.guide]: onDemand('estimate', async () => (await import('./EstimatePage')).EstimatePage),
-  [paths.estimate(':draftId')]: onDemand('stored estimate', async () => (await import('./StoredEstimatePage')).StoredEstimatePage),
+  [paths.estimate(':draftId')]: onDemand(
+    'stored estimate',
+    async () => (await import('./StoredEstimatePage')).StoredEstimatePage,
+  ),
   [paths.topic(':benefit')]: TopicPage,
   [paths.form(':templateId')]: interviewPage('FormPage'),
   [paths.review(':templateId', ':householdId')]: onDemand(
@@ -54,6 +60,10 @@ const PAGES = {
   [paths.overview(':draftId')]: interviewPage('OverviewPage'),
   [paths.summary(':draftId')]: interviewPage('SummaryPage'),
   [paths.handIn(':draftId')]: onDemand('handIn', async () => (await import('./HandInPage')).HandInPage),
+  [paths.write]: replyPage('WritePage'),
+  [paths.changed]: replyPage('ChangedPage'),
+  [paths.noMoney]: replyPage('NoMoneyPage'),
+  [paths.newLetter(':templateId')]: replyPage('NewLetterPage'),
   [paths.backup]: BackupPage,
   [paths.backUpAll]: BackupPage,
   [paths.backUpOne(':draftId')]: BackupPage,

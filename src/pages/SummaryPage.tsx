@@ -6,6 +6,8 @@ import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
 import { TemplateUpdateNotice } from '../components/drafts/TemplateUpdateNotice';
 import { SourceButton } from '../components/links/SourceButton';
 import { paths, useNavigation } from '../components/navigation';
+import { Notices } from '../components/replies/Notices';
+import { useFinishLetter } from '../components/replies/useFinishLetter';
 import { copy, saved } from '../components/shell/dialogs';
 import { SubPage } from '../components/shell/SubPage';
 import { useGerman, useWording } from '../components/state/useWording';
@@ -39,7 +41,9 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   const isComplete = draft.status === 'complete';
   const canHandIn = template.handIn !== undefined;
   const handIn = () => navigation.open(paths.handIn(draft.id));
-  const complete = () => (firstMissing ? setRefused(true) : void saved(markComplete(userData, draft.id, template)));
+  const finishLetter = useFinishLetter(opened);
+  const finish = () => (template.letter ? finishLetter() : saved(markComplete(userData, draft.id, template)));
+  const complete = () => (firstMissing ? setRefused(true) : void finish());
 
   const bar = (
     <Button look="quiet" icon={listOutline} onClick={() => navigation.open(paths.overview(draft.id))}>
@@ -47,8 +51,8 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
     </Button>
   );
   const actions = (!isComplete || canHandIn) && (
-    <Button look="primary" onClick={isComplete ? handIn : complete}>
-      {t(isComplete ? 'summary.handIn' : 'summary.markComplete')}
+    <Button look="primary" onClick={isComplete && !draft.furtherOffices ? handIn : complete}>
+      {t(isComplete || template.letter ? 'summary.handIn' : 'summary.markComplete')}
     </Button>
   );
   const alarm = refused && firstMissing && (
@@ -66,10 +70,10 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
       <MissingAnswers draftId={draft.id} interview={interview} />
       {isComplete && !draft.handedInOn && (
         <Notice tone={selectDoubts(interview).length > 0 ? 'plain' : 'success'} title={t('summary.notSent')}>
-          <p>{t('summary.whatNext')}</p>
+          {!template.letter && <p>{t('summary.whatNext')}</p>}
         </Notice>
       )}
-      <DraftDates draft={draft} />
+      {template.letter ? <Notices draftId={draft.id} /> : <DraftDates draft={draft} />}
       <SummaryList view={view} />
       <div className="stack tight">
         <Button icon={copyOutline} onClick={() => copy(selectCopyText(interview, german))}>
@@ -79,7 +83,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
       </div>
       <div>
         <div className="cluster">
-          {canHandIn && !isComplete && (
+          {canHandIn && !isComplete && !template.letter && (
             <Button look="quiet" icon={documentTextOutline} onClick={handIn}>
               {t('summary.handIn')}
             </Button>

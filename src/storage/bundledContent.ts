@@ -1,5 +1,6 @@
 import directories from 'virtual:content';
 import type { Catalog, GlossaryTerm, InfoTopic, Source } from '../interfaces/catalog';
+import type { LetterGroup } from '../interfaces/reply';
 import catalogFile from './content/catalog.json';
 import glossaryFile from './content/glossary.json';
 import sourcesFile from './content/sources.json';
@@ -10,6 +11,11 @@ export const catalog = catalogFile as Catalog;
 export const sources = sourcesFile as Source[];
 export const topics = topicsFile as InfoTopic[];
 export const glossary: GlossaryTerm[] = glossaryFile;
+
+export const letterEntry = (id: string) => catalog.letters.find((letter) => letter.id === id);
+
+export const lettersIn = (group: LetterGroup): string[] =>
+  catalog.letters.filter((letter) => letter.group === group).map(({ id }) => id);
 
 export const sourceById = (id: string | undefined): Source | undefined => sources.find((source) => source.id === id);
 

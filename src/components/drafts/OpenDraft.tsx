@@ -3,6 +3,7 @@ import type { FormDraft } from '../../interfaces/draft';
 import type { AnswerIndex, Interview } from '../../interfaces/interview';
 import type { FormTemplate } from '../../interfaces/template';
 import { userData } from '../../storage/appData';
+import { letterEntry } from '../../storage/bundledContent';
 import { StoreRefusal } from '../../storage/errors';
 import { Button } from '../../ui/Button';
 import { draftDay, isRecord } from '../../utils/dates/draftDay';
@@ -81,7 +82,8 @@ export function OpenDraft({ savedOnly, isEstimate, children }: Props) {
   const draftId = useRouteParam('draftId');
   const draft = useUserState(({ drafts }) => drafts.find(({ id }) => id === draftId));
   if (!draft) return <MissingPage reason="draft" />;
-  if (isEstimate ? !draft.estimate : !catalogEntry(draft.templateId)) return <MissingPage reason="form" />;
+  if (isEstimate ? !draft.estimate : !catalogEntry(draft.templateId) && !letterEntry(draft.templateId))
+    return <MissingPage reason="form" />;
   return (
     <Loader key={draft.id} draft={draft} savedOnly={savedOnly}>
       {children}

@@ -1,6 +1,8 @@
 import { documentsOutline } from 'ionicons/icons';
 import { Button } from '../../ui/Button';
 import { Fold } from '../../ui/Fold';
+import { LetterMeaning } from '../replies/LetterMeaning';
+import { Notices } from '../replies/Notices';
 import { useWording } from '../state/useWording';
 import { MissingAnswers, NeedsCheck } from '../summary/Problems';
 import { GetBlanks } from './GetBlanks';
@@ -47,6 +49,8 @@ export function CheckStep({ flow, draftId, application, blanks, lastDay }: Props
       <LastDay day={lastDay} reason={t(`handIn.${interview.template.id}.date`, { defaultValue: '' })} />
       <MissingAnswers draftId={draftId} interview={interview} />
       <NeedsCheck draftId={draftId} interview={interview} />
+      {application.letter && <LetterMeaning {...application} />}
+      <Notices draftId={draftId} />
       <GetBlanks blanks={blanks} offersDownload={!shouldDownload} />
       {papers.length > 0 && (
         <Fold id="papers" icon={documentsOutline} title={`${t('handInScreen.papers')} (${papers.length})`}>

@@ -12,6 +12,7 @@ import { dateInWords } from '../../utils/input/monthNames';
 import { scopeName } from '../../utils/text/wording';
 import { paths, useNavigation } from '../navigation';
 import { DocumentPages } from '../proofs/DocumentPages';
+import { Notices } from '../replies/Notices';
 import { confirm, saved } from '../shell/dialogs';
 import { SubPage } from '../shell/SubPage';
 import { useDocuments } from '../state/useDocuments';

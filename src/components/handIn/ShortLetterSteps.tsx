@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { lastDayOf } from '../../utils/handIn/delivery';
 import { chosenRoute } from '../../utils/handIn/packages';
 import type { Contents, Drawings } from '../../utils/papers/printJob';
+import { AskForMoneyNow } from '../replies/AskForMoneyNow';
 import { useWording } from '../state/useWording';
 import { AddressRow, EditAddress, type Addressing } from './OfficeAddress';
 import { SendStep } from './SendStep';
@@ -10,13 +11,14 @@ import type { Flow, StepName } from './StepPage';
 import { useParcel } from './useParcel';
 
 interface Props {
+  formId: string;
   contents: Contents;
   onBack: () => void;
   onClose: () => void;
 }
 
 /** Sign and Send for the letter that secures the month. Nothing of it is stored. */
-export function ShortLetterSteps({ contents, onBack, onClose }: Props) {
+export function ShortLetterSteps({ formId, contents, onBack, onClose }: Props) {
   const { t } = useWording();
   const { delivery, interview } = contents;
   const [current, go] = useState<StepName>('sign');
@@ -44,6 +46,7 @@ export function ShortLetterSteps({ contents, onBack, onClose }: Props) {
       lastDay={lastDayOf(delivery, interview, interview.today)}
     >
       <p className="hint">{t('letter.next')}</p>
+      <AskForMoneyNow {...{ formId, contents }} />
     </SendStep>
   );
 }

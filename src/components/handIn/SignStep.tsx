@@ -25,9 +25,9 @@ function Signers({ signers, onPick }: { signers: Signer[]; onPick?: (signer: Sig
   const { t } = useWording();
   return (
     <List>
-      {signers.map((signer) => (
+      {signers.map((signer, index) => (
         <Row
-          key={signer.role}
+          key={index}
           icon={signer.png ? checkmarkCircle : createOutline}
           title={<bdi>{signer.name ?? t(`signing.roles.${signer.role}`)}</bdi>}
           onClick={onPick && (() => onPick(signer))}

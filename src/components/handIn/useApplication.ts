@@ -1,8 +1,12 @@
 import { useMemo } from 'react';
 import type { BlankRecord } from '../../interfaces/blank';
 import type { Delivery } from '../../interfaces/delivery';
+import type { FormDraft } from '../../interfaces/draft';
 import type { Interview } from '../../interfaces/interview';
 import { content } from '../../storage/bundledContent';
+import { lettersFile } from '../../storage/letterDrafts';
+import { letterText } from '../../utils/letters/letterText';
+import { ownProofs } from '../../utils/letters/notices';
 import { fillPapers } from '../../utils/papers/fillPapers';
 import { needed } from '../../utils/papers/neededPapers';
 import type { Contents } from '../../utils/papers/printJob';
@@ -15,7 +19,11 @@ export interface Application extends Contents {
 }
 
 /** What has to be handed in for these answers; undefined while it loads. */
-export function useApplication(interview: Interview, delivery: Delivery): Application | undefined {
+export function useApplication(
+  { letterId }: FormDraft,
+  interview: Interview,
+  delivery: Delivery,
+): Application | undefined {
   const { template } = interview;
   const german = useGerman(template.library);
   const loaded = useLoaded(`papers ${template.id}`, () =>
@@ -29,8 +37,9 @@ export function useApplication(interview: Interview, delivery: Delivery): Applic
       german,
       delivery,
       papers: fillPapers(interview, interview.template.papers, german),
-      proofs: needed(interview, proofs),
+      proofs: ownProofs(letterId, needed(interview, proofs)),
+      letter: letterText({ interview, german }, lettersFile),
       records,
     };
-  }, [german, loaded, interview, delivery]);
+  }, [german, loaded, interview, delivery, letterId]);
 }

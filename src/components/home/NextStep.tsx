@@ -1,4 +1,5 @@
 import type { FormDraft } from '../../interfaces/draft';
+import { letterEntry } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useDraftsInView } from '../household/useHouseholds';
@@ -19,7 +20,7 @@ export function NextStep() {
   const { open } = useNavigation();
   const drafts = useDraftsInView();
   const [latest] = drafts
-    .filter((draft) => !draft.handedInOn && catalogEntry(draft.templateId))
+    .filter((draft) => !draft.handedInOn && (catalogEntry(draft.templateId) ?? letterEntry(draft.templateId)))
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
 
   if (drafts.length === 0) {
@@ -44,7 +45,7 @@ function DraftStep({ latest, drafts }: { latest: FormDraft; drafts: FormDraft[] 
   const isOnlyOfItsForm = drafts.every((draft) => draft === latest || draft.templateId !== latest.templateId);
   return (
     <Card tone="lead" data-next-step={kind}>
-      <h2>{t(`nextStep.${kind}.title`)}</h2>
+      <h2>{t(kind === 'resume' && letterEntry(latest.templateId) ? 'replies.underWay' : `nextStep.${kind}.title`)}</h2>
       <p>
         {hasOthers && latest.applicantName && (
           <>

@@ -11,6 +11,12 @@ export function useNavigation() {
   return useMemo(() => ({ ...stack, home: () => stack.backTo(paths.home) }), [stack]);
 }
 
+/** The values that the address names. */
+export function useRouteValues(): Partial<Record<string, string>> {
+  const search = useRouteQuery();
+  return useMemo(() => Object.fromEntries(new URLSearchParams(search)), [search]);
+}
+
 /** The question that the address names. */
 export function useRoutePosition(): Position | undefined {
   const search = useRouteQuery();

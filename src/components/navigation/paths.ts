@@ -1,23 +1,10 @@
 import type { Position } from '../../interfaces/interview';
+import type { LetterStart } from '../../interfaces/reply';
 
 const query = (position: Position | undefined) =>
   position
     ? `?${new URLSearchParams({ question: position.questionId, entry: position.entryId ?? '' }).toString()}`
     : '';
-
-/** What a new letter is begun with. Days are YYYY-MM-DD. */
-export interface LetterStart {
-  householdId?: string;
-  /** An office's id. */
-  office?: string;
-  /** The date of the letter that is answered, or of the application that is meant. */
-  date?: string;
-  fileNumber?: string;
-  /** The last day for the letter. */
-  dueOn?: string;
-  /** Becomes the draft's `replyTo`. */
-  replyTo?: string;
-}
 
 function letterQuery(start: LetterStart): string {
   const given = Object.entries<string | undefined>({ ...start }).filter((pair): pair is [string, string] => !!pair[1]);
@@ -45,6 +32,7 @@ export const paths = {
   editKeptLetter: (draftId: string) => `/kept/${draftId}/edit`,
   timeline: (householdId: string) => `/timeline/${householdId}`,
   write: '/write',
+  changed: '/changed',
   noMoney: '/no-money',
   newLetter: (templateId: string, start: LetterStart = {}) => `/write/${templateId}${letterQuery(start)}`,
   question: (draftId: string) => `/draft/${draftId}`,

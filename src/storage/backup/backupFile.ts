@@ -31,7 +31,7 @@ export async function makeBackupFile(
 }
 
 const bundledTemplate = async (id: string) =>
-  catalog.forms.some((form) => form.id === id) ? content.template(id) : undefined;
+  [...catalog.forms, ...catalog.letters].some((form) => form.id === id) ? content.template(id) : undefined;
 
 export async function openBackupFile(file: Blob, password: string): Promise<OrProblem<Backup>> {
   const opened = await inWorker<OrProblem<OpenedBackup>>((tasks) => tasks.decryptBackup(file, password));

@@ -4,6 +4,7 @@ import type { Screen, Step } from '../../interfaces/interview';
 import { joinValues, splitValues } from '../form/items';
 import { keyOf } from '../form/scope';
 import { applicantName } from '../text/wording';
+import { valueFromNowOn } from './ended';
 import { haveSameApplicant, identityOf } from './samePerson';
 
 /** When an optional question was seen and left empty. A number that someone lacked may have arrived since. */
@@ -18,7 +19,8 @@ function factsIn(evaluated: EvaluatedDraft, idOf: (entryId: string) => string): 
   const { interview } = evaluated;
   return interview.screens.flatMap((screen) =>
     screen.steps.flatMap((step): KnownFact | [] => {
-      const { question, scope, stored, value = '' } = step;
+      const { question, scope, stored } = step;
+      const value = valueFromNowOn(interview, step);
       const at = value ? stored?.updatedAt : leftEmptyAt(step, screen, evaluated);
       if (!at || question.lasts === 'never') return [];
       const holdsIds = question.type === 'list' || question.optionsFrom;

@@ -58,7 +58,10 @@ export function givenName(entry: Scope): string {
 
 export function applicantName({ entries }: Interview): string | undefined {
   const applicant = entries.get(APPLICANT);
-  return (applicant && givenName(applicant)) || undefined;
+  if (!applicant || applicant.list) return (applicant && givenName(applicant)) || undefined;
+  // A letter that does not ask for the household has no list that names its entries.
+  const names = [...applicant.steps.values()].map((step) => step?.question.format === 'name' && step.value);
+  return names.filter(Boolean).join(' ') || undefined;
 }
 
 const birthYearOf = (entry: Scope) =>
