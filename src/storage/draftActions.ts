@@ -11,6 +11,7 @@ import { unknownAnswers } from '../utils/form/templateUpdate';
 import { today } from '../utils/text/format';
 import { applicantName } from '../utils/text/wording';
 import { StoreRefusal } from './errors';
+import { packageShelf } from './packageShelf';
 import type { UserData } from './userData';
 
 /** A draft without a position opens on its Summary. */
@@ -87,7 +88,16 @@ export function saveAnswers(
         applicantName: applicantName(interview),
         ...(!keepPosition && at(position)),
       };
-      return { answers, patch, onSaved: () => position && onMoved?.(position) };
+      const voidsPackages = answers !== before && draft.handInStep !== undefined;
+      function onSaved(): void {
+        // They bear signatures. What cannot be removed now is never used, and goes when Hand in is opened.
+        if (voidsPackages)
+          void packageShelf(data, draft, '')
+            .discardUnsent()
+            .catch(() => undefined);
+        if (position) onMoved?.(position);
+      }
+      return { answers, patch: voidsPackages ? { ...patch, handInStep: undefined } : patch, onSaved };
     }),
   );
 }

@@ -18,7 +18,7 @@ const forms = readJson(`${CONTENT_FOLDER}/catalog.json`).forms.map(({ id }) =>
   readJson(`${CONTENT_FOLDER}/forms/${id}.json`),
 );
 
-async function contentsOf(formId, household = householdIds().find((id) => readHousehold(id).applications[formId])) {
+async function contentsOf(formId, household = householdIds().find((id) => readHousehold(id).applications?.[formId])) {
   const { interview, german, filled, proofs } = await runHousehold(household, formId);
   return { interview, german, papers: filled, proofs, delivery: deliveryOf(interview, offices) };
 }

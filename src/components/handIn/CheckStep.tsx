@@ -3,6 +3,8 @@ import { Button } from '../../ui/Button';
 import { Fold } from '../../ui/Fold';
 import { LetterMeaning } from '../replies/LetterMeaning';
 import { Notices } from '../replies/Notices';
+import { Notice } from '../../ui/Notice';
+import { formatDate } from '../../utils/text/format';
 import { useWording } from '../state/useWording';
 import { MissingAnswers, NeedsCheck } from '../summary/Problems';
 import { GetBlanks } from './GetBlanks';
@@ -19,9 +21,10 @@ interface Props {
   application: Application;
   blanks: Blanks;
   lastDay: string | undefined;
+  handedInOn: string | undefined;
 }
 
-export function CheckStep({ flow, draftId, application, blanks, lastDay }: Props) {
+export function CheckStep({ flow, draftId, application, blanks, lastDay, handedInOn }: Props) {
   const { t } = useWording();
   const { interview, papers } = application;
   const { progress, lacking, receipts, toConfirm } = blanks;
@@ -46,7 +49,11 @@ export function CheckStep({ flow, draftId, application, blanks, lastDay }: Props
 
   return (
     <StepPage flow={flow} actions={actions} alarm={working}>
-      <LastDay day={lastDay} reason={t(`handIn.${interview.template.id}.date`, { defaultValue: '' })} />
+      {handedInOn ? (
+        <Notice tone="success" title={`${t('dates.handedInOn')} ${formatDate(handedInOn)}`} />
+      ) : (
+        <LastDay day={lastDay} reason={t(`handIn.${interview.template.id}.date`, { defaultValue: '' })} />
+      )}
       <MissingAnswers draftId={draftId} interview={interview} />
       <NeedsCheck draftId={draftId} interview={interview} />
       {application.letter && <LetterMeaning {...application} />}

@@ -90,7 +90,7 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
     parent: paths.summary(draft.id),
     onClose: toRecord ?? navigation.home,
   };
-  const lastDay = hasRecord ? undefined : (draft.dueOn ?? lastDayOf(delivery, interview, today));
+  const lastDay = draft.handedInOn ? undefined : (draft.dueOn ?? lastDayOf(delivery, interview, today));
 
   function sign(drawings: Drawings): void {
     setSigned({ drawings, blanks: blanks.ready });
@@ -99,6 +99,7 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
 
   const recording: Recording = {
     shelf,
+    notedDay: hasRecord ? undefined : draft.handedInOn,
     async note({ id, job }, route, on) {
       const enclosed = enclosedProofs(job, route);
       // A letter's enclosures are the user's choice, so none is owed.
@@ -112,7 +113,7 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
 
   switch (flow.current) {
     case 'check':
-      return <CheckStep {...{ flow, application, blanks, lastDay }} draftId={draft.id} />;
+      return <CheckStep {...{ flow, application, blanks, lastDay }} draftId={draft.id} handedInOn={draft.handedInOn} />;
     case 'proofs':
       return <ProofsStep {...{ flow, draft }} proofs={contents.proofs} mayFollow={contents.papers.length > 0} />;
     case 'sign':

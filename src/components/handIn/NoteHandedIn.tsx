@@ -19,6 +19,8 @@ import type { Packed } from './usePackage';
 /** Where a handing-in is recorded. The short letter has none. */
 export interface Recording {
   shelf: PackageShelf;
+  /** The day that the user has already typed into the Summary. */
+  notedDay?: string;
   note: (packed: Packed, route: Route, day: string) => Promise<void>;
 }
 
@@ -34,7 +36,7 @@ interface Props {
 export function NoteHandedIn({ recording, packed, routes, route, onRoute, onBack }: Props) {
   const { t, language } = useWording();
   const today = useToday();
-  const [text, setText] = useState(formatDate(today));
+  const [text, setText] = useState(formatDate(recording.notedDay ?? today));
   const [isRefused, setRefused] = useState(false);
   const [isSaving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
