@@ -103,6 +103,7 @@ export function HandInRecord({ draft, shelf, owed, onSendOwed, onAgain }: Props)
       parent={paths.summary(draft.id)}
       actions={action}
     >
+      <Notices draftId={draft.id} />
       {sendings.map((sending) => (
         <SendingCard key={sending.id} {...{ draft, sending, shelf }} onFiles={setFiles} />
       ))}

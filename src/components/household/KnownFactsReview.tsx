@@ -32,8 +32,10 @@ export function KnownFactsReview({ household, known, target, parent, onConfirm, 
 
   function begin(): void {
     const taken = confirm();
-    if (taken)
-      void start([...taken, ...(awardEnd ? [awardEnd.change] : [])], { householdId: household.id, reviewed: true });
+    if (!taken) return;
+    const changes = [...taken, ...(awardEnd ? [awardEnd.change] : [])];
+    if (onConfirm) onConfirm(changes);
+    else void start(changes, { householdId: household.id, reviewed: true });
   }
 
   return (
