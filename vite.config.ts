@@ -61,6 +61,7 @@ const installableApp = VitePWA({
   injectManifest: {
     globPatterns: ['**/*'],
     globIgnores: ['icons/*-{192,512}.png', '*.webmanifest'],
+    maximumFileSizeToCacheInBytes: 4_000_000,
     rollupFormat: 'iife',
   },
 });

@@ -14,6 +14,7 @@ import { UpdateNotice } from '../components/shell/UpdateNotice';
 import { useUserState } from '../components/state/useUserState';
 import { useWording } from '../components/state/useWording';
 import { BENEFITS } from '../interfaces/template';
+import { BelowTheFold } from '../ui/BelowTheFold';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { List } from '../ui/List';
@@ -21,6 +22,8 @@ import { Page } from '../ui/Page';
 import { Row } from '../ui/Row';
 import { useHardwareBack } from '../ui/stack/useHardwareBack';
 import { leaveApp } from '../utils/device/lifecycle';
+
+const [FIRST_BENEFIT, ...OTHER_BENEFITS] = BENEFITS;
 
 const HELP = [
   { title: 'glossaryPage.title', icon: bookOutline, path: paths.glossary },
@@ -63,18 +66,21 @@ export function HomePage() {
           {t('guidePage.title')}
         </Button>
       )}
-      {BENEFITS.map((benefit) => (
-        <BenefitForms key={benefit} benefit={benefit} />
-      ))}
-      <Block title={t('home.help')}>
-        <List>
-          {HELP.map(({ title, icon, path }) => (
-            <Row key={path} title={t(title)} icon={icon} onClick={() => open(path)} />
-          ))}
-        </List>
-      </Block>
-      <OfflineState />
-      <p className="muted small">{t('app.independent')}</p>
+      <BenefitForms benefit={FIRST_BENEFIT} />
+      <BelowTheFold>
+        {OTHER_BENEFITS.map((benefit) => (
+          <BenefitForms key={benefit} benefit={benefit} />
+        ))}
+        <Block title={t('home.help')}>
+          <List>
+            {HELP.map(({ title, icon, path }) => (
+              <Row key={path} title={t(title)} icon={icon} onClick={() => open(path)} />
+            ))}
+          </List>
+        </Block>
+        <OfflineState />
+        <p className="muted small">{t('app.independent')}</p>
+      </BelowTheFold>
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import { IonProgressBar } from '@ionic/react';
+import { memo } from 'react';
 
 interface Props {
   /** How far each step has got, from 0 to 1. */
@@ -8,12 +9,16 @@ interface Props {
   label: string;
 }
 
+const Piece = memo(function Piece({ share }: { share: number }) {
+  return <IonProgressBar aria-hidden="true" value={share} />;
+});
+
 /** A bar in pieces, one for each chapter. */
 export function Steps({ shares, percent, label }: Props) {
   return (
     <div className="steps" role="progressbar" aria-label={label} aria-valuenow={percent}>
       {shares.map((share, index) => (
-        <IonProgressBar key={index} aria-hidden="true" value={share} />
+        <Piece key={index} share={share} />
       ))}
     </div>
   );

@@ -22,13 +22,13 @@ function useHasVoice(locale: string): boolean {
   return found === locale || voiced.has(locale);
 }
 
-/** `text` gives bundled text only. Hidden where the device has no voice for the language. */
-export function ReadAloud({ text }: { text: () => string }) {
+/** `text` gives bundled text only, and a new `subject` ends it. Hidden where the device has no voice for the language. */
+export function ReadAloud({ subject, text }: { subject?: string; text: () => string }) {
   const { t, language } = useWording();
   const { locale } = languageOf(language);
   const available = useHasVoice(locale);
   const [speaking, setSpeaking] = useState(false);
-  useEffect(() => stopSpeaking, [locale]);
+  useEffect(() => stopSpeaking, [locale, subject]);
   if (!available) return null;
 
   const start = () => {

@@ -89,7 +89,7 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
           )}
           <FormLabel />
         </div>
-        <QuestionTools key={`tools ${subject}`} beforeLeaving={saveInPlace} />
+        <QuestionTools subject={subject} beforeLeaving={saveInPlace} />
       </Page>
     </ScreenContext>
   );

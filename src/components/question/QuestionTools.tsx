@@ -14,7 +14,7 @@ import { useWording } from '../state/useWording';
 import { useScreen } from './ScreenContext';
 
 /** `beforeLeaving` saves, since the translator takes the user out of the app. */
-export function QuestionTools({ beforeLeaving }: { beforeLeaving: () => void }) {
+export function QuestionTools({ subject, beforeLeaving }: { subject: string; beforeLeaving: () => void }) {
   const { t, language } = useWording();
   const { showGerman = false } = useSettings();
   const { interview, screen } = useScreen();
@@ -23,19 +23,22 @@ export function QuestionTools({ beforeLeaving }: { beforeLeaving: () => void }) 
   const translate = () => {
     beforeLeaving();
     loadWording(GERMAN, interview.template.library ?? []).then(
-      (german) => translateBundled(`${screenText(german.t, interview, screen)}\n${screenFieldLabels(interview, screen)}`.trim()),
+      (german) =>
+        translateBundled(`${screenText(german.t, interview, screen)}\n${screenFieldLabels(interview, screen)}`.trim()),
       () => toast(t('links.offline')),
     );
   };
   const setShowGerman = (isOn: boolean) => void saved(userData.updateSettings({ showGerman: isOn }));
   return (
     <div className="cluster tools small">
-      <ReadAloud text={() => screenText(t, interview, screen)} />
+      <ReadAloud subject={subject} text={() => screenText(t, interview, screen)} />
       <Button look="quiet" icon={languageOutline} onClick={translate}>
         {t('translate.action')}
       </Button>
       {language !== GERMAN && (
-        <Toggle checked={showGerman} onCheck={setShowGerman}>{t('question.inGerman')}</Toggle>
+        <Toggle checked={showGerman} onCheck={setShowGerman}>
+          {t('question.inGerman')}
+        </Toggle>
       )}
       <LanguagePicker />
     </div>

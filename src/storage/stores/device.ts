@@ -2,6 +2,7 @@ import type { FileStore } from '../../interfaces/ports';
 import { isPhone } from '../../utils/device/platform';
 import type { Device } from '../session';
 import { localStore } from './localStore';
+import { withReadAhead } from './readAhead';
 import { sealedStore } from './sealedStore';
 import { webFiles } from './webFiles';
 import { webStore } from './webStore';
@@ -23,9 +24,8 @@ const phoneFiles: FileStore = {
 export const device: Device = isPhone
   ? { values: sealedStore, files: phoneFiles }
   : {
-      values: webStore,
+      ...withReadAhead(webStore, windowLock),
       files: webFiles,
       formerValues: localStore('CapacitorStorage.'),
       journal: localStore('antragshilfe.unsaved.'),
-      acrossTabs: windowLock,
     };
