@@ -1,0 +1,107 @@
+import { describe, expect, test } from 'vitest';
+import { content } from '../../scripts/content/diskContent';
+import { saveAnswers, startDraft } from '../../src/storage/draftActions';
+import { completeLetter } from '../../src/storage/letterDrafts';
+import { listAnswers } from '../../src/utils/form/answers';
+import { selectMissing } from '../../src/utils/form/selectors';
+import { factsFor } from '../../src/utils/household/factsFor';
+import { ownProofs } from '../../src/utils/letters/notices';
+import { TODAY } from '../support/households';
+import { knownFrom } from '../support/inTurn';
+import { memoryStore, startOn } from '../support/memoryStore';
+import { application, write } from './support';
+
+/** What a renewal would be offered after this notice, by `entry/question`. */
+async function knownAfter(id) {
+  const known = knownFrom([application.interview, (await write(id)).interview]);
+  const facts = factsFor(known, await content.template('jobcenter-renewal'), TODAY);
+  return Object.fromEntries(facts.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value]));
+}
+
+describe('the next application knows', () => {
+  test.each([
+    ['letter-job-starts', { 'emre/currentJobs': 'bakery,depot', 'depot/incomeGross': '1400.00' }],
+    ['letter-pay', { 'bakery/incomeGross': '603.00' }],
+    ['letter-job-ends', { 'emre/workKinds': 'none' }],
+    ['letter-moved', { '/street': 'Erkstraße', '/baseRent': '720.00' }],
+    ['letter-rent', { '/street': 'Sonnenallee', '/heatingCosts': '95.50' }],
+    ['letter-birth', { '/people': 'emre,mia,can,ela', 'ela/birthDate': '2026-12-30' }],
+    ['letter-moved-in', { '/people': 'emre,mia,can,ayse' }],
+    ['letter-moved-out', { '/people': 'mia,can' }],
+  ])('of %s', async (id, facts) => expect(await knownAfter(id)).toMatchObject(facts));
+
+  test('nothing of a job that has ended, or of someone who has left', async () => {
+    expect(Object.keys(await knownAfter('letter-job-ends')).join()).not.toContain('bakery');
+    expect(Object.keys(await knownAfter('letter-moved-out')).join()).not.toMatch(/emre|bakery/);
+  });
+
+  test('the new account, and not the old bank beside it', async () => {
+    const known = knownFrom([application.interview, (await write('letter-account')).interview]);
+    expect(['/iban', '/bankName'].map((key) => known.get(key)?.value)).toEqual(['DE89370400440532013000', '']);
+  });
+});
+
+test.each([
+  ['letter-account', 'iban'],
+  ['letter-moved', 'street'],
+  ['letter-rent', 'baseRent'],
+  ['letter-pay', 'incomeGross'],
+])('%s never begins with the old %s', async (id, questionId) => {
+  expect(listAnswers((await write(id)).start).filter((answer) => answer.questionId === questionId)).toEqual([]);
+});
+
+test('a notice that names no change cannot be completed', async () => {
+  const { interview } = await write('letter-moved-out', { emre: { movesOut: 'no' } });
+  expect(selectMissing(interview).map(({ question }) => question.id)).toEqual(['people']);
+});
+
+test('two letters never share an enclosure', () => {
+  const proofs = [{ id: 'billCopy', key: 'billCopy' }];
+  expect(ownProofs('one', proofs)[0].key).not.toBe(ownProofs('two', proofs)[0].key);
+  expect(ownProofs(undefined, proofs)).toEqual(proofs);
+});
+
+describe('one entry for three offices', () => {
+  async function reported() {
+    const data = await startOn(memoryStore());
+    const { template, answers } = await write('letter-rent', {
+      '': { fileNumber: 'JC 1', otherHousingCosts: '30.00' },
+    });
+    const own = [...answers, { questionId: 'fileNumber', value: 'JC 1' }];
+    const changes = own.map(({ questionId, entryId, value }) => ({ questionId, entryId, reply: { value } }));
+    const extra = { letterId: 'rent', furtherOffices: ['wohngeldstelle', 'familienkasse'] };
+    const id = await startDraft(data, template, 'jobcenter', changes, extra);
+    const complete = () => completeLetter(data, data.state.getState().drafts[0], template, (office) => office);
+    const notices = async () =>
+      (await data.readDrafts(() => true)).map(({ draft, answers: all }) => ({
+        ...Object.fromEntries(all.map(({ questionId, value }) => [questionId, value])),
+        draft,
+      }));
+    await complete();
+    return { data, id, template, complete, notices };
+  }
+
+  test('makes each notice once, and asks only for a number that is missing', async () => {
+    const { id, complete, notices } = await reported();
+    await complete();
+    expect((await notices()).map((one) => [one.letterOffice, one.fileNumber, one.baseRent, one.draft.status])).toEqual([
+      ['jobcenter', 'JC 1', '720.00', 'complete'],
+      ['wohngeldstelle', undefined, '720.00', 'complete'],
+      ['familienkasse', undefined, '720.00', 'draft'],
+    ]);
+    expect((await notices())[2].draft).toMatchObject({ householdId: id, currentQuestionId: 'letterOffice' });
+  });
+
+  test('a correction reaches the others, but not one that was handed in', async () => {
+    const { data, id, template, complete, notices } = await reported();
+    await data.updateDraft((await notices())[1].draft.id, { handedInOn: TODAY });
+    const changes = [{ questionId: 'baseRent', reply: { value: '702.00' } }, { questionId: 'otherHousingCosts' }];
+    await saveAnswers(data, id, template, changes);
+    await complete();
+    expect((await notices()).map((one) => [one.letterOffice, one.baseRent, one.otherHousingCosts])).toEqual([
+      ['jobcenter', '702.00', undefined],
+      ['wohngeldstelle', '720.00', '30.00'],
+      ['familienkasse', '702.00', undefined],
+    ]);
+  });
+});
