@@ -3,6 +3,7 @@ import type { EstimateFile } from '../interfaces/estimateFile';
 import type { AnswerIndex } from '../interfaces/interview';
 import type { FormTemplate } from '../interfaces/template';
 import { listAnswers } from '../utils/form/answers';
+import { householdsOf } from '../utils/household/households';
 import estimateJson from './content/estimate.json';
 import { at, startDraft } from './draftActions';
 import type { UserData } from './userData';
@@ -23,7 +24,10 @@ export async function keepEstimate(
     entryId,
     reply: { value, shownOptions },
   }));
-  const id = await startDraft(data, template, title, changes, { householdId, estimate, ...at(undefined) });
+  // The estimate knows a first name at most, which must not rename the household.
+  const applicantName = householdsOf(drafts).find(({ id }) => id === householdId)?.applicantName;
+  const extra = { householdId, estimate, ...at(undefined), ...(applicantName && { applicantName }) };
+  const id = await startDraft(data, template, title, changes, extra);
   for (const draft of earlier) await data.deleteDraft(draft.id);
   return householdId ?? id;
 }

@@ -14,6 +14,8 @@ async function lastDayFor({ draft, templateId }: PlanStep, drafts: EvaluatedDraf
   const interview = drafts.find((one) => one.draft === draft)?.interview;
   const [file] = await content.fileOrFolder<TemplateFile>(`forms/${templateId}`);
   const rule = interview ? deliveryOf(interview, officesFile as OfficesFile) : file?.handIn?.slice(-1)[0];
+  // When an award ends is known only from its renewal's answers.
+  if (!interview && rule?.lastDay === 'awardEnd') return undefined;
   return draft?.dueOn ?? (rule && lastDayOf(rule, interview, today));
 }
 

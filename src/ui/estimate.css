@@ -41,7 +41,7 @@
 
 .route-pick {
   display: block;
-  padding: 10px 10px 0;
+  padding: 10px 10px 4px;
   cursor: pointer;
 }
 
@@ -115,6 +115,7 @@
   width: 100%;
   min-height: 44px;
   padding: 6px 8px 6px 10px;
+  border: 0;
   background: none;
   color: inherit;
   font: inherit;

@@ -1,0 +1,81 @@
+import { expect, test } from 'vitest';
+import { formIdsIn } from '../../scripts/content/checkForm';
+import { content, contentFiles, wordingFor } from '../../scripts/content/diskContent';
+import { fixedOptions, questionsById } from '../../src/utils/form/items';
+import { planOf } from '../../src/utils/plan/plan';
+import { answerAll, readHousehold } from '../support/households';
+
+const { steps } = await content.file('plan');
+
+async function draftOf(householdId, templateId, fields = {}, changed = {}) {
+  const { answers } = readHousehold(householdId);
+  for (const [entry, own] of Object.entries(changed)) answers[entry] = { ...answers[entry], ...own };
+  const { interview } = answerAll(await content.template(templateId), { answers });
+  return { draft: { templateId, createdAt: '2027-01-01', status: 'draft', ...fields }, interview };
+}
+const plan = (drafts, decisions?) => planOf(steps, drafts, decisions).map(({ id, state }) => `${id} ${state}`);
+const handedIn = { status: 'complete', handedInOn: '2027-01-02' };
+
+test('its rules name forms, texts, questions and options that exist', async () => {
+  const { t } = await wordingFor('de', ['plan']);
+  const forms = formIdsIn(contentFiles);
+  const named = steps.flatMap(({ templateId, follows = [], askedIn = [] }) => [templateId, ...follows, ...askedIn]);
+  expect(named.filter((id) => !forms.includes(id))).toEqual([]);
+  expect(steps.filter(({ id }) => t(`outcomes.${id}`) === `outcomes.${id}`)).toEqual([]);
+  const outcomes = (await content.template('estimate')).outcomes.filter(({ templateId }) => templateId);
+  for (const { id, templateId } of outcomes) expect(steps).toContainEqual(expect.objectContaining({ id, templateId }));
+
+  const questions = (await Promise.all(forms.map(content.template))).flatMap((one) => [...questionsById(one).values()]);
+  const unknown = [];
+  JSON.stringify(steps, (_, part) => {
+    const asked = questions.filter(({ id }) => id === part?.questionId);
+    const options = ['none', ...asked.flatMap(fixedOptions)];
+    const fits = asked.length > 0 && [part.equals ?? part.oneOf ?? []].flat().every((one) => options.includes(one));
+    if (part?.is || (part?.questionId && !fits)) unknown.push(part);
+    return part;
+  });
+  expect(unknown).toEqual([]);
+});
+
+test('one application that points to nothing else makes no plan', async () =>
+  expect(plan([await draftOf('single', 'jobcenter-first')])).toEqual([]));
+
+test('the chosen route comes first, then what an award brings', async () => {
+  const estimate = await draftOf('estimate-family', 'estimate', { estimate: { outcomes: ['kinderzuschlag', 'wohngeld'] } });
+  expect(plan([estimate])).toEqual(['wohngeld open', 'kinderzuschlag open', 'bildungTeilhabe later']);
+});
+
+test('whoever gets Wohngeld already is pointed to Bildung und Teilhabe', async () => {
+  const gets = { applicant: { incomeSources: 'kindergeld,wohngeld' } };
+  const estimate = await draftOf('estimate-family', 'estimate', { estimate: { outcomes: [] } }, gets);
+  expect(plan([estimate])).toEqual(['bildungTeilhabe open']);
+});
+
+test('an award opens what follows from it, and a refusal takes that away', async () => {
+  const drafts = [await draftOf('single', 'jobcenter-first', handedIn)];
+  const decided = (state, date = '2027-01-04') => plan(drafts, [{ forms: ['jobcenter-first'], date, state }]);
+  const waiting = ['grundsicherungsgeld handedIn', 'rundfunkbeitrag later', 'furnishing later'];
+  expect(plan(drafts)).toEqual(waiting);
+  expect(decided('awarded')).toEqual(['rundfunkbeitrag open', 'furnishing open', 'grundsicherungsgeld awarded']);
+  expect(decided('refused')).toEqual(['grundsicherungsgeld refused']);
+  expect(decided('refused', '2026-12-01')).toEqual(waiting);
+});
+
+test.each([
+  [{ childMaintenance: 'none', maintenanceAdvance: 'notApplied' }, true],
+  [{ childMaintenance: 'money', childMaintenancePaid: '100.00', maintenanceAdvance: 'notApplied' }, true],
+  [{ childMaintenance: 'money', childMaintenancePaid: '600.00', maintenanceAdvance: 'notApplied' }, false],
+  [{ childMaintenance: 'none', maintenanceAdvance: 'paid' }, false],
+])('on the Jobcenter form, %j points to Unterhaltsvorschuss: %s', async (child, points) => {
+  const children = readHousehold('single-mother').answers[''].people.split(',');
+  const draft = await draftOf('single-mother', 'jobcenter-first', {}, Object.fromEntries(children.map((id) => [id, child])));
+  expect(plan([draft]).includes('unterhaltsvorschuss open')).toBe(points);
+});
+
+test.each([
+  ['none', true],
+  ['kindergeld', false],
+])('parents whose income is %s are pointed to Kindergeld: %s', async (incomeSources, points) => {
+  const draft = await draftOf('couple-two-children', 'jobcenter-first', {}, { applicant: { incomeSources } });
+  expect(plan([draft]).includes('kindergeld open')).toBe(points);
+});
