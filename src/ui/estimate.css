@@ -134,6 +134,8 @@
   text-decoration: underline dotted;
   text-underline-offset: 3px;
   hyphens: manual;
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
 }
 
 .route-amount {

@@ -16,7 +16,7 @@ test('a family compares two routes, keeps the plan, and is not asked again', asy
   await expect(page.locator('[data-route="wohngeld"]').getByRole('radio')).toBeChecked();
   await expect(page.getByText('with the amounts of 2026')).toBeVisible();
   await tapsCount(page);
-  await button(page, /sicherungs.?geld/).click();
+  await button(page, /Bürger.?geld/).click();
   await expect(page.locator('[data-step="need"]')).toContainText('§ 19 SGB II3.239,00');
   await tapsCount(page);
   await button(page.locator('ion-modal'), 'Close').click();
