@@ -41,7 +41,9 @@ test('one application that points to nothing else makes no plan', async () =>
   expect(plan([await draftOf('single', 'jobcenter-first')])).toEqual([]));
 
 test('the chosen route comes first, then what an award brings', async () => {
-  const estimate = await draftOf('estimate-family', 'estimate', { estimate: { outcomes: ['kinderzuschlag', 'wohngeld'] } });
+  const estimate = await draftOf('estimate-family', 'estimate', {
+    estimate: { outcomes: ['kinderzuschlag', 'wohngeld'] },
+  });
   expect(plan([estimate])).toEqual(['wohngeld open', 'kinderzuschlag open', 'bildungTeilhabe later']);
 });
 
@@ -68,7 +70,12 @@ test.each([
   [{ childMaintenance: 'none', maintenanceAdvance: 'paid' }, false],
 ])('on the Jobcenter form, %j points to Unterhaltsvorschuss: %s', async (child, points) => {
   const children = readHousehold('single-mother').answers[''].people.split(',');
-  const draft = await draftOf('single-mother', 'jobcenter-first', {}, Object.fromEntries(children.map((id) => [id, child])));
+  const draft = await draftOf(
+    'single-mother',
+    'jobcenter-first',
+    {},
+    Object.fromEntries(children.map((id) => [id, child])),
+  );
   expect(plan([draft]).includes('unterhaltsvorschuss open')).toBe(points);
 });
 
@@ -76,6 +83,6 @@ test.each([
   ['none', true],
   ['kindergeld', false],
 ])('parents whose income is %s are pointed to Kindergeld: %s', async (incomeSources, points) => {
-  const draft = await draftOf('couple-two-children', 'jobcenter-first', {}, { applicant: { incomeSources } });
+  const draft = await draftOf('couple-two-children', 'jobcenter-first', {}, { emre: { incomeSources } });
   expect(plan([draft]).includes('kindergeld open')).toBe(points);
 });
