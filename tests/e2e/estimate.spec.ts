@@ -38,7 +38,10 @@ test('a town with a namesake is picked, and a stored estimate opens as it was ch
   await page.locator('[data-route="wohngeld"]').getByRole('radio').check();
   await page.locator('[data-template-id="unterhaltsvorschuss"]').click();
   await expect(page).toHaveURL(/form\/unterhaltsvorschuss/);
+  await expect(page.locator('[data-route]')).toHaveCount(0);
+  await tapsCount(page);
   await page.goBack();
+  await expect(heading(page)).toHaveText('Your estimate');
   await mainAction(page).click();
   await expect(page.locator('[data-plan-step="wohngeld"]')).toBeVisible();
   expect(await stored(page, 'drafts')).toHaveLength(1);
