@@ -35,6 +35,11 @@ export async function checkForm(files: ContentFiles, id: string): Promise<string
   }
   if (template.handIn) checkHandIn(template, await content.file<OfficesFile>('offices'), references);
   checkLetter(template, references, t);
+  for (const { id: reason, forEach, showIf, templateId } of template.leftOut ?? []) {
+    references.repeat(forEach, showIf, ROOT, `left out ${reason}`);
+    needText(`leftOut.${reason}`);
+    if (templateId && !formIdsIn(files).includes(templateId)) references.report(`no form ${templateId}`);
+  }
   const outcomes = template.outcomes ?? [];
   for (const outcome of outcomes) {
     references.conditions(outcome.showIf, ROOT, `outcome ${outcome.id}`);

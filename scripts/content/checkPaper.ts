@@ -68,6 +68,7 @@ export function checkPaper(paper: Paper, fields: KnownFields, references: Refere
   for (const issue of issues) report(`${paper.id}: ${v.getDotPath(issue) ?? ''}: ${issue.message}`);
   if (issues.length > 0) return;
 
+  references.conditions(paper.officialIf, ROOT, paper.id);
   const chain = references.repeat(paper.forEach, paper.showIf, ROOT, paper.id);
   for (const box of paper.boxes) checkBox(box, chain);
 

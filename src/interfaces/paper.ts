@@ -128,6 +128,9 @@ export const paperFileSchema = v.strictObject({
   edition: v.string(),
   evidence: v.picklist(['seen', 'earlierEditionSeen', 'described', 'namedOnly', 'own']),
   url: v.optional(v.string()),
+  /** Where these do not hold the form is not valid, and its boxes go into the app's own application under `ownTitle`. */
+  officialIf: where,
+  ownTitle: v.optional(v.string()),
   blank: v.optional(v.record(blankReasonSchema, v.array(v.string()))),
 });
 export type PaperFile = v.InferOutput<typeof paperFileSchema>;

@@ -56,6 +56,16 @@ export type SectionFile = v.InferOutput<typeof sectionFileSchema>;
 export const neededSchema = v.strictObject({ ...repeatEntries, id: v.string() });
 export type Needed = v.InferOutput<typeof neededSchema>;
 
+/** People who are listed but whom the application does not cover. The first that fits a person says why. */
+const leftOutSchema = v.strictObject({
+  ...neededSchema.entries,
+  /** The application that could cover them. */
+  templateId: v.optional(v.string()),
+  /** The same applicant would make it. Otherwise it is someone else's, and begins a household of its own. */
+  sameApplicant: v.optional(v.literal(true)),
+});
+export type LeftOut = v.InferOutput<typeof leftOutSchema>;
+
 export const templateFileSchema = v.strictObject({
   id: v.string(),
   benefit: v.optional(v.picklist(BENEFITS)),
@@ -70,6 +80,7 @@ export const templateFileSchema = v.strictObject({
   sections: v.array(v.union([v.string(), sectionFileSchema])),
   papers: v.optional(v.array(v.union([v.string(), neededSchema]))),
   proofs: v.optional(v.array(v.string())),
+  leftOut: v.optional(v.array(leftOutSchema)),
   edition: v.optional(v.string()),
   checkedOn: v.optional(v.string()),
   onlineSourceId: v.optional(v.string()),

@@ -3,7 +3,7 @@ import { TitleField } from '../components/drafts/TitleField';
 import { useNewDraft } from '../components/drafts/useNewDraft';
 import { FormFacts } from '../components/about/FormFacts';
 import { MissingPage } from '../components/shell/MissingPage';
-import { paths, useNavigation, useRouteParam } from '../components/navigation';
+import { paths, useNavigation, useRouteParam, useRoutePath } from '../components/navigation';
 import { FormOrigin } from '../components/about/FormOrigin';
 import { SubPage } from '../components/shell/SubPage';
 import { ForWhom } from '../components/household/ForWhom';
@@ -20,7 +20,9 @@ function FormDetail({ template }: { template: FormTemplate }) {
   const navigation = useNavigation();
   const name = formTitle(t, template.id);
   const { title, setTitle, start } = useNewDraft(template);
-  const [householdId, setHouseholdId] = useState(useHouseholdInView()?.id ?? '');
+  const inView = useHouseholdInView();
+  const isForSomeoneElse = useRoutePath() === paths.formForSomeoneElse(template.id);
+  const [householdId, setHouseholdId] = useState(isForSomeoneElse ? '' : (inView?.id ?? ''));
   const isKnown = useHouseholds().some(
     ({ id, drafts }) => id === householdId && drafts.some(({ progress }) => progress !== 0),
   );
@@ -45,9 +47,9 @@ function FormDetail({ template }: { template: FormTemplate }) {
       <p>
         <WithTerms text={t(`forms.${template.id}.purpose`, { defaultValue: '' })} />
       </p>
-<ForWhom householdId={householdId} onPick={setHouseholdId} />
-{isKnown && <p className="muted small">{t('household.twoWays')}</p>}
-<FormFacts template={template} />
+      <ForWhom householdId={householdId} onPick={setHouseholdId} />
+      {isKnown && <p className="muted small">{t('household.twoWays')}</p>}
+      <FormFacts template={template} />
       {template.informalLetter && (
         <Notice title={t('formPage.letterTitle')}>
           <p>{t('formPage.letterText')}</p>

@@ -51,6 +51,7 @@ const PAGES = {
   ),
   [paths.topic(':benefit')]: TopicPage,
   [paths.form(':templateId')]: interviewPage('FormPage'),
+  [paths.formForSomeoneElse(':templateId')]: interviewPage('FormPage'),
   [paths.review(':templateId', ':householdId')]: onDemand(
     'review',
     async () => (await import('./ReviewPage')).ReviewPage,

@@ -12,6 +12,7 @@ import { copy, saved } from '../components/shell/dialogs';
 import { SubPage } from '../components/shell/SubPage';
 import { useGerman, useWording } from '../components/state/useWording';
 import { DraftStatus } from '../components/summary/DraftStatus';
+import { LeftOutNotice } from '../components/summary/LeftOutNotice';
 import { MissingAnswers, NeedsCheck } from '../components/summary/Problems';
 import { SummaryList } from '../components/summary/SummaryList';
 import type { Step } from '../interfaces/interview';
@@ -68,6 +69,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
       <TemplateUpdateNotice {...opened} />
       <NeedsCheck draftId={draft.id} interview={interview} />
       <MissingAnswers draftId={draft.id} interview={interview} />
+      <LeftOutNotice interview={interview} />
       {isComplete && !draft.handedInOn && (
         <Notice tone={selectDoubts(interview).length > 0 ? 'plain' : 'success'} title={t('summary.notSent')}>
           {!template.letter && <p>{t('summary.whatNext')}</p>}

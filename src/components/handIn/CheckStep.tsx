@@ -6,6 +6,7 @@ import { Notices } from '../replies/Notices';
 import { Notice } from '../../ui/Notice';
 import { formatDate } from '../../utils/text/format';
 import { useWording } from '../state/useWording';
+import { LeftOutNotice } from '../summary/LeftOutNotice';
 import { MissingAnswers, NeedsCheck } from '../summary/Problems';
 import { GetBlanks } from './GetBlanks';
 import { LastDay } from './LastDay';
@@ -56,6 +57,7 @@ export function CheckStep({ flow, draftId, application, blanks, lastDay, handedI
       )}
       <MissingAnswers draftId={draftId} interview={interview} />
       <NeedsCheck draftId={draftId} interview={interview} />
+      <LeftOutNotice interview={interview} />
       {application.letter && <LetterMeaning {...application} />}
       <Notices draftId={draftId} />
       <GetBlanks blanks={blanks} offersDownload={!shouldDownload} />

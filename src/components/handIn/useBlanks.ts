@@ -10,7 +10,8 @@ const without = (blanks: Blank[], { paperId }: Blank) => blanks.filter((blank) =
 /** The blank forms of an application: which are on the device, and the two ways to get the rest. */
 export function useBlanks({ papers, records }: Application, draftId: string) {
   const shelf = useMemo(() => blankShelf(records, draftId), [records, draftId]);
-  const fillable = [...new Set(papers.flatMap(({ paper }) => records.find(({ id }) => id === paper.id) ?? []))];
+  const official = papers.filter(({ paper }) => paper.evidence !== 'own');
+  const fillable = [...new Set(official.flatMap(({ paper }) => records.find(({ id }) => id === paper.id) ?? []))];
   const ids = fillable.map(({ id }) => id);
   const [kept, setKept] = useState<Blank[]>();
   const [toConfirm, setToConfirm] = useState<Blank[]>([]);

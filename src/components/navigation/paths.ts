@@ -24,6 +24,7 @@ export const paths = {
   estimate: (draftId: string) => `/estimate/${draftId}`,
   topic: (benefit: string) => `/info/${benefit}`,
   form: (templateId: string) => `/form/${templateId}`,
+  formForSomeoneElse: (templateId: string) => `/form/${templateId}/someone-else`,
   letter: (templateId: string) => `/form/${templateId}/letter`,
   review: (templateId: string, householdId: string) => `/form/${templateId}/review/${householdId}`,
   received: '/received',

@@ -8,13 +8,14 @@ import { scopeName } from '../text/wording';
 import { applicantName, applicationWords, letterhead, otherSigners, type Answers } from './letterhead';
 
 function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper): PrintPaper {
-  const whereToSign = german(`papers.${paper.id}.sign`, { defaultValue: '' });
+  const isOwn = paper.evidence === 'own';
+  const whereToSign = isOwn ? '' : german(`papers.${paper.id}.sign`, { defaultValue: '' });
   return {
     key,
     id: paper.id,
     title: paper.title,
-    edition: paper.edition,
-    isOwn: paper.evidence === 'own',
+    edition: isOwn ? '' : paper.edition,
+    isOwn,
     forName: scopeName(german, scope),
     whereToSign,
     boxes,
@@ -60,9 +61,12 @@ export interface Additions {
 export function printJob(
   contents: Contents,
   words: PrintWords,
-  { blanks = [], tickedProofs = [], proofFiles = {}, officeAddress, signatures = {} }: Additions,
+  { blanks: held = [], tickedProofs = [], proofFiles = {}, officeAddress, signatures = {} }: Additions,
 ): PrintJob {
   const { interview, german, delivery, papers, proofs, letter, followsOn } = contents;
+  const blanks = held.filter(
+    ({ record }) => !papers.some(({ paper }) => paper.id === record.id && paper.evidence === 'own'),
+  );
   const own: ApplicationWords = letter
     ? { subject: letter.title, request: [] }
     : applicationWords(words, interview.template.id);

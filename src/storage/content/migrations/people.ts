@@ -1,4 +1,5 @@
 import type { Migration } from '../../../interfaces/migration';
+import { migrateLand } from './people/land';
 import { migrateRelatives } from './people/relatives';
 import { RENAMED, RENAMED_PROOFS } from './people/renamed';
 import { migrateTicks } from './people/ticks';
@@ -8,4 +9,5 @@ export const migratePeople: Migration = (draft) => {
   draft.renameProofs((key) => key.replace(/^[^:]+/, (id) => RENAMED_PROOFS[id] ?? id));
   migrateRelatives(draft);
   migrateTicks(draft);
+  migrateLand(draft);
 };
