@@ -8,6 +8,12 @@ export interface LandForm extends Omit<BlankRecord, 'editions' | 'fields'> {
 
 export const landForms: LandForm[] = [
   {
+    id: 'UVG',
+    file: 'unterhaltsvorschuss-berlin-2025-03',
+    url: 'https://www.berlin.de/sen/jugend/familie-und-kinder/finanzielle-leistungen/unterhaltsvorschuss/antrag-uvg-anlage-2.pdf',
+    edition: { name: '03/2025', line: 'Jug D 206 - Antrag auf Unterhaltsleistung nach dem UVG - (Stand 03/2025)' },
+  },
+  {
     id: 'WoG-BY',
     file: 'wohngeld-MZ-bayern-2023-01',
     url: 'https://www.stmb.bayern.de/assets/stmi/wohnen/wohngeld/35_mz_antrag_bildschirm.pdf',

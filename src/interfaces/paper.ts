@@ -114,6 +114,8 @@ const blankReasonSchema = v.picklist([
   'signature',
   'signatureDate',
   'recipient',
+  'atSigning',
+  'spareLine',
   'officeUse',
   'pairingUncertain',
   'button',

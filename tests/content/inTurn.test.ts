@@ -45,6 +45,9 @@ describe.each(turns)('%s applies for %j in turn', (id, forms) => {
 test.each([
   ['couple-two-children', 'jobcenter-first', 'kindergeld', 10],
   ['couple-two-children', 'jobcenter-first', 'jobcenter-renewal', 8],
+  ['single-mother', 'jobcenter-first', 'unterhaltsvorschuss', 18],
+  ['single-mother', 'jobcenter-first', 'bildung-teilhabe', 5],
+  ['single-mother', 'jobcenter-first', 'rundfunkbeitrag', 5],
 ])('%s, after %s, gets through %s in at most %i screens with the review', async (id, first, further, most) => {
   const [, { shown }] = await runInTurn(id, [first, further]);
   expect(shown.length + 1).toBeLessThanOrEqual(most);

@@ -5,6 +5,9 @@ export const LIMITS = [
   { household: 'single-mother', application: 'jobcenter-first', screens: 65, words: 4000, scrolling: 22 },
   { household: 'large-family', application: 'jobcenter-first', screens: 80, words: 5500, scrolling: 32 },
   { household: 'widow', application: 'grundsicherung', screens: 30, words: 1600, scrolling: 9 },
+  { household: 'single-mother', application: 'unterhaltsvorschuss', after: ['jobcenter-first'], screens: 18 },
+  { household: 'single-mother', application: 'bildung-teilhabe', after: ['jobcenter-first'], screens: 5 },
+  { household: 'single-mother', application: 'rundfunkbeitrag', after: ['jobcenter-first'], screens: 5 },
   { household: 'couple-two-children', application: 'kindergeld', after: ['jobcenter-first'], screens: 10 },
   { household: 'couple-two-children', application: 'jobcenter-renewal', after: ['jobcenter-first'], screens: 8 },
 ];
