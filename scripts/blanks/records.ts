@@ -11,7 +11,7 @@ import {
 import { landForms, type LandForm } from './landForms';
 
 const jobcenterSeenEarlier = ['HA', 'KDU', 'VM', 'EK'];
-const jobcenterDescribed = ['WEP', 'KI', 'HG', 'VE', 'SV', 'MEB', 'UH1', 'UH2', 'UH3'];
+const jobcenterDescribed = ['WEP', 'KI', 'EKS', 'HG', 'VE', 'SV', 'MEB', 'UH1', 'UH2', 'UH3'];
 const familienkasseFiles = {
   KG1: 'kindergeld-KG1-2025-09',
   'KG1-AnK': 'kindergeld-KG1-AnlageKind-2025-09',

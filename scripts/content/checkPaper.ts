@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { boxesSchema, type Box, type Paper, type PerRow } from '../../src/interfaces/paper';
+import { boxesSchema, type Box, type Paper, type PerRow, type TextBox } from '../../src/interfaces/paper';
 import { leafBoxes } from '../../src/utils/papers/fillBoxes';
 import { ROOT, type Chain, type References } from './references';
 
@@ -48,15 +48,26 @@ export function checkPaper(paper: Paper, fields: KnownFields, references: Refere
     });
   }
 
+  const named = new Set<string>();
+  function checkTotal({ text, name }: TextBox, place: string): void {
+    const parts = typeof text === 'object' && 'add' in text ? [...text.add, ...(text.subtract ?? [])] : [];
+    for (const part of parts) if (!named.has(part)) report(`${place}: no earlier box is named ${part}`);
+    if (name) named.add(name);
+  }
+
   function checkBox(box: Box, chain: Chain, capacity?: number): void {
     const place = `${paper.id} ${leafBoxes([box])[0]?.item ?? ''}`;
     references.conditions(box.showIf, chain, place);
     for (const binding of bindingsOf(box)) checkBinding(binding, capacity, place);
-    if ('text' in box) references.value(box.text, chain, place);
-    else if ('yesNo' in box) references.conditions(box.yesNo, chain, place);
+    if ('text' in box) {
+      references.value(box.text, chain, place);
+      checkTotal(box, place);
+    } else if ('yesNo' in box) references.conditions(box.yesNo, chain, place);
     else if ('ticks' in box) box.ticks.forEach(({ when }) => references.conditions(when, chain, place));
     else {
       if (box.rows && capacity !== undefined) report(`${place}: a table inside a table`);
+      for (const id of box.months ? [...box.months.from, ...box.months.until] : [])
+        references.question(id, chain, place);
       const outer = box.for === undefined ? chain : references.chainFor(box.for, chain, place);
       const inner = references.repeat(box.rows, box.where, outer, place);
       for (const part of box.boxes) checkBox(part, inner, box.capacity ?? capacity);

@@ -112,6 +112,7 @@ export class References {
     else if ('for' in rule) all([rule.value], this.chainFor(rule.for, chain, place));
     else if ('each' in rule) all([rule.value], this.repeat(rule.each, rule.where, chain, place));
     else if ('count' in rule) this.repeat(rule.count, rule.where, chain, place);
-    else if ('sum' in rule) all(rule.sum, this.repeat(rule.over, rule.where, chain, place));
+    else if ('sum' in rule) all([...rule.sum, rule.inMonth], this.repeat(rule.over, rule.where, chain, place));
+    else if ('dayOf' in rule) all([rule.dayOf]);
   }
 }

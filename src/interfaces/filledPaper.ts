@@ -9,6 +9,8 @@ export interface FilledBox {
   caption: string;
   /** The table row, counted from 1. */
   row?: number;
+  /** What to call the row, where it is a month. */
+  rowName?: string;
   /** German, as an answer sheet prints it: the text, "Ja" or "Nein", or the ticked captions. Empty if there is none. */
   value: string;
   /** `missing`: rests on a required question that is unanswered. `onPaper`: the user writes all or part by hand. */

@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 import { conditionsSchema, listRefSchema, repeatEntries, type Condition, type ListRef } from './condition';
 
+/** Calendar months from the latest of the dates `from` to the earliest of `until`, within `count` of the first date. */
+const monthsSchema = v.strictObject({ from: v.array(v.string()), until: v.array(v.string()), count: v.number() });
+export type Months = v.InferOutput<typeof monthsSchema>;
+
 /** How a box's text follows from the answers. A bare string is a question id. */
 export type ValueRule =
   | string
@@ -13,7 +17,10 @@ export type ValueRule =
   | { for: string; value: ValueRule }
   | { each: ListRef; where?: Condition[]; value: ValueRule; with?: string; skip?: number; take?: number }
   | { count: ListRef; where?: Condition[] }
-  | { sum: string[]; over?: ListRef; where?: Condition[] }
+  | { sum: string[]; over?: ListRef; where?: Condition[]; inMonth?: string; times?: number | Months }
+  | { add: string[]; subtract?: string[] }
+  | { columnMonth: true }
+  | { dayOf: string; day: 'first' | 'last'; monthsLater?: number }
   | { copyNumber: true }
   | { byHand: true };
 
@@ -33,7 +40,16 @@ export const valueRuleSchema: v.GenericSchema<ValueRule> = v.lazy(() =>
     v.strictObject({ for: v.string(), value: valueRuleSchema }),
     v.strictObject({ each: listRefSchema, where, value: valueRuleSchema, with: separator, skip: count, take: count }),
     v.strictObject({ count: listRefSchema, where }),
-    v.strictObject({ sum: v.array(v.string()), over: v.optional(listRefSchema), where }),
+    v.strictObject({
+      sum: v.array(v.string()),
+      over: v.optional(listRefSchema),
+      where,
+      inMonth: v.optional(v.string()),
+      times: v.optional(v.union([v.number(), monthsSchema])),
+    }),
+    v.strictObject({ add: v.array(v.string()), subtract: v.optional(v.array(v.string())) }),
+    v.strictObject({ columnMonth: v.literal(true) }),
+    v.strictObject({ dayOf: v.string(), day: v.picklist(['first', 'last']), monthsLater: count }),
     v.strictObject({ copyNumber: v.literal(true) }),
     v.strictObject({ byHand: v.literal(true) }),
   ]),
@@ -50,6 +66,8 @@ const box = { item: v.string(), caption: v.string(), showIf: where, edition };
 const textBoxSchema = v.strictObject({
   ...box,
   text: valueRuleSchema,
+  /** In a table of months, by which later boxes add this amount. */
+  name: v.optional(v.string()),
   field,
   parts: v.optional(v.array(v.strictObject({ field: perRowSchema, length: v.number() }))),
 });
@@ -85,6 +103,8 @@ export interface BoxGroup {
   /** Leaves out the entry that the paper is about. */
   notSelf?: boolean;
   where?: Condition[];
+  /** A table with a column for each of these months. */
+  months?: Months;
   capacity?: number;
   boxes: Box[];
 }
@@ -104,6 +124,7 @@ export const boxesSchema: v.GenericSchema<Box[]> = v.array(
       rows: v.optional(listRefSchema),
       notSelf: v.optional(v.boolean()),
       where,
+      months: v.optional(monthsSchema),
       capacity: v.optional(v.number()),
       boxes: boxesSchema,
     });

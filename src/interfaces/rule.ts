@@ -4,10 +4,15 @@ import { conditionsSchema } from './condition';
 /** Stands for the current date in a comparison. */
 export const TODAY = 'today';
 
-/** Another answer of the same entry, or of the entry named by `for`. A date can be moved on by `years`. */
+/** Another answer of the same entry, or of the entry named by `for`. A date can be moved on by `years`, a month by `months`. */
 const limitSchema = v.union([
   v.string(),
-  v.strictObject({ questionId: v.string(), for: v.optional(v.string()), years: v.optional(v.number()) }),
+  v.strictObject({
+    questionId: v.string(),
+    for: v.optional(v.string()),
+    years: v.optional(v.number()),
+    months: v.optional(v.number()),
+  }),
 ]);
 export type Limit = v.InferOutput<typeof limitSchema>;
 

@@ -2,6 +2,7 @@ import { weakMapMemoize } from 'reselect';
 import type { Doubt, Interview, Step } from '../../interfaces/interview';
 import { TODAY, type Limit, type Rule } from '../../interfaces/rule';
 import type { FormTemplate, Question } from '../../interfaces/template';
+import { monthsLater } from '../dates/months';
 import { judge } from './conditions';
 import { entryFor, findStep } from './scope';
 import { YES } from './verdict';
@@ -30,10 +31,12 @@ function resolve(interview: Interview, step: Step, limit: Limit): { value?: stri
     questionId,
     for: target,
     years,
+    months,
   } = typeof limit === 'string' ? ({ questionId: limit } as Exclude<Limit, string>) : limit;
   const scope = target ? entryFor(interview, step.scope, target) : step.scope;
   const other = scope && findStep(scope, questionId);
   if (!other?.value || other === step) return {};
+  if (months) return { other, value: monthsLater(other.value, months) };
   return { other, value: years ? other.value.replace(/^\d{4}/, (year) => String(Number(year) + years)) : other.value };
 }
 
@@ -52,7 +55,10 @@ function isRepeated(interview: Interview, step: Step): boolean {
 
 function leavesOut({ entries = [] }: Step, questionId: string, except: string[] = []): boolean {
   const picks = entries.flatMap((entry) => entry.steps.get(questionId) ?? []);
-  return picks[0]?.options?.some((option) => !except.includes(option) && picks.every(({ value }) => value !== option)) ?? false;
+  return (
+    picks[0]?.options?.some((option) => !except.includes(option) && picks.every(({ value }) => value !== option)) ??
+    false
+  );
 }
 
 function doubtFrom(interview: Interview, step: Step, value: string, rule: WordedRule): Doubt | undefined {

@@ -52,6 +52,15 @@ export const readsByQuestion = weakMapMemoize((template: FormTemplate): Readonly
     return turned(read, { to: target });
   }
 
+  /** Each part is read only of the entries that the other parts let through. */
+  function inSome(lists: ListRef, where: Condition[], read: BoxRead): void {
+    note(lists, loosened(read, 'mark'));
+    for (const part of where) {
+      const whom = where.filter((other) => other !== part && !('questionId' in other) && !('any' in other));
+      inConditions([part], turned(read, { each: lists, where: whom }));
+    }
+  }
+
   function inConditions(conditions: Condition[] | undefined, read: BoxRead): void {
     for (const one of conditions ?? []) {
       if ('questionId' in one) note(one.questionId, read);
@@ -59,7 +68,7 @@ export const readsByQuestion = weakMapMemoize((template: FormTemplate): Readonly
       else if ('all' in one) inConditions(one.all, read);
       else if ('any' in one) inConditions(one.any, read);
       else if ('not' in one) inConditions([one.not], read);
-      else if ('some' in one) inConditions(one.where, inEntries(one.some, undefined, read));
+      else if ('some' in one) inSome(one.some, one.where ?? [], read);
       else if ('for' in one) inConditions(one.where, inPicked(one.for, read));
     }
   }
@@ -74,7 +83,8 @@ export const readsByQuestion = weakMapMemoize((template: FormTemplate): Readonly
     else if ('for' in rule) inValue(rule.value, inPicked(rule.for, read));
     else if ('each' in rule) inValue(rule.value, inEntries(rule.each, rule.where, part));
     else if ('count' in rule) inEntries(rule.count, rule.where, read);
-    else if ('sum' in rule) note(rule.sum, inEntries(rule.over, rule.where, part));
+    else if ('sum' in rule) note([...rule.sum, rule.inMonth ?? []].flat(), inEntries(rule.over, rule.where, part));
+    else if ('dayOf' in rule) note(rule.dayOf, read);
     else if ('when' in rule) {
       inConditions(rule.when, loosened(read, 'derived'));
       for (const one of [rule.then, rule.else]) inValue(one, read);

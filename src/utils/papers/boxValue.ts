@@ -1,8 +1,9 @@
 import type { Condition, ListRef } from '../../interfaces/condition';
 import type { FilledBox } from '../../interfaces/filledPaper';
 import type { Interview, Scope } from '../../interfaces/interview';
-import type { ValueRule } from '../../interfaces/paper';
+import type { Months, ValueRule } from '../../interfaces/paper';
 import type { Wording } from '../../interfaces/ports';
+import { dayOfMonth, monthsLater } from '../dates/months';
 import { holds, isOpen, judge } from '../form/conditions';
 import { isCertain, YES } from '../form/verdict';
 import { questionsById, splitValues } from '../form/items';
@@ -19,6 +20,8 @@ export interface Reading {
   /** Every required question is answered, so what is still undecided rests on an optional one. */
   isFinished: boolean;
   gaps: Set<NonNullable<FilledBox['gap']>>;
+  /** In a table of months: the column, and its named boxes so far. */
+  column?: { month: string; named: Map<string, { text: string; gaps: Reading['gaps'] }> };
 }
 
 /** Works out a part of a box by itself, and tells whether that part has a gap. */
@@ -87,11 +90,39 @@ function firstOf(reading: Reading, scope: Scope, rules: ValueRule[]): string {
   return '';
 }
 
-function total(reading: Reading, scopes: Scope[], questionIds: string[]): string {
+export function monthsOf(reading: Reading, scope: Scope, { from, until, count }: Months): string[] {
+  const [starts = [], ends = []] = [from, until].map((ids) => ids.map((id) => storedValue(reading, scope, id)));
+  const [first] = starts;
+  if (!first) return [];
+  return Array.from({ length: count }, (_, index) => monthsLater(first, index)).filter(
+    (month) => starts.every((start) => month >= start) && ends.every((end) => !end || month <= end),
+  );
+}
+
+/** Adds the amounts as they are printed, so that a column always adds up on the paper. */
+function columnTotal(reading: Reading, add: string[], subtract: string[] = []): string {
+  const cents = (names: string[]) =>
+    names.reduce((sum, name) => {
+      const { text = '', gaps = [] } = reading.column?.named.get(name) ?? {};
+      for (const gap of gaps) reading.gaps.add(gap);
+      return sum + Number(text.replace(/[.,]/g, ''));
+    }, 0);
+  return formatAmount((cents(add) - cents(subtract)) / 100);
+}
+
+function total(reading: Reading, scope: Scope, rule: Extract<ValueRule, { sum: string[] }>): string {
+  const { sum: questionIds, over, where, inMonth, times = 1 } = rule;
+  const scopes = (over ? matching(reading, scope, over, where) : [scope]).filter(
+    (entry) => !inMonth || storedValue(reading, entry, inMonth) === reading.column?.month,
+  );
   const values = scopes.flatMap((scope) => questionIds.map((id) => storedValue(reading, scope, id))).filter(Boolean);
   if (values.length === 0) return '';
-  const sum = values.reduce((hundredths, value) => hundredths + Math.round(Number(value) * 100), 0) / 100;
-  const isMoney = questionsById(reading.interview.template).get(questionIds[0] ?? '')?.type === 'currency';
+  const factor = typeof times === 'number' ? times : monthsOf(reading, scope, times).length;
+  const sum =
+    Math.round(values.reduce((hundredths, value) => hundredths + Math.round(Number(value) * 100), 0) * factor) / 100;
+  // A rate, such as so much for each kilometre, turns any number into money.
+  const isRate = typeof rule.times === 'number';
+  const isMoney = isRate || questionsById(reading.interview.template).get(questionIds[0] ?? '')?.type === 'currency';
   return isMoney ? formatAmount(sum) : formatNumber(sum);
 }
 
@@ -131,7 +162,11 @@ export function boxValue(reading: Reading, scope: Scope, rule: ValueRule): strin
     return texts.filter(Boolean).join(rule.with ?? ', ');
   }
   if ('count' in rule) return whole(reading, (own) => String(matching(own, scope, rule.count, rule.where).length));
-  return whole(reading, (own) =>
-    total(own, rule.over ? matching(own, scope, rule.over, rule.where) : [scope], rule.sum),
-  );
+  if ('add' in rule) return whole(reading, (own) => columnTotal(own, rule.add, rule.subtract));
+  if ('columnMonth' in rule) return formatDate(reading.column?.month ?? '');
+  if ('dayOf' in rule) {
+    const month = storedValue(reading, scope, rule.dayOf);
+    return month && formatDate(dayOfMonth(monthsLater(month, rule.monthsLater ?? 0), rule.day));
+  }
+  return whole(reading, (own) => total(own, scope, rule));
 }

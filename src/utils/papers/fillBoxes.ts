@@ -1,11 +1,12 @@
 import type { Condition, ListRef } from '../../interfaces/condition';
 import type { FieldWrite, FilledBox } from '../../interfaces/filledPaper';
 import type { Scope } from '../../interfaces/interview';
-import type { Box, BoxGroup, PerRow, TextBox, TickBox, YesNoBox } from '../../interfaces/paper';
+import type { Box, BoxGroup, Months, PerRow, TextBox, TickBox, YesNoBox } from '../../interfaces/paper';
 import { isOpen, judge } from '../form/conditions';
 import { isCertain, isYes } from '../form/verdict';
 import { entriesOf, entryFor } from '../form/scope';
-import { boxValue, decide, isPickedByHand, type Reading } from './boxValue';
+import { formatDate } from '../text/format';
+import { boxValue, decide, isPickedByHand, monthsOf, type Reading } from './boxValue';
 import { isInEdition } from './editions';
 import { pointToSurplus } from './surplus';
 
@@ -34,6 +35,7 @@ function tick(mark: { field?: PerRow; state?: PerRow }, row: Row | undefined): F
 
 function fillText(reading: Reading, scope: Scope, box: TextBox, row: Row | undefined): Content {
   const value = boxValue(reading, scope, box.text);
+  if (box.name) reading.column?.named.set(box.name, { text: value, gaps: reading.gaps });
   const write = (names: PerRow | undefined, text: string): FieldWrite[] => {
     const field = inRow(names, row);
     return field !== undefined && text ? [{ field, text }] : [];
@@ -98,6 +100,15 @@ function fillTable(reading: Reading, scope: Scope, lists: ListRef, group: BoxGro
   return mayGrow ? [...rows, ...leftOpen(reading, boxes, 'missing', undefined)] : rows;
 }
 
+function fillMonths(reading: Reading, scope: Scope, months: Months, boxes: Box[]): FilledBox[] {
+  const own: Reading = { ...reading, gaps: new Set() };
+  const columns = monthsOf(own, scope, months);
+  if (own.gaps.size > 0) return leftOpen(reading, boxes, 'missing', undefined);
+  return columns.flatMap((month, index) =>
+    fillBoxes({ ...reading, column: { month, named: new Map() } }, scope, boxes, { index, surplus: false }),
+  );
+}
+
 function fillGroup(reading: Reading, scope: Scope, group: BoxGroup, row: Row | undefined): FilledBox[] {
   if (group.for !== undefined) {
     const entry = entryFor(reading.interview, scope, group.for);
@@ -105,6 +116,7 @@ function fillGroup(reading: Reading, scope: Scope, group: BoxGroup, row: Row | u
     if (isPickedByHand(scope, group.for)) return leftOpen(reading, group.boxes, 'onPaper', row);
     return isOpen(scope, group.for) && !reading.isFinished ? leftOpen(reading, group.boxes, 'missing', row) : [];
   }
+  if (group.months) return fillMonths(reading, scope, group.months, group.boxes);
   return group.rows ? fillTable(reading, scope, group.rows, group) : fillBoxes(reading, scope, group.boxes, row);
 }
 
@@ -130,6 +142,7 @@ export function fillBoxes(reading: Reading, scope: Scope, boxes: Box[], row?: Ro
       item: box.item,
       caption: box.caption,
       row: row && row.index + 1,
+      rowName: reading.column && formatDate(reading.column.month),
       surplus: row?.surplus ? true : undefined,
       gap: gapOf(own),
       ...content,

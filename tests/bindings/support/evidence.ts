@@ -67,13 +67,25 @@ const files = hasForms ? [...officialFiles('pdf'), ...(await Promise.all(officia
 
 const describedPlaces = ({ fields }) =>
   fields.flatMap(
-    ({ name, type, question, caption, part, column, tooltipIn2026_04: tooltip, onStates, pairingUncertain }) => {
+    ({
+      name,
+      type,
+      question,
+      caption,
+      part,
+      column,
+      monthColumn,
+      tooltipIn2026_04: tooltip,
+      onStates,
+      pairingUncertain,
+    }) => {
       const words = [caption, part, column, tooltip?.replace(/^\d+ ?-( Option \d+ von \d+)?/, ''), spaced(name)].join(
         ' ',
       );
       const place = {
         field: name,
         item: question?.toString(),
+        row: monthColumn && monthColumn - 1,
         words,
         isMark: isMark(type),
         isOffLimits: pairingUncertain,

@@ -7,7 +7,8 @@ const GUTTER = 10;
 
 /** Item number, caption and value side by side. `size` is the value's. */
 export function writeBoxRow(writer: PageWriter, box: FilledBox, value: string, size = 11): void {
-  const caption = box.row ? `${box.caption} (${writer.printout.press.words.row} ${box.row})` : box.caption;
+  const row = box.rowName ?? (box.row && `${writer.printout.press.words.row} ${box.row}`);
+  const caption = row ? `${box.caption} (${row})` : box.caption;
   const valueX = ITEM_WIDTH + CAPTION_WIDTH;
   writer.write(
     { text: box.item, size: 10, width: ITEM_WIDTH - GUTTER / 2 },
