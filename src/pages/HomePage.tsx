@@ -56,11 +56,11 @@ export function HomePage() {
       <NextStep />
       <OwedProofs />
       <PlanOnDemand />
+      <LetterShortcuts />
       <Block title={t('drafts.heading')}>
         <DraftList />
       </Block>
       <EvictionNotice />
-      <LetterShortcuts />
       {hasDrafts && (
         <Button icon={compassOutline} onClick={() => open(paths.guide)}>
           {t('guidePage.title')}

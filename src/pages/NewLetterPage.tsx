@@ -7,6 +7,7 @@ import { NewLetter } from '../components/replies/NewLetter';
 import { useOfficesDealtWith } from '../components/replies/useOfficesDealtWith';
 import { MissingPage } from '../components/shell/MissingPage';
 import { useTemplate } from '../components/state/useTemplate';
+import { useWording } from '../components/state/useWording';
 import type { KnownFacts } from '../interfaces/household';
 import type { LetterStart } from '../interfaces/reply';
 import { letterEntry } from '../storage/bundledContent';
@@ -14,6 +15,7 @@ import { letterEntry } from '../storage/bundledContent';
 const NOTHING: KnownFacts = new Map();
 
 function ForHousehold({ templateId, given }: { templateId: string; given: LetterStart }) {
+  const { t } = useWording();
   const template = useTemplate(templateId);
   const inView = useHouseholdInView();
   const [pickedId, setPickedId] = useState(given.householdId ?? inView?.id ?? '');
@@ -28,7 +30,7 @@ function ForHousehold({ templateId, given }: { templateId: string; given: Letter
       {...{ template, dealtWith }}
       known={known ?? NOTHING}
       given={{ ...given, householdId: household?.id }}
-      forWhom={!given.householdId && <ForWhom householdId={pickedId} onPick={setPickedId} />}
+      forWhom={!given.householdId && <ForWhom label={t('replies.from')} householdId={pickedId} onPick={setPickedId} />}
     />
   );
 }

@@ -6,6 +6,7 @@ import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
 import { TemplateUpdateNotice } from '../components/drafts/TemplateUpdateNotice';
 import { SourceButton } from '../components/links/SourceButton';
 import { paths, useNavigation } from '../components/navigation';
+import { LetterMeaning } from '../components/replies/LetterMeaning';
 import { Notices } from '../components/replies/Notices';
 import { useFinishLetter } from '../components/replies/useFinishLetter';
 import { copy, saved } from '../components/shell/dialogs';
@@ -19,6 +20,7 @@ import type { Step } from '../interfaces/interview';
 import type { Wording } from '../interfaces/ports';
 import { userData } from '../storage/appData';
 import { markComplete } from '../storage/draftActions';
+import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { selectDoubts } from '../utils/form/doubts';
@@ -76,6 +78,11 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
         </Notice>
       )}
       {template.letter ? <Notices draftId={draft.id} /> : <DraftDates draft={draft} />}
+      {template.letter && (
+        <Block title={t('replies.text')}>
+          <LetterMeaning {...{ interview, german }} />
+        </Block>
+      )}
       <SummaryList view={view} />
       <div className="stack tight">
         <Button icon={copyOutline} onClick={() => copy(selectCopyText(interview, german))}>

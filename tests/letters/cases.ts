@@ -77,7 +77,14 @@ export const CASES = {
     says: ['§ 41a SGB II', 'am 14.12.2026', '0,00 €'],
   },
   'letter-advance': {
-    answers: { '': { letterOffice: 'sozialamt', submittedOn: '2026-12-14', moneyLeft: '12.40' } },
+    answers: {
+      '': {
+        letterOffice: 'sozialamt',
+        fileNumber: { waiver: 'notOwned' },
+        submittedOn: '2026-12-14',
+        moneyLeft: '12.40',
+      },
+    },
     says: ['§ 42 SGB I', 'am 14.12.2026', 'Vorschuss', '12,40 €'],
   },
   'letter-loan': {
@@ -100,6 +107,7 @@ export const CASES = {
     answers: {
       '': {
         letterOffice: 'wohngeldstelle',
+        fileNumber: { waiver: 'notOwned' },
         refusedBenefit: 'Grundsicherungsgeld',
         submittedOn: '2026-10-02',
         letterDate: '2026-12-21',

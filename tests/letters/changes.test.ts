@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { content } from '../../scripts/content/diskContent';
 import { saveAnswers, startDraft } from '../../src/storage/draftActions';
 import { completeLetter } from '../../src/storage/letterDrafts';
@@ -62,6 +62,9 @@ test('two letters never share an enclosure', () => {
 });
 
 describe('one entry for three offices', () => {
+  afterEach(() => vi.useRealTimers());
+  const aMinuteLater = () => vi.setSystemTime(Date.now() + 60_000);
+
   async function reported() {
     const data = await startOn(memoryStore());
     const { template, answers } = await write('letter-rent', {
@@ -78,6 +81,7 @@ describe('one entry for three offices', () => {
         draft,
       }));
     await complete();
+    aMinuteLater();
     return { data, id, template, complete, notices };
   }
 
@@ -86,10 +90,19 @@ describe('one entry for three offices', () => {
     await complete();
     expect((await notices()).map((one) => [one.letterOffice, one.fileNumber, one.baseRent, one.draft.status])).toEqual([
       ['jobcenter', 'JC 1', '720.00', 'complete'],
-      ['wohngeldstelle', undefined, '720.00', 'complete'],
+      ['wohngeldstelle', undefined, '720.00', 'draft'],
       ['familienkasse', undefined, '720.00', 'draft'],
     ]);
     expect((await notices())[2].draft).toMatchObject({ householdId: id, currentQuestionId: 'letterOffice' });
+  });
+
+  test('an edit of one notice is not undone by completing another', async () => {
+    const { data, template, complete, notices } = await reported();
+    await saveAnswers(data, (await notices())[1].draft.id, template, [
+      { questionId: 'baseRent', reply: { value: '1.00' } },
+    ]);
+    await complete();
+    expect((await notices())[1].baseRent).toBe('1.00');
   });
 
   test('a correction reaches the others, but not one that was handed in', async () => {

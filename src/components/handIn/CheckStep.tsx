@@ -1,6 +1,7 @@
 import { documentsOutline } from 'ionicons/icons';
 import { Button } from '../../ui/Button';
 import { Fold } from '../../ui/Fold';
+import { LetterLimits } from '../replies/LetterLimits';
 import { LetterMeaning } from '../replies/LetterMeaning';
 import { Notices } from '../replies/Notices';
 import { Notice } from '../../ui/Notice';
@@ -58,7 +59,14 @@ export function CheckStep({ flow, draftId, application, blanks, lastDay, handedI
       <MissingAnswers draftId={draftId} interview={interview} />
       <NeedsCheck draftId={draftId} interview={interview} />
       <LeftOutNotice interview={interview} />
-      {application.letter && <LetterMeaning {...application} />}
+      {application.letter && (
+        <>
+          <LetterLimits interview={interview} />
+          <Fold id="letter" icon={documentsOutline} title={t('replies.text')}>
+            <LetterMeaning {...application} />
+          </Fold>
+        </>
+      )}
       <Notices draftId={draftId} />
       <GetBlanks blanks={blanks} offersDownload={!shouldDownload} />
       {papers.length > 0 && (

@@ -6,11 +6,12 @@ import { householdName, useHouseholdInView, useHouseholds } from './useHousehold
 interface Props {
   /** Empty for someone else, who begins a household of their own. */
   householdId: string;
+  label?: string;
   onPick: (householdId: string) => void;
 }
 
 /** Whose application this will be. While one household is open, no other is named. */
-export function ForWhom({ householdId, onPick }: Props) {
+export function ForWhom({ householdId, label, onPick }: Props) {
   const { t } = useWording();
   const id = useId();
   const all = useHouseholds();
@@ -22,7 +23,7 @@ export function ForWhom({ householdId, onPick }: Props) {
   }));
   return (
     <div className="stack tight">
-      <label htmlFor={id}>{t('household.forWhom')}</label>
+      <label htmlFor={id}>{label ?? t('household.forWhom')}</label>
       <Select
         id={id}
         value={householdId}

@@ -1,14 +1,12 @@
-import { Block } from '../../ui/Block';
 import { Notice } from '../../ui/Notice';
 import '../../ui/letter.css';
 import { letterParagraphs } from '../../utils/letters/letterText';
 import type { Answers } from '../../utils/papers/letterhead';
 import { useWording } from '../state/useWording';
-import { LetterLimits } from './LetterLimits';
 
 const OTHER_SCRIPT = /[^\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\p{Script=Common}\p{Script=Inherited}]/u;
 
-/** The German that will be sent, each paragraph with its meaning, and what the letter cannot do. */
+/** The German that will be sent, each paragraph with its meaning. */
 export function LetterMeaning({ interview, german }: Answers) {
   const wording = useWording();
   const { t } = wording;
@@ -16,21 +14,18 @@ export function LetterMeaning({ interview, german }: Answers) {
   const meant = wording.language === german.language ? undefined : letterParagraphs(interview, wording);
   return (
     <>
-      <Block title={t('replies.text')}>
-        {meant && <p className="muted small">{t('replies.meaning')}</p>}
-        <div className="letter" data-letter-text="">
-          {sent.map((paragraph, index) => (
-            <div key={index}>
-              <p lang="de" dir="ltr" className="ink">
-                {paragraph}
-              </p>
-              {meant && <p data-meaning="">{meant[index]}</p>}
-            </div>
-          ))}
-        </div>
-      </Block>
+      {meant && <p className="muted small">{t('replies.meaning')}</p>}
+      <div className="letter" data-letter-text="">
+        {sent.map((paragraph, index) => (
+          <div key={index}>
+            <p lang="de" dir="ltr" className="ink">
+              {paragraph}
+            </p>
+            {meant && <p data-meaning="">{meant[index]}</p>}
+          </div>
+        ))}
+      </div>
       {OTHER_SCRIPT.test(sent.join()) && <Notice tone="warning">{t('replies.unprintable')}</Notice>}
-      <LetterLimits interview={interview} />
     </>
   );
 }

@@ -54,7 +54,7 @@ export function NewLetter({ template, given, known, dealtWith, forWhom }: Props)
     void start([...reviewed, ...prefilled, ...answers], {
       ...{ householdId, dueOn, replyTo },
       letterId: uuid(),
-      reviewed: !review.isEmpty,
+      reviewed: !review.isEmpty && prefilled.length === 0,
       ...(toEachOffice && office && { title: noticeTitle(t, template.id, office), furtherOffices: ticked.slice(1) }),
     });
   }

@@ -29,10 +29,15 @@ export const answersForOffice = (source: AnswerIndex, office: string, file: Lett
   { questionId: file.officeIn, reply: { value: office, takenOver: true } },
 ];
 
-/** What makes a notice say the same as a corrected one, while it keeps its office and its numbers. */
+/**
+ * What makes a notice say the same as a corrected one, while it keeps its office and its numbers. One that was itself
+ * edited later is left as it is.
+ */
 export function corrections(source: AnswerIndex, notice: AnswerIndex, file: LettersFile): Change[] {
   const own = [file.officeIn, ...file.references.map(({ questionId }) => questionId)];
   const shared = (answers: AnswerIndex) => listAnswers(answers).filter(({ questionId }) => !own.includes(questionId));
+  const editedAt = (answers: AnswerIndex) => Math.max(...shared(answers).map(({ updatedAt }) => Date.parse(updatedAt)));
+  if (editedAt(notice) > editedAt(source)) return [];
   const wanted = new Set(shared(source).map(keyOf));
   return [
     ...shared(notice)
