@@ -130,7 +130,7 @@ test('a rendering error shows a way back, with the data intact', async ({ page }
   await field(page, 'lastName').fill('Kovalenko');
   await page.evaluate(() => {
     document.createElement = new Proxy(document.createElement, {
-      apply: (create, self, [tag]) => create.call(self, tag === 'select' ? 'not a tag' : tag),
+      apply: (create, self, [tag]) => create.call(self, tag === 'input' ? 'not a tag' : tag),
     });
   });
   await mainAction(page).click();
