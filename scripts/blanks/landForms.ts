@@ -30,7 +30,6 @@ export const landForms: LandForm[] = [
     recipientField: 'MZ1.3-MTF_AllgAnschWoGB',
     signatureBoxes: [
       { role: 'applicant', dateField: 'MZ1.3-DA_HinweisDatumUnterschrift', gap: -85, drop: 33, width: 195, height: 36 },
-      { role: 'guardian', dateField: 'MZ1.3-DA_HinweisDatumUnterschrift', gap: 134, drop: 40, width: 200, height: 29 },
     ],
   },
 ];

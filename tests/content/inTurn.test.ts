@@ -48,6 +48,9 @@ test.each([
   ['single-mother', 'jobcenter-first', 'unterhaltsvorschuss', 18],
   ['single-mother', 'jobcenter-first', 'bildung-teilhabe', 5],
   ['single-mother', 'jobcenter-first', 'rundfunkbeitrag', 5],
+  ['working-parents', 'kinderzuschlag', 'wohngeld', 18],
+  ['pensioner-munich', 'grundsicherung', 'wohngeld', 18],
+  ['working-parents', 'wohngeld', 'wohngeld', 18],
 ])('%s, after %s, gets through %s in at most %i screens with the review', async (id, first, further, most) => {
   const [, { shown }] = await runInTurn(id, [first, further]);
   expect(shown.length + 1).toBeLessThanOrEqual(most);

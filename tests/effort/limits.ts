@@ -10,4 +10,6 @@ export const LIMITS = [
   { household: 'single-mother', application: 'rundfunkbeitrag', after: ['jobcenter-first'], screens: 5 },
   { household: 'couple-two-children', application: 'kindergeld', after: ['jobcenter-first'], screens: 10 },
   { household: 'couple-two-children', application: 'jobcenter-renewal', after: ['jobcenter-first'], screens: 8 },
+  { household: 'working-parents', application: 'wohngeld', after: ['kinderzuschlag'], screens: 18 },
+  { household: 'pensioner-munich', application: 'wohngeld', after: ['grundsicherung'], screens: 18 },
 ];

@@ -13,6 +13,7 @@ const MAIN = [
   'single-mother',
   'large-family',
   'working-parents',
+  'pensioner-munich',
   'widow',
   'sick-tenant',
   'anonymous',

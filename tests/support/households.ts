@@ -7,6 +7,7 @@ import type { AnswerIndex, Screen, Step } from '../../src/interfaces/interview';
 import type { FormTemplate } from '../../src/interfaces/template';
 import { applyChanges, listAnswers } from '../../src/utils/form/answers';
 import { evaluate } from '../../src/utils/form/evaluate';
+import { fixedOptions, joinValues, splitValues } from '../../src/utils/form/items';
 import { screenAfter, screenIndexOf } from '../../src/utils/form/navigation';
 import { positionOf } from '../../src/utils/form/scope';
 import { fillPapers } from '../../src/utils/papers/fillPapers';
@@ -44,8 +45,16 @@ export function readHousehold(id: string): Household {
   return own.like ? (merge({ answers: readHousehold(own.like).answers }, own) as Household) : own;
 }
 
-function replyOf(household: Household, { question, scope, options }: Step): Reply | undefined {
-  const given = household.answers?.[scope.entryId ?? '']?.[question.id];
+/** A household has one answer to a tick-all question for all its forms, and each form offers only some of the ticks. */
+function givenTo({ answers }: Household, { question, scope }: Step) {
+  const given = answers?.[scope.entryId ?? '']?.[question.id];
+  if (!given || typeof given === 'object' || question.type !== 'multi' || question.optionsFrom) return given;
+  return joinValues(splitValues(given).filter((option) => fixedOptions(question).includes(option)));
+}
+
+function replyOf(household: Household, step: Step): Reply | undefined {
+  const { question, options } = step;
+  const given = givenTo(household, step);
   if (household.onPaper && question.waivers?.includes('onPaper') && (given || question.required)) {
     return { value: '', waiver: 'onPaper' };
   }
