@@ -1,48 +1,43 @@
-import { userData } from '../../storage/appData';
-import { catalog } from '../../storage/bundledContent';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import { dueDrafts, renewalOf, type EndingDraft } from '../../utils/dates/due';
-import { formatDate } from '../../utils/text/format';
-import { confirm, saved } from '../shell/dialogs';
-import { useDraftsInView } from '../household/useHouseholds';
-import { catalogEntry } from '../state/useTemplate';
+import { timeOutline } from 'ionicons/icons';
+import { List } from '../../ui/List';
+import { Row } from '../../ui/Row';
+import { pendingOf } from '../../utils/dates/pending';
+import { useDraftsInView, useHouseholdInView } from '../household/useHouseholds';
+import { paths, useNavigation } from '../navigation';
 import { useToday } from '../state/useToday';
-import { useUserState } from '../state/useUserState';
 import { useWording } from '../state/useWording';
-import { RenewButton } from './RenewButton';
+import { applicationsOf } from './applications';
+import { DueNotice } from './DueNotice';
+import { PendingDay } from './PendingDay';
 
-function DueNotice({ draft }: { draft: EndingDraft }) {
-  const { t } = useWording();
-  const today = useToday();
-  const { id, templateId, awardEndsOn } = draft;
-  const isBegun = useUserState(({ drafts }) => renewalOf(draft, { drafts, forms: catalog.forms }) !== undefined);
-  const renewsWith = catalogEntry(templateId)?.renewsWith;
-
-  async function settle(): Promise<void> {
-    const text = { title: t('dates.settleTitle'), message: t('dates.settleText'), ok: t('question.remove') };
-    if (await confirm(text)) await saved(userData.updateDraft(id, { settledEnd: awardEndsOn }));
-  }
-
-  const title = t(awardEndsOn < today ? 'dates.ended' : 'dates.ends', { date: formatDate(awardEndsOn) });
-  const advice = isBegun ? 'renewalOpen' : renewsWith ? 'renewNow' : 'askOffice';
-  return (
-    <Notice tone="warning" title={title}>
-      <bdi className="small">{[draft.applicantName, draft.title].filter(Boolean).join(' · ')}</bdi>
-      <p>{t(`dates.${advice}`)}</p>
-      <div className="cluster">
-        {renewsWith && <RenewButton draft={draft} renewsWith={renewsWith} />}
-        <Button look="quiet" onClick={() => void settle()}>
-          {t('dates.settle')}
-        </Button>
-      </div>
-    </Notice>
-  );
-}
-
+/** The next deadline with its actions, a line for each further one, and the way to the timeline. */
 export function DueNotices() {
+  const { t } = useWording();
+  const { open } = useNavigation();
   const drafts = useDraftsInView();
-  return dueDrafts({ drafts, forms: catalog.forms }, useToday()).map((draft) => (
-    <DueNotice key={draft.id} draft={draft} />
-  ));
+  const household = useHouseholdInView();
+  const [next, ...later] = pendingOf(applicationsOf(drafts), useToday());
+  const hasTimeline = household && drafts.some((draft) => draft.received ?? draft.handedInOn ?? draft.awardEndsOn);
+  if (!next && !hasTimeline) return null;
+  return (
+    <div className="stack tight">
+      {next && <DueNotice pending={next} />}
+      {(later.length > 0 || hasTimeline) && (
+        <List>
+          {later.map((pending) => {
+            const { id, householdId } = pending.draft;
+            const path = pending.kind === 'letter' ? paths.keptLetter(id) : paths.timeline(householdId);
+            return (
+              <Row key={pending.kind + id} onClick={() => open(path)}>
+                <PendingDay pending={pending} />
+              </Row>
+            );
+          })}
+          {hasTimeline && (
+            <Row icon={timeOutline} title={t('timeline.title')} onClick={() => open(paths.timeline(household.id))} />
+          )}
+        </List>
+      )}
+    </div>
+  );
 }

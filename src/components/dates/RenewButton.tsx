@@ -1,23 +1,19 @@
 import { refreshOutline } from 'ionicons/icons';
 import type { FormDraft } from '../../interfaces/draft';
-import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
-import { renewalOf } from '../../utils/dates/due';
+import { renewalOf, renewingForm } from '../../utils/dates/due';
 import { paths, useNavigation } from '../navigation';
-import { useUserState } from '../state/useUserState';
 import { useWording } from '../state/useWording';
+import { useApplications } from './applications';
 
-interface Props {
-  draft: FormDraft;
-  renewsWith: string;
-  look?: 'quiet';
-}
-
-/** Begins the renewal of a draft, or leads to the one that is begun. */
-export function RenewButton({ draft, renewsWith, look }: Props) {
+/** Begins the renewal of an award, or leads to the one that is begun. Nothing shows where no form renews it. */
+export function RenewButton({ draft, look }: { draft: FormDraft; look?: 'quiet' }) {
   const { t } = useWording();
   const { open } = useNavigation();
-  const renewal = useUserState(({ drafts }) => renewalOf(draft, { drafts, forms: catalog.forms }));
+  const all = useApplications();
+  const renewsWith = renewingForm(draft, all);
+  if (!renewsWith) return null;
+  const renewal = renewalOf(draft, all);
   const pageOf = renewal?.status === 'draft' && renewal.currentQuestionId ? paths.question : paths.summary;
   const path = renewal ? pageOf(renewal.id) : paths.review(renewsWith, draft.householdId);
   return (

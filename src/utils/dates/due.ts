@@ -1,31 +1,31 @@
 import dayjs from 'dayjs';
 import type { Catalog } from '../../interfaces/catalog';
 import type { FormDraft } from '../../interfaces/draft';
+import type { Correspondence } from '../../interfaces/received';
 
 /** Home's notice appears with the first reminder. */
 const NOTICE_WEEKS = 6;
-const REMINDER_WEEKS = [NOTICE_WEEKS, 2];
-const REMINDER_HOUR = 10;
 
 export type EndingDraft = FormDraft & { awardEndsOn: string };
 
-export interface Reminder {
-  at: Date;
-  weeks: number;
-}
-
-/** The drafts, and the forms that say what renews what. */
-export interface Applications {
+/** The drafts, and the content that says what renews what and who decides on it. */
+export interface Applications extends Pick<Correspondence, 'senders' | 'lapsing'> {
   drafts: readonly FormDraft[];
   forms: Catalog['forms'];
+}
+
+/** The form that renews the award which an application or a received letter notes. */
+export function renewingForm({ templateId, received }: FormDraft, { forms, senders }: Applications) {
+  const formId = received ? senders.find(({ id }) => id === received.sender)?.forms[0] : templateId;
+  return forms.find(({ id }) => id === formId)?.renewsWith;
 }
 
 const isLater = (day: string | undefined, than: string | undefined) => !day || !than || day > than;
 
 /** The household's later application for the time after a draft's award: one that was handed in, else the latest. */
-export function renewalOf(draft: FormDraft, { drafts, forms }: Applications): FormDraft | undefined {
-  const renewsWith = forms.find(({ id }) => id === draft.templateId)?.renewsWith;
-  const renewals = drafts
+export function renewalOf(draft: FormDraft, all: Applications): FormDraft | undefined {
+  const renewsWith = renewingForm(draft, all);
+  const renewals = all.drafts
     .filter(
       ({ id, householdId, templateId }) =>
         id !== draft.id && householdId === draft.householdId && templateId === renewsWith,
@@ -33,16 +33,28 @@ export function renewalOf(draft: FormDraft, { drafts, forms }: Applications): Fo
     .filter(
       ({ createdAt, handedInOn, awardEndsOn }) =>
         createdAt >= draft.createdAt &&
-        isLater(handedInOn, draft.handedInOn) &&
+        isLater(handedInOn, draft.handedInOn ?? draft.received?.date) &&
         isLater(awardEndsOn, draft.awardEndsOn),
     )
     .reverse();
   return renewals.find((renewal) => renewal.handedInOn ?? renewal.awardEndsOn) ?? renewals[0];
 }
 
+/** Whether a letter from the same office has granted the money for longer. */
+function isExtended({ householdId, templateId, received, awardEndsOn = '' }: FormDraft, all: Applications): boolean {
+  const senderId = received?.sender ?? all.senders.find(({ forms }) => forms.includes(templateId))?.id;
+  return all.drafts.some(
+    (other) =>
+      other.householdId === householdId &&
+      other.received?.sender !== undefined &&
+      other.received.sender === senderId &&
+      (other.awardEndsOn ?? '') > awardEndsOn,
+  );
+}
+
 /** Whether the end of a draft's award still calls for action. */
-function isPending(draft: FormDraft, all: Applications): draft is EndingDraft {
-  if (!draft.awardEndsOn || draft.awardEndsOn === draft.settledEnd) return false;
+export function isPending(draft: FormDraft, all: Applications): draft is EndingDraft {
+  if (!draft.awardEndsOn || draft.awardEndsOn === draft.settledEnd || isExtended(draft, all)) return false;
   const renewal = renewalOf(draft, all);
   return !renewal?.handedInOn && !renewal?.awardEndsOn;
 }
@@ -54,20 +66,4 @@ export function dueDrafts(all: Applications, today: string): EndingDraft[] {
     .filter((draft) => isPending(draft, all))
     .filter((draft) => draft.awardEndsOn <= horizon)
     .sort((a, b) => a.awardEndsOn.localeCompare(b.awardEndsOn));
-}
-
-/** A draft's reminders that are still to come, earliest first. A phone would show a past one at once. */
-export function remindersOf(draft: FormDraft, all: Applications, now: Date): Reminder[] {
-  if (!draft.remind || !isPending(draft, all)) return [];
-  const end = dayjs(draft.awardEndsOn).hour(REMINDER_HOUR);
-  return REMINDER_WEEKS.map((weeks) => ({ at: end.subtract(weeks, 'week').toDate(), weeks })).filter(
-    ({ at }) => at > now,
-  );
-}
-
-/** Every reminder to come, earliest first. The text names no draft, so a day needs only its most urgent one. */
-export function allReminders(all: Applications, now: Date): Reminder[] {
-  const reminders = all.drafts.flatMap((draft) => remindersOf(draft, all, now)).sort((a, b) => b.weeks - a.weeks);
-  const distinct = new Map(reminders.map((reminder) => [reminder.at.getTime(), reminder]));
-  return [...distinct.values()].sort((a, b) => a.at.getTime() - b.at.getTime());
 }

@@ -1,0 +1,35 @@
+import dayjs from 'dayjs';
+import { createEvent } from 'ics';
+import { REMINDER_HOUR } from './pending';
+
+export interface CalendarEntry {
+  /** The same id lets a calendar see that it has the entry already. */
+  uid: string;
+  day: string;
+  /** HH:mm. Without it the entry takes the whole day. */
+  time?: string;
+  title: string;
+  description: string;
+  daysBefore: readonly number[];
+}
+
+/** An iCalendar file. Its times belong to no zone, so that the day is the same in every calendar. */
+export function calendarEntry({ day, time, daysBefore, ...texts }: CalendarEntry): string {
+  const start = dayjs(`${day}T${time ?? '00:00'}`);
+  const date = [start.year(), start.month() + 1, start.date()] as const;
+  const { error, value } = createEvent({
+    ...texts,
+    productId: 'antragshilfe',
+    start: time ? [...date, start.hour(), start.minute()] : [...date],
+    startOutputType: 'local',
+    duration: time ? { hours: 1 } : { days: 1 },
+    alarms: daysBefore.map((days) => ({
+      action: 'display',
+      description: texts.title,
+      // A whole day begins at midnight, when nobody would hear it.
+      trigger: { before: true, hours: days * 24 - (time ? 0 : REMINDER_HOUR) },
+    })),
+  });
+  if (!value) throw error ?? new Error('No calendar entry');
+  return value;
+}
