@@ -8,6 +8,7 @@ import { paperFileSchema } from '../../src/interfaces/paper';
 import type { ContentFiles } from '../../src/interfaces/ports';
 import { libraryFileSchema } from '../../src/interfaces/question';
 import { lettersFileSchema } from '../../src/interfaces/reply';
+import { correspondenceSchema, letterKindSchema } from '../../src/interfaces/received';
 import { neededSchema, sectionFileSchema, templateFileSchema } from '../../src/interfaces/template';
 import { checkRules } from './checkRules';
 
@@ -21,6 +22,8 @@ const SCHEMAS: [RegExp, v.GenericSchema][] = [
   [/^sections\//, sectionFileSchema],
   [/^proofs\//, v.array(neededSchema)],
   [/^papers\/.*\/paper/, paperFileSchema],
+  [/^correspondence/, correspondenceSchema],
+  [/^letterKinds/, v.array(letterKindSchema)],
   [/^offices/, officesFileSchema],
   [/^estimate/, estimateFileSchema],
   [/^plan/, planFileSchema],

@@ -36,6 +36,7 @@ const BackupPage = onDemand('backup', async () => (await import('./BackupPage'))
 
 const replyPage = (name: keyof typeof import('./replyPages')) =>
   onDemand(name, async () => (await import('./replyPages'))[name]);
+const KeptLetterPage = onDemand('keptLetter', async () => (await import('./KeptLetterPage')).KeptLetterPage);
 
 const PAGES = {
   [paths.home]: HomePage,
@@ -65,6 +66,14 @@ const PAGES = {
   [paths.changed]: replyPage('ChangedPage'),
   [paths.noMoney]: replyPage('NoMoneyPage'),
   [paths.newLetter(':templateId')]: replyPage('NewLetterPage'),
+  [paths.received]: onDemand('received', async () => (await import('./ReceivedPage')).ReceivedPage),
+  [paths.receivedKind(':kindId')]: onDemand(
+    'receivedKind',
+    async () => (await import('./ReceivedPage')).ReceivedKindPage,
+  ),
+  [paths.keptLetter(':draftId')]: KeptLetterPage,
+  [paths.editKeptLetter(':draftId')]: KeptLetterPage,
+  [paths.timeline(':householdId')]: onDemand('timeline', async () => (await import('./TimelinePage')).TimelinePage),
   [paths.backup]: BackupPage,
   [paths.backUpAll]: BackupPage,
   [paths.backUpOne(':draftId')]: BackupPage,

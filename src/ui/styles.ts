@@ -5,6 +5,7 @@ import './page.css';
 import './layout.css';
 import './buttons.css';
 import './lists.css';
+import './dates.css';
 import './controls.css';
 import './question.css';
 import './overlays.css';

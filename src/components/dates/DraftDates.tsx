@@ -6,15 +6,14 @@ import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { isPhone } from '../../utils/device/platform';
 import { formatDate } from '../../utils/text/format';
-import { catalogEntry } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
+import { CalendarButton } from './CalendarButton';
 import { DateField } from './DateField';
 import { ReminderOption } from './ReminderOption';
 import { RenewButton } from './RenewButton';
 
 /** For a complete draft. One that is reopened later keeps showing the dates it has. */
 export function DraftDates({ draft }: { draft: FormDraft }) {
-  const renewsWith = catalogEntry(draft.templateId)?.renewsWith;
   const { t } = useWording();
   const [isEditing, setIsEditing] = useState(false);
   const noted = (['handedInOn', 'awardEndsOn'] as const).filter((name) => draft[name]);
@@ -52,8 +51,9 @@ export function DraftDates({ draft }: { draft: FormDraft }) {
     <Block title={t('dates.title')}>
       {(isEditing || !draft.awardEndsOn) && <p className="muted small">{t('dates.why')}</p>}
       {isEditing ? fields : overview}
+      {draft.awardEndsOn && <CalendarButton kind="awardEnd" day={draft.awardEndsOn} draft={draft} />}
       {isPhone && draft.awardEndsOn && <ReminderOption draft={draft} />}
-      {renewsWith && <RenewButton look="quiet" draft={draft} renewsWith={renewsWith} />}
+      <RenewButton look="quiet" draft={draft} />
     </Block>
   );
 }

@@ -2,16 +2,16 @@ import { useStore } from 'zustand';
 import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
 import { reminderProblem, updateReminders } from './reminders';
-import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
-import { remindersOf } from '../../utils/dates/due';
+import { remindersOf } from '../../utils/dates/pending';
 import { openAppSettings } from '../../utils/device/appSettings';
+import { platform } from '../../utils/device/platform';
 import { askToNotify } from '../../utils/device/reminders';
 import { formatDay } from '../../utils/text/format';
 import { saved, toast } from '../shell/dialogs';
-import { useUserState } from '../state/useUserState';
+import { useApplications } from './applications';
 import { useWording } from '../state/useWording';
 
 async function askPermission(): Promise<boolean> {
@@ -23,9 +23,8 @@ async function askPermission(): Promise<boolean> {
 /** The wish is kept even if the phone refuses, so that reminders begin once it is allowed. */
 export function ReminderOption({ draft }: { draft: FormDraft }) {
   const { t } = useWording();
-  const drafts = useUserState((state) => state.drafts);
   const problem = useStore(reminderProblem);
-  const [next] = remindersOf(draft, { drafts, forms: catalog.forms }, new Date());
+  const [next] = remindersOf(draft, useApplications(), new Date());
 
   async function choose(remind: boolean): Promise<void> {
     if (remind) await askPermission();
@@ -50,11 +49,12 @@ export function ReminderOption({ draft }: { draft: FormDraft }) {
       </p>
     );
   return (
-    <>
+    <div className="stack tight">
       <Option checked={!!draft.remind} onCheck={(remind) => void choose(remind)}>
         {t('dates.remind')}
       </Option>
       <div role="status">{draft.remind && status}</div>
-    </>
+      {draft.remind && next && platform === 'android' && <p className="muted small">{t('dates.asleep')}</p>}
+    </div>
   );
 }

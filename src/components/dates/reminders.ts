@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../utils/async/queue';
-import { allReminders } from '../../utils/dates/due';
+import { allReminders } from '../../utils/dates/pending';
 import { onResume } from '../../utils/device/lifecycle';
 import { replaceNotifications, type Notification } from '../../utils/device/reminders';
 import { userData } from '../../storage/appData';
-import { catalog } from '../../storage/bundledContent';
 import { currentWording } from '../../storage/texts';
+import { formatDate } from '../../utils/text/format';
+import { applicationsOf } from './applications';
 
 /** Why the phone does not hold the reminders that the drafts ask for. */
 export const reminderProblem = createStore<'notAllowed' | 'failed' | undefined>(() => undefined);
@@ -13,13 +14,11 @@ export const reminderProblem = createStore<'notAllowed' | 'failed' | undefined>(
 /** The text can be read on a locked screen, so it names no person, benefit or draft. */
 function wantedNotifications(): Notification[] {
   const { t } = currentWording.getState();
-  return allReminders({ drafts: userData.state.getState().drafts, forms: catalog.forms }, new Date()).map(
-    ({ at, weeks }) => ({
-      at,
-      title: t('app.name'),
-      body: t('dates.notification', { weeks }),
-    }),
-  );
+  return allReminders(applicationsOf(userData.state.getState().drafts), new Date()).map(({ at, day }) => ({
+    at,
+    title: t('app.name'),
+    body: t('dates.notification', { date: formatDate(day) }),
+  }));
 }
 
 const inTurn = createQueue();

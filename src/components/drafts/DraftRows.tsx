@@ -7,15 +7,18 @@ import { DraftRow } from './DraftRow';
 
 const SHOWN_AT_FIRST = 4;
 
-export function DraftRows({ drafts }: { drafts: FormDraft[] }) {
+export function DraftRows({ drafts: all }: { drafts: FormDraft[] }) {
   const { t } = useWording();
   const [showsAll, setShowsAll] = useState(false);
+  // Letters received stand in the timeline.
+  const drafts = all.filter((draft) => !draft.received);
+  if (drafts.length === 0) return <p className="muted">{t('drafts.empty')}</p>;
   const shown = showsAll ? drafts : drafts.slice(0, SHOWN_AT_FIRST);
   return (
     <>
-      {shown.map((draft) => (
-        draft.estimate ? <EstimateRow key={draft.id} draft={draft} /> : <DraftRow key={draft.id} draft={draft} />
-      ))}
+      {shown.map((draft) =>
+        draft.estimate ? <EstimateRow key={draft.id} draft={draft} /> : <DraftRow key={draft.id} draft={draft} />,
+      )}
       {shown.length < drafts.length && (
         <Button look="quiet" onClick={() => setShowsAll(true)}>
           {t('drafts.showAll', { number: drafts.length })}

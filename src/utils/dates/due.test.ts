@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { describe, expect, test } from 'vitest';
-import { allReminders, dueDrafts } from './due';
+import { dueDrafts } from './due';
+import { allReminders } from './pending';
 
 const first = {
   id: 'first',
@@ -11,12 +12,12 @@ const first = {
   remind: true,
 };
 const renewal = { id: 'renewal', householdId: 'h', templateId: 'b', createdAt: '2027-01-02' };
-const forms = [{ id: 'a', renewsWith: 'b' }];
+const rules = { forms: [{ id: 'a', renewsWith: 'b' }], senders: [], lapsing: [] };
 
-const due = (drafts, today = '2027-04-01') => dueDrafts({ drafts, forms }, today).map(({ id }) => id);
+const due = (drafts, today = '2027-04-01') => dueDrafts({ drafts, ...rules }, today).map(({ id }) => id);
 const reminders = (drafts, now = '2027-01-05T12:00') =>
-  allReminders({ drafts, forms }, new Date(now)).map(
-    ({ at, weeks }) => `${dayjs(at).format('YYYY-MM-DD HH:mm')} ${weeks}`,
+  allReminders({ drafts, ...rules }, new Date(now)).map(
+    ({ at, day }) => `${dayjs(at).format('YYYY-MM-DD HH:mm')} ${dayjs(day).diff(dayjs(at).startOf('day'), 'week')}`,
   );
 
 describe('a draft is due', () => {

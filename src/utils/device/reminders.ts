@@ -1,4 +1,4 @@
-import { isPhone } from './platform';
+import { isPhone, platform } from './platform';
 
 export interface Notification {
   at: Date;
@@ -29,6 +29,8 @@ export async function replaceNotifications(wanted: readonly Notification[]): Pro
     id: Math.floor(at.getTime() / 60_000),
     title,
     body,
+    // iOS is silent without a name, and plays its usual sound for one that is no file. Android needs none.
+    ...(platform === 'ios' && { sound: 'default' }),
     schedule: { at, allowWhileIdle: true },
     // Exact is the default, and sends Android users to a settings screen.
     isExactNotification: false,
