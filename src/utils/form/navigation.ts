@@ -16,7 +16,8 @@ function isSettled({ question, stored, value }: Step): boolean {
 }
 
 /** What it asks was confirmed in the review of known facts, so Next and Back pass it by. */
-const isTakenOver = ({ steps }: Screen) => steps.some((step) => step.stored?.takenOver) && steps.every(isSettled);
+export const isTakenOver = ({ steps }: Screen): boolean =>
+  steps.some((step) => step.stored?.takenOver) && steps.every(isSettled);
 
 /** The next screen to ask after an index; -1 finds the first. */
 export const screenAfter = ({ screens }: Interview, index: number): Screen | undefined =>

@@ -2,6 +2,7 @@ import { APPLICANT } from '../../interfaces/condition';
 import type { EvaluatedDraft, KnownFact, KnownFacts } from '../../interfaces/household';
 import type { Screen, Step } from '../../interfaces/interview';
 import { joinValues, splitValues } from '../form/items';
+import { isTakenOver } from '../form/navigation';
 import { keyOf } from '../form/scope';
 import { applicantName } from '../text/wording';
 import { valueFromNowOn } from './ended';
@@ -10,6 +11,8 @@ import { haveSameApplicant, identityOf } from './samePerson';
 /** When an optional question was seen and left empty. A number that someone lacked may have arrived since. */
 function leftEmptyAt({ question, stored }: Step, screen: Screen, { draft }: EvaluatedDraft): string | undefined {
   if (question.required || question.waivers?.includes('notOwned') || stored?.value || stored?.waiver) return undefined;
+  // A screen that was passed by after the review has not been seen.
+  if (!stored && isTakenOver(screen)) return undefined;
   const neighbour = screen.steps.find((step) => step.stored)?.stored;
   return (stored ?? neighbour)?.updatedAt ?? (draft.status === 'complete' ? draft.createdAt : undefined);
 }
