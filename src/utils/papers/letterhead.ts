@@ -23,11 +23,6 @@ export function applicationWords({ applications }: PrintWords, formId: string): 
   return words;
 }
 
-export function applicantName(interview: Interview): string | undefined {
-  const applicant = interview.entries.get(APPLICANT);
-  return (applicant && givenName(applicant)) || undefined;
-}
-
 /** Who signs beside the applicant. */
 export const otherSigners = (interview: Interview, signers: ApplicationWords['signers'] = []): Signer[] =>
   needed(interview, signers).map(({ id, scope }) => ({

@@ -4,8 +4,8 @@ import type { FilledPaper, NeededProof } from '../../interfaces/filledPaper';
 import type { Translate } from '../../interfaces/ports';
 import type { ApplicationWords, LetterText, PrintJob, PrintPaper, PrintWords } from '../../interfaces/printing';
 import { formatDate } from '../text/format';
-import { scopeName } from '../text/wording';
-import { applicantName, applicationWords, letterhead, otherSigners, type Answers } from './letterhead';
+import { applicantName, scopeName } from '../text/wording';
+import { applicationWords, letterhead, otherSigners, type Answers } from './letterhead';
 
 function printPaper(german: Translate, { key, paper, scope, boxes }: FilledPaper): PrintPaper {
   const isOwn = paper.evidence === 'own';

@@ -60,10 +60,11 @@ export function paperParts(job: PrintJob, press: Press, onNotes: (notes: BoxNote
   const rest = job.papers.filter((paper) => !blankFor(job, paper));
   if (!rest.some(({ boxes }) => boxes.length > 0)) return forms;
   const title = ownSubject(job, rest, press);
-  const answered = rest.filter(({ boxes }) => boxes.length > 0).map((paper) => paper.title);
+  const answered = rest.filter(({ boxes, isOwn }) => boxes.length > 0 && !isOwn).map((paper) => paper.title);
   const own: Part = {
     title,
-    heading: `${title}, ${press.words.own.inPlaceOf}: ${[...new Set(answered)].join('; ')}`,
+    heading:
+      answered.length > 0 ? `${title}, ${press.words.own.inPlaceOf}: ${[...new Set(answered)].join('; ')}` : title,
     appendTo: (printout) => writeOwnApplication(printout, job, rest),
   };
   return rest[0] === job.papers[0] ? [own, ...forms] : [...forms, own];
