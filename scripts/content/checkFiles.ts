@@ -10,6 +10,7 @@ import { libraryFileSchema } from '../../src/interfaces/question';
 import { lettersFileSchema } from '../../src/interfaces/reply';
 import { correspondenceSchema, letterKindSchema } from '../../src/interfaces/received';
 import { neededSchema, sectionFileSchema, templateFileSchema } from '../../src/interfaces/template';
+import { proofKindsSchema } from '../../src/interfaces/proofKind';
 import { checkRules } from './checkRules';
 
 const SCHEMAS: [RegExp, v.GenericSchema][] = [
@@ -20,6 +21,7 @@ const SCHEMAS: [RegExp, v.GenericSchema][] = [
   [/^forms\//, templateFileSchema],
   [/^library\//, libraryFileSchema],
   [/^sections\//, sectionFileSchema],
+  [/^proofKinds/, proofKindsSchema],
   [/^proofs\//, v.array(neededSchema)],
   [/^papers\/.*\/paper/, paperFileSchema],
   [/^correspondence/, correspondenceSchema],

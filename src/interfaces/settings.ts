@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { documentSchema } from './document';
 
 export const DISCLAIMER_VERSION = 1;
 export const TEXT_SIZES = [100, 125, 150, 200] as const;
@@ -20,5 +21,7 @@ export const settingsSchema = v.object({
   reduceMotion: v.optional(v.boolean(), false),
   /** When the user last made a backup of everything, or put it off, in a browser that may delete its data. */
   evictionSettledAt: v.optional(v.string()),
+  /** Where a photo belongs while the camera is open, in case Android ends the app meanwhile. */
+  awaitedPhoto: v.optional(v.pick(documentSchema, ['householdId', 'kind', 'purpose', 'draftId'])),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -40,6 +40,9 @@ export async function startApp(container: HTMLElement): Promise<void> {
   watchEviction();
   // Drafts that could not be read keep their reminders.
   if (isPhone && !failure) keepRemindersInStep();
+  const { awaitedPhoto } = userData.state.getState().settings;
+  if (awaitedPhoto)
+    void import('../components/proofs/restorePhoto').then((photos) => photos.restorePhoto(awaitedPhoto));
   if (isPhone) {
     const tidy = () =>
       void import('../utils/device/shareFiles').then((files) => files.removeOldExports()).catch(() => undefined);

@@ -16,11 +16,15 @@ const MB = 1_000_000;
 const sum = (numbers: number[]): number => numbers.reduce((total, one) => total + one, 0);
 
 /** A package only repeats pages, so it does not count towards their limit. */
-export function assertWithinLimits(documents: StoredDocument[]): void {
+export function assertRoomFor(documents: StoredDocument[], morePages: number): void {
   const pages = sum(documents.filter(({ kind }) => kind !== 'package').map((one) => one.pages));
+  if (pages + morePages > MAX_HOUSEHOLD_PAGES) throw new StoreRefusal('tooManyPages', MAX_HOUSEHOLD_PAGES);
+}
+
+export function assertWithinLimits(documents: StoredDocument[]): void {
   const sizes = documents.map(({ size }) => size / MB);
   if (sizes.some((size) => size > LARGEST_DOCUMENT_MB)) throw new StoreRefusal('documentTooLarge', LARGEST_DOCUMENT_MB);
-  if (pages > MAX_HOUSEHOLD_PAGES) throw new StoreRefusal('tooManyPages', MAX_HOUSEHOLD_PAGES);
+  assertRoomFor(documents, 0);
   if (sum(sizes) > LARGEST_HOUSEHOLD_MB) throw new StoreRefusal('householdTooLarge', LARGEST_HOUSEHOLD_MB);
 }
 
@@ -54,7 +58,7 @@ export function createDocuments(session: Session) {
         (await listOf(householdId).read()).filter(await ownersIn(householdId)).sort((a, b) => a.order - b.order),
       ),
 
-    read: ({ householdId, id, type }: StoredDocument) =>
+    read: ({ householdId, id, type }: Pick<StoredDocument, 'householdId' | 'id' | 'type'>) =>
       session.queued(async () => {
         const bytes = await files.get(fileName(householdId, id));
         if (!bytes) throw new StoreRefusal('documentLost');

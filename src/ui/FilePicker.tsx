@@ -3,13 +3,15 @@ import { useRef, type ReactNode } from 'react';
 interface Props {
   multiple?: boolean;
   accept?: string;
+  /** Opens the camera, where the device has one. */
+  capture?: 'environment';
   onFiles: (files: File[]) => void;
   /** The control that opens the picker. */
   children: (open: () => void) => ReactNode;
 }
 
 /** Without `accept` it takes any type, since a download or a messenger may have changed a file's name. */
-export function FilePicker({ multiple, accept, onFiles, children }: Props) {
+export function FilePicker({ multiple, accept, capture, onFiles, children }: Props) {
   const input = useRef<HTMLInputElement>(null);
   return (
     <>
@@ -19,6 +21,7 @@ export function FilePicker({ multiple, accept, onFiles, children }: Props) {
         type="file"
         multiple={multiple}
         accept={accept}
+        capture={capture}
         hidden
         onChange={({ target }) => {
           onFiles([...(target.files ?? [])]);

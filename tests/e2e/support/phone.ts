@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { cameraStandIns } from './standIns/camera';
 import { fileStandIns } from './standIns/files';
 import { notificationStandIns } from './standIns/notifications';
 import { speechStandIns } from './standIns/speech';
@@ -49,6 +50,8 @@ function pluginHeaders(plugins) {
 class Phone {
   /** Every plugin call as `{ plugin, method, options }`. */
   calls = [];
+  /** Events that the native side holds back for their first listener, by name. */
+  retained = new Map();
   #listeners = new Map();
   #faults = new Map();
 
@@ -61,6 +64,7 @@ class Phone {
       systemScreenStandIns,
       speechStandIns,
       fileStandIns,
+      cameraStandIns,
       notificationStandIns,
     ];
     /** Replace a method here to change how it behaves. */
@@ -106,7 +110,12 @@ class Phone {
 
   async receive({ callbackId, pluginId: plugin, methodName: method, options }) {
     if (plugin === 'Console') return;
-    if (method === 'addListener') return void this.#listeners.set(callbackId, { plugin, ...options });
+    if (method === 'addListener') {
+      this.#listeners.set(callbackId, { plugin, ...options });
+      const data = this.retained.get(options.eventName);
+      this.retained.delete(options.eventName);
+      return data && { callbackId, pluginId: plugin, success: true, save: true, data };
+    }
     if (method === 'removeListener') return void this.#listeners.delete(options.callbackId);
 
     this.calls.push({ plugin, method, options });

@@ -1,0 +1,42 @@
+import { useRef, type ReactNode } from 'react';
+import { userData } from '../../storage/appData';
+import { FilePicker } from '../../ui/FilePicker';
+import { takePhoto } from '../../utils/device/camera';
+import { isPhone } from '../../utils/device/platform';
+import { tellCause } from './problems';
+import type { Target } from './sources';
+
+interface Props {
+  target: Target;
+  onPhotos: (photos: Blob[]) => void;
+  /** The control that opens the camera. */
+  children: (open: () => void) => ReactNode;
+}
+
+function PhoneCamera({ target, onPhotos, children }: Props) {
+  const isOpen = useRef(false);
+  async function open() {
+    if (isOpen.current) return;
+    isOpen.current = true;
+    try {
+      await userData.updateSettings({ awaitedPhoto: target });
+      const photo = await takePhoto();
+      if (photo) onPhotos([photo]);
+    } catch (error) {
+      tellCause(error);
+    }
+    isOpen.current = false;
+    // If this fails, the next start forgets it.
+    await userData.updateSettings({ awaitedPhoto: undefined }).catch(() => undefined);
+  }
+  return children(() => void open());
+}
+
+export function TakePhoto(props: Props) {
+  if (isPhone) return <PhoneCamera {...props} />;
+  return (
+    <FilePicker accept="image/*" capture="environment" onFiles={props.onPhotos}>
+      {props.children}
+    </FilePicker>
+  );
+}
