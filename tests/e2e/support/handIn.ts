@@ -40,7 +40,12 @@ export async function download(page, { phone, action = phone ? 'Share, save or p
   page.on('download', collect);
   await button(page, action).click(MAKING);
   await expect.poll(() => downloads.length).toBeGreaterThan(0);
-  await expect(button(page, action)).toBeEnabled(MAKING);
+  // The files come one by one, and the button is disabled until the last.
+  for (let seen = 0; seen < downloads.length;) {
+    seen = downloads.length;
+    await page.waitForTimeout(300);
+    await expect(button(page, action)).toBeEnabled(MAKING);
+  }
   page.off('download', collect);
   return Promise.all(
     downloads.map(async (one) => ({ name: one.suggestedFilename(), bytes: readFileSync(await one.path()) })),
