@@ -33,6 +33,8 @@ export const letterKindSchema = v.strictObject({
   words: ids,
   /** Further words that only the search knows. */
   alsoFoundBy: v.optional(ids),
+  /** Its heading quotes the decision that may follow, so its own words count more. */
+  quotesOthers: v.optional(v.boolean()),
   deadline: v.picklist(['month', 'printed', 'appointment']),
   /** Who may have sent it. Without the list, any office; with an empty one, no office. */
   senders: v.optional(ids),

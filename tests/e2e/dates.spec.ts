@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { encryptBackup } from '../../src/storage/backup/encryption';
 import { alert, button, heading, householdDraft, mainAction, NOW, openApp, stored, storedValues } from './support/app';
 import { emulatePhone, platforms } from './support/phone';
+import { confirmReview } from './support/review';
 
 const completeDraft = (fields = {}, form = 'jobcenter-first') =>
   householdDraft('couple-two-children', form, { id: 'first', title: 'Our claim', status: 'complete', ...fields });
@@ -35,7 +36,7 @@ test('the notice leads to the renewal, and stays until that is handed in', async
   await openApp(page, { drafts: [await completeDraft({ awardEndsOn: '2026-12-31' })] });
   await expect(notice(page)).toContainText('The award ended on 31.12.2026');
   await button(page, 'Renew').click();
-  await button(page, 'Take over and begin').click();
+  await confirmReview(page);
   await button(page, 'Save and exit').click();
   await button(notice(page), 'Open the new application').click();
   await expect(page.locator('[data-question-id="grantPeriodEnd"]')).toBeVisible();
@@ -83,9 +84,11 @@ for (const platform of platforms) {
       await expect.poll(times).toEqual(AT_TEN_IN_BERLIN);
       await expect(page.getByText('Next reminder: 19.03.2027')).toBeVisible();
       expect(pending().map(({ title, body }) => `${title}: ${body}`)).toEqual([
-        'Antragshilfe: A deadline is 6 weeks away. Open the app.',
-        'Antragshilfe: A deadline is 2 weeks away. Open the app.',
+        'Antragshilfe: A deadline ends on 30.04.2027. Open the app.',
+        'Antragshilfe: A deadline ends on 30.04.2027. Open the app.',
       ]);
+      expect(pending()[0].sound).toBe(platform === 'ios' ? 'default' : undefined);
+      await expect(page.getByText('Android stops reminders')).toHaveCount(platform === 'android' ? 1 : 0);
 
       await button(page, 'Change dates').click();
       await endField(page).fill('31.01.2027');

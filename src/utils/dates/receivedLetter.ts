@@ -7,7 +7,7 @@ export function findKinds(kinds: readonly LetterKind[], query: string, describe:
   function fit(kind: LetterKind): number {
     const words = [...kind.words, ...(kind.alsoFoundBy ?? [])].map(searchable);
     const inHeading = words.filter((word) => typed.includes(word)).join('').length;
-    if (inHeading > 0) return 3 + inHeading;
+    if (inHeading > 0) return 3 + (kind.quotesOthers ? typed.length : inHeading);
     if (words.some((word) => word.includes(typed))) return 2;
     return searchable(describe(kind)).includes(typed) ? 1 : 0;
   }

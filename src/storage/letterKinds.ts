@@ -1,0 +1,4 @@
+import type { LetterKind } from '../interfaces/received';
+import file from './content/letterKinds.json';
+
+export const letterKinds = file as LetterKind[];
