@@ -31,6 +31,8 @@ export const estimateFileSchema = v.strictObject({
       'reducedCapacity',
       'grundrenteYears',
       'paysTax',
+      'paysHealth',
+      'paysPension',
     ],
     conditionsSchema,
   ),

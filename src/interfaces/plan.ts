@@ -22,7 +22,11 @@ const planRuleSchema = v.strictObject({
 export type PlanRule = v.InferOutput<typeof planRuleSchema>;
 
 /** `content/plan.json`, in the order in which to apply. */
-export const planFileSchema = v.strictObject({ steps: v.array(planRuleSchema) });
+export const planFileSchema = v.strictObject({
+  /** By kind of letter. */
+  decisions: v.record(v.string(), v.picklist(['awarded', 'refused'])),
+  steps: v.array(planRuleSchema),
+});
 export type PlanFile = v.InferOutput<typeof planFileSchema>;
 
 export type PlanState = 'open' | 'begun' | 'ready' | 'later' | 'handedIn' | 'awarded' | 'refused';

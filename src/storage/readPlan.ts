@@ -1,13 +1,17 @@
 import type { OfficesFile } from '../interfaces/delivery';
 import type { EvaluatedDraft } from '../interfaces/household';
-import type { PlanFile, PlanStep } from '../interfaces/plan';
+import type { Decision, PlanFile, PlanStep } from '../interfaces/plan';
 import type { TemplateFile } from '../interfaces/template';
 import { deliveryOf, lastDayOf } from '../utils/handIn/delivery';
 import { isToDo, planOf } from '../utils/plan/plan';
+import { userData } from './appData';
 import { content } from './bundledContent';
 import officesFile from './content/offices.json';
 import planFile from './content/plan.json';
+import { senderById } from './correspondence';
 import { readEvaluatedDrafts } from './evaluatedDrafts';
+
+const plan = planFile as PlanFile;
 
 /** Before there are answers, a form's last rule counts, which is the one without conditions. */
 async function lastDayFor({ draft, templateId }: PlanStep, drafts: EvaluatedDraft[], today: string) {
@@ -19,10 +23,17 @@ async function lastDayFor({ draft, templateId }: PlanStep, drafts: EvaluatedDraf
   return draft?.dueOn ?? (rule && lastDayOf(rule, interview, today));
 }
 
+function decisionsIn(householdId: string): Decision[] {
+  return userData.state.getState().drafts.flatMap(({ received, householdId: own }) => {
+    const state = received && own === householdId && plan.decisions[received.kind];
+    return state ? { state, date: received.date, forms: senderById(received.sender)?.forms ?? [] } : [];
+  });
+}
+
 export async function readPlan(householdId: string, today: string): Promise<PlanStep[]> {
   const drafts = await readEvaluatedDrafts(householdId, today);
   return Promise.all(
-    planOf((planFile as PlanFile).steps, drafts).map(async (step) =>
+    planOf(plan.steps, drafts, decisionsIn(householdId)).map(async (step) =>
       isToDo(step) ? { ...step, lastDay: await lastDayFor(step, drafts, today) } : step,
     ),
   );

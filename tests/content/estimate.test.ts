@@ -40,6 +40,8 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
     expect(part('grundsicherung', 'grundsicherungsgeld')).toMatchObject({ amount: 965, freeAssets: 35000 });
     // The parents' need, 1012 + 62 % of 1090, is above their income, so nothing comes off 3 × 297.
     expect(part('wohngeld', 'kinderzuschlag')).toMatchObject({ amount: 891, freeAssets: 100000 });
+    // Y = (30000 − 1230) × 80 % ÷ 12 = 1918; M = 875 + 39.20 + 225.40 = 1139.60.
+    expect(part('wohngeld', 'wohngeld').amount).toBe(758);
     expect(pointers).toEqual(['wohngeld', 'kinderzuschlag']);
   });
 

@@ -59,3 +59,19 @@ test('a known household confirms its facts and is asked only what is new', async
   await expect(page.locator('[data-screen]')).toBeVisible();
   await expect(field(page, 'birthDate')).toHaveCount(0);
 });
+
+test('after a refusal the plan says that the other benefit can count back', async ({ page }) => {
+  const application = await householdDraft('single', 'jobcenter-first', {
+    status: 'complete',
+    handedInOn: '2026-12-10',
+  });
+  const received = { kind: 'refusal', sender: 'jobcenter', date: '2027-01-02', arrival: 'post', remedy: 'widerspruch' };
+  const letter = {
+    draft: { ...application.draft, id: 'letter', templateId: 'received', handedInOn: undefined, received },
+    answers: [],
+  };
+  await openApp(page, { drafts: [application, letter] });
+  await expect(page.locator('[data-plan-step="grundsicherungsgeld"]')).toContainText('Refused');
+  await expect(page.getByText('It can count back.')).toBeVisible();
+  await expect(page.locator('[data-plan-step="rundfunkbeitrag"]')).toHaveCount(0);
+});

@@ -55,10 +55,11 @@ function memberOf(interview: Interview, file: EstimateFile, person: Scope): Memb
     orphansPension: gets('orphansPension'),
     maintenanceAdvance: gets('maintenanceAdvance'),
     otherIncome: gets('otherIncome'),
+    // What comes off a pension or a Minijob is that one contribution.
     pays: {
       tax: is('paysTax'),
-      health: wage.gross > 0 || pension.gross > pension.net || gets('profit') > 0,
-      pension: wage.gross > 0 || minijob.gross > minijob.net,
+      health: is('paysHealth') || pension.gross > pension.net,
+      pension: is('paysPension') || minijob.gross > minijob.net,
     },
     getsKindergeld: is('getsKindergeld'),
     inEducation: is('inEducation'),
