@@ -15,7 +15,7 @@ interface Props {
 /** Shows a picture as large as the room allows. Enlarged, it scrolls. */
 export function Stage({ size, isEnlarged, isBusy, label, children }: Props) {
   const [room, setRoom] = useState<Size>();
-  const measure = useCallback((stage: HTMLElement) => {
+  const measure = useCallback((stage: HTMLDivElement) => {
     const observer = new ResizeObserver(([entry]) => setRoom(entry?.contentRect));
     observer.observe(stage);
     return () => observer.disconnect();

@@ -30,7 +30,7 @@ export function PageTile({ document, number, earlier, later, isOutdated, onOpen 
   const { id, type, householdId, pages, details } = document;
   // Read only once it is in view, since a proof may have hundreds of pages.
   const readOnSight = useCallback(
-    (tile: HTMLElement) => {
+    (tile: HTMLLIElement) => {
       const observer = new IntersectionObserver((entries) => {
         if (!entries.some(({ isIntersecting }) => isIntersecting)) return;
         observer.disconnect();
