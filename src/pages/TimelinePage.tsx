@@ -46,7 +46,8 @@ export function TimelinePage() {
           <Row key={index} data-event={event.kind} onClick={() => open(pathOf(event))}>
             <Dated day={event.day}>
               <span className="muted small">
-                {t(event.kind === 'awardEnd' ? 'dates.awardEndsOn' : `received.events.${event.kind}`)} ·{' '}
+                {t(event.kind === 'awardEnd' ? 'dates.awardEndsOn' : `received.events.${event.kind}`)}
+                {event.kind === 'awardEnd' ? ' ' : ' · '}
                 {formatDate(event.day)}
               </span>
               <bdi className="row-title">{event.draft.title}</bdi>

@@ -112,10 +112,21 @@ for (const platform of platforms) {
       await expect.poll(() => phone.callsTo('LocalNotifications.removeAllDeliveredNotifications')).toHaveLength(1);
     });
 
-    test('an imported draft gets its reminders', async ({ page }) => {
+    test('an imported draft and an imported letter get their reminders', async ({ page }) => {
       const { times } = await launchWith(page, {}, { permission: 'granted' });
       const imported = await completeDraft({ ...WANTED, id: 'imported' });
-      const buffer = Buffer.from(await encryptBackup([imported], 'a long password', 2));
+      const received = { kind: 'hearing', date: '2027-01-04', printedDay: '2027-01-11' };
+      const letter = {
+        ...imported.draft,
+        id: 'letter',
+        title: 'Anhörung',
+        templateId: 'received',
+        received,
+        dueOn: '2027-01-11',
+        awardEndsOn: undefined,
+      };
+      const backup = { drafts: [imported, { draft: letter, answers: [] }], documents: [] };
+      const buffer = Buffer.from(await (await encryptBackup(backup, 'a long password', 2)).arrayBuffer());
       await button(page, 'Settings').click();
       await button(page, 'Backup file').click();
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Open a backup/).click()]);
@@ -124,7 +135,7 @@ for (const platform of platforms) {
       await button(page, 'Open the file').click();
       await expect(page.getByText('Our claim')).toBeVisible();
       await mainAction(page).click();
-      await expect.poll(times).toEqual(AT_TEN_IN_BERLIN);
+      await expect.poll(times).toEqual(['2027-01-09T09:00:00.000Z', ...AT_TEN_IN_BERLIN]);
     });
 
     test('a draft from another phone asks for the permission only on a tap', async ({ page }) => {

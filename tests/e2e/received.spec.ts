@@ -45,6 +45,15 @@ test('a first-time user keeps a refusal, corrects it, and gets a calendar entry 
   expect(await stored(page, 'drafts')).toEqual([]);
 });
 
+test('an appointment goes into the calendar with its time', async ({ page }) => {
+  await openApp(page);
+  const fields = { 'Date on the letter': '4.1.2027', 'Day of the appointment': '16.1.2027', Time: '09:30' };
+  await enterLetter(page, 'appointment', ['Jobcenter'], fields);
+  await expect(deadline(page)).toContainText('Appointment: 16.01.2027, 09:30');
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Add to calendar').click()]);
+  expect(await readFile(await download.path(), 'utf8')).toContain('DTSTART:20270116T093000\r\n');
+});
+
 test('a missed month shows what is still open', async ({ page }) => {
   await openApp(page);
   const picks = ['Wohngeldstelle', 'Ordinary post', 'Widerspruch'];

@@ -1,6 +1,7 @@
 import { calendarOutline } from 'ionicons/icons';
 import { Button } from '../../ui/Button';
 import { DAYS_BEFORE, type Pending } from '../../utils/dates/pending';
+import { platform } from '../../utils/device/platform';
 import { formatDate } from '../../utils/text/format';
 import { toast } from '../shell/dialogs';
 import { useToday } from '../state/useToday';
@@ -14,7 +15,7 @@ export function CalendarButton({ kind, day, draft }: Pending) {
   const daysBefore = DAYS_BEFORE[kind];
 
   async function add(): Promise<void> {
-    const [{ calendarEntry }, { shareFiles }] = await Promise.all([
+    const [{ calendarEntry }, { saveFiles, shareFiles }] = await Promise.all([
       import('../../utils/dates/calendarEntry'),
       import('../../utils/device/shareFiles'),
     ]);
@@ -27,7 +28,8 @@ export function CalendarButton({ kind, day, draft }: Pending) {
       daysBefore,
     });
     const file = { name: `Termin-${day}.ics`, type: 'text/calendar', bytes: new Blob([entry]) };
-    if (await shareFiles([file])) toast(t('dates.calendarHow'));
+    // Android's share sheet need not list a calendar, but a saved file opens with one.
+    if (await (platform === 'android' ? saveFiles : shareFiles)([file])) toast(t('dates.calendarHow'));
   }
 
   return (

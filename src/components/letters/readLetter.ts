@@ -46,7 +46,7 @@ function fieldsOf(kind: LetterKind, { arrival }: Typed): FieldName[] {
 export function readLetter(kind: LetterKind, typed: Typed, today: string, { t, language }: Wording) {
   const fields = fieldsOf(kind, typed);
   const required: FieldName[] = ['sender', 'date', 'arrival', 'remedy'];
-  if (kind.deadline === 'appointment') required.push('printedDay');
+  if (kind.deadline === 'appointment') required.push('printedDay', 'time');
   const values: Partial<Typed> = {};
   const problems: Partial<Typed> = {};
   for (const name of fields) {
@@ -56,7 +56,8 @@ export function readLetter(kind: LetterKind, typed: Typed, today: string, { t, l
     const value = read ? read.value : typed[name];
     if (read?.error) problems[name] = t(`input.${read.error.key}`, read.error.values);
     else if (value) values[name] = value;
-    else if (required.includes(name)) problems[name] = t(isChoice ? 'received.choose' : 'input.notADate');
+    else if (required.includes(name))
+      problems[name] = t(read ? 'input.notADate' : isChoice ? 'received.choose' : 'received.noTime');
   }
   const { date = '', arrivedOn, printedDay, time, awardEndsOn } = values;
   for (const name of ['arrivedOn', 'printedDay'] as const) {
