@@ -16,6 +16,7 @@ interface Props {
 export function PaperNotices({ papers, blanks, lacking }: Props) {
   const { t } = useWording();
   const unfilled = distinctPapers(papers).filter(({ id }) => !blanks.some(({ record }) => record.id === id));
+  const replacesNoForm = ({ evidence }: Paper) => lacking === 'ownApplication' && evidence === 'own';
   // What follows a colon in a title only describes the paper.
   const notice = (key: string, named: Paper[]) =>
     named.length > 0 && (
@@ -29,7 +30,7 @@ export function PaperNotices({ papers, blanks, lacking }: Props) {
     <>
       {notice(
         lacking,
-        unfilled.filter(({ boxes }) => boxes.length > 0),
+        unfilled.filter((paper) => paper.boxes.length > 0 && !replacesNoForm(paper)),
       )}
       {notice(
         'notAsked',
