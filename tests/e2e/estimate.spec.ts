@@ -1,7 +1,10 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { button, field, heading, householdDraft, mainAction, openApp, stored, tapsCount } from './support/app';
 import { everything } from './support/database';
 import { answerAsHousehold } from './support/driver';
+
+const violations = async (page) => (await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id);
 
 async function estimate(page, household) {
   await button(page, 'Which form do I need?').click();
@@ -15,6 +18,7 @@ test('a family compares two routes, keeps the plan, and is not asked again', asy
   expect(await estimate(page, 'estimate-family')).toBeLessThanOrEqual(10);
   await expect(page.locator('[data-route="wohngeld"]').getByRole('radio')).toBeChecked();
   await expect(page.getByText('with the amounts of 2026')).toBeVisible();
+  expect(await violations(page)).toEqual([]);
   await tapsCount(page);
   await button(page, /Bürger.?geld/).click();
   await expect(page.locator('[data-step="need"]')).toContainText('§ 19 SGB II3.239,00');
@@ -25,6 +29,7 @@ test('a family compares two routes, keeps the plan, and is not asked again', asy
   await mainAction(page).click();
   await expect(page.locator('[data-plan-step="kinderzuschlag"]')).toContainText('by 31.01.2027');
   await expect(page.locator('[data-plan-step="grundsicherungsgeld"]')).toHaveCount(0);
+  expect(await violations(page)).toEqual([]);
   await page.locator('[data-plan-step="kinderzuschlag"]').click();
   await mainAction(page).click();
   await expect(page.locator('[data-review]')).toContainText('12.04.1988');
