@@ -47,7 +47,7 @@ ion-modal.full-screen {
 .stage {
   display: flex;
   flex: 1 1 0;
-  min-height: 240px;
+  min-height: 200px;
   padding: 24px;
   overflow: auto;
   background: #33302a;
@@ -115,6 +115,7 @@ ion-modal.full-screen {
 .handle::before {
   content: '';
   display: block;
+  box-sizing: border-box;
   height: 100%;
   border: 3px solid #fff;
   border-radius: 50%;
@@ -264,4 +265,8 @@ ion-modal.full-screen {
   min-height: 240px;
   overflow-y: auto;
   border-block: 1px solid var(--rule);
+}
+
+.row[data-proof] > ion-button .icon {
+  font-size: 1.25em;
 }

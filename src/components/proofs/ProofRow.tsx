@@ -49,7 +49,7 @@ export function ProofRow({ householdId, proof, documents, isOnPaper, onOpen }: P
     <>
       <Row
         data-proof={proof.key}
-        data-there={isThere}
+        data-there={String(isThere)}
         title={title}
         icon={isThere ? checkmarkCircle : ellipseOutline}
         action={camera}

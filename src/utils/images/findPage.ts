@@ -1,5 +1,5 @@
 import type { Pixels, Quad } from '../../interfaces/scan';
-import { areaOf, canBePage, fitted, inPicture, mapQuad, perspective, WHOLE } from './geometry';
+import { areaOf, boxOf, canBePage, fitted, inPicture, mapQuad, perspective, WHOLE } from './geometry';
 import { brightness, percentile } from './pixels';
 import { straighten } from './straighten';
 
@@ -9,6 +9,8 @@ const SMALLEST_AREA = 0.08;
 /** How far from an edge, in shares of the page, paper and table are compared. */
 const BESIDE_EDGE = 0.025;
 const LEAST_CONTRAST = 6;
+/** scanic traces the outside of an edge, which would leave a rim of table around the page. */
+const RIM = 0.009;
 /** Canny's thresholds: scanic's own choice, then ones for a faint edge, as on a light table or in a shadow. */
 const ATTEMPTS = [{}, { lowThreshold: 15, highThreshold: 40 }];
 
@@ -32,6 +34,11 @@ function isSheet(picture: Pixels, corners: Quad): boolean {
   });
 }
 
+function withoutRim(corners: Quad): Quad {
+  const place = perspective(corners);
+  return mapQuad(boxOf({ x: RIM, y: RIM }, { x: 1 - RIM, y: 1 - RIM }), ({ x, y }) => place(x, y));
+}
+
 /** The corners of the sheet in a photo. In doubt there are none, since a wrong cut loses words. */
 export async function findPage(picture: Pixels): Promise<Quad | undefined> {
   const { scanDocument } = await import('scanic');
@@ -47,7 +54,7 @@ export async function findPage(picture: Pixels): Promise<Quad | undefined> {
     const found = mapQuad([corners.topLeft, corners.topRight, corners.bottomRight, corners.bottomLeft], ({ x, y }) =>
       inPicture({ x: (x + 0.5) / width, y: (y + 0.5) / height }),
     );
-    if (canBePage(found) && areaOf(found) >= SMALLEST_AREA && isSheet(small, found)) return found;
+    if (canBePage(found) && areaOf(found) >= SMALLEST_AREA && isSheet(small, found)) return withoutRim(found);
   }
   return undefined;
 }

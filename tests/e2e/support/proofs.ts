@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { button } from './app';
+import { button, householdDraft, NOW, openApp, storedValues } from './app';
+import { goToStep } from './handIn';
+import { emulatePhone } from './phone';
 import { photoOf } from './photos';
 
 export const editor = (page) => page.locator('.editor');
@@ -30,3 +32,39 @@ export async function addPhoto(page, within, phone = undefined) {
   await takePhoto(page, within, (usualPhoto ??= await photoOf(page)), phone);
   await savePage(page);
 }
+
+export const proofRow = (page, key) => page.locator(`[data-proof="${key}"]`);
+
+/** Opens the checklist of `single-mother`, on the web or on a phone, which it then gives. */
+export async function openProofs(page, platform = 'web', templateIds = ['jobcenter-first']) {
+  const drafts = await Promise.all(
+    templateIds.map((id) => householdDraft('single-mother', id, { status: 'complete' })),
+  );
+  const phone = platform === 'web' ? undefined : await emulatePhone(page, platform);
+  if (phone) {
+    phone.preferences = new Map(Object.entries(storedValues(drafts)));
+    await page.clock.setFixedTime(NOW);
+  } else await openApp(page, { drafts });
+  await showProofs(page, templateIds[0]);
+  return phone;
+}
+
+export async function showProofs(page, templateId = 'jobcenter-first') {
+  await page.goto(`/draft/single-mother-${templateId}/hand-in`);
+  await goToStep(page, /Proofs/);
+}
+
+/** Opens a proof's sheet, and gives its pages. */
+export async function openPages(page, key) {
+  await proofRow(page, key).locator('.row-button').click();
+  return page.locator('[data-document]');
+}
+
+/** The corners that the editor's corner view shows, in shares of the picture. */
+export const shownCorners = (page) =>
+  page.$$eval('.handle', (all) =>
+    all.map(({ style }) => ({ x: parseFloat(style.left) / 100, y: parseFloat(style.top) / 100 })),
+  );
+
+export const largestMiss = (corners, truth) =>
+  Math.max(...truth.map(({ x, y }, n) => Math.hypot(x - corners[n].x, y - corners[n].y)));
