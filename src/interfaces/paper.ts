@@ -154,6 +154,8 @@ export const paperFileSchema = v.strictObject({
   /** Where these do not hold the form is not valid, and its boxes go into the app's own application under `ownTitle`. */
   officialIf: where,
   ownTitle: v.optional(v.string()),
+  /** The form has a further signature, which no drawing on the screen supplies. */
+  alsoSignedByHand: v.optional(v.literal(true)),
   blank: v.optional(v.record(blankReasonSchema, v.array(v.string()))),
 });
 export type PaperFile = v.InferOutput<typeof paperFileSchema>;

@@ -43,10 +43,11 @@ function Signers({ signers, onPick }: { signers: Signer[]; onPick?: (signer: Sig
 
 function WhereToSign({ parcel: { contents } }: { parcel: Parcel }) {
   const { t } = useWording();
-  if (contents.papers.length === 0) return null;
+  const official = distinctPapers(contents.papers).filter(({ evidence }) => evidence !== 'own');
+  if (official.length === 0) return null;
   return (
     <Fold id="where to sign" title={t('signing.where')}>
-      {distinctPapers(contents.papers).map(({ id, title }) => (
+      {official.map(({ id, title }) => (
         <p key={id}>
           <German className="row-title">{title}</German>
           <br />
@@ -55,6 +56,17 @@ function WhereToSign({ parcel: { contents } }: { parcel: Parcel }) {
       ))}
     </Fold>
   );
+}
+
+function FurtherSignatures({ parcel: { contents, job } }: { parcel: Parcel }) {
+  const { t } = useWording();
+  return distinctPapers(contents.papers)
+    .filter(({ id, alsoSignedByHand }) => alsoSignedByHand && job.blanks.some(({ record }) => record.id === id))
+    .map(({ id, title }) => (
+      <Notice key={id} tone="warning" title={t('signing.where')}>
+        <German>{title}</German>: {t(`papers.${id}.sign`)}
+      </Notice>
+    ));
 }
 
 interface Props {
@@ -114,7 +126,7 @@ export function SignStep({ flow, parcel, onDrawings, children }: Props) {
       )}
       {signature === 'drawn' && <p>{t(due ? 'preview.check' : 'signing.placed')}</p>}
       <Signers signers={job.signers} onPick={signature === 'drawn' && pages ? setSigning : undefined} />
-      {signature === 'ink' && <WhereToSign parcel={parcel} />}
+      {signature === 'ink' ? <WhereToSign parcel={parcel} /> : <FurtherSignatures parcel={parcel} />}
       <PaperNotices papers={contents.papers} blanks={job.blanks} lacking="ownApplication" />
       <BoxNotes papers={contents.papers} notes={making.result?.notes ?? []} />
       {pages ? <PdfPages bytes={pages.bytes} /> : <MakingState {...making} onRetry={() => making.start()} />}

@@ -11,7 +11,8 @@ export function withBorrowedOptions(question: Question, facts: ReadonlyMap<strin
   const { questionId, ticked } = question.optionsOf;
   const lender = facts.get(questionId);
   const borrowing = { options: lender?.options, ...question };
-  if (!ticked) return { optionGroups: lender?.optionGroups, ...borrowing };
+  // One pick is made from a plain list.
+  if (!ticked) return question.type === 'multi' ? { optionGroups: lender?.optionGroups, ...borrowing } : borrowing;
   const rules = fixedOptions(borrowing).map((option) => {
     const showIf = [{ questionId, equals: option }, ...(question.optionRules?.[option]?.showIf ?? [])];
     return [option, { showIf }] as const;

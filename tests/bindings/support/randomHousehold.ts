@@ -1,7 +1,9 @@
+import { monthsLater } from '../../../src/utils/dates/months';
+import { selectDoubts } from '../../../src/utils/form/doubts';
 import { evaluate } from '../../../src/utils/form/evaluate';
 import { isCountry, joinValues } from '../../../src/utils/form/items';
 import { maxLengthOf, rangeOf } from '../../../src/utils/form/limits';
-import { stepKey } from '../../../src/utils/form/scope';
+import { findStep, stepKey } from '../../../src/utils/form/scope';
 import { TODAY } from '../../support/households';
 import { chance, pick } from './chance';
 
@@ -96,6 +98,23 @@ export function amend(household, changes) {
 }
 
 export const randomHousehold = (template, seed) => amend({ template, seed, answers: new Map() }, []);
+
+/** What a user would change for a refusal: a month is put within its limit, and a tick without an entry is taken back. */
+function remedy({ template }, { step, other, textKey }) {
+  if (other?.question.format === 'month') return [[step, monthsLater(other.value, step.value < other.value ? 1 : -1)]];
+  const picks = (step.entries ?? []).flatMap(
+    (entry) => entry.steps.get(template.rules[textKey.replace('rules.', '')]?.leavesOut) ?? [],
+  );
+  const ticks = picks[0] && findStep(step.scope, picks[0].question.optionsOf.questionId);
+  return ticks ? [[ticks, joinValues([...new Set(picks.map(({ value }) => value))])]] : [];
+}
+
+/** A random household that the app lets complete, as far as simple remedies get it there. */
+export function remedied(household, rounds = 8) {
+  const refusals = selectDoubts(household.interview).filter(({ blocks }) => blocks);
+  const changes = refusals.flatMap((doubt) => remedy(household, doubt));
+  return changes.length > 0 && rounds > 0 ? remedied(amend(household, changes), rounds - 1) : household;
+}
 
 export function answeredAnewAfter(household, step) {
   const steps = stepsOf(household.interview);

@@ -4,7 +4,7 @@ import { stepKey } from '../../../src/utils/form/scope';
 import { fillPapers } from '../../../src/utils/papers/fillPapers';
 import { valueText } from '../../../src/utils/text/answerText';
 import { boxDenying } from './denials';
-import { amend, answeredAnewAfter, randomHousehold, stepsOf } from './randomHousehold';
+import { amend, answeredAnewAfter, randomHousehold, remedied, stepsOf } from './randomHousehold';
 import { covers, roleOf, statementsOf } from './statements';
 
 const sameStep = (household, step) => stepsOf(household.interview).find((one) => stepKey(one) === stepKey(step));
@@ -59,7 +59,7 @@ export async function lostStatements(template, seeds, steering = []) {
   const verdicts = new Map();
   const denied = new Map();
   for (const seed of seeds) {
-    const household = randomHousehold(template, seed);
+    const household = remedied(randomHousehold(template, seed));
     // A household that the app refuses to complete hands nothing in.
     if (selectDoubts(household.interview).some(({ blocks }) => blocks)) continue;
     const filled = fill(household);
