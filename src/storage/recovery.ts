@@ -55,6 +55,6 @@ export async function checkDraft(session: Session, id: string): Promise<void> {
   const answers = await tables.answers(id).read();
   const draft = (await tables.drafts.read()).find((one) => one.id === id);
   if (!draft) return;
-  if (answers.size === 0 && draft.status === 'complete') await noteDamage(session, answersKey(id));
+  if (answers.size === 0 && draft.status === 'complete' && !draft.received) await noteDamage(session, answersKey(id));
   else await keepCopy(tables, draft);
 }

@@ -43,7 +43,7 @@ test('the notice leads to the renewal, and stays until that is handed in', async
 
   const [first, begun] = await stored(page, 'drafts');
   const renewal = await completeDraft({ ...begun, status: 'complete' }, 'jobcenter-renewal');
-  await openApp(page, { drafts: [{ draft: first, answers: [] }, renewal], path: `/draft/${begun.id}/summary` });
+  await openApp(page, { drafts: [await completeDraft(first), renewal], path: `/draft/${begun.id}/summary` });
   await button(page, 'Add dates').click();
   await page.getByLabel('Handed in on').fill('05.01.2027');
   await button(page, 'Back').click();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
-import { alert, button, heading, householdDraft, mainAction, openApp, stored } from './support/app';
+import { alert, button, heading, householdDraft, mainAction, openApp, stored, storedDraft } from './support/app';
 import { enterLetter } from './support/received';
 
 const deadline = (page) => page.locator('[data-pending="letter"]');
@@ -52,6 +52,15 @@ test('an appointment goes into the calendar with its time', async ({ page }) => 
   await expect(deadline(page)).toContainText('Appointment: 16.01.2027, 09:30');
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Add to calendar').click()]);
   expect(await readFile(await download.path(), 'utf8')).toContain('DTSTART:20270116T093000\r\n');
+});
+
+test('a kept letter has no answers, and is not taken for a damaged draft', async ({ page }) => {
+  const { draft } = await storedDraft('kindergeld', { id: 'letter', status: 'complete', dueOn: '2027-01-11' });
+  const received = { kind: 'hearing', date: '2027-01-04', printedDay: '2027-01-11' };
+  await openApp(page, { drafts: [{ draft: { ...draft, templateId: 'received', received }, answers: [] }] });
+  // The check after the start makes this copy of each sound draft.
+  await expect.poll(() => stored(page, 'draft:letter')).toMatchObject({ status: 'complete', received });
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a missed month shows what is still open', async ({ page }) => {
