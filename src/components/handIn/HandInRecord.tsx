@@ -42,25 +42,27 @@ function SendingCard({ draft, sending, shelf, onFiles }: SendingProps) {
 
   return (
     <Card data-sending={sending.route}>
-      <h2 className="done">{dateInWords(day, language)}</h2>
-      <p>
-        {[sending.isLater && t('steps.proofs.name'), t(`routes.${sending.route}.name`)].filter(Boolean).join(' · ')}
-      </p>
-      {hasPackage && (
-        <Button
-          look="quiet"
-          icon={documentsOutline}
-          onClick={() => void saved(shelf.filesOf(sending.id).then(onFiles))}
-        >
-          {t('record.open')}
+      <div className="stack tight">
+        <h2 className="done">{dateInWords(day, language)}</h2>
+        <p>
+          {[sending.isLater && t('steps.proofs.name'), t(`routes.${sending.route}.name`)].filter(Boolean).join(' · ')}
+        </p>
+        {hasPackage && (
+          <Button
+            look="quiet"
+            icon={documentsOutline}
+            onClick={() => void saved(shelf.filesOf(sending.id).then(onFiles))}
+          >
+            {t('record.open')}
+          </Button>
+        )}
+        <h3>{t('record.receipt')}</h3>
+        <p className="muted small">{t('record.receiptHelp')}</p>
+        <DocumentPages householdId={draft.householdId} kind="receipt" purpose={sending.id} draftId={draft.id} />
+        <Button look="quiet" icon={trashOutline} onClick={() => void forget()}>
+          {t('record.forget')}
         </Button>
-      )}
-      <h3>{t('record.receipt')}</h3>
-      <p className="muted small">{t('record.receiptHelp')}</p>
-      <DocumentPages householdId={draft.householdId} kind="receipt" purpose={sending.id} draftId={draft.id} />
-      <Button look="quiet" icon={trashOutline} onClick={() => void forget()}>
-        {t('record.forget')}
-      </Button>
+      </div>
     </Card>
   );
 }
