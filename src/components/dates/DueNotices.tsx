@@ -1,43 +1,12 @@
-import { timeOutline } from 'ionicons/icons';
-import { List } from '../../ui/List';
-import { Row } from '../../ui/Row';
-import { pendingOf } from '../../utils/dates/pending';
-import { useDraftsInView, useHouseholdInView } from '../household/useHouseholds';
-import { paths, useNavigation } from '../navigation';
-import { useToday } from '../state/useToday';
-import { useWording } from '../state/useWording';
-import { applicationsOf } from './applications';
-import { DueNotice } from './DueNotice';
-import { PendingDay } from './PendingDay';
+import { useDraftsInView } from '../household/useHouseholds';
+import { useLoaded } from '../state/useLoaded';
 
-/** The next deadline with its actions, a line for each further one, and the way to the timeline. */
+function Loaded() {
+  const NextDeadlines = useLoaded('next deadlines', async () => (await import('./NextDeadlines')).NextDeadlines);
+  return NextDeadlines && <NextDeadlines />;
+}
+
+/** Home's deadlines. Their code loads only once something has a date. */
 export function DueNotices() {
-  const { t } = useWording();
-  const { open } = useNavigation();
-  const drafts = useDraftsInView();
-  const household = useHouseholdInView();
-  const [next, ...later] = pendingOf(applicationsOf(drafts), useToday());
-  const hasTimeline = household && drafts.some((draft) => draft.received ?? draft.handedInOn ?? draft.awardEndsOn);
-  if (!next && !hasTimeline) return null;
-  return (
-    <div className="stack tight">
-      {next && <DueNotice pending={next} />}
-      {(later.length > 0 || hasTimeline) && (
-        <List>
-          {later.map((pending) => {
-            const { id, householdId } = pending.draft;
-            const path = pending.kind === 'letter' ? paths.keptLetter(id) : paths.timeline(householdId);
-            return (
-              <Row key={pending.kind + id} onClick={() => open(path)}>
-                <PendingDay pending={pending} />
-              </Row>
-            );
-          })}
-          {hasTimeline && (
-            <Row icon={timeOutline} title={t('timeline.title')} onClick={() => open(paths.timeline(household.id))} />
-          )}
-        </List>
-      )}
-    </div>
-  );
+  return useDraftsInView().some((draft) => draft.received ?? draft.handedInOn ?? draft.awardEndsOn) && <Loaded />;
 }
