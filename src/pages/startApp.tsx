@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-import { keepRemindersInStep } from '../components/dates/reminders';
 import { toast } from '../components/shell/dialogs';
 import { userData } from '../storage/appData';
 import { openStore } from '../storage/openStore';
@@ -39,7 +38,8 @@ export async function startApp(container: HTMLElement): Promise<void> {
   startWebApp(() => currentWording.getState().language);
   watchEviction();
   // Drafts that could not be read keep their reminders.
-  if (isPhone && !failure) keepRemindersInStep();
+  if (isPhone && !failure)
+    void import('../components/dates/reminders').then(({ keepRemindersInStep }) => keepRemindersInStep());
   const { awaitedPhoto } = userData.state.getState().settings;
   if (awaitedPhoto)
     void import('../components/proofs/restorePhoto').then((photos) => photos.restorePhoto(awaitedPhoto));

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
-import { alert, button, heading, householdDraft, mainAction, openApp, stored, storedDraft } from './support/app';
+import { alert, button, heading, householdDraft, mainAction, openApp, stored, storedDraft, toast } from './support/app';
 import { enterLetter } from './support/received';
 
 const deadline = (page) => page.locator('[data-pending="letter"]');
@@ -33,6 +33,7 @@ test('a first-time user keeps a refusal, corrects it, and gets a calendar entry 
   expect(entry).toContain('DTSTART;VALUE=DATE:20270205');
   expect(entry).toContain('TRIGGER:-PT38H');
   expect(entry + download.suggestedFilename()).not.toMatch(/Jobcenter|Ablehnung/);
+  await button(toast(page), 'Close').click();
 
   await button(deadline(page), 'Done').click();
   await button(alert(page), 'Remove').click();
