@@ -1,9 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
 import { paths } from '../../src/components/navigation/paths';
 import { readPages } from '../pdf/support/readPdf';
 import { button, field, heading, householdDraft, next, openApp, question, stored, tapsCount } from './support/app';
 import { goToStep, noteHandedIn, printFile, signOnScreen } from './support/handIn';
+import { addPhoto } from './support/proofs';
+import { enterLetter } from './support/received';
 import { confirmReview } from './support/review';
 
 const application = (templateId = 'jobcenter-first') =>
@@ -29,8 +32,11 @@ async function expectAccessible(page) {
 }
 
 test('a refusal becomes a Widerspruch for everyone affected, to be signed in ink', async ({ page }) => {
-  const start = { householdId: 'yildiz', office: 'jobcenter', date: '2026-12-21', dueOn: '2027-01-25' };
-  await openApp(page, { drafts: [await application()], path: paths.newLetter('letter-objection', start) });
+  await openApp(page, { drafts: [await application()] });
+  await enterLetter(page, 'refusal', ['Jobcenter', 'Ordinary post', 'Widerspruch'], {
+    'Date on the letter': '21.12.2026',
+  });
+  await page.locator('[data-reply="letter-objection"]').click();
   await expect(page.locator('[data-letter-limits]')).toContainText('dictate the objection at the office');
   await expectAccessible(page);
   await confirmReview(page);
@@ -64,8 +70,9 @@ test('a refusal becomes a Widerspruch for everyone affected, to be signed in ink
 });
 
 test('a request for documents is answered by a cover letter with photos', async ({ page }) => {
-  const start = { householdId: 'yildiz', office: 'jobcenter', date: '2026-12-28' };
-  await openApp(page, { drafts: [await application()], path: paths.newLetter('letter-cover', start) });
+  await openApp(page, { drafts: [await application()] });
+  await enterLetter(page, 'documents', ['Jobcenter'], { 'Date on the letter': '28.12.2026' });
+  await page.locator('[data-reply="letter-cover"]').click();
   await confirmReview(page);
   await next(page);
   await field(entries(page), 'enclosureName').fill('Kontoauszug/Dezember');
@@ -77,11 +84,18 @@ test('a request for documents is answered by a cover letter with photos', async 
   await tap(page, 'Hand in');
   await goToStep(page, 'Proofs');
   await expect(page.locator('[data-proof]')).toHaveCount(1);
-  //PHOTO
+  await addPhoto(page, page.locator('[data-proof]'));
   await goToStep(page, 'Sign');
   await signOnScreen(page);
 
-  const [letter] = await pagesOf(await printFile(page));
+  const file = await printFile(page);
+  const [letter, ...enclosed] = await pagesOf(file);
+  expect(letter).toMatch(/Anlagen:.*Kontoauszug\/Dezember/);
+  expect(enclosed).not.toEqual([]);
+  // The signature and the photo.
+  const pictures = execFileSync('pdfimages', ['-list', '-'], { input: file.bytes, encoding: 'utf8' });
+  expect(pictures.match(/^ +\d+ +\d+ image /gm)).toHaveLength(2);
+  expect(file.name).not.toContain('Dezember');
   expect(letter).toContain('Unterlagen zu Ihrem Schreiben vom 28.12.2026');
   expect(letter).toContain('Lohnabrechnung, bis zum 29.01.2027');
 });
