@@ -11,7 +11,10 @@ export const causeOf = (error: unknown): string =>
   error instanceof ScanRefusal ? text()(`scan.refusal.${error.reason}`, { limit: error.limit }) : saveFailure(error);
 
 export function tellCause(error: unknown): void {
-  if (!(error instanceof ScanRefusal && error.reason === 'denied')) return toast(causeOf(error));
+  if (!(error instanceof ScanRefusal && error.reason === 'denied')) {
+    toast(causeOf(error));
+    return;
+  }
   const handler = () => void openAppSettings().catch(() => toast(text()('dictation.settingsFailed')));
   toast(causeOf(error), { text: text()('dictation.openSettings'), handler });
 }

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-deprecated -- the successor of `getPhoto` loses the photo when Android ends the app */
 import { App } from '@capacitor/app';
 import { Camera, CameraResultType, CameraSource, type Photo } from '@capacitor/camera';
 import { Directory, Filesystem } from '@capacitor/filesystem';
@@ -21,7 +22,6 @@ export async function removeCameraFiles(): Promise<void> {
 /** On a phone. Undefined if the user gives up. */
 export async function takePhoto(): Promise<Blob | undefined> {
   try {
-    // eslint-disable-next-line @typescript-eslint/no-deprecated -- its successor loses the photo when Android ends the app
     const photo = await Camera.getPhoto({
       source: CameraSource.Camera,
       resultType: CameraResultType.Base64,
@@ -47,6 +47,6 @@ export async function takePhoto(): Promise<Blob | undefined> {
 /** Android may end the app while the camera is open. It then holds the photo back until the new start asks for it. */
 export function onRestoredPhoto(listener: (photo: Blob) => void): void {
   void App.addListener('appRestoredResult', ({ pluginId, success, data }) => {
-    if (pluginId === 'Camera' && success && data) listener(blobOf(data));
+    if (pluginId === 'Camera' && success && data) listener(blobOf(data as Photo));
   });
 }

@@ -32,7 +32,10 @@ export function BarSurface({ bars, label, onBar }: { bars: Quad[]; label: string
   function lift(event: PointerEvent) {
     if (!stroke) return;
     const end = pointOf(event);
-    if (distance(stroke[0], end) < SHORTEST_DRAG) return mark(end);
+    if (distance(stroke[0], end) < SHORTEST_DRAG) {
+      mark(end);
+      return;
+    }
     setFirstEnd(undefined);
     onBar(barBetween(stroke[0], end));
   }

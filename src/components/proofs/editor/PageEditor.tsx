@@ -56,7 +56,10 @@ export function PageEditor({
   const disabled = isBusy || isSaving;
 
   async function keep() {
-    if (isUnchanged) return onClose();
+    if (isUnchanged) {
+      onClose();
+      return;
+    }
     setSaving(true);
     const making = page && isCurrent ? Promise.resolve(page) : pageFor(target, source);
     if (await saved(making.then((made) => keepPage(target, made, origin, replaces)))) await onKept();
@@ -82,8 +85,14 @@ export function PageEditor({
   }
 
   async function leave() {
-    if (view === 'blackOut') return finishBars();
-    if (view === 'corners') return setView('page');
+    if (view === 'blackOut') {
+      finishBars();
+      return;
+    }
+    if (view === 'corners') {
+      setView('page');
+      return;
+    }
     if (disabled) return;
     const question = { title: t('scan.discardTitle'), message: t('scan.discardText'), ok: t('scan.discard') };
     if (isUnchanged || (await confirm(question))) onClose();
