@@ -35,8 +35,20 @@ const everydayPlugins: Rolldown.CodeSplittingGroup = {
   test: /node_modules\/@capacitor\/(core|preferences|network|clipboard)\//,
 };
 
-/** One file compresses better than the two dozen that the lazy pages would cut it into. */
-const startScript: Rolldown.CodeSplittingGroup = { name: 'start', tags: ['$initial'] };
+/**
+ * `@ionic/react` imports every component, so those that `ui` defines for later pages count as initial too.
+ * The modal's file only passes on one with a hashed name.
+ */
+function isLaterIonicPart(id: string, importers: readonly string[] = []): boolean {
+  return /\/ion-(modal|toggle)\.js$/.test(id) || importers.some((one) => one.endsWith('/ion-modal.js'));
+}
+
+/** One file compresses better than the four dozen that the lazy pages would cut it into. */
+const startScript: Rolldown.CodeSplittingGroup = {
+  name: (id, graph) => (isLaterIonicPart(id, graph.getModuleInfo(id)?.importers) ? null : 'start'),
+  tags: ['$initial'],
+  includeDependenciesRecursively: false,
+};
 
 const installableApp = VitePWA({
   strategies: 'injectManifest',
@@ -75,8 +87,12 @@ export default defineConfig({
     modulePreload: { polyfill: false },
     chunkSizeWarningLimit: 1500,
     rolldownOptions: {
-      // Ionic declares no `sideEffects`, so all of its components would be bundled.
-      treeshake: { moduleSideEffects: (id) => !id.includes('node_modules/@ionic/core/components/') },
+      treeshake: {
+        // Ionic declares no `sideEffects`, so all of its components would be bundled.
+        moduleSideEffects: (id) => !id.includes('node_modules/@ionic/core/components/'),
+        // It marks most of its calls to these as pure, but not those for tabs and `IonNav`, which the app does not use.
+        manualPureFunctions: ['createReactComponent', 'createForwardRef', 'React.memo'],
+      },
       output: { codeSplitting: { groups: [everydayPlugins, startScript] } },
     },
   },

@@ -12,7 +12,6 @@ import { FirstRunPage } from './FirstRunPage';
 import { GlossaryPage } from './GlossaryPage';
 import { HomePage } from './HomePage';
 import { PageFrame } from './PageFrame';
-import { SettingsPage } from './SettingsPage';
 import { SourcesPage } from './SourcesPage';
 import { TopicPage } from './TopicPage';
 
@@ -41,7 +40,7 @@ const KeptLetterPage = onDemand('keptLetter', async () => (await import('./KeptL
 const PAGES = {
   [paths.home]: HomePage,
   [paths.disclaimer]: DisclaimerPage,
-  [paths.settings]: SettingsPage,
+  [paths.settings]: onDemand('settings', async () => (await import('./SettingsPage')).SettingsPage),
   [paths.sources]: SourcesPage,
   [paths.aiTips]: AiTipsPage,
   [paths.glossary]: GlossaryPage,

@@ -1,4 +1,4 @@
-import directories from 'virtual:content';
+import directories, { packLists, type Directory } from 'virtual:content';
 import type { Catalog, GlossaryTerm, InfoTopic, Source } from '../interfaces/catalog';
 import type { LetterGroup } from '../interfaces/reply';
 import catalogFile from './content/catalog.json';
@@ -19,9 +19,15 @@ export const lettersIn = (group: LetterGroup): string[] =>
 
 export const sourceById = (id: string | undefined): Source | undefined => sources.find((source) => source.id === id);
 
-export const content = createContentLoader((prefix) =>
+async function directoriesFor(prefix: string): Promise<Directory[]> {
+  const [top, language = '', pack] = prefix.split('/');
+  const loadList = top === 'text' && pack !== 'app' && packLists[language];
+  return loadList ? (await loadList()).default : directories;
+}
+
+export const content = createContentLoader(async (prefix) =>
   Object.fromEntries(
-    directories
+    (await directoriesFor(prefix))
       .filter(([path]) => prefix.startsWith(path) || path.startsWith(prefix))
       .flatMap(([path, names, load]) =>
         names.map((name, n) => [`${path}/${name}`, async () => (await load()).default[n]]),

@@ -12,10 +12,10 @@ export type ContentLoader = ReturnType<typeof createContentLoader>;
  * Reads bundled content. The content validator has checked its shape, so it is not checked again on the phone.
  * `filesNear` gives at least the files whose path starts with a prefix.
  */
-export function createContentLoader(filesNear: (prefix: string) => ContentFiles) {
+export function createContentLoader(filesNear: (prefix: string) => ContentFiles | Promise<ContentFiles>) {
   /** The files whose path starts with a prefix, in name order. */
-  function startingWith<Content>(prefix: string): Promise<Content[]> {
-    const files = Object.entries(filesNear(prefix)).filter(([path]) => path.startsWith(prefix));
+  async function startingWith<Content>(prefix: string): Promise<Content[]> {
+    const files = Object.entries(await filesNear(prefix)).filter(([path]) => path.startsWith(prefix));
     return Promise.all(files.sort(([a], [b]) => (a < b ? -1 : 1)).map(([, load]) => load() as Promise<Content>));
   }
 
