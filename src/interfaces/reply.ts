@@ -40,6 +40,8 @@ export const letterRulesSchema = v.strictObject({
   /** Known facts that are what has changed: shown on their screen with their entries, or asked with empty fields. */
   asksAgain: v.optional(ids),
   asksAfresh: v.optional(ids),
+  /** The question that says from which day that change is true. Until then the household knows what was before. */
+  holdsFrom: v.optional(v.string()),
   asksForReceipt: flag,
   needsAdvice: flag,
 });

@@ -15,6 +15,15 @@ export interface Package {
   files: PdfFile[];
 }
 
+/** What is known of a package when it leaves the app. */
+export interface Departure {
+  /** The keys of the proofs whose pages it holds. */
+  proofKeys: string[];
+  isLater: boolean;
+}
+
+const leftAt = ({ details }: StoredDocument): string => String(details?.leftAt ?? '');
+
 export type PackageShelf = ReturnType<typeof packageShelf>;
 
 /**
@@ -32,6 +41,17 @@ export function packageShelf(
   const isCurrent = ({ details }: StoredDocument) => details?.answersStamp === answersStamp;
   const unsent = async () => (await own()).filter((one) => one.kind === 'package' && !isSent(one));
   const ids = (documents: StoredDocument[]) => documents.map(({ id }) => id);
+
+  /** Those that have left the app and are not yet noted, the latest first. */
+  const departed = async () => (await unsent()).filter(leftAt).sort((a, b) => leftAt(b).localeCompare(leftAt(a)));
+
+  /** The last of each shape to have left may be with the office already, so it waits for its note. */
+  async function disposable(): Promise<StoredDocument[]> {
+    const gone = await departed();
+    const waits = ({ purpose, details }: StoredDocument) =>
+      gone.find((one) => one.details?.output === details?.output)?.purpose === purpose;
+    return (await unsent()).filter((one) => !waits(one));
+  }
 
   async function remove(documents: StoredDocument[]): Promise<void> {
     if (documents.length > 0) await data.documents.remove(householdId, ids(documents));
@@ -66,7 +86,7 @@ export function packageShelf(
     /** Replaces the unsent ones, except the same content for another route. */
     async keep({ id, files, ...details }: Package): Promise<void> {
       if ((await own()).some(({ purpose }) => purpose === id)) return;
-      const replaced = (await unsent()).filter(
+      const replaced = (await disposable()).filter(
         (one) => one.details?.output === details.output || one.details?.contentStamp !== details.contentStamp,
       );
       const label = { kind: 'package', purpose: id, draftId } as const;
@@ -78,6 +98,31 @@ export function packageShelf(
       }));
       await data.documents.add(householdId, added, ids(replaced));
     },
+
+    /** Called as it is shared or saved, since the app may not live to hear how that ended. */
+    async markLeft(packageId: string, { proofKeys, isLater }: Departure): Promise<void> {
+      const mark = { leftAt: new Date().toISOString(), proofKeys: JSON.stringify(proofKeys), isLater };
+      // Its forerunner of the same shape has been overtaken, whatever the clock says.
+      const all = await unsent();
+      const output = all.find(({ purpose }) => purpose === packageId)?.details?.output;
+      const labels = all
+        .filter(({ details }) => details?.output === output)
+        .map(
+          ({ id, purpose, details }) =>
+            [id, { details: { ...details, ...(purpose === packageId ? mark : { leftAt: '' }) } }] as const,
+        );
+      await data.documents.update(householdId, Object.fromEntries(labels));
+    },
+
+    /** The package that went by a route of this shape. Files for an upload may also have been printed, or the reverse. */
+    async lastToLeave(output: Output, isLater: boolean): Promise<{ id: string; proofKeys: string[] } | undefined> {
+      const gone = (await departed()).filter(({ details }) => details?.isLater === isLater);
+      const isWhole = ({ details }: StoredDocument) => ![output, details?.output].includes('forOnlineForm');
+      const found = gone.find(({ details }) => details?.output === output) ?? gone.find(isWhole);
+      return found && { id: found.purpose, proofKeys: JSON.parse(String(found.details?.proofKeys)) as string[] };
+    },
+
+    discardUnshared: async () => remove(await disposable()),
 
     discardUnsent: async () => remove(await unsent()),
 

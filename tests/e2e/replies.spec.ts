@@ -137,6 +137,7 @@ test('a new job is entered once, and gives a notice to each of two offices', asy
   expect(second).toMatch(/Familienkasse.*962FK204817/);
   expect(second).not.toContain('92202');
 
+  await page.clock.setFixedTime('2027-01-18T10:00:00Z');
   await page.goto(paths.review('jobcenter-renewal', 'yildiz'));
   await expect(page.locator('[data-review]')).toContainText('Depot Süd');
 });

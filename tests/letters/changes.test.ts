@@ -2,7 +2,8 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { content } from '../../scripts/content/diskContent';
 import { saveAnswers, startDraft } from '../../src/storage/draftActions';
 import { completeLetter } from '../../src/storage/letterDrafts';
-import { listAnswers } from '../../src/utils/form/answers';
+import { indexAnswers, listAnswers } from '../../src/utils/form/answers';
+import { evaluate } from '../../src/utils/form/evaluate';
 import { selectMissing } from '../../src/utils/form/selectors';
 import { factsFor } from '../../src/utils/household/factsFor';
 import { ownProofs } from '../../src/utils/letters/notices';
@@ -12,9 +13,16 @@ import { memoryStore, startOn } from '../support/memoryStore';
 import { application, write } from './support';
 
 /** What a renewal would be offered after this notice, by `entry/question`. */
-async function knownAfter(id) {
-  const known = knownFrom([application.interview, (await write(id)).interview]);
-  const facts = factsFor(known, await content.template('jobcenter-renewal'), TODAY);
+const knownAfter = async (id) => offeredOn('2027-02-01', [await write(id)]);
+
+async function offeredOn(day, notices) {
+  const writtenAt = (hour) => (answer) => ({ ...answer, updatedAt: `${TODAY}T1${hour}:00:00.000Z` });
+  const known = knownFrom(
+    [application, ...notices].map(({ template, answers }, n) =>
+      evaluate(template, indexAnswers(answers.map(writtenAt(n))), day),
+    ),
+  );
+  const facts = factsFor(known, await content.template('jobcenter-renewal'), day);
   return Object.fromEntries(facts.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value]));
 }
 
@@ -38,6 +46,27 @@ describe('the next application knows', () => {
   test('the new account, and not the old bank beside it', async () => {
     const known = knownFrom([application.interview, (await write('letter-account')).interview]);
     expect(['/iban', '/bankName'].map((key) => known.get(key)?.value)).toEqual(['DE89370400440532013000', '']);
+  });
+});
+
+describe('a change that is announced', () => {
+  const later = { changedOn: '2027-02-01' };
+
+  test.each([
+    ['letter-job-starts', { depot: { employedFrom: '2027-02-01' } }, 'emre/currentJobs', 'bakery', 'bakery,depot'],
+    ['letter-job-ends', { bakery: { lastWorkDay: '2027-02-01' } }, 'emre/workKinds', 'employed', 'none'],
+    ['letter-moved', { '': later }, '/street', 'Sonnenallee', 'Erkstraße'],
+    ['letter-moved-in', { ayse: later }, '/people', 'emre,mia,can', 'emre,mia,can,ayse'],
+    ['letter-moved-out', { emre: later }, '/people', 'emre,mia,can', 'mia,can'],
+  ])('by %s is known from its day on', async (id, more, key, before, after) => {
+    const notice = await write(id, more);
+    expect((await offeredOn('2027-01-31', [notice]))[key]).toBe(before);
+    expect((await offeredOn('2027-02-01', [notice]))[key]).toBe(after);
+  });
+
+  test('outlasts what was confirmed in between, and loses nobody who came since', async () => {
+    const notices = [await write('letter-moved-out', { emre: later }), await write('letter-birth')];
+    expect((await offeredOn('2027-02-01', notices))['/people']).toBe('mia,can,ela');
   });
 });
 

@@ -18,6 +18,7 @@ import type { Flow, StepName } from './StepPage';
 import type { Application } from './useApplication';
 import { useBlanks } from './useBlanks';
 import { useHandIn } from './useHandIn';
+import type { Packed } from './usePackage';
 import { useParcel } from './useParcel';
 
 function stepsOf({ proofs }: Contents, isLater: boolean): StepName[] {
@@ -94,14 +95,25 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
 
   function sign(drawings: Drawings): void {
     setSigned({ drawings, blanks: blanks.ready });
-    void saved(shelf.discardUnsent());
+    void saved(shelf.discardUnshared());
   }
+
+  const keysWithPages = ({ job }: Packed) =>
+    contents.proofs.filter((_, index) => job.proofs[index]?.files.length).map(({ key }) => key);
 
   const recording: Recording = {
     shelf,
     notedDay: hasRecord ? undefined : draft.handedInOn,
-    async note({ id, job }, route, on) {
-      const enclosed = enclosedProofs(job, route);
+    leave: (packed) =>
+      void shelf.markLeft(packed.id, { proofKeys: keysWithPages(packed), isLater }).catch(() => undefined),
+    async note(packed, route, on, { withPackage }) {
+      // What was added after sharing is not with the office.
+      const left = await shelf.lastToLeave(packed.output, isLater);
+      if (!left && withPackage) await shelf.keep(packed);
+      const { id, proofKeys } = left ?? { id: packed.id, proofKeys: keysWithPages(packed) };
+      const enclosed = enclosedProofs(packed.job, route, (index) =>
+        proofKeys.includes(contents.proofs[index]?.key ?? ''),
+      );
       // A letter's enclosures are the user's choice, so none is owed.
       const owed = contents.letter ? [] : contents.proofs.flatMap(({ key }, index) => (enclosed[index] ? [] : key));
       await shelf.note({ id, on, route: route.id, owed, isLater });

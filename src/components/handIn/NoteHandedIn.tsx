@@ -21,7 +21,9 @@ export interface Recording {
   shelf: PackageShelf;
   /** The day that the user has already typed into the Summary. */
   notedDay?: string;
-  note: (packed: Packed, route: Route, day: string) => Promise<void>;
+  /** The package is being shared or saved. */
+  leave: (packed: Packed) => void;
+  note: (packed: Packed, route: Route, day: string, keeping: { withPackage: boolean }) => Promise<void>;
 }
 
 interface Props {
@@ -48,8 +50,7 @@ export function NoteHandedIn({ recording, packed, routes, route, onRoute, onBack
     if (!day || !packed) return;
     setSaving(true);
     try {
-      if (withPackage) await recording.shelf.keep(packed);
-      await recording.note(packed, route, day);
+      await recording.note(packed, route, day, { withPackage });
     } catch (cause) {
       setFailure(saveFailure(cause));
       setSaving(false);

@@ -13,13 +13,15 @@ interface Props {
   /** Undefined while they are made or read. */
   files: PdfFile[] | undefined;
   onBack: () => void;
+  /** The files are being shared or saved. */
+  onLeave?: () => void;
   children?: ReactNode;
 }
 
 /** Shows files one at a time, and hands all of them over. */
-export function PdfPreview({ title, files, onBack, children }: Props) {
+export function PdfPreview({ title, files, onBack, onLeave, children }: Props) {
   const { t } = useWording();
-  const sharing = useSharing(files);
+  const sharing = useSharing(files, { onLeave });
   const [picked, setPicked] = useState<string>();
   const shown = files?.find(({ name }) => name === picked) ?? files?.[0];
   return (
@@ -27,7 +29,7 @@ export function PdfPreview({ title, files, onBack, children }: Props) {
       {children}
       {files && shown && (
         <>
-          <SaveToPhone files={asExports(files)} />
+          <SaveToPhone files={asExports(files)} onSaved={onLeave} />
           <p className="muted small">{t('preview.personal')}</p>
           {files.length > 1 && (
             <Field label={t('sending.files', { number: files.length })}>

@@ -42,13 +42,16 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   const { office, routes } = contents.delivery;
   const output = OUTPUT_FOR[route.carries];
   const { packed, ...making } = usePackage(parcel, output, recording?.shelf);
-  const sharing = useSharing(packed?.files, route.carries === 'mail' ? mailFor(job, printWords) : undefined);
+  const onLeave = () => packed && recording?.leave(packed);
+  const mail = route.carries === 'mail' ? mailFor(job, printWords) : undefined;
+  const sharing = useSharing(packed?.files, { mail, onLeave });
   const [view, setView] = useState<View>();
   const onBack = () => setView(undefined);
 
   if (view === 'address') return <EditAddress {...{ contents, address, onBack }} />;
   if (view === 'answers') return <AnswersToCopy {...{ parcel, onBack }} />;
-  if (view === 'package') return <PdfPreview title={t('sending.package')} files={packed?.files} onBack={onBack} />;
+  if (view === 'package')
+    return <PdfPreview title={t('sending.package')} files={packed?.files} {...{ onBack, onLeave }} />;
   if (view === 'note') return recording && <NoteHandedIn {...{ recording, packed, routes, route, onRoute, onBack }} />;
   if (view) return <OtherFiles {...{ parcel, onBack }} output={view} />;
 
@@ -97,7 +100,7 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
       )}
       {lacksSignature && route.carries === 'paper' && <Notice>{t('sending.signAfterPrinting')}</Notice>}
       <RouteChoice parcel={parcel} route={route} onPick={onRoute} />
-      {packed && <SaveToPhone files={asExports(packed.files)} />}
+      {packed && <SaveToPhone files={asExports(packed.files)} onSaved={onLeave} />}
       {children}
       {job.papers.length > 0 && (
         <Fold id="other files" title={t('sending.otherFiles')}>

@@ -11,12 +11,16 @@ import { useWording } from '../state/useWording';
 export const asExports = (files: PdfFile[]) => files.map((file) => ({ ...file, type: 'application/pdf' }));
 
 /** The button that hands files to another app, or downloads them, and what to show if that fails. */
-export function useSharing(files: PdfFile[] | undefined, mail?: Mail) {
+export function useSharing(
+  files: PdfFile[] | undefined,
+  { mail, onLeave }: { mail?: Mail; onLeave?: () => void } = {},
+) {
   const { t } = useWording();
   const [state, setState] = useState<'sharing' | 'shared' | 'failed'>();
 
   function share() {
     setState('sharing');
+    onLeave?.();
     shareFiles(asExports(files ?? []), mail).then(
       (isShared) => setState(isShared ? 'shared' : undefined),
       () => setState('failed'),

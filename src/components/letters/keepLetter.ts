@@ -4,6 +4,7 @@ import type { LetterKind, Received } from '../../interfaces/received';
 import { userData } from '../../storage/appData';
 import { senderById } from '../../storage/correspondence';
 import { lastDayOf } from '../../utils/dates/deadline';
+import { householdsOf } from '../../utils/household/households';
 import { uniqueTitle } from '../../utils/text/draftTitle';
 import { formatDate } from '../../utils/text/format';
 
@@ -37,7 +38,7 @@ export async function keepLetter({ kind, received, awardEndsOn, householdId }: L
     ...details,
     id,
     householdId: householdId || id,
-    applicantName: drafts.find((other) => other.householdId === householdId && other.applicantName)?.applicantName,
+    applicantName: householdsOf(drafts).find((one) => one.id === householdId)?.applicantName,
     templateId: 'received',
     templateVersion: 1,
     status: 'complete',

@@ -1,5 +1,5 @@
-import dayjs from 'dayjs';
-import { createEvent } from 'ics';
+import dayjs, { type Dayjs } from 'dayjs';
+import { createEvent, type DateArray } from 'ics';
 import { REMINDER_HOUR } from './pending';
 
 export interface CalendarEntry {
@@ -16,13 +16,14 @@ export interface CalendarEntry {
 /** An iCalendar file. Its times belong to no zone, so that the day is the same in every calendar. */
 export function calendarEntry({ day, time, daysBefore, ...texts }: CalendarEntry): string {
   const start = dayjs(`${day}T${time ?? '00:00'}`);
-  const date = [start.year(), start.month() + 1, start.date()] as const;
+  const dateOf = (moment: Dayjs): DateArray => [moment.year(), moment.month() + 1, moment.date()];
   const { error, value } = createEvent({
     ...texts,
     productId: 'antragshilfe',
-    start: time ? [...date, start.hour(), start.minute()] : [...date],
+    start: time ? [start.year(), start.month() + 1, start.date(), start.hour(), start.minute()] : dateOf(start),
     startOutputType: 'local',
-    duration: time ? { hours: 1 } : { days: 1 },
+    // The library writes a day's length as "P1DT", which RFC 5545 does not allow.
+    ...(time ? { duration: { hours: 1 } } : { end: dateOf(start.add(1, 'day')) }),
     alarms: daysBefore.map((days) => ({
       action: 'display',
       description: texts.title,

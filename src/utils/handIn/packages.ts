@@ -49,8 +49,11 @@ export const signatureStamp = ({ signers }: PrintJob): string =>
   signers.flatMap(({ png }) => (png ? digest(png) : [])).join('');
 
 /** Whether each proof of a job goes along on this route. One that the user has on paper cannot be uploaded. */
-export const enclosedProofs = ({ proofs }: PrintJob, { carries }: Route): boolean[] =>
-  proofs.map(({ files, ticked }) => files.length > 0 || (ticked && OUTPUT_FOR[carries] === 'forPrinting'));
+export const enclosedProofs = (
+  { proofs }: PrintJob,
+  { carries }: Route,
+  hasPages = (index: number) => Boolean(proofs[index]?.files.length),
+): boolean[] => proofs.map(({ ticked }, index) => hasPages(index) || (ticked && OUTPUT_FOR[carries] === 'forPrinting'));
 
 export interface Mail {
   subject: string;

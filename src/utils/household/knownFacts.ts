@@ -5,6 +5,7 @@ import { joinValues, splitValues } from '../form/items';
 import { isTakenOver } from '../form/navigation';
 import { keyOf } from '../form/scope';
 import { applicantName } from '../text/wording';
+import { asTheyCameTrue, withEntriesSince } from './announced';
 import { valueFromNowOn } from './ended';
 import { haveSameApplicant, identityOf } from './samePerson';
 
@@ -72,8 +73,9 @@ export function knownFacts(drafts: readonly EvaluatedDraft[]): KnownFacts {
     );
 
   const known = new Map<string, KnownFact>();
-  for (const fact of facts.reverse().sort((a, b) => a.at.localeCompare(b.at))) {
-    known.set(keyOf(fact), withEarlierTicks(fact, known.get(keyOf(fact))));
+  for (const fact of asTheyCameTrue(facts.reverse().sort((a, b) => a.at.localeCompare(b.at)))) {
+    const earlier = known.get(keyOf(fact));
+    known.set(keyOf(fact), withEarlierTicks(withEntriesSince(fact, earlier), earlier));
   }
   return known;
 }
