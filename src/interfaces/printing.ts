@@ -76,6 +76,8 @@ export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' 
     string
   >;
   cover: Record<'subject' | 'intro' | 'laterIntro' | 'handedInOn' | 'enclosed' | 'toFollow', string>;
+  /** By a proof's id, what the office reads where the checklist's wording speaks to the user. */
+  proofNames: Partial<Record<string, string>>;
   files: Record<'answerSheet' | 'forPrinting' | 'letter' | 'cover' | 'proof' | 'part', string>;
   letter: Record<'greeting' | 'closing' | 'date' | 'signature' | 'enclosures' | 'receipt', string> & {
     /** What the short letter says after the request. */

@@ -20,7 +20,7 @@ export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) 
   const { t } = useWording();
   const id = useId();
   const { key, personId, section, facts, asOf } = group;
-  const scope = facts[0]?.source.step.scope;
+  const scope = facts.find(({ entryId }) => entryId === key)?.source.step.scope;
   const canLeave = personId !== undefined && personId !== APPLICANT;
   const replies: GroupReply[] = canLeave ? ['same', 'changed', 'movedOut'] : ['same', 'changed'];
   return (
@@ -31,7 +31,7 @@ export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) 
         </h2>
         {asOf && <span className="muted small">{t('review.asOf', { date: formatDay(asOf) })}</span>}
       </div>
-      {reply !== 'movedOut' && <KnownLines facts={facts} withNames={withNames && !personId} />}
+      {reply !== 'movedOut' && <KnownLines facts={facts} withNames={withNames && section !== undefined} />}
       {isOwed && (
         <p className="alarm" role="alert">
           {t('review.owed')}

@@ -5,7 +5,7 @@ import { shownText, shownWaiver } from '../../utils/form/edits';
 import { isApplicant, stepKey } from '../../utils/form/scope';
 import { echoOf, isTyped, readInput } from '../../utils/input/readInput';
 import { shortName } from '../../utils/text/names';
-import { isHeading, questionLabel } from '../../utils/text/wording';
+import { isHeading, questionLabel, screenLabel } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 import { Doubts } from './Doubts';
 import { EarlierAnswer } from './EarlierAnswer';
@@ -29,7 +29,8 @@ export function QuestionField({ step }: { step: Step }) {
   const echo = echoOf(question, reading.value ?? '', language);
 
   const headed = isHeading(screen, step);
-  const hasLabel = !headed || scope !== screen.scope;
+  const repeatsHeading = headed || questionLabel(t, question, scope) === screenLabel(t, screen);
+  const hasLabel = !repeatsHeading || scope !== screen.scope;
   const label = (
     <>
       {headed ? <bdi>{shortName(t, scope)}</bdi> : <Worded text={(words) => questionLabel(words, question, scope)} />}

@@ -6,7 +6,7 @@ import { applyChanges, listAnswers } from '../form/answers';
 import { flattenQuestions, joinValues, questionsById, splitValues } from '../form/items';
 import { factsFor } from './factsFor';
 
-/** What is confirmed in one go: a person's names and numbers, or the other answers of one section. */
+/** What is confirmed in one go: a person's names and numbers, all about someone who lives elsewhere, or the rest of a section. */
 export interface ReviewGroup {
   key: string;
   personId?: string;
@@ -38,14 +38,31 @@ export function reviewOf(known: KnownFacts, target: FormTemplate, today: string)
   const personIds = [APPLICANT, ...splitValues(people?.value)];
   const groups = new Map<string, ReviewGroup>(personIds.map((key) => [key, { key, personId: key, facts: [] }]));
 
+  // Those elsewhere are asked the same facts as the household, whose sections would file them under "About you".
+  const isLasting = ({ questionId }: KnownFact) => questions.get(questionId)?.lasts === 'always';
+  const personal = facts.filter((fact) => isLasting(fact) && fact.entryId === APPLICANT).map((fact) => fact.questionId);
+  const elsewhere = facts
+    .filter(({ questionId, entryId = '' }) => personal.includes(questionId) && !personIds.includes(entryId))
+    .flatMap(({ entryId }) => entryId ?? []);
+  const cardElsewhere = ({ questionId, entryId, value }: KnownFact) => {
+    const entryIds = questions.get(questionId)?.type === 'list' ? [entryId, ...splitValues(value)] : [entryId];
+    return elsewhere.find((id) => entryIds.includes(id));
+  };
+  for (const key of elsewhere) groups.set(key, { key, facts: [] });
+
   const unplaced = new Set(facts.filter((fact) => fact !== people));
   for (const section of target.sections) {
     const ids = flattenQuestions(section.questions).map(({ id }) => id);
-    const own = [...unplaced].filter(({ questionId }) => ids.includes(questionId));
+    // Several lists ask the same fact, so an entry's answer waits for the section of its own list.
+    const waiting = [...unplaced].map(({ questionId }) => questionId).filter((id) => !ids.includes(id));
+    const own = [...unplaced].filter(
+      (fact) => ids.includes(fact.questionId) && !waiting.includes(fact.owner?.questionId ?? ''),
+    );
     for (const fact of own.sort((a, b) => ids.indexOf(a.questionId) - ids.indexOf(b.questionId))) {
       unplaced.delete(fact);
-      const lasts = questions.get(fact.questionId)?.lasts === 'always';
-      const key = lasts && fact.entryId && personIds.includes(fact.entryId) ? fact.entryId : `section:${section.id}`;
+      const lasts = isLasting(fact);
+      const isPersonal = lasts && personIds.includes(fact.entryId ?? '');
+      const key = (isPersonal ? fact.entryId : cardElsewhere(fact)) ?? `section:${section.id}`;
       const group = groups.get(key) ?? { key, section, facts: [] };
       groups.set(key, group);
       group.facts.push(fact);

@@ -58,7 +58,11 @@ function closestReads(interview: Interview, step: Step): BoxRead[] {
 
 function itemRange(items: string[]): string {
   const sorted = [...new Set(items)].sort((a, b) => a.localeCompare(b, 'de', { numeric: true }));
-  return sorted.length > 2 ? `${sorted[0] ?? ''}–${sorted[sorted.length - 1] ?? ''}` : sorted.join(', ');
+  // A word such as "Kopf" is no end of a range of numbers.
+  const numbered = sorted.filter((item) => /^\d/.test(item));
+  const ranged = numbered.length > 0 ? numbered : sorted;
+  const range = ranged.length > 2 ? [`${ranged[0] ?? ''}–${ranged[ranged.length - 1] ?? ''}`] : ranged;
+  return [...range, ...sorted.filter((item) => !ranged.includes(item))].join(', ');
 }
 
 function isVerbatim({ box, use }: BoxRead, { question }: Step): boolean {

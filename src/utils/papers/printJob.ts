@@ -87,7 +87,7 @@ export function printJob(
     letter: letter && { subject: letter.subject, paragraphs: letter.paragraphs, asksForReceipt: letter.asksForReceipt },
     papers: papers.map((copy) => printPaper(german.t, { ...copy, boxes: boxesForBlank(copy, blanks, head.recipient) })),
     proofs: proofs.map(({ key, id, scope }) => ({
-      text: german.t(`proofs.${id}`),
+      text: words.proofNames[id] ?? german.t(`proofs.${id}`),
       forName: scopeName(german.t, scope),
       ticked: tickedProofs.includes(key),
       files: proofFiles[key] ?? [],

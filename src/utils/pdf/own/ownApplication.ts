@@ -1,7 +1,10 @@
+import type { FilledBox } from '../../../interfaces/filledPaper';
 import type { PrintJob, PrintPaper } from '../../../interfaces/printing';
 import { paperHeading, valueOrLine, type Press, type Printout } from '../press';
 import { writeBoxRow } from './boxRow';
 import { endLetter, startLetter, writeParagraphs } from './letter';
+import { writeMonthTable } from './monthTable';
+import type { PageWriter } from './pageWriter';
 import { SIGNATURE_HEIGHT } from './signatures';
 
 const DECLARATION_HEIGHT = 170;
@@ -11,6 +14,15 @@ const replacesMainForm = (job: PrintJob, papers: PrintPaper[]) => papers[0] === 
 
 export const ownSubject = (job: PrintJob, papers: PrintPaper[], { words }: Press): string =>
   replacesMainForm(job, papers) ? job.title : `${words.own.annexSubject}: ${job.title}`;
+
+function writeBoxes(writer: PageWriter, boxes: FilledBox[]): void {
+  const valueOf = (box: FilledBox) => valueOrLine(box, writer.printout.press);
+  const inMonths = boxes.filter(({ rowName }) => rowName);
+  for (const box of boxes) {
+    if (box === inMonths[0]) writeMonthTable(writer, inMonths, valueOf);
+    else if (!box.rowName && (box.value || box.gap)) writeBoxRow(writer, box, valueOf(box));
+  }
+}
 
 /** A letter with every answer of the papers that have no blank, under the official item numbers. */
 export async function writeOwnApplication(printout: Printout, job: PrintJob, papers: PrintPaper[]): Promise<void> {
@@ -26,7 +38,7 @@ export async function writeOwnApplication(printout: Printout, job: PrintJob, pap
     const heading = paperHeading(paper, press) + edition;
     writer.heading(heading, 12);
     writer.header = [...header, { text: heading, size: 10 }];
-    for (const box of paper.boxes) if (box.value || box.gap) writeBoxRow(writer, box, valueOrLine(box, press));
+    writeBoxes(writer, paper.boxes);
     if (paper.boxes.length === 0) writeParagraphs(writer, [own.follows]);
     writer.header = header;
   }
