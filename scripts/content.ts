@@ -2,10 +2,10 @@ import { parseArgs } from 'node:util';
 import { stepKey } from '../src/utils/form/scope';
 import { answerText } from '../src/utils/text/answerText';
 import { screenLabel } from '../src/utils/text/wording';
-import { boxValues, runHousehold } from '../tests/support/households';
+import { boxValues, householdIds, readHousehold, runHousehold } from '../tests/support/households';
 import { checkFiles } from './content/checkFiles';
 import { checkForm, formIdsIn } from './content/checkForm';
-import { checkRun, runAll, unreached } from './content/checkHouseholds';
+import { checkRun, runAll, unknownTicks, unreached } from './content/checkHouseholds';
 import { coverageRows } from './content/coverage';
 import { contentFiles } from './content/diskContent';
 
@@ -21,11 +21,13 @@ async function printHousehold(id: string, formId: string): Promise<string[]> {
     for (const [name, value] of Object.entries(boxValues(copy))) if (value) console.log(`     ${name}: ${value}`);
   }
   console.log(`\nProofs: ${run.proofs.map(({ key }) => key).join(', ')}`);
-  return checkRun(run);
+  return [...(await unknownTicks(run.household)), ...checkRun(run)];
 }
 
 async function checkForms(formIds: string[]): Promise<string[]> {
   const problems = await checkFiles(contentFiles);
+  for (const id of householdIds())
+    problems.push(...(await unknownTicks(readHousehold(id))).map((problem) => `${id}: ${problem}`));
   const runs = [];
   for (const formId of formIds) {
     problems.push(...(await checkForm(contentFiles, formId)));

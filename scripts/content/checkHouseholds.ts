@@ -1,6 +1,7 @@
+import { weakMapMemoize } from 'reselect';
 import type { Box } from '../../src/interfaces/paper';
 import { missingSteps } from '../../src/utils/form/progress';
-import { questionsById } from '../../src/utils/form/items';
+import { fixedOptions, questionsById, splitValues } from '../../src/utils/form/items';
 import { brokenRules } from '../../src/utils/form/rules';
 import { stepKey } from '../../src/utils/form/scope';
 import { leafBoxes } from '../../src/utils/papers/fillBoxes';
@@ -9,9 +10,11 @@ import {
   householdIds,
   readHousehold,
   runHousehold,
+  type Household,
   type HouseholdRun,
 } from '../../tests/support/households';
-import { content } from './diskContent';
+import { formIdsIn } from './checkForm';
+import { content, contentFiles } from './diskContent';
 
 const householdsApplyingFor = (formId: string): string[] =>
   householdIds().filter((id) => readHousehold(id).applications?.[formId]);
@@ -90,3 +93,21 @@ export async function unreached(formId: string, runs: HouseholdRun[]): Promise<s
 
 export const runAll = (formId: string): Promise<(HouseholdRun & { id: string })[]> =>
   Promise.all(householdsApplyingFor(formId).map(async (id) => ({ id, ...(await runHousehold(id, formId)) })));
+
+const everyTemplate = weakMapMemoize(() => Promise.all(formIdsIn(contentFiles).map((id) => content.template(id))));
+
+/** A run drops the ticks that its form does not offer, so a mistyped one shows only against all the forms. */
+export async function unknownTicks({ answers = {} }: Household): Promise<string[]> {
+  const templates = await everyTemplate();
+  return Object.entries(answers).flatMap(([entryId, given]) =>
+    Object.entries(given).flatMap(([questionId, value]) => {
+      const asked = templates.flatMap((template) => questionsById(template).get(questionId) ?? []);
+      const tickAlls = asked.filter(({ type, optionsFrom }) => type === 'multi' && !optionsFrom);
+      if (typeof value !== 'string' || tickAlls.length === 0) return [];
+      const known = tickAlls.flatMap((question) => fixedOptions(question));
+      return splitValues(value)
+        .filter((tick) => !known.includes(tick))
+        .map((tick) => `no form offers the tick ${tick} of ${questionId}${entryId && ` (${entryId})`}`);
+    }),
+  );
+}

@@ -10,7 +10,7 @@ import { levelOf } from '../../src/utils/estimate/needs';
 import { ratesOf } from '../../src/utils/estimate/rates';
 import { unterhaltsvorschuss } from '../../src/utils/estimate/unterhaltsvorschuss';
 import { wohngeld } from '../../src/utils/estimate/wohngeld';
-import { familyOf, type Inputs } from './publishedFamily';
+import { publishedFamily, type Inputs } from './publishedFamily';
 
 export interface PublishedCase {
   id: string;
@@ -56,7 +56,7 @@ function withCountedIncome(
 
 function calculate(example: PublishedCase): Calculation {
   const { benefit, inputs } = example;
-  const family = familyOf(inputs);
+  const family = publishedFamily(inputs);
   const rates = ratesFor(example, family);
   switch (benefit) {
     case 'wohngeld':

@@ -104,7 +104,7 @@ function membersOf(inputs: Inputs): Omit<Member, 'id'>[] {
   ];
 }
 
-export const familyOf = (inputs: Inputs): Family => ({
+export const publishedFamily = (inputs: Inputs): Family => ({
   members: membersOf(inputs).map((member, n) => ({ ...member, id: String(n) })),
   rent: inputs.rent_with_heating ?? inputs.rent_without_heating ?? inputs.housing_cost_without_heating ?? 0,
   heating: inputs.rent_with_heating === undefined ? (inputs.heating ?? 0) : 0,

@@ -18,7 +18,7 @@ const routeSchema = v.strictObject({
   /** It begins in the office's portal. */
   online: v.optional(v.boolean()),
 });
-export type Route = v.InferOutput<typeof routeSchema> & { id: string };
+export type DeliveryRoute = v.InferOutput<typeof routeSchema> & { id: string };
 
 const linesSchema = v.array(v.string());
 
@@ -62,7 +62,7 @@ export interface Delivery {
   office: Office;
   signature: 'drawn' | 'ink';
   /** Those that both the law and the office accept, safest first. */
-  routes: Route[];
+  routes: DeliveryRoute[];
   notes: string[];
   lastDay?: HandInRule['lastDay'];
 }

@@ -86,7 +86,7 @@ export type EstimatedBenefit =
   | 'unterhaltsvorschuss';
 
 /** Benefits that can be had together. Routes exclude each other. */
-export interface Route {
+export interface BenefitRoute {
   id: 'grundsicherung' | 'wohngeld';
   parts: (Calculation & { benefit: EstimatedBenefit })[];
   total: number;
@@ -100,7 +100,7 @@ export interface ShownPart extends Calculation {
 }
 
 export interface ShownRoute {
-  id: Route['id'];
+  id: BenefitRoute['id'];
   parts: ShownPart[];
   /** Of the rounded parts, so that what is shown adds up. */
   total: number;

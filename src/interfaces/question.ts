@@ -28,7 +28,7 @@ const formatSchema = v.picklist([
 export type Format = v.InferOutput<typeof formatSchema>;
 
 const pictureSchema = v.picklist(['taxId', 'pensionNumber', 'iban', 'bgNumber', 'permit']);
-export type Picture = v.InferOutput<typeof pictureSchema>;
+export type PictureName = v.InferOutput<typeof pictureSchema>;
 
 /** A fact, as the question library defines it. */
 export const factSchema = v.strictObject({

@@ -4,7 +4,6 @@ export const ARRIVALS = ['post', 'served', 'portal'] as const;
 export type Arrival = (typeof ARRIVALS)[number];
 
 export const REMEDIES = ['widerspruch', 'einspruch', 'klage', 'unknown'] as const;
-export type Remedy = (typeof REMEDIES)[number];
 
 /** What the user has read off a letter. Days are YYYY-MM-DD. */
 export const receivedSchema = v.object({
@@ -48,7 +47,7 @@ export const letterKindSchema = v.strictObject({
 });
 export type LetterKind = v.InferOutput<typeof letterKindSchema>;
 
-export const senderSchema = v.strictObject({
+const senderSchema = v.strictObject({
   id: v.string(),
   /** German, as on its letters. Without one it is "another office". */
   name: v.optional(v.string()),

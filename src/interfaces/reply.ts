@@ -45,7 +45,6 @@ export const letterRulesSchema = v.strictObject({
   asksForReceipt: flag,
   needsAdvice: flag,
 });
-export type LetterRules = v.InferOutput<typeof letterRulesSchema>;
 
 /** `content/letters.json`: what all letters share. */
 export const lettersFileSchema = v.strictObject({

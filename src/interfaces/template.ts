@@ -9,7 +9,7 @@ import { rulesSchema } from './rule';
 
 export const BENEFITS = ['citizen', 'social', 'child'] as const;
 
-export const CHAPTERS = ['people', 'life', 'family', 'money', 'home'] as const;
+const CHAPTERS = ['people', 'life', 'family', 'money', 'home'] as const;
 
 /** How one screen asks all the entries of a list: who it applies to, whether it is the same for all, or each in turn. */
 const togetherSchema = v.picklist(['anyone', 'same', 'each']);

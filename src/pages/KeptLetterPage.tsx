@@ -5,7 +5,8 @@ import { ReminderOption } from '../components/dates/ReminderOption';
 import { LetterDeadline } from '../components/letters/LetterDeadline';
 import { LetterForm } from '../components/letters/LetterForm';
 import { LetterReplies } from '../components/letters/LetterReplies';
-import { AdviceFirst, FreeAdvice, Meaning } from '../components/letters/Meaning';
+import { AdviceFirst, Meaning } from '../components/letters/Meaning';
+import { FreeAdviceLinks } from '../components/links/FreeAdviceLinks';
 import { useLetterKinds } from '../components/letters/useLetterKinds';
 import { paths, useNavigation, useRouteParam, useRoutePath } from '../components/navigation';
 import { DocumentPages } from '../components/proofs/DocumentPages';
@@ -64,7 +65,7 @@ export function KeptLetterPage() {
       </Block>
       {!needsAdvice && (
         <Fold id="advice" title={t('sourcesPage.freeAdvice')}>
-          <FreeAdvice />
+          <FreeAdviceLinks />
         </Fold>
       )}
       <div className="cluster">

@@ -9,7 +9,7 @@ import {
 } from '../interfaces/document';
 import { StoreRefusal } from './errors';
 import type { Session } from './session';
-import { fileName } from './tables';
+import { documentFileName } from './tables';
 import { adding, deleting } from './transit';
 
 const MB = 1_000_000;
@@ -60,7 +60,7 @@ export function createDocuments(session: Session) {
 
     read: ({ householdId, id, type }: Pick<StoredDocument, 'householdId' | 'id' | 'type'>) =>
       session.queued(async () => {
-        const bytes = await files.get(fileName(householdId, id));
+        const bytes = await files.get(documentFileName(householdId, id));
         if (!bytes) throw new StoreRefusal('documentLost');
         return new Blob([bytes], { type });
       }),
@@ -81,7 +81,7 @@ export function createDocuments(session: Session) {
         const transits = ids.map((documentId) => ({ householdId, documentId }));
         await adding(session, transits, async () => {
           for (const { stored, content } of arrivals) {
-            await files.set(fileName(householdId, stored.id), new Uint8Array(await content.arrayBuffer()));
+            await files.set(documentFileName(householdId, stored.id), new Uint8Array(await content.arrayBuffer()));
           }
           await listOf(householdId).write(after);
         });
@@ -102,7 +102,7 @@ export function createDocuments(session: Session) {
         const unlist = async () => list.write((await list.read()).filter(({ id }) => !ids.includes(id)));
         const transits = ids.map((documentId) => ({ householdId, documentId }));
         return deleting(session, transits, unlist, async () => {
-          for (const id of ids) await files.remove(fileName(householdId, id));
+          for (const id of ids) await files.remove(documentFileName(householdId, id));
           await unlist();
         });
       }),

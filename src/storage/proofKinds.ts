@@ -16,7 +16,7 @@ export const kindOf = (purpose: string): ProofKind => proofKinds.proofs[purpose.
 export const dayOf = ({ date, createdAt }: StoredDocument): string => date ?? dayjs(createdAt).format('YYYY-MM-DD');
 
 /** Last year's bank statements must not go into a renewal unseen. */
-export const isOutdated = (document: StoredDocument, today: string): boolean =>
+export const isStale = (document: StoredDocument, today: string): boolean =>
   document.kind === 'proof' &&
   !kindOf(document.purpose).lasting &&
   dayjs(today).diff(dayOf(document), 'day') > proofKinds.currentForDays;
@@ -26,4 +26,4 @@ export const documentsFor = (documents: StoredDocument[], proof: Pick<NeededProo
 
 /** Those of a household's documents that go into a package for this proof. */
 export const enclosedFor = (documents: StoredDocument[], proof: Pick<NeededProof, 'id' | 'key'>, today: string) =>
-  documentsFor(documents, proof).filter((document) => !isOutdated(document, today));
+  documentsFor(documents, proof).filter((document) => !isStale(document, today));

@@ -12,7 +12,7 @@ export const FORMAT_VERSION = 2;
 export const answersKey = (draftId: string): string => `answers:${draftId}`;
 /** The draft that a key belongs to, if any. */
 export const draftIdIn = (key: string): string | undefined => /^(?:answers|draft):(.+)/.exec(key)?.[1];
-export const fileName = (householdId: string, documentId: string): string => `${householdId}.${documentId}`;
+export const documentFileName = (householdId: string, documentId: string): string => `${householdId}.${documentId}`;
 
 const damageSchema = v.object({ key: v.string(), isKeyLost: v.boolean() });
 export type Damage = v.InferOutput<typeof damageSchema>;

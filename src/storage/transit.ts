@@ -1,6 +1,6 @@
 import { ignoreIfFull } from './errors';
 import type { Session } from './session';
-import { fileName, type Transit } from './tables';
+import { documentFileName, type Transit } from './tables';
 
 // Adding and deleting take several writes, of which the one to the list decides. What is in transit is noted first,
 // so that a stop leaves each draft and each document whole or gone.
@@ -12,13 +12,13 @@ async function removeDocuments(session: Session, householdId: string, transits: 
   if (draftIds.length === 0) {
     const hasFiles = transits.some(({ documentId }) => documentId) || keys.some((key) => isListOf(householdId, key));
     const names = hasFiles ? await setup.files.keys() : [];
-    for (const name of names) if (name.startsWith(fileName(householdId, ''))) await setup.files.remove(name);
+    for (const name of names) if (name.startsWith(documentFileName(householdId, ''))) await setup.files.remove(name);
     return list.remove(keys);
   }
   const listed = await list.read();
   const kept = listed.filter(({ draftId }) => !draftId || draftIds.includes(draftId));
   for (const id of new Set([...listed.map((one) => one.id), ...transits.map((one) => one.documentId)])) {
-    if (id && !kept.some((one) => one.id === id)) await setup.files.remove(fileName(householdId, id));
+    if (id && !kept.some((one) => one.id === id)) await setup.files.remove(documentFileName(householdId, id));
   }
   // Also where nothing has changed, since the list's copy must not name a file that has gone.
   if (keys.some((key) => isListOf(householdId, key))) await list.write(kept).catch(ignoreIfFull);

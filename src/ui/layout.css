@@ -20,10 +20,6 @@
   justify-content: space-between;
 }
 
-.cluster.spaced {
-  gap: 10px;
-}
-
 .muted {
   color: var(--pencil);
 }

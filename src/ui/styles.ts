@@ -7,5 +7,6 @@ import './buttons.css';
 import './lists.css';
 import './dates.css';
 import './controls.css';
+import './chips.css';
 import './question.css';
 import './overlays.css';

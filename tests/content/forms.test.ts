@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { checkFiles } from '../../scripts/content/checkFiles';
 import { checkForm, formIdsIn } from '../../scripts/content/checkForm';
-import { checkRun, runAll, unreached } from '../../scripts/content/checkHouseholds';
+import { checkRun, runAll, unknownTicks, unreached } from '../../scripts/content/checkHouseholds';
 import { content, contentFiles, wordingFor } from '../../scripts/content/diskContent';
+import { householdIds, readHousehold } from '../support/households';
 
 const catalog = await content.file('catalog');
 const runs = (await Promise.all(catalog.forms.map(({ id }) => runAll(id)))).flat();
@@ -26,6 +27,15 @@ test.each(catalog.forms)(
     expect((await content.template(id)).benefit).toBe(benefit);
   },
 );
+
+test.each(householdIds())('every tick of %s is offered by some form', async (id) =>
+  expect(await unknownTicks(readHousehold(id))).toEqual([]),
+);
+
+test('a mistyped tick is reported', async () =>
+  expect(await unknownTicks({ answers: { applicant: { needs: 'pregnant,disabilty' } } })).toEqual([
+    'no form offers the tick disabilty of needs (applicant)',
+  ]));
 
 test('sources, topics and terms have their texts', async () => {
   const { t } = await wordingFor('de', ['info', 'glossary']);

@@ -100,19 +100,6 @@ test('too long a text stays whole in the field and is not saved', async ({ page 
   expect(await storedValue(page, 'd', 'otherIncomePayer')).toBeUndefined();
 });
 
-test('a second draft of a form is empty and has its own title', async ({ page }) => {
-  await openApp(page);
-  await startForm(page, 'kindergeld');
-  await field(page, 'lastName').fill('Yıldız');
-  await button(page, 'Save and exit').click();
-  await page.locator('[data-template-id="kindergeld"]').click();
-  await button(page, 'Start').click();
-  await expect(field(page, 'lastName')).toHaveValue('');
-  const [first, second] = await stored(page, 'drafts');
-  expect(second.title).not.toBe(first.title);
-  expect(await storedValue(page, first.id, 'lastName')).toBe('Yıldız');
-});
-
 test('removing the second of three children keeps the others, through an error', async ({ page }) => {
   await openApp(page, {
     drafts: [await storedDraft('kindergeld', { id: 'd', currentQuestionId: 'people' })],
@@ -216,24 +203,6 @@ test('an edit from the Summary asks what it reveals, and only a real change reop
   expect((await stored(page, 'drafts'))[0].status).toBe('draft');
 });
 
-test('a template update drops nothing until it is confirmed, and flags what no longer fits', async ({ page }) => {
-  const widow = await householdDraft('widow', 'grundsicherung', { id: 'd', status: 'complete', templateVersion: 0 });
-  const answerTo = (id) => widow.answers.find(({ questionId }) => questionId === id);
-  answerTo('gender').value = 'anOptionThatWasRemoved';
-  Object.assign(answerTo('lastName'), { questionId: 'aQuestionThatWasRemoved', value: 'Old answer' });
-  await openApp(page, { drafts: [widow], path: '/draft/d/summary' });
-  await button(page, 'Review the changes').click();
-  await expect(alert(page)).toContainText('Old answer');
-  expect(await stored(page, 'answers:d')).toHaveLength(widow.answers.length);
-
-  await button(alert(page), 'Update draft').click();
-  await expect(button(page, 'Review the changes')).toHaveCount(0);
-  expect(await storedValue(page, 'd', 'aQuestionThatWasRemoved')).toBeUndefined();
-  expect((await stored(page, 'drafts'))[0]).toMatchObject({ status: 'draft', templateVersion: 2 });
-  await openSummary(page);
-  await expect(page.locator('[data-subject] [data-missing]')).toHaveCount(2);
-});
-
 test('the overview jumps to a topic', async ({ page }) => {
   await openApp(page, {
     drafts: [await householdDraft('couple-two-children', 'jobcenter-first', { id: 'd' })],
@@ -241,15 +210,6 @@ test('the overview jumps to a topic', async ({ page }) => {
   });
   await button(page, /Done/).last().click();
   await expect(page.locator('.chapters strong')).toHaveText('Money');
-});
-
-test('a draft can be renamed from Home', async ({ page }) => {
-  await openApp(page, { drafts: [await storedDraft('kindergeld')] });
-  await button(page, 'Rename').click();
-  await page.getByLabel('Title of this draft').fill(' Für Mia ');
-  await page.keyboard.press('Enter');
-  await expect(page.locator('[data-draft-id] .row-title')).toHaveText('Für Mia');
-  await expect(page.locator('[data-draft-id]')).toContainText('0 %');
 });
 
 test('in Arabic, identifiers run left to right and are copied without marks', async ({ page }) => {

@@ -6,7 +6,7 @@ import { firstOpenScreen, screenIndexOf } from '../../utils/form/navigation';
 import { positionOf } from '../../utils/form/scope';
 import { paths, useNavigation } from '../navigation';
 import { QuestionScreen } from '../question/QuestionScreen';
-import type { Flow } from '../question/useQuestionFlow';
+import type { QuestionFlow } from '../question/useQuestionFlow';
 import { useWording } from '../state/useWording';
 import type { OpenedDraft } from './OpenDraft';
 import { TemplateUpdateNotice } from './TemplateUpdateNotice';
@@ -24,7 +24,7 @@ function useStartOfScreen(interview: Interview, wanted: Position | undefined): P
   return position;
 }
 
-interface Props extends Pick<Flow, 'save' | 'forward' | 'backward' | 'onFinish' | 'onBackOut'> {
+interface Props extends Pick<QuestionFlow, 'save' | 'forward' | 'backward' | 'onFinish' | 'onBackOut'> {
   opened: OpenedDraft;
   /** If this question is hidden or gone, the first open one is shown. */
   wanted: Position | undefined;

@@ -12,13 +12,13 @@ import { MissingAnswers, NeedsCheck } from '../summary/Problems';
 import { GetBlanks } from './GetBlanks';
 import { LastDay } from './LastDay';
 import { PaperList } from './PaperList';
-import { NextButton, StepPage, type Flow } from './StepPage';
+import { NextButton, StepPage, type HandInFlow } from './StepPage';
 import type { Application } from './useApplication';
 import type { Blanks } from './useBlanks';
 import { Working } from './Working';
 
 interface Props {
-  flow: Flow;
+  flow: HandInFlow;
   draftId: string;
   application: Application;
   blanks: Blanks;

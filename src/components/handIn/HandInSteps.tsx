@@ -14,7 +14,7 @@ import type { Recording } from './NoteHandedIn';
 import { ProofsStep } from './ProofsStep';
 import { SendStep } from './SendStep';
 import { SignStep } from './SignStep';
-import type { Flow, StepName } from './StepPage';
+import type { HandInFlow, StepName } from './StepPage';
 import type { Application } from './useApplication';
 import { useBlanks } from './useBlanks';
 import { useHandIn } from './useHandIn';
@@ -82,7 +82,7 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
   }
 
   const toRecord = hasRecord ? () => goTo(undefined) : undefined;
-  const flow: Flow = {
+  const flow: HandInFlow = {
     steps: stepsOf(contents, isLater),
     current: place?.step ?? 'check',
     lead: draft.title,

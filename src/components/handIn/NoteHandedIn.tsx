@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Route } from '../../interfaces/delivery';
+import type { DeliveryRoute } from '../../interfaces/delivery';
 import type { PackageShelf } from '../../storage/packageShelf';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -23,14 +23,14 @@ export interface Recording {
   notedDay?: string;
   /** The package is being shared or saved. */
   leave: (packed: Packed) => void;
-  note: (packed: Packed, route: Route, day: string, keeping: { withPackage: boolean }) => Promise<void>;
+  note: (packed: Packed, route: DeliveryRoute, day: string, keeping: { withPackage: boolean }) => Promise<void>;
 }
 
 interface Props {
   recording: Recording;
   packed: Packed | undefined;
-  routes: Route[];
-  route: Route;
+  routes: DeliveryRoute[];
+  route: DeliveryRoute;
   onRoute: (id: string) => void;
   onBack: () => void;
 }

@@ -1,5 +1,5 @@
 import { documentsOutline } from 'ionicons/icons';
-import type { Route } from '../../interfaces/delivery';
+import type { DeliveryRoute } from '../../interfaces/delivery';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { enclosedProofs } from '../../utils/handIn/packages';
@@ -20,7 +20,7 @@ interface Props {
   packed: Packed | undefined;
   /** From 0 to 1 while it is made. */
   done: number | undefined;
-  route: Route;
+  route: DeliveryRoute;
   onOpen: () => void;
 }
 

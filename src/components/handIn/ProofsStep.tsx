@@ -2,10 +2,10 @@ import type { FormDraft } from '../../interfaces/draft';
 import type { NeededProof } from '../../interfaces/filledPaper';
 import { ProofList } from '../proofs/ProofList';
 import { useWording } from '../state/useWording';
-import { NextButton, StepPage, type Flow } from './StepPage';
+import { NextButton, StepPage, type HandInFlow } from './StepPage';
 
 interface Props {
-  flow: Flow;
+  flow: HandInFlow;
   draft: FormDraft;
   proofs: NeededProof[];
   /** What is missing can be sent after the application. */

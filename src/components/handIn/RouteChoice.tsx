@@ -1,6 +1,6 @@
 import { mailOutline, openOutline } from 'ionicons/icons';
 import { Fragment } from 'react';
-import type { Route } from '../../interfaces/delivery';
+import type { DeliveryRoute } from '../../interfaces/delivery';
 import { sourceById } from '../../storage/bundledContent';
 import { printWords } from '../../storage/printWords';
 import { Button } from '../../ui/Button';
@@ -35,7 +35,7 @@ export function PortalButton({
   );
 }
 
-function Details({ parcel: { contents, job }, route }: { parcel: Parcel; route: Route }) {
+function Details({ parcel: { contents, job }, route }: { parcel: Parcel; route: DeliveryRoute }) {
   const { t } = useWording();
   const notes = contents.delivery.office.notes?.[route.id] ?? [];
   return (
@@ -62,7 +62,15 @@ function Details({ parcel: { contents, job }, route }: { parcel: Parcel; route: 
 }
 
 /** The routes to the office, safest first. The chosen one says what to do. */
-export function RouteChoice({ parcel, route, onPick }: { parcel: Parcel; route: Route; onPick: (id: string) => void }) {
+export function RouteChoice({
+  parcel,
+  route,
+  onPick,
+}: {
+  parcel: Parcel;
+  route: DeliveryRoute;
+  onPick: (id: string) => void;
+}) {
   const { t } = useWording();
   const { routes, notes } = parcel.contents.delivery;
   return (

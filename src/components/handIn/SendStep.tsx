@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { Route } from '../../interfaces/delivery';
+import type { DeliveryRoute } from '../../interfaces/delivery';
 import { printWords } from '../../storage/printWords';
 import { Button } from '../../ui/Button';
 import { Fold } from '../../ui/Fold';
@@ -17,7 +17,7 @@ import { OTHER_OUTPUTS, OtherFiles, type OtherOutput } from './OtherFiles';
 import { PackageRow } from './PackageRow';
 import { PdfPreview } from './PdfPreview';
 import { RouteChoice } from './RouteChoice';
-import { StepPage, type Flow } from './StepPage';
+import { StepPage, type HandInFlow } from './StepPage';
 import { usePackage } from './usePackage';
 import type { Parcel } from './useParcel';
 import { asExports, useSharing } from './useSharing';
@@ -26,9 +26,9 @@ import { MakingState } from './Working';
 type View = 'address' | 'package' | 'answers' | 'note' | OtherOutput;
 
 interface Props {
-  flow: Flow;
+  flow: HandInFlow;
   parcel: Parcel;
-  route: Route;
+  route: DeliveryRoute;
   onRoute: (id: string) => void;
   address: Addressing;
   lastDay?: string;

@@ -7,7 +7,7 @@ import { useWording } from '../state/useWording';
 import { AddressRow, EditAddress, type Addressing } from './OfficeAddress';
 import { SendStep } from './SendStep';
 import { SignStep } from './SignStep';
-import type { Flow, StepName } from './StepPage';
+import type { HandInFlow, StepName } from './StepPage';
 import { useParcel } from './useParcel';
 
 interface Props {
@@ -28,7 +28,7 @@ export function ShortLetterSteps({ formId, contents, onBack, onClose }: Props) {
   const [isAddressing, setAddressing] = useState(false);
   const parcel = useParcel(contents, { officeAddress: lines, signatures });
   const address: Addressing = { lines, save: (typed) => setLines(typed.length > 0 ? typed : delivery.office.address) };
-  const flow: Flow = { steps: ['sign', 'send'], current, lead: t('letter.title'), go, onBack, onClose };
+  const flow: HandInFlow = { steps: ['sign', 'send'], current, lead: t('letter.title'), go, onBack, onClose };
 
   if (isAddressing) return <EditAddress {...{ contents, address }} onBack={() => setAddressing(false)} />;
   if (current === 'sign') {

@@ -17,7 +17,7 @@ import type { Parcel } from './useParcel';
 import { distinctPapers } from './PaperList';
 import { PaperNotices } from './PaperNotices';
 import { PdfPages } from './PdfPages';
-import { move, NextButton, StepPage, type Flow } from './StepPage';
+import { move, NextButton, StepPage, type HandInFlow } from './StepPage';
 import { useMaking } from './useMaking';
 import { MakingState } from './Working';
 
@@ -70,7 +70,7 @@ function FurtherSignatures({ parcel: { contents, job } }: { parcel: Parcel }) {
 }
 
 interface Props {
-  flow: Flow;
+  flow: HandInFlow;
   parcel: Parcel;
   /** With no drawings, the user will sign on paper. */
   onDrawings: (drawings: Drawings) => void;

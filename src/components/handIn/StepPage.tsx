@@ -9,7 +9,7 @@ import { useWording } from '../state/useWording';
 export type StepName = 'check' | 'proofs' | 'sign' | 'send';
 
 /** The steps that one handing-in has, and where the user stands. */
-export interface Flow {
+export interface HandInFlow {
   steps: StepName[];
   current: StepName;
   /** What is being handed in. */
@@ -22,11 +22,11 @@ export interface Flow {
 }
 
 /** Goes that many steps on or back. */
-export function move({ steps, current, go }: Flow, by: number): void {
+export function move({ steps, current, go }: HandInFlow, by: number): void {
   go(steps[steps.indexOf(current) + by] ?? current);
 }
 
-export function NextButton({ flow, look = 'primary' }: { flow: Flow; look?: 'primary' | 'secondary' }) {
+export function NextButton({ flow, look = 'primary' }: { flow: HandInFlow; look?: 'primary' | 'secondary' }) {
   const { t } = useWording();
   return (
     <Button look={look} onClick={() => move(flow, 1)}>
@@ -36,7 +36,7 @@ export function NextButton({ flow, look = 'primary' }: { flow: Flow; look?: 'pri
 }
 
 interface Props extends Pick<PageProps, 'actions' | 'alarm'> {
-  flow: Flow;
+  flow: HandInFlow;
   children: ReactNode;
 }
 

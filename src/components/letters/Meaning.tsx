@@ -1,10 +1,9 @@
 import type { LetterKind } from '../../interfaces/received';
-import { sources } from '../../storage/bundledContent';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { ReadAloud } from '../language/ReadAloud';
 import { WithTerms } from '../language/WithTerms';
-import { SourceList } from '../links/SourceList';
+import { FreeAdviceLinks } from '../links/FreeAdviceLinks';
 import { useWording } from '../state/useWording';
 
 export function Meaning({ kind }: { kind: LetterKind }) {
@@ -24,13 +23,11 @@ export function Meaning({ kind }: { kind: LetterKind }) {
   );
 }
 
-export const FreeAdvice = () => <SourceList sources={sources.filter((source) => source.freeAdvice)} />;
-
 export function AdviceFirst() {
   const { t } = useWording();
   return (
     <Notice tone="warning" title={t('received.adviceFirst')} data-advice-first>
-      <FreeAdvice />
+      <FreeAdviceLinks />
     </Notice>
   );
 }

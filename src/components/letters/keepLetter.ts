@@ -3,7 +3,7 @@ import type { FormDraft } from '../../interfaces/draft';
 import type { LetterKind, Received } from '../../interfaces/received';
 import { userData } from '../../storage/appData';
 import { senderById } from '../../storage/correspondence';
-import { lastDayOf } from '../../utils/dates/deadline';
+import { deadlineOf } from '../../utils/dates/deadline';
 import { householdsOf } from '../../utils/household/households';
 import { uniqueTitle } from '../../utils/text/draftTitle';
 import { formatDate } from '../../utils/text/format';
@@ -20,7 +20,7 @@ interface Letter {
 export async function keepLetter({ kind, received, awardEndsOn, householdId }: Letter, kept?: FormDraft) {
   const { drafts } = userData.state.getState();
   const now = new Date().toISOString();
-  const dueOn = lastDayOf(received);
+  const dueOn = deadlineOf(received);
   // In the letter's own words, so that it can be found in the pile.
   const title = uniqueTitle(
     [kind.words[0], senderById(received.sender)?.name, formatDate(received.date)].filter(Boolean).join(' · '),

@@ -2,11 +2,12 @@ import { cameraOutline, folderOpenOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import type { StoredDocument } from '../../interfaces/document';
 import { userData } from '../../storage/appData';
-import { isOutdated, kindOf, proofKinds } from '../../storage/proofKinds';
+import { isStale, kindOf, proofKinds } from '../../storage/proofKinds';
 import { Button } from '../../ui/Button';
 import { FilePicker } from '../../ui/FilePicker';
 import { Notice } from '../../ui/Notice';
 import '../../ui/scan.css';
+import '../../ui/proofs.css';
 import { saved } from '../shell/dialogs';
 import { useDocuments } from '../state/useDocuments';
 import { useToday } from '../state/useToday';
@@ -50,7 +51,7 @@ export function DocumentPages({ householdId, kind, purpose, draftId }: Target) {
   if (!usePacks('scan') || !documents) return null;
 
   const own = documents.filter((one) => one.kind === kind && one.purpose === purpose && one.draftId === draftId);
-  const outdated = own.filter((one) => isOutdated(one, today));
+  const outdated = own.filter((one) => isStale(one, today));
   async function showPdf(pdf: StoredDocument) {
     setShown({ pdf, bytes: new Uint8Array(await (await userData.documents.read(pdf)).arrayBuffer()) });
   }

@@ -4,7 +4,7 @@ import { userData } from '../../storage/appData';
 import { assertRoomFor } from '../../storage/documents';
 import { StoreRefusal } from '../../storage/errors';
 import { dayOf, kindOf } from '../../storage/proofKinds';
-import { asItIs, pageFor, type Source, type Target } from './sources';
+import { asItIs, pageFor, type PageSource, type Target } from './sources';
 
 const { documents } = userData;
 
@@ -20,7 +20,7 @@ export function assertSize(file: Blob): void {
 }
 
 /** A page takes the place of the one it `replaces`. If it was only edited, it keeps that one's day and warning too. */
-export function keepPage(target: Target, page: ScannedPage, origin: Source['origin'], replaces?: StoredDocument) {
+export function keepPage(target: Target, page: ScannedPage, origin: PageSource['origin'], replaces?: StoredDocument) {
   const details = page.flaw && { flaw: page.flaw };
   const history = replaces && origin === 'stored' ? { date: dayOf(replaces), details: replaces.details } : { details };
   const added = { ...labelOf(target), ...history, content: page.jpeg, order: replaces?.order };

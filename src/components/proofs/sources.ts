@@ -10,7 +10,7 @@ import { formatOf, openPicture } from '../../utils/images/openPicture';
 export type Target = Pick<StoredDocument, 'householdId' | 'kind' | 'purpose' | 'draftId'>;
 
 /** A picture on its way to being a page. */
-export interface Source {
+export interface PageSource {
   picture: ImageData;
   edits: PageEdits;
   /** Only a `photo` is searched, whitened and checked. A `stored` page has been through all that. */
@@ -19,20 +19,20 @@ export interface Source {
 
 export const UNEDITED: PageEdits = { corners: WHOLE, turns: 0, bars: [] };
 
-export const asItIs = async (file: Blob, origin: Source['origin']): Promise<Source> => ({
+export const asItIs = async (file: Blob, origin: PageSource['origin']): Promise<PageSource> => ({
   picture: await openPicture(file),
   edits: UNEDITED,
   origin,
 });
 
 /** A PNG is a screenshot: it has no sheet to find, and may be dark on purpose. */
-export async function withPageFound(file: Blob): Promise<Source> {
+export async function withPageFound(file: Blob): Promise<PageSource> {
   if ((await formatOf(file)) === 'png') return asItIs(file, 'digital');
   const source = await asItIs(file, 'photo');
   return { ...source, edits: { ...UNEDITED, corners: (await findPage(source.picture)) ?? WHOLE } };
 }
 
-export async function pageFor({ purpose }: Target, { picture, edits, origin }: Source): Promise<ScannedPage> {
+export async function pageFor({ purpose }: Target, { picture, edits, origin }: PageSource): Promise<ScannedPage> {
   const { stamped } = kindOf(purpose);
   const isCut = edits.corners !== WHOLE;
   const page = await makePage(picture, edits, {

@@ -7,10 +7,10 @@ import { useWording } from '../state/useWording';
 import { PageEditor } from './editor/PageEditor';
 import { assertRoom, assertSize, keepPdf } from './keepPages';
 import { causeOf, deleteIfSure, tellCause } from './problems';
-import { asItIs, withPageFound, type Source, type Target } from './sources';
+import { asItIs, withPageFound, type PageSource, type Target } from './sources';
 
 interface Review {
-  source: Source;
+  source: PageSource;
   replaces?: StoredDocument;
   /** Files that were picked with this one. */
   waiting: Blob[];

@@ -19,10 +19,10 @@ import { HouseholdFields } from './HouseholdFields';
 import { QuestionTools } from './QuestionTools';
 import { ScreenContext } from './ScreenContext';
 import { ScreenHeading } from './ScreenHeading';
-import { useQuestionFlow, type Flow } from './useQuestionFlow';
+import { useQuestionFlow, type QuestionFlow } from './useQuestionFlow';
 import { Said } from './Worded';
 
-interface Props extends Flow {
+interface Props extends QuestionFlow {
   title: string;
   /** The top bar. Its buttons call `leave`, which saves first. */
   bar: (leave: (then: () => void) => void) => ReactNode;

@@ -15,23 +15,23 @@ import { focusField } from './focus';
 import { showUnseen } from './sight';
 import { useScreenEdits, type Shown } from './useScreenEdits';
 
-export type Route = (interview: Interview, index: number) => Screen | undefined;
+export type ScreenFinder = (interview: Interview, index: number) => Screen | undefined;
 
-export interface Flow extends Shown {
+export interface QuestionFlow extends Shown {
   /** Saves, and moves to the position that `move` picks. */
   save: (changes: Change[], move?: Move) => Promise<void>;
-  forward?: Route;
-  backward?: Route;
+  forward?: ScreenFinder;
+  backward?: ScreenFinder;
   /** There is no screen after this one. */
   onFinish: () => void;
   /** There is no screen before this one. */
   onBackOut: () => void;
 }
 
-const nowhere: Route = () => undefined;
+const nowhere: ScreenFinder = () => undefined;
 
 /** Next, Back and leaving, each of which saves first and stays on the screen if that fails. */
-export function useQuestionFlow(flow: Flow) {
+export function useQuestionFlow(flow: QuestionFlow) {
   const { position, save, draftId, forward = screenAfter, backward = screenBefore } = flow;
   const { t } = useWording();
   const memoryKey = `${draftId ?? ''} ${keyOf(position)}`;
@@ -49,7 +49,12 @@ export function useQuestionFlow(flow: Flow) {
   }
 
   /** Where the route leads nowhere, the draft keeps `endPosition` and `onEnd` leaves the questions. */
-  async function saveAndFollow(edits: Edits, route: Route, endPosition: Position | undefined, onEnd: () => void) {
+  async function saveAndFollow(
+    edits: Edits,
+    route: ScreenFinder,
+    endPosition: Position | undefined,
+    onEnd: () => void,
+  ) {
     let target: Screen | undefined;
     await save(changesOf(edits.values()), (interview) => {
       target = route(interview, screenIndexOf(interview, position));
@@ -77,7 +82,7 @@ export function useQuestionFlow(flow: Flow) {
     await saveAndFollow(accepted.edits, forward, undefined, flow.onFinish);
   }
 
-  async function turnAway(route: Route, onEnd: () => void): Promise<void> {
+  async function turnAway(route: ScreenFinder, onEnd: () => void): Promise<void> {
     if (unfinished && !(await askToDiscard(t))) {
       stayAt(unfinished);
       return;

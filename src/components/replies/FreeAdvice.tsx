@@ -1,6 +1,5 @@
-import { sources } from '../../storage/bundledContent';
 import { Block } from '../../ui/Block';
-import { SourceList } from '../links/SourceList';
+import { FreeAdviceLinks } from '../links/FreeAdviceLinks';
 import { usePacks, useWording } from '../state/useWording';
 
 export function FreeAdvice() {
@@ -8,7 +7,7 @@ export function FreeAdvice() {
   return (
     usePacks('info') && (
       <Block title={t('replies.advice')}>
-        <SourceList sources={sources.filter(({ freeAdvice }) => freeAdvice)} />
+        <FreeAdviceLinks />
       </Block>
     )
   );

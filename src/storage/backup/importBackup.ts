@@ -4,7 +4,7 @@ import { uniqueTitle } from '../../utils/text/draftTitle';
 import { assertWithinLimits } from '../documents';
 import type { UserData } from '../userData';
 import type { Backup } from './format';
-import { planImport, type Arrival } from './planImport';
+import { planImport, type ImportedDraft } from './planImport';
 
 function asCopy({ draft, answers }: DraftWithAnswers, id: string): DraftWithAnswers {
   // The draft that is here already has the reminders.
@@ -14,7 +14,7 @@ function asCopy({ draft, answers }: DraftWithAnswers, id: string): DraftWithAnsw
   };
 }
 
-const idOnDevice = ({ fate, draft, twinId }: Arrival): string => twinId ?? (fate === 'copy' ? uuid() : draft.id);
+const idOnDevice = ({ fate, draft, twinId }: ImportedDraft): string => twinId ?? (fate === 'copy' ? uuid() : draft.id);
 
 /**
  * Adds what is not here yet, and gives the number of drafts added. Nothing stored changes. The drafts come all or none,

@@ -3,14 +3,14 @@ import type { UserData } from '../userData';
 import type { Backup, DocumentWithContent } from './format';
 
 /** What an import does with one draft of the file: add it, skip it, or add it beside a different one with its id. */
-export interface Arrival extends DraftWithAnswers {
+export interface ImportedDraft extends DraftWithAnswers {
   fate: 'new' | 'same' | 'copy';
   /** The draft on the device that is the same. */
   twinId?: string;
 }
 
 export interface ImportPlan {
-  arrivals: Arrival[];
+  arrivals: ImportedDraft[];
   /** Those that are not on the device yet. */
   documents: DocumentWithContent[];
 }
@@ -69,7 +69,7 @@ export async function planImport(data: UserData, { drafts, documents }: Backup):
     householdId: householdIds.get(one.householdId) ?? one.householdId,
   });
 
-  const arrivals = drafts.map(({ draft: given, answers }): Arrival => {
+  const arrivals = drafts.map(({ draft: given, answers }): ImportedDraft => {
     const draft = atHome(given);
     const isRelated = ({ id, householdId, createdAt }: FormDraft) =>
       id === draft.id || (!ids.has(id) && householdId === draft.householdId && createdAt === draft.createdAt);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lastDayOf, objectionDeadline } from './deadline';
+import { deadlineOf, objectionDeadline } from './deadline';
 
 // Worked out from § 37 SGB X and § 64 SGG.
 test.each([
@@ -37,5 +37,5 @@ test.each([
   ['tax law gets the safe reading too', { remedy: 'einspruch', arrival: 'post', date: '2027-01-05' }, '2027-02-09'],
   ['a printed Sunday stays', { remedy: undefined, printedDay: '2027-01-17' }, '2027-01-17'],
 ])('%s', (_, details, lastDay) => {
-  expect(lastDayOf({ ...decision, ...details })).toBe(lastDay);
+  expect(deadlineOf({ ...decision, ...details })).toBe(lastDay);
 });

@@ -29,7 +29,7 @@ function monthAfter(notifiedOn: Dayjs): string {
 export const objectionDeadline = (postedOn: string): string => monthAfter(dayjs(postedOn).add(DAYS_IN_THE_POST, 'day'));
 
 /** A printed day never moves. Where the day of arrival is unknown, the letter's own date is the earliest it can be. */
-export function lastDayOf({ remedy, printedDay, date, arrival, arrivedOn = date }: Received): string | undefined {
+export function deadlineOf({ remedy, printedDay, date, arrival, arrivedOn = date }: Received): string | undefined {
   if (!remedy) return printedDay;
   if (arrival === 'served') return monthAfter(dayjs(arrivedOn));
   return objectionDeadline(arrival === 'portal' ? arrivedOn : date);

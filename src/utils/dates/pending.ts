@@ -16,7 +16,7 @@ export const isAnswered = (letter: FormDraft, drafts: readonly FormDraft[]): boo
   drafts.some(({ replyTo, handedInOn }) => replyTo === letter.id && handedInOn);
 
 /** A received letter's last day, until it is answered or settled. */
-export function openDeadline(draft: FormDraft, all: Applications, today: string): string | undefined {
+function openDeadline(draft: FormDraft, all: Applications, today: string): string | undefined {
   const { received, dueOn, settledDue } = draft;
   if (!received || !dueOn || dueOn === settledDue || isAnswered(draft, all.drafts)) return undefined;
   return dueOn < today && all.lapsing.includes(received.kind) ? undefined : dueOn;

@@ -14,7 +14,7 @@ export function findKinds(kinds: readonly LetterKind[], query: string, describe:
   return kinds.filter((kind) => fit(kind) > 0).sort((a, b) => fit(b) - fit(a));
 }
 
-export interface Reply {
+export interface LetterReply {
   templateId: string;
   /** Handing it in ends the deadline. */
   answers: boolean;
@@ -27,7 +27,7 @@ export function repliesTo(
   sender: Sender | undefined,
   { replies }: Correspondence,
   hasPassed: boolean,
-): Reply[] {
+): LetterReply[] {
   const named = remedy === 'unknown' ? (sender?.law === 'ao' ? 'einspruch' : 'widerspruch') : remedy;
   const answers = [
     ...(named && hasPassed && sender?.reviews ? [replies.review] : []),

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { stageOf, STAGES, type Stage } from './offlineStages';
+import { stageOf, STAGES, type OfflineStage } from './offlineStages';
 
 /** The first stage that is not kept for offline use yet. Undefined where no copy is made, as on phones. */
-export const offlineCopy = createStore<Stage | 'whole' | undefined>(() => undefined);
+export const offlineCopy = createStore<OfflineStage | 'whole' | undefined>(() => undefined);
 
 const missingPaths = (worker: ServiceWorker) =>
   new Promise<string[]>((resolve) => {
@@ -19,7 +19,7 @@ export async function completeOfflineCopy(worker: ServiceWorker, language: () =>
   const tried = new Set<string>();
   for (;;) {
     const missing = await missingPaths(worker);
-    const pathsOf = (stage: Stage) => missing.filter((path) => stageOf(path, language()) === stage);
+    const pathsOf = (stage: OfflineStage) => missing.filter((path) => stageOf(path, language()) === stage);
     const stage = STAGES.find((one) => pathsOf(one).length > 0);
     offlineCopy.setState(stage ?? 'whole', true);
     const paths = stage ? pathsOf(stage).filter((path) => !tried.has(path)) : [];

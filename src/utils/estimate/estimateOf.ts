@@ -1,4 +1,4 @@
-import type { Estimate, EstimatedBenefit, Route, ShownRoute } from '../../interfaces/estimate';
+import type { Estimate, EstimatedBenefit, BenefitRoute, ShownRoute } from '../../interfaces/estimate';
 import type { EstimateFile } from '../../interfaces/estimateFile';
 import type { Interview } from '../../interfaces/interview';
 import { holds } from '../form/conditions';
@@ -21,14 +21,14 @@ export const isOnEveryRoute = (benefit: EstimatedBenefit): boolean =>
 
 const rounded = (amount: number) => amount && Math.max(1, Math.round(amount / SHOWN_IN_STEPS_OF)) * SHOWN_IN_STEPS_OF;
 
-const amountIn = (routes: Route[], routeId: string, benefit: EstimatedBenefit) =>
+const amountIn = (routes: BenefitRoute[], routeId: string, benefit: EstimatedBenefit) =>
   routes.find(({ id }) => id === routeId)?.parts.find((part) => part.benefit === benefit)?.amount ?? 0;
 
 const remarks = (interview: Interview, all: EstimateFile['notes']) =>
   all.filter(({ showIf }) => holds(interview, interview.root, showIf)).map(({ id }) => id);
 
 /** Why no number is given. A reason that is known already spares the user the missing answers. */
-export function reasonsAgainst(interview: Interview, file: EstimateFile): string[] {
+function reasonsAgainst(interview: Interview, file: EstimateFile): string[] {
   const reasons = remarks(interview, file.outOfReach);
   return reasons.length === 0 && selectMissing(interview).length > 0 ? ['missing'] : reasons;
 }
@@ -77,6 +77,7 @@ export function pointersOf(interview: Interview, { routes }: Estimate, chosen: S
   const worked = new Set<string>(routes.flatMap(({ parts }) => parts.map(({ benefit }) => benefit)));
   if (routes.length > 0) worked.add('unterhaltsvorschuss');
   return outcomesOf(interview).filter(
-    ({ id }) => !worked.has(id) || chosen?.parts.some((part) => part.benefit === id && (part.amount > 0 || part.isNearLimit)),
+    ({ id }) =>
+      !worked.has(id) || chosen?.parts.some((part) => part.benefit === id && (part.amount > 0 || part.isNearLimit)),
   );
 }

@@ -1,4 +1,4 @@
-import type { EstimatedBenefit, Family, Member, Rates, Route } from '../../interfaces/estimate';
+import type { EstimatedBenefit, Family, Member, Rates, BenefitRoute } from '../../interfaces/estimate';
 import { netEarnings, unearnedIncome } from './countedIncome';
 import { percent, sum } from './money';
 import { adultsOf, housingCosts, needOf } from './needs';
@@ -17,7 +17,7 @@ export function freeAssets(benefit: EstimatedBenefit, family: Family, rates: Rat
 }
 
 /** The office doubts an application for Wohngeld if all the money cannot cover the home and most of the standard rates. */
-export function isEnoughToLiveOn(family: Family, route: Route, rates: Rates): boolean {
+export function isEnoughToLiveOn(family: Family, route: BenefitRoute, rates: Rates): boolean {
   const income = sum(family.members.flatMap((one) => [netEarnings(one), unearnedIncome(one, 'net')]));
   const standard = sum(family.members.map((one) => needOf(family, one, rates).standard));
   return income.plus(route.total).gte(percent(standard, rates('wohngeldPlausiblePercent')).plus(housingCosts(family)));

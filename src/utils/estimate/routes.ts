@@ -1,4 +1,4 @@
-import type { Family, Rates, Route } from '../../interfaces/estimate';
+import type { Family, Rates, BenefitRoute } from '../../interfaces/estimate';
 import { grundsicherungImAlter } from './grundsicherungImAlter';
 import { grundsicherungsgeld } from './grundsicherungsgeld';
 import { kindergeld } from './kindergeld';
@@ -15,7 +15,7 @@ export interface Situation {
   mayGetAdvance: boolean;
 }
 
-const route = (id: Route['id'], parts: Route['parts']): Route => ({
+const route = (id: BenefitRoute['id'], parts: BenefitRoute['parts']): BenefitRoute => ({
   id,
   parts,
   total: sum(parts.map(({ amount }) => amount)).toNumber(),
@@ -23,7 +23,7 @@ const route = (id: Route['id'], parts: Route['parts']): Route => ({
 
 /** What is paid for the children on either route, and the family with that as their income. */
 function withChildBenefits(family: Family, { mayGetAdvance }: Situation, rates: Rates, onGrundsicherung: boolean) {
-  const parts: Route['parts'] = [];
+  const parts: BenefitRoute['parts'] = [];
   if (childrenOf(family).length > 0) parts.push({ benefit: 'kindergeld', ...kindergeld(family, rates) });
   if (!mayGetAdvance) return { parts, family };
   parts.push({ benefit: 'unterhaltsvorschuss', ...unterhaltsvorschuss(family, rates, onGrundsicherung) });
@@ -35,7 +35,7 @@ function withChildBenefits(family: Family, { mayGetAdvance }: Situation, rates: 
 }
 
 /** The routes that exclude each other. Each holds all that would be paid on it; Wohngeld needs the rent level. */
-export function routesOf(given: Family, situation: Situation, rates: Rates): Route[] {
+export function routesOf(given: Family, situation: Situation, rates: Rates): BenefitRoute[] {
   const basic = withChildBenefits(given, situation, rates, true);
   const first = route('grundsicherung', [
     situation.isRetired

@@ -14,12 +14,13 @@ const membersOf = ({ together }: Screen): Scope[] => (together?.mode === 'same' 
 const idOf = (member: Scope) => member.entryId ?? '';
 
 /** The first member's step whose answer can stand for this one. */
-export function sourceOf(screen: Screen, step: Step): Step | undefined {
+function sourceOf(screen: Screen, step: Step): Step | undefined {
   const [first, ...others] = membersOf(screen);
   const source = others.includes(step.scope) && !step.entries ? first?.steps.get(step.question.id) : undefined;
   if (!source || !screen.steps.includes(source)) return undefined;
   const isOffered = splitValues(source.value).every((option) => step.options?.includes(option) ?? true);
-  const wasOffered = step.question.type !== 'multi' || step.options?.every((option) => source.options?.includes(option));
+  const wasOffered =
+    step.question.type !== 'multi' || step.options?.every((option) => source.options?.includes(option));
   return isOffered && wasOffered ? source : undefined;
 }
 

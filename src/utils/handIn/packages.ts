@@ -1,11 +1,11 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import type { Route } from '../../interfaces/delivery';
+import type { DeliveryRoute } from '../../interfaces/delivery';
 import type { AnswerIndex } from '../../interfaces/interview';
 import type { Output, PrintJob, PrintWords } from '../../interfaces/printing';
 import { listAnswers } from '../form/answers';
 
-export const OUTPUT_FOR: Record<Route['carries'], Output> = {
+export const OUTPUT_FOR: Record<DeliveryRoute['carries'], Output> = {
   files: 'forSending',
   mail: 'forSending',
   paper: 'forPrinting',
@@ -13,10 +13,10 @@ export const OUTPUT_FOR: Record<Route['carries'], Output> = {
   answers: 'forOnlineForm',
 };
 
-export const needsPrinter = ({ carries }: Route): boolean => carries === 'paper';
+export const needsPrinter = ({ carries }: DeliveryRoute): boolean => carries === 'paper';
 
 /** Most users have no printer, so the safest route that needs none is chosen at first. */
-export function chosenRoute(routes: Route[], id: string | undefined): Route {
+export function chosenRoute(routes: DeliveryRoute[], id: string | undefined): DeliveryRoute {
   const route = routes.find((one) => one.id === id) ?? routes.find((one) => !needsPrinter(one)) ?? routes[0];
   if (!route) throw new Error('No route leads to this office.');
   return route;
@@ -51,7 +51,7 @@ export const signatureStamp = ({ signers }: PrintJob): string =>
 /** Whether each proof of a job goes along on this route. One that the user has on paper cannot be uploaded. */
 export const enclosedProofs = (
   { proofs }: PrintJob,
-  { carries }: Route,
+  { carries }: DeliveryRoute,
   hasPages = (index: number) => Boolean(proofs[index]?.files.length),
 ): boolean[] => proofs.map(({ ticked }, index) => hasPages(index) || (ticked && OUTPUT_FOR[carries] === 'forPrinting'));
 

@@ -5,7 +5,7 @@ import type { Letterhead, LetterText } from '../../interfaces/printing';
 import type { LettersFile, ParagraphRule } from '../../interfaces/reply';
 import { holds, scopesFor } from '../form/conditions';
 import { findStep } from '../form/scope';
-import { boxValue, type Reading } from '../papers/boxValue';
+import { boxValue, type BoxContext } from '../papers/boxValue';
 import { otherSigners, type Answers } from '../papers/letterhead';
 import { answerText } from '../text/answerText';
 import { questionLabel } from '../text/wording';
@@ -14,7 +14,7 @@ const LINE_TO_WRITE_ON = '_'.repeat(20);
 
 /** What is missing, or will be written by hand, leaves a line in its place. */
 function valueOf(interview: Interview, wording: Wording, scope: Scope, rule: ValueRule): string {
-  const reading: Reading = {
+  const reading: BoxContext = {
     interview,
     german: wording,
     edition: '',

@@ -12,7 +12,7 @@ import { valueText } from '../text/answerText';
 import { formatAmount, formatDate, formatNumber } from '../text/format';
 
 /** What is needed to work out one box, and the gaps found on the way. */
-export interface Reading {
+export interface BoxContext {
   interview: Interview;
   german: Wording;
   copyNumber: number;
@@ -21,12 +21,12 @@ export interface Reading {
   isFinished: boolean;
   gaps: Set<NonNullable<FilledBox['gap']>>;
   /** In a table of months: the column, and its named boxes so far. */
-  column?: { month: string; named: Map<string, { text: string; gaps: Reading['gaps'] }> };
+  column?: { month: string; named: Map<string, { text: string; gaps: BoxContext['gaps'] }> };
 }
 
 /** Works out a part of a box by itself, and tells whether that part has a gap. */
-function apart(reading: Reading, compute: (own: Reading) => string): { text: string; hasGap: boolean } {
-  const own: Reading = { ...reading, gaps: new Set() };
+function apart(reading: BoxContext, compute: (own: BoxContext) => string): { text: string; hasGap: boolean } {
+  const own: BoxContext = { ...reading, gaps: new Set() };
   const text = compute(own);
   for (const gap of own.gaps) reading.gaps.add(gap);
   return { text, hasGap: own.gaps.size > 0 };
@@ -39,21 +39,21 @@ export function isPickedByHand(scope: Scope, questionId: string): boolean {
 }
 
 /** True or false only once every answer that the conditions rest on is there. */
-export function decide(reading: Reading, scope: Scope, conditions: Condition[]): boolean | undefined {
+export function decide(reading: BoxContext, scope: Scope, conditions: Condition[]): boolean | undefined {
   const verdict = judge(reading.interview, scope, conditions);
   if (isCertain(verdict)) return verdict === YES;
   reading.gaps.add('missing');
   return undefined;
 }
 
-function storedValue(reading: Reading, scope: Scope, questionId: string): string {
+function storedValue(reading: BoxContext, scope: Scope, questionId: string): string {
   const step = findStep(scope, questionId);
   if (isOpen(scope, questionId) && step?.question.required !== false) reading.gaps.add('missing');
   if (step?.value === '' && step.stored?.waiver === 'onPaper') reading.gaps.add('onPaper');
   return step?.value ?? '';
 }
 
-function answer(reading: Reading, scope: Scope, questionId: string): string {
+function answer(reading: BoxContext, scope: Scope, questionId: string): string {
   const value = storedValue(reading, scope, questionId);
   const step = findStep(scope, questionId);
   if (!step) return '';
@@ -63,26 +63,26 @@ function answer(reading: Reading, scope: Scope, questionId: string): string {
   return valueText(reading.german, reading.interview, step);
 }
 
-function joinParts(reading: Reading, scope: Scope, rules: ValueRule[], separator: string): string {
+function joinParts(reading: BoxContext, scope: Scope, rules: ValueRule[], separator: string): string {
   const parts = rules.map((rule) => ({ rule, text: boxValue(reading, scope, rule) })).filter(({ text }) => text);
   const onlyLiterals = parts.every(({ rule }) => typeof rule === 'object' && 'literal' in rule);
   return onlyLiterals ? '' : parts.map(({ text }) => text).join(separator);
 }
 
-function matching(reading: Reading, scope: Scope, lists: ListRef, where: Condition[] = []): Scope[] {
+function matching(reading: BoxContext, scope: Scope, lists: ListRef, where: Condition[] = []): Scope[] {
   const { entries, complete } = entriesOf(reading.interview, scope, lists);
   if (!complete) reading.gaps.add('missing');
   return entries.filter((entry) => decide(reading, entry, where) ?? holds(reading.interview, entry, where));
 }
 
 /** A count or total from which something is missing would be wrong, so it stays empty. */
-function whole(reading: Reading, compute: (own: Reading) => string): string {
+function whole(reading: BoxContext, compute: (own: BoxContext) => string): string {
   const { text, hasGap } = apart(reading, compute);
   return hasGap ? '' : text;
 }
 
 /** A value that is missing or written by hand must not let the next one stand in for it. */
-function firstOf(reading: Reading, scope: Scope, rules: ValueRule[]): string {
+function firstOf(reading: BoxContext, scope: Scope, rules: ValueRule[]): string {
   for (const rule of rules) {
     const { text, hasGap } = apart(reading, (own) => boxValue(own, scope, rule));
     if (text || hasGap) return text;
@@ -90,7 +90,7 @@ function firstOf(reading: Reading, scope: Scope, rules: ValueRule[]): string {
   return '';
 }
 
-export function monthsOf(reading: Reading, scope: Scope, { from, until, count }: Months): string[] {
+export function monthsOf(reading: BoxContext, scope: Scope, { from, until, count }: Months): string[] {
   const [starts = [], ends = []] = [from, until].map((ids) => ids.map((id) => storedValue(reading, scope, id)));
   const [first] = starts;
   if (!first) return [];
@@ -100,7 +100,7 @@ export function monthsOf(reading: Reading, scope: Scope, { from, until, count }:
 }
 
 /** Adds the amounts as they are printed, so that a column always adds up on the paper. */
-function columnTotal(reading: Reading, add: string[], subtract: string[] = []): string {
+function columnTotal(reading: BoxContext, add: string[], subtract: string[] = []): string {
   const cents = (names: string[]) =>
     names.reduce((sum, name) => {
       const { text = '', gaps = [] } = reading.column?.named.get(name) ?? {};
@@ -110,7 +110,7 @@ function columnTotal(reading: Reading, add: string[], subtract: string[] = []): 
   return formatAmount((cents(add) - cents(subtract)) / 100);
 }
 
-function total(reading: Reading, scope: Scope, rule: Extract<ValueRule, { sum: string[] }>): string {
+function total(reading: BoxContext, scope: Scope, rule: Extract<ValueRule, { sum: string[] }>): string {
   const { sum: questionIds, over, where, inMonth, times = 1 } = rule;
   const scopes = (over ? matching(reading, scope, over, where) : [scope]).filter(
     (entry) => !inMonth || storedValue(reading, entry, inMonth) === reading.column?.month,
@@ -126,7 +126,7 @@ function total(reading: Reading, scope: Scope, rule: Extract<ValueRule, { sum: s
   return isMoney ? formatAmount(sum) : formatNumber(sum);
 }
 
-export function boxValue(reading: Reading, scope: Scope, rule: ValueRule): string {
+export function boxValue(reading: BoxContext, scope: Scope, rule: ValueRule): string {
   if (typeof rule === 'string') return answer(reading, scope, rule);
   if ('literal' in rule) return rule.literal;
   if ('copyNumber' in rule) return String(reading.copyNumber);

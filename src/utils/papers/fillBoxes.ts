@@ -6,7 +6,7 @@ import { isOpen, judge } from '../form/conditions';
 import { isCertain, isYes } from '../form/verdict';
 import { entriesOf, entryFor } from '../form/scope';
 import { formatDate } from '../text/format';
-import { boxValue, decide, isPickedByHand, monthsOf, type Reading } from './boxValue';
+import { boxValue, decide, isPickedByHand, monthsOf, type BoxContext } from './boxValue';
 import { isInEdition } from './editions';
 import { pointToSurplus } from './surplus';
 
@@ -33,7 +33,7 @@ function tick(mark: { field?: PerRow; state?: PerRow }, row: Row | undefined): F
   return field === undefined ? [] : [{ field, tick: true, state: inRow(mark.state, row) }];
 }
 
-function fillText(reading: Reading, scope: Scope, box: TextBox, row: Row | undefined): Content {
+function fillText(reading: BoxContext, scope: Scope, box: TextBox, row: Row | undefined): Content {
   const value = boxValue(reading, scope, box.text);
   if (box.name) reading.column?.named.set(box.name, { text: value, gaps: reading.gaps });
   const write = (names: PerRow | undefined, text: string): FieldWrite[] => {
@@ -51,14 +51,14 @@ function fillText(reading: Reading, scope: Scope, box: TextBox, row: Row | undef
   return { value, writes: rest ? [] : writes };
 }
 
-function fillYesNo(reading: Reading, scope: Scope, box: YesNoBox, row: Row | undefined): Content {
+function fillYesNo(reading: BoxContext, scope: Scope, box: YesNoBox, row: Row | undefined): Content {
   const decision = decide(reading, scope, box.yesNo);
   if (decision === undefined) return { value: '', writes: [] };
   const mark = (decision ? box.yes : box.no) ?? { field: box.field, state: decision ? '0' : '1' };
   return { value: reading.german.t(decision ? 'answers.yes' : 'answers.no'), writes: tick(mark, row) };
 }
 
-function fillTicks(reading: Reading, scope: Scope, box: TickBox, row: Row | undefined): Content {
+function fillTicks(reading: BoxContext, scope: Scope, box: TickBox, row: Row | undefined): Content {
   const ticked = box.ticks.filter(({ when }) => decide(reading, scope, when));
   const conditions = ticked.length === 0 ? box.ticks.flatMap(({ when }) => when) : [];
   if (conditions.some((one) => 'questionId' in one && isPickedByHand(scope, one.questionId)))
@@ -72,7 +72,7 @@ function fillTicks(reading: Reading, scope: Scope, box: TickBox, row: Row | unde
 }
 
 /** Boxes that stay empty and are listed, because it is not known whether they apply or whom they are about. */
-const leftOpen = ({ edition }: Reading, boxes: Box[], gap: FilledBox['gap'], row: Row | undefined): FilledBox[] =>
+const leftOpen = ({ edition }: BoxContext, boxes: Box[], gap: FilledBox['gap'], row: Row | undefined): FilledBox[] =>
   leafBoxes(boxes, edition).map(({ item, caption }) => ({
     item,
     caption,
@@ -83,12 +83,12 @@ const leftOpen = ({ edition }: Reading, boxes: Box[], gap: FilledBox['gap'], row
   }));
 
 /** Undefined while a required answer that the conditions may rest on is missing. */
-function applies({ interview, isFinished }: Reading, scope: Scope, conditions?: Condition[]): boolean | undefined {
+function applies({ interview, isFinished }: BoxContext, scope: Scope, conditions?: Condition[]): boolean | undefined {
   const verdict = judge(interview, scope, conditions);
   return isFinished || isCertain(verdict) ? isYes(verdict) : undefined;
 }
 
-function fillTable(reading: Reading, scope: Scope, lists: ListRef, group: BoxGroup): FilledBox[] {
+function fillTable(reading: BoxContext, scope: Scope, lists: ListRef, group: BoxGroup): FilledBox[] {
   const { where, notSelf, capacity, boxes } = group;
   const { entries, complete } = entriesOf(reading.interview, scope, lists);
   const decisions = entries.map((entry) => !(notSelf && entry === scope) && applies(reading, entry, where));
@@ -100,8 +100,8 @@ function fillTable(reading: Reading, scope: Scope, lists: ListRef, group: BoxGro
   return mayGrow ? [...rows, ...leftOpen(reading, boxes, 'missing', undefined)] : rows;
 }
 
-function fillMonths(reading: Reading, scope: Scope, months: Months, boxes: Box[]): FilledBox[] {
-  const own: Reading = { ...reading, gaps: new Set() };
+function fillMonths(reading: BoxContext, scope: Scope, months: Months, boxes: Box[]): FilledBox[] {
+  const own: BoxContext = { ...reading, gaps: new Set() };
   const columns = monthsOf(own, scope, months);
   if (own.gaps.size > 0) return leftOpen(reading, boxes, 'missing', undefined);
   return columns.flatMap((month, index) =>
@@ -109,7 +109,7 @@ function fillMonths(reading: Reading, scope: Scope, months: Months, boxes: Box[]
   );
 }
 
-function fillGroup(reading: Reading, scope: Scope, group: BoxGroup, row: Row | undefined): FilledBox[] {
+function fillGroup(reading: BoxContext, scope: Scope, group: BoxGroup, row: Row | undefined): FilledBox[] {
   if (group.for !== undefined) {
     const entry = entryFor(reading.interview, scope, group.for);
     if (entry) return fillGroup(reading, entry, { ...group, for: undefined }, row);
@@ -120,18 +120,18 @@ function fillGroup(reading: Reading, scope: Scope, group: BoxGroup, row: Row | u
   return group.rows ? fillTable(reading, scope, group.rows, group) : fillBoxes(reading, scope, group.boxes, row);
 }
 
-function gapOf({ gaps, isFinished }: Reading): FilledBox['gap'] {
+function gapOf({ gaps, isFinished }: BoxContext): FilledBox['gap'] {
   if (gaps.has('missing') && !isFinished) return 'missing';
   return gaps.has('onPaper') ? 'onPaper' : undefined;
 }
 
-export function fillBoxes(reading: Reading, scope: Scope, boxes: Box[], row?: Row): FilledBox[] {
+export function fillBoxes(reading: BoxContext, scope: Scope, boxes: Box[], row?: Row): FilledBox[] {
   return boxes.flatMap((box): FilledBox | FilledBox[] => {
     if (!isInEdition(box, reading.edition)) return [];
     const isShown = applies(reading, scope, box.showIf);
     if (!isShown) return isShown === undefined ? leftOpen(reading, [box], 'missing', row) : [];
     if ('boxes' in box) return fillGroup(reading, scope, box, row);
-    const own: Reading = { ...reading, gaps: new Set() };
+    const own: BoxContext = { ...reading, gaps: new Set() };
     const content =
       'text' in box
         ? fillText(own, scope, box, row)

@@ -16,7 +16,7 @@ const inWorker = <Result>(work: (tasks: Remote<PdfTasks>) => Promise<Result>, si
     (tasks: Remote<PdfTasks>) => unlessAborted(work(tasks), signal),
   );
 
-const readText: ReadText = async (bytes) => (await import('./pdfjs')).readText(bytes);
+const readText: ReadText = async (bytes) => (await import('./pdfjs')).readPrintedText(bytes);
 
 const photograph: Photograph = async (pdf, pages) => (await import('./pdfjs')).pagesAsJpegs(pdf, pages);
 

@@ -40,7 +40,7 @@ async function withPdf<Result>(bytes: Uint8Array, use: (pdf: PDFDocumentProxy) =
   }
 }
 
-export const readText = (bytes: Uint8Array) =>
+export const readPrintedText = (bytes: Uint8Array) =>
   withPdf(bytes, printedText).catch((error: unknown) => {
     if ((error as Error).name === 'InvalidPDFException') return 'damaged' as const;
     throw error;

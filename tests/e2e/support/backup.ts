@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { NOW, button, mainAction } from './app';
+import { NOW, button, mainAction, householdDraft } from './app';
 
 export const PASSWORD = 'grüne Tür am Hof';
 
@@ -57,3 +57,9 @@ export async function readable({ drafts, documents }) {
   const read = await Promise.all(documents.map(async (one) => ({ ...one, content: await one.content.text() })));
   return JSON.parse(JSON.stringify({ drafts, documents: read }));
 }
+
+export const twoHouseholds = () =>
+  Promise.all([
+    householdDraft('couple-two-children', 'jobcenter-first', { title: 'Familie <b>Yıldız</b>', status: 'complete' }),
+    householdDraft('widow', 'grundsicherung', { title: 'Mutter' }),
+  ]);

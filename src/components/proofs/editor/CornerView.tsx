@@ -7,7 +7,7 @@ import { canBePage, distance, inPicture, mapQuad, WHOLE } from '../../../utils/i
 import { toast } from '../../shell/dialogs';
 import { useWording } from '../../state/useWording';
 import { tellCause } from '../problems';
-import type { Source } from '../sources';
+import type { PageSource } from '../sources';
 import { Frame, Tool } from './Frame';
 import { movedBy, pathOf, placed, pointOf } from './pointing';
 
@@ -32,7 +32,7 @@ function Loupe({ picture, point }: { picture: ImageData; point: Point }) {
 }
 
 interface Props {
-  source: Source;
+  source: PageSource;
   onDone: (corners: Quad) => void;
   onClose: () => void;
 }

@@ -11,7 +11,7 @@ import { mapQuad, perspective, turnedCorners } from '../../../utils/images/geome
 import { confirm, saved } from '../../shell/dialogs';
 import { useWording } from '../../state/useWording';
 import { keepPage } from '../keepPages';
-import { pageFor, UNEDITED, type Source, type Target } from '../sources';
+import { pageFor, UNEDITED, type PageSource, type Target } from '../sources';
 import { TakePhoto } from '../TakePhoto';
 import { BlackOutView } from './BlackOutView';
 import { CornerView } from './CornerView';
@@ -20,7 +20,7 @@ import { useScannedPage } from './useScannedPage';
 
 interface Props {
   target: Target;
-  source: Source;
+  source: PageSource;
   replaces?: StoredDocument;
   /** How many more files were picked. */
   waiting: number;

@@ -1,5 +1,5 @@
 /** Facts that keep their meaning and their answers under another id. */
-export const RENAMED: Record<string, string> = {
+export const RENAMED_HOME_FACTS: Record<string, string> = {
   sozDisabilityUnlimited: 'disabilityCardUnlimited',
   sozDisabilityUntil: 'disabilityCardUntil',
   sozCareLevel: 'careLevel',

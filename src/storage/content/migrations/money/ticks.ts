@@ -18,7 +18,7 @@ export const LISTED_INCOME = [
 export const incomeKindsBut = (...unasked: string[]): string[] =>
   [...LISTED_INCOME, ...UNLISTED_INCOME, 'jobcenter'].filter((kind) => !unasked.includes(kind));
 
-export interface Ticks {
+export interface FormerTicks {
   ticked: string[];
   /** The options that the old answers settle. The question is asked again if it offers any other. */
   settled: string[];
@@ -26,7 +26,12 @@ export interface Ticks {
 }
 
 /** Adds to a tick-all answer. */
-export function tick(draft: DraftEditor, questionId: string, entryId: string, { ticked, settled, from }: Ticks): void {
+export function tick(
+  draft: DraftEditor,
+  questionId: string,
+  entryId: string,
+  { ticked, settled, from }: FormerTicks,
+): void {
   if (ticked.length + settled.length === 0) return;
   addTicks(draft, questionId, entryId, { value: '', updatedAt: from?.updatedAt }, ticked, settled);
 }
@@ -34,7 +39,7 @@ export function tick(draft: DraftEditor, questionId: string, entryId: string, { 
 /** For each old option: the new one that takes its tick, then any others that it covered. */
 export type Successors = Record<string, string[]>;
 
-export function translated(from: DatedReply | undefined, successors: Successors): Ticks {
+export function translated(from: DatedReply | undefined, successors: Successors): FormerTicks {
   const shown = from ? (from.shownOptions ?? Object.keys(successors)) : [];
   return {
     ticked: splitValues(from?.value).flatMap((option) => successors[option]?.[0] ?? []),

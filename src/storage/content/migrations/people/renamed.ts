@@ -1,5 +1,5 @@
 /** Facts that kept their meaning and changed their id. */
-export const RENAMED: Record<string, string> = {
+export const RENAMED_PEOPLE_FACTS: Record<string, string> = {
   sozPartner: 'coApplicant',
   sozPartnerApplies: 'partnerApplies',
   sozResidencePaper: 'residencePaper',
