@@ -11,7 +11,7 @@ const box = { item: '1', caption: 'Gate', yesNo: when('gate'), field: 'radio' };
 async function problemsWith({ questions = [gate, followUp], boxes = [box], fields = {}, rules = {} }) {
   const sections = [{ id: 'main', title: 'Main', order: 1, questions, rules }];
   const data = {
-    'catalog.json': { version: '1', guideId: 'test', forms: [] },
+    'catalog.json': { version: '1', guideId: 'test', forms: [], letters: [] },
     'sources.json': [{ id: 'office', name: 'Office', kind: 'authority', url: 'https://example.org' }],
     'forms/test.json': {
       id: 'test',

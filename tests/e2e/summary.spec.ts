@@ -37,11 +37,11 @@ test('a doubtful answer is named at Mark complete and on Hand in, until it is me
   expect((await stored(page, 'drafts'))[0].status).toBe('complete');
 
   await button(page, 'Hand in').click();
-  await expect(heading(page)).toHaveText('Hand in');
+  await expect(heading(page)).toHaveText('Before you hand in');
   await needsCheck(page).getByRole('button').click();
   await field(page, 'iban').fill('DE89370400440532013000');
   await next(page);
-  await expect(heading(page)).toHaveText('Hand in');
+  await expect(heading(page)).toHaveText('Before you hand in');
   await expect(needsCheck(page)).toHaveCount(0);
 });
 

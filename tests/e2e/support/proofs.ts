@@ -1,4 +1,7 @@
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { button, householdDraft, NOW, openApp, storedValues } from './app';
 import { goToStep } from './handIn';
 import { emulatePhone } from './phone';
@@ -9,7 +12,14 @@ export const MADE_PAGE = '.stage[aria-busy="false"] img';
 
 export async function chooseFiles(page, control, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
-  await chooser.setFiles(files.map((file) => ({ mimeType: 'application/octet-stream', ...file })));
+  // From disk, because handing a large file over as bytes takes many seconds.
+  const paths = files.map(({ name, buffer }) => {
+    const folder = test.info().outputPath(randomUUID());
+    mkdirSync(folder);
+    writeFileSync(join(folder, name), buffer);
+    return join(folder, name);
+  });
+  await chooser.setFiles(paths);
 }
 
 /** Taps the camera button in a row of the checklist or in a document's pages, and waits for the editor. */
