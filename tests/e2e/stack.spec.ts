@@ -52,6 +52,21 @@ for (const [platform, device] of [
       expect(await scrollTop(page)).toBe(left);
     });
 
+    test('Back from a page that has not appeared yet leaves the one before usable', async ({ page }) => {
+      await openApp(page);
+      await arrive(page, 'Antragshilfe');
+      await button(page, 'Sources').evaluate(async (row) => {
+        const returned = new Promise((resolve) => addEventListener('popstate', resolve));
+        row.click();
+        history.back();
+        await returned;
+      });
+      await expect(page.locator('ion-router-outlet > .ion-page')).toHaveCount(1);
+      await arrive(page, 'Antragshilfe');
+      await button(page, 'Sources').click();
+      await arrive(page, 'Sources');
+    });
+
     test('a covered Summary holds no answers, and returns as it was left, with the change', async ({ page }) => {
       const drafts = [await householdDraft('couple-two-children', 'jobcenter-first', { id: 'd' })];
       await openApp(page, { drafts, path: '/draft/d/summary' });

@@ -1,5 +1,5 @@
 import { IonPage, useIonRouter } from '@ionic/react';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { mayMove } from '../motion';
 import { PageContext } from './pageContext';
 
@@ -27,6 +27,11 @@ export function StackPage({ pathname, children }: Props) {
   const { routeInfo } = useIonRouter();
   const { page, isCovered } = useIsCovered();
   const isCurrent = routeInfo.pathname === pathname;
+
+  // Ionic ignores a Back from a page that has not appeared yet, and then goes on to hide the page beneath.
+  useLayoutEffect(() => {
+    if (!isCurrent) page.current?.classList.remove('ion-page-invisible');
+  }, [isCurrent, page]);
 
   // Back returns to the same visit; opening the page again begins another.
   const newVisit = () => ({ id: routeInfo.id, search: routeInfo.search, kept: new Map<string, unknown>() });
