@@ -7,6 +7,11 @@ export interface KeyValueStore {
   clear(): Promise<void>;
 }
 
+export interface TransactionalStore extends KeyValueStore {
+  /** Stores all of the values or none. */
+  setAll(values: ReadonlyMap<string, string>): Promise<void>;
+}
+
 /** The bytes of documents, by name. `get` gives nothing for a file that is missing or cannot be opened any more. */
 export interface FileStore {
   get(name: string): Promise<Uint8Array<ArrayBuffer> | undefined>;

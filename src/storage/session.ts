@@ -18,6 +18,8 @@ export interface Device {
   journal?: KeyValueStore;
   /** In a browser: keeps other windows out while a task runs. */
   acrossTabs?: InTurn;
+  /** In a browser: stores all that a task sets in one transaction. */
+  inOneWrite?: InTurn;
 }
 
 export interface Setup extends Device {

@@ -150,12 +150,15 @@ export function createUserData(setup: Setup) {
         const before = await record.read();
         const draft = await findDraft(draftId);
         const { answers, patch, onSaved } = update(draft, before);
-        if (answers !== before) {
-          // Stopped halfway, a draft may be reopened for nothing, but never stays complete with changed answers.
-          if (draft.status === 'complete') await patchDraft(tables, draftId, { status: 'draft' });
-          await record.write(answers);
+        async function write(): Promise<FormDraft[]> {
+          if (answers !== before) {
+            // Stopped halfway, a draft may be reopened for nothing, but never stays complete with changed answers.
+            if (draft.status === 'complete') await patchDraft(tables, draftId, { status: 'draft' });
+            await record.write(answers);
+          }
+          return patchDraft(tables, draftId, patch);
         }
-        state.setState({ drafts: await patchDraft(tables, draftId, patch), open: { draftId, answers } });
+        state.setState({ drafts: await (setup.inOneWrite?.(write) ?? write()), open: { draftId, answers } });
         onSaved?.();
       }),
 

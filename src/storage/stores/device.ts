@@ -1,6 +1,7 @@
 import type { FileStore } from '../../interfaces/ports';
 import { isPhone } from '../../utils/device/platform';
 import type { Device } from '../session';
+import { withOneWrite } from './inOneWrite';
 import { localStore } from './localStore';
 import { withReadAhead } from './readAhead';
 import { sealedStore } from './sealedStore';
@@ -17,6 +18,8 @@ const phoneFiles: FileStore = {
   clear: async () => (await loadSealedFiles()).clear(),
 };
 
+const readingAhead = withReadAhead(webStore, windowLock);
+
 /**
  * Plain in a browser, which has no safer place for a key than beside the data; sealed on phones.
  * There `get` rejects while the key cannot be read, and hands over the sealed text when the key is gone.
@@ -24,7 +27,8 @@ const phoneFiles: FileStore = {
 export const device: Device = isPhone
   ? { values: sealedStore, files: phoneFiles }
   : {
-      ...withReadAhead(webStore, windowLock),
+      ...withOneWrite(readingAhead.values),
+      acrossTabs: readingAhead.acrossTabs,
       files: webFiles,
       formerValues: localStore('CapacitorStorage.'),
       journal: localStore('antragshilfe.unsaved.'),

@@ -34,6 +34,17 @@ export function objectStore<Value>(databaseName: string, name: string) {
     get: (key: string) => use((database) => database.get(name, key) as Promise<Value | undefined>),
     keys: () => use((database) => database.getAllKeys(name) as Promise<string[]>),
     set: (key: string, value: Value) => write((store) => store.put(value, key)),
+    /** All of them or none. */
+    setAll: (entries: ReadonlyMap<string, Value>) =>
+      write(async (store) => {
+        try {
+          await Promise.all([...entries].map(async ([key, value]) => store.put(value, key)));
+        } catch (error) {
+          // A `put` that throws leaves the transaction alive, with the others in it.
+          if (!store.transaction.error) store.transaction.abort();
+          throw error;
+        }
+      }),
     remove: (key: string) => write((store) => store.delete(key)),
     clear: () => write((store) => store.clear()),
   };

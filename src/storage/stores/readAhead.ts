@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../interfaces/ports';
+import type { TransactionalStore } from '../../interfaces/ports';
 import type { InTurn } from '../../utils/async/queue';
 
 const MOST_READ_AHEAD = 6;
@@ -7,8 +7,11 @@ const MOST_READ_AHEAD = 6;
  * While a window holds the lock no other writes, so each value is read once. Most tasks read what the last one did,
  * and asking for all of that at once spares a save a trip to the database for each.
  */
-export function withReadAhead(store: KeyValueStore, lock: InTurn): { values: KeyValueStore; acrossTabs: InTurn } {
-  let reads: Map<string, ReturnType<KeyValueStore['get']>> | undefined;
+export function withReadAhead(
+  store: TransactionalStore,
+  lock: InTurn,
+): { values: TransactionalStore; acrossTabs: InTurn } {
+  let reads: Map<string, ReturnType<TransactionalStore['get']>> | undefined;
   let used = new Set<string>();
 
   function read(key: string) {
@@ -33,6 +36,10 @@ export function withReadAhead(store: KeyValueStore, lock: InTurn): { values: Key
       },
       keys: () => store.keys(),
       set: changing((options: { key: string; value: string }) => store.set(options)),
+      setAll(all) {
+        for (const key of all.keys()) reads?.delete(key);
+        return store.setAll(all);
+      },
       remove: changing((options) => store.remove(options)),
       clear() {
         reads?.clear();

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../interfaces/ports';
+import type { TransactionalStore } from '../../interfaces/ports';
 import { objectStore } from './objectStore';
 
 const values = objectStore<unknown>('antragshilfe', 'values');
@@ -12,13 +12,14 @@ export function onWriteInOtherWindow(listener: () => void): void {
 }
 
 /** IndexedDB, because a browser puts `localStorage` on disk only seconds after a write. */
-export const webStore: KeyValueStore = {
+export const webStore: TransactionalStore = {
   async get({ key }) {
     const value = await values.get(key);
     return { value: value === undefined ? null : typeof value === 'string' ? value : JSON.stringify(value) };
   },
   keys: async () => ({ keys: await values.keys() }),
   set: ({ key, value }) => values.set(key, value).then(tellOtherWindows),
+  setAll: (all) => values.setAll(all).then(tellOtherWindows),
   remove: ({ key }) => values.remove(key).then(tellOtherWindows),
   clear: () => values.clear().then(tellOtherWindows),
 };

@@ -23,13 +23,14 @@ const shownOn = (page) =>
 
 /**
  * Answers the screens from a household's file, by tapping and typing, until there are none left. Works in any language.
- * `spell` changes what is typed, and `onScreen` runs before each Next. Gives the number of screens.
+ * `spell` changes what is typed, and `onScreen` runs before each Next, which `goOn` taps. It stops after `most` screens.
+ * Gives the number of screens.
  */
 export async function answerAsHousehold(
   page,
   householdId,
   templateId,
-  { spell = (text) => text, onScreen = async () => {} } = {},
+  { spell = (text) => text, onScreen = async () => {}, goOn = next, most = Infinity } = {},
 ) {
   const household = readHousehold(householdId);
   const template = await content.template(templateId);
@@ -112,10 +113,10 @@ export async function answerAsHousehold(
   }
 
   let screens = 0;
-  for (; await page.locator('[data-screen]').count(); screens++) {
+  for (; screens < most && (await page.locator('[data-screen]').count()); screens++) {
     await fillScreen();
     await onScreen();
-    await next(page);
+    await goOn(page);
   }
   return screens;
 }
