@@ -68,7 +68,10 @@ export function checkQuestions(template: FormTemplate, references: References, t
   ): void {
     if (!screen || !forEach) report(`${name}: together needs screen and forEach`);
     if (place.shared) report(`${name}: together inside another screen`);
-    if (together === 'anyone' && !(lead && isQuestion(lead) && (lead.type === 'multi' || [...fixedOptions(lead)].sort().join() === 'no,yes')))
+    if (
+      together === 'anyone' &&
+      !(lead && isQuestion(lead) && (lead.type === 'multi' || [...fixedOptions(lead)].sort().join() === 'no,yes'))
+    )
       report(`${name}: anyone begins with a multi question, or one of yes and no`);
   }
 

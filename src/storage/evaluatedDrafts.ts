@@ -6,7 +6,11 @@ import { userData } from './appData';
 import { content } from './bundledContent';
 
 /** A household's drafts with their interviews. A draft of a form that the app lacks is left out. */
-export async function readEvaluatedDrafts(householdId: string, today: string, withoutDraft?: string): Promise<EvaluatedDraft[]> {
+export async function readEvaluatedDrafts(
+  householdId: string,
+  today: string,
+  withoutDraft?: string,
+): Promise<EvaluatedDraft[]> {
   const drafts = await userData.readDrafts((draft) => draft.householdId === householdId && draft.id !== withoutDraft);
   const templates = new Map(
     await Promise.all(

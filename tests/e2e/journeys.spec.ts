@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { content, wordingFor } from '../../scripts/content/diskContent';
+import { wordingFor } from '../../scripts/content/diskContent';
 import { indexAnswers } from '../../src/utils/form/answers';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { isFigures } from '../../src/utils/input/readInput';

@@ -8,7 +8,10 @@ export function Dated({ day, children }: { day: string; children: ReactNode }) {
   const { locale } = languageOf(useWording().language);
   const date = dayjs(day);
   return (
-    <DayLeaf month={date.toDate().toLocaleDateString(locale, { month: 'short', calendar: 'gregory' })} day={date.date()}>
+    <DayLeaf
+      month={date.toDate().toLocaleDateString(locale, { month: 'short', calendar: 'gregory' })}
+      day={date.date()}
+    >
       {children}
     </DayLeaf>
   );

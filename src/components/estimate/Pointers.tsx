@@ -19,7 +19,12 @@ export function FormPointers({ outcomes, onOpen }: { outcomes: Outcomes; onOpen:
     <Block title={t('estimate.next')}>
       <List>
         {forms.map(({ id, templateId }) => (
-          <Row key={id} data-template-id={templateId} title={formTitle(t, templateId)} onClick={() => onOpen(templateId)}>
+          <Row
+            key={id}
+            data-template-id={templateId}
+            title={formTitle(t, templateId)}
+            onClick={() => onOpen(templateId)}
+          >
             <span className="small">{t(`outcomes.${id}`)}</span>
           </Row>
         ))}
@@ -42,7 +47,12 @@ export function AdvicePointers({ outcomes }: { outcomes: Outcomes }) {
     <Block title={t('sourcesPage.freeAdvice')}>
       <List>
         {[...pointed, ...others].map(({ source, why }) => (
-          <Row key={why} title={<German>{source.name}</German>} endIcon={openOutline} onClick={() => void openLink(source.url)}>
+          <Row
+            key={why}
+            title={<German>{source.name}</German>}
+            endIcon={openOutline}
+            onClick={() => void openLink(source.url)}
+          >
             <span className="small">{t(why)}</span>
           </Row>
         ))}

@@ -47,5 +47,10 @@ export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
       isolateFigures(piece)
     ),
   );
-  return <>{pieces}{tapped && <TermSheet key={tapped.taps} term={tapped.term} />}</>;
+  return (
+    <>
+      {pieces}
+      {tapped && <TermSheet key={tapped.taps} term={tapped.term} />}
+    </>
+  );
 });

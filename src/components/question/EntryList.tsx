@@ -54,7 +54,12 @@ export function EntryList({ step, renderEntry }: { step: Step; renderEntry: (ent
             {entry.entryId === APPLICANT ? (
               <span className="muted small">{t('question.you')}</span>
             ) : (
-              <Button look="bare" icon={trashOutline} aria-label={t('question.remove')} onClick={() => void remove(entry)} />
+              <Button
+                look="bare"
+                icon={trashOutline}
+                aria-label={t('question.remove')}
+                onClick={() => void remove(entry)}
+              />
             )}
           </div>
           {renderEntry(entry)}

@@ -21,7 +21,10 @@ export function OnPaperOption({ steps }: { steps: readonly Step[] }) {
   const covered = required.length > 0 ? required : empty;
   const check = (on: boolean) => (on ? covered : empty).forEach((step) => edit(step, '', on ? 'onPaper' : undefined));
   return (
-    <div data-waiver="onPaper"><Option plain checked={covered.every((step) => waiverOf(step) === 'onPaper')} onCheck={check}>
-      <Said id="question.onPaper" /></Option></div>
+    <div data-waiver="onPaper">
+      <Option plain checked={covered.every((step) => waiverOf(step) === 'onPaper')} onCheck={check}>
+        <Said id="question.onPaper" />
+      </Option>
+    </div>
   );
 }

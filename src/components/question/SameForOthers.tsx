@@ -17,8 +17,7 @@ export function SameForOthers({ others }: { others: Scope[] }) {
     setSameFor({ answer, differing: ids.filter((id) => (id === entryId ? isOn : differing.includes(id))) });
   const label = (
     <>
-      <Said id="question.sameFor" />{' '}
-      <bdi className="ink">{others.map((other) => shortName(t, other)).join(', ')}</bdi>
+      <Said id="question.sameFor" /> <bdi className="ink">{others.map((other) => shortName(t, other)).join(', ')}</bdi>
     </>
   );
   return (
@@ -30,7 +29,9 @@ export function SameForOthers({ others }: { others: Scope[] }) {
               <YesNo
                 control={control}
                 value={answer}
-                onPick={(picked) => setSameFor({ answer: picked, differing: picked === 'no' && ids.length === 1 ? ids : [] })}
+                onPick={(picked) =>
+                  setSameFor({ answer: picked, differing: picked === 'no' && ids.length === 1 ? ids : [] })
+                }
               />
             </MustSee>
             {answer === 'no' && others.length > 1 && (

@@ -23,7 +23,13 @@ export function TickList({ steps, control }: { steps: readonly [Step, ...Step[]]
   const isNew = steps.some((step) => step.value === undefined || edits.has(stepKey(step)));
   const deniesTheRest = isMulti && isNew && ticks.ticked.length > 0;
 
-  const row = (key: string, checked: boolean, onCheck: (isOn: boolean) => void, label: ReactNode, name = control.id) => (
+  const row = (
+    key: string,
+    checked: boolean,
+    onCheck: (isOn: boolean) => void,
+    label: ReactNode,
+    name = control.id,
+  ) => (
     <MustSee must={deniesTheRest && key !== NONE} data-option={key}>
       <Option group={isMulti ? undefined : name} value={key} checked={checked} onCheck={onCheck}>
         {label}
@@ -35,7 +41,11 @@ export function TickList({ steps, control }: { steps: readonly [Step, ...Step[]]
     const { key, group, options } = line;
     const isTicked = ticks.ticked.includes(key);
     const label = (
-      <Worded text={(t) => (group ? t(`questions.${optionsOwner(question)}.groups.${group}`) : optionLabel(t, interview, first, key))} />
+      <Worded
+        text={(t) =>
+          group ? t(`questions.${optionsOwner(question)}.groups.${group}`) : optionLabel(t, interview, first, key)
+        }
+      />
     );
     return (
       <div key={key} className="lines">
@@ -55,7 +65,12 @@ export function TickList({ steps, control }: { steps: readonly [Step, ...Step[]]
       {linesOf(steps).map((line) => renderLine(line))}
       {isMulti &&
         !question.min &&
-        row(NONE, ticks.isNone, (isOn) => setTicks(tickNone(ticks, isOn)), <Worded text={(t) => optionLabel(t, interview, first, NONE)} />)}
+        row(
+          NONE,
+          ticks.isNone,
+          (isOn) => setTicks(tickNone(ticks, isOn)),
+          <Worded text={(t) => optionLabel(t, interview, first, NONE)} />,
+        )}
       {!isMulti && !question.required && ticks.ticked.length > 0 && (
         <Option group={control.id} value="" checked={false} onCheck={() => setTicks(tickNone(ticks, false))} plain>
           <Said id="question.noAnswer" />

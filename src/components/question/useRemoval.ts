@@ -18,7 +18,10 @@ export function useRemoval(): (entry: Scope) => Promise<void> {
   return async (entry) => {
     const theirs = onlyTheirs(interview, entry);
     const listed = [...entry.children, ...theirs].map(describe);
-    const message = [t('question.removeWarning'), ...(listed.length > 0 ? ['', t('question.removeAlso'), ...listed] : [])];
+    const message = [
+      t('question.removeWarning'),
+      ...(listed.length > 0 ? ['', t('question.removeAlso'), ...listed] : []),
+    ];
     const hasAnswers = [...entry.steps.values()].some((own) => own?.stored);
     const text = { title: entryName(t, entry), message: message.join('\n'), ok: t('question.remove') };
     if (hasAnswers && !(await confirm(text))) return;

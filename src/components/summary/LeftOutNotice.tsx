@@ -20,7 +20,11 @@ export function LeftOutNotice({ interview }: { interview: Interview }) {
         {groups.map(({ reason: { id, templateId, sameApplicant }, people }) => {
           const pathTo = sameApplicant ? paths.form : paths.formForSomeoneElse;
           return (
-            <Row key={`${id} ${String(sameApplicant)}`} data-reason={id} onClick={templateId ? () => open(pathTo(templateId)) : undefined}>
+            <Row
+              key={`${id} ${String(sameApplicant)}`}
+              data-reason={id}
+              onClick={templateId ? () => open(pathTo(templateId)) : undefined}
+            >
               <span className="row-title">
                 <bdi>{people.map((person) => scopeName(t, person)).join(', ')}</bdi>
               </span>

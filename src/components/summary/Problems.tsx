@@ -23,7 +23,8 @@ interface Props {
 
 const MISSING_AT_FIRST = 3;
 
-const nameOf = (t: Translate, interview: Interview, scope: Scope) => (needsName(interview, scope) ? scopeName(t, scope) : '');
+const nameOf = (t: Translate, interview: Interview, scope: Scope) =>
+  needsName(interview, scope) ? scopeName(t, scope) : '';
 
 interface RowProps {
   draftId: string;

@@ -27,7 +27,8 @@ function matchOf(condition: FactCondition): Match {
     // The month in which the age is reached still counts as before it.
     return (_, value, __, { template, today }) =>
       value !== '' &&
-      ageInMonths(value.slice(0, 7), today) > amountOn(template.amounts, condition.pastAge, `${value.slice(0, 4)}-12-31`);
+      ageInMonths(value.slice(0, 7), today) >
+        amountOn(template.amounts, condition.pastAge, `${value.slice(0, 4)}-12-31`);
   }
   if ('waived' in condition) return (step, value) => value === '' && step.stored?.waiver === condition.waived;
   if ('filled' in condition) {

@@ -27,6 +27,8 @@ export function onlyTheirs(interview: Interview, person: Scope): Scope[] {
     const people = picksOf(interview, entry).filter(isPerson);
     if (people.length > 0) return people.every(isTheirs);
     const { onlyIfPicked } = entry.list;
-    return !!onlyIfPicked && pickedByThem.includes(entry) && (onlyIfPicked === true || holds(interview, entry, onlyIfPicked));
+    return (
+      !!onlyIfPicked && pickedByThem.includes(entry) && (onlyIfPicked === true || holds(interview, entry, onlyIfPicked))
+    );
   });
 }

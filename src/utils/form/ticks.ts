@@ -60,7 +60,9 @@ export function ticksOf(steps: readonly Step[], texts: string[], open: string[] 
 /** The way back from `ticksOf`. Until something applies to someone, nobody gets a No. */
 export function textsOf({ steps, picks, ticked, isNone }: Ticks): { texts: string[]; open: string[] } {
   const picked = picks.flat();
-  const filled = linesOf(steps).filter((line) => line.options.some((option) => ticked.includes(option) && option !== line.key));
+  const filled = linesOf(steps).filter((line) =>
+    line.options.some((option) => ticked.includes(option) && option !== line.key),
+  );
   const open = ticked.filter((key) => !picked.includes(key) && !filled.some((line) => line.key === key));
   const otherwise = isNone || picked.length > 0 ? (noneValue(steps) ?? '') : '';
   const texts = steps.map(

@@ -39,10 +39,15 @@ export const laterDelivery = ({ office }: Delivery, file: OfficesFile): Delivery
 const endOfMonth = (day: string): string => dayjs(day).endOf('month').format('YYYY-MM-DD');
 
 /** The day by which it has to arrive so that nothing is lost. */
-export function lastDayOf({ lastDay }: Pick<Delivery, 'lastDay'>, interview: Interview | undefined, today: string): string | undefined {
+export function lastDayOf(
+  { lastDay }: Pick<Delivery, 'lastDay'>,
+  interview: Interview | undefined,
+  today: string,
+): string | undefined {
   if (!lastDay) return undefined;
   if (lastDay === 'today') return today;
-  const answer = lastDay === 'awardEnd' && interview ? answerTo(interview, interview.template.asksAwardEndIn) : undefined;
+  const answer =
+    lastDay === 'awardEnd' && interview ? answerTo(interview, interview.template.asksAwardEndIn) : undefined;
   const awardEnd = answer?.length === 'YYYY-MM'.length ? endOfMonth(answer) : answer;
   return awardEnd && awardEnd >= today ? awardEnd : endOfMonth(today);
 }

@@ -15,9 +15,18 @@ async function pressFor(words: PrintWords): Promise<Press> {
 const tasks = {
   recognise,
   checkProof,
-  async makeFiles(job: PrintJob, words: PrintWords, output: Output, photograph: Workshop['photograph'], onProgress: Workshop['onProgress']) {
+  async makeFiles(
+    job: PrintJob,
+    words: PrintWords,
+    output: Output,
+    photograph: Workshop['photograph'],
+    onProgress: Workshop['onProgress'],
+  ) {
     const result = await makeFiles(job, output, { press: await pressFor(words), photograph, onProgress });
-    return transfer(result, result.files.map(({ bytes }) => bytes.buffer));
+    return transfer(
+      result,
+      result.files.map(({ bytes }) => bytes.buffer),
+    );
   },
 };
 

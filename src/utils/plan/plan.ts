@@ -5,7 +5,10 @@ import type { Decision, PlanRule, PlanState, PlanStep } from '../../interfaces/p
 import { judge } from '../form/conditions';
 import { YES } from '../form/verdict';
 
-function stateOf({ templateId, awardEndsOn, handedInOn, status }: FormDraft, decisions: readonly Decision[]): PlanState {
+function stateOf(
+  { templateId, awardEndsOn, handedInOn, status }: FormDraft,
+  decisions: readonly Decision[],
+): PlanState {
   if (!handedInOn) return status === 'complete' ? 'ready' : 'begun';
   const [latest] = decisions
     .filter(({ forms, date }) => forms.includes(templateId) && date >= handedInOn)

@@ -23,7 +23,13 @@ function marksIn(boxes, named, subject) {
   return boxes.flatMap(({ item, caption, yesNo, ticks = [], ...group }) => {
     if (group.boxes) return marksIn(group.boxes, named, group.for ?? subject);
     const marks = yesNo ? [{ caption: 'Ja', when: yesNo }] : ticks;
-    return marks.map((mark) => ({ item, caption, subject, mark: mark.caption, facts: sufficientFacts(mark.when, named) }));
+    return marks.map((mark) => ({
+      item,
+      caption,
+      subject,
+      mark: mark.caption,
+      facts: sufficientFacts(mark.when, named),
+    }));
   });
 }
 

@@ -19,7 +19,9 @@ export async function inflatingPdf(type) {
   const document = await PDFDocument.create();
   const { context } = document;
   const entries = context.obj({ Filter: 'FlateDecode', Type: 'Hidden', N: 1, First: 4 });
-  document.addPage().node.set(PDFName.Contents, context.register(PDFRawStream.of(entries, await (packed ??= spaces()))));
+  document
+    .addPage()
+    .node.set(PDFName.Contents, context.register(PDFRawStream.of(entries, await (packed ??= spaces()))));
   // pdf-lib would not write a stream of objects that it has not made itself.
   const saved = Buffer.from(await document.save({ useObjectStreams: false })).toString('latin1');
   return new Uint8Array(Buffer.from(saved.replace('/Hidden', `/${type}`), 'latin1'));
