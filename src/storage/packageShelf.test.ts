@@ -53,3 +53,12 @@ it('takes it for a route on paper, but not for typed answers or for later proofs
   expect(await shelf.lastToLeave('forOnlineForm', false)).toBeUndefined();
   expect(await shelf.lastToLeave('forSending', true)).toBeUndefined();
 });
+
+it('keeps to the package that really left, when the sharing of a newer one is cancelled', async () => {
+  await shelf.keep(made('fuller'));
+  const undo = await shelf.markLeft('fuller', { proofKeys: ['lease', 'payslips'], isLater: false });
+  await undo();
+  await shelf.discardUnshared();
+  expect(await shelf.lastToLeave('forSending', false)).toEqual({ id: 'shared', proofKeys: ['lease'] });
+  expect(await kept()).toEqual(['shared']);
+});

@@ -99,19 +99,20 @@ export function packageShelf(
       await data.documents.add(householdId, added, ids(replaced));
     },
 
-    /** Called as it is shared or saved, since the app may not live to hear how that ended. */
-    async markLeft(packageId: string, { proofKeys, isLater }: Departure): Promise<void> {
+    /** Called as it is shared or saved, since the app may not live to hear how that ended. Returns its undoing. */
+    async markLeft(packageId: string, { proofKeys, isLater }: Departure): Promise<() => Promise<void>> {
       const mark = { leftAt: new Date().toISOString(), proofKeys: JSON.stringify(proofKeys), isLater };
       // Its forerunner of the same shape has been overtaken, whatever the clock says.
       const all = await unsent();
       const output = all.find(({ purpose }) => purpose === packageId)?.details?.output;
-      const labels = all
-        .filter(({ details }) => details?.output === output)
-        .map(
-          ({ id, purpose, details }) =>
-            [id, { details: { ...details, ...(purpose === packageId ? mark : { leftAt: '' }) } }] as const,
+      const sameShape = all.filter(({ details }) => details?.output === output);
+      const relabel = (change: (one: StoredDocument) => StoredDocument['details']) =>
+        data.documents.update(
+          householdId,
+          Object.fromEntries(sameShape.map((one) => [one.id, { details: { ...one.details, ...change(one) } }])),
         );
-      await data.documents.update(householdId, Object.fromEntries(labels));
+      await relabel(({ purpose }) => (purpose === packageId ? mark : { leftAt: '' }));
+      return () => relabel((one) => ({ leftAt: leftAt(one) }));
     },
 
     /** The package that went by a route of this shape. Files for an upload may also have been printed, or the reverse. */

@@ -104,8 +104,10 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
   const recording: Recording = {
     shelf,
     notedDay: hasRecord ? undefined : draft.handedInOn,
-    leave: (packed) =>
-      void shelf.markLeft(packed.id, { proofKeys: keysWithPages(packed), isLater }).catch(() => undefined),
+    leave(packed) {
+      const marked = shelf.markLeft(packed.id, { proofKeys: keysWithPages(packed), isLater }).catch(() => undefined);
+      return () => void marked.then((undo) => undo?.()).catch(() => undefined);
+    },
     async note(packed, route, on, { withPackage }) {
       // What was added after sharing is not with the office.
       const left = await shelf.lastToLeave(packed.output, isLater);

@@ -22,7 +22,7 @@ export interface Recording {
   /** The day that the user has already typed into the Summary. */
   notedDay?: string;
   /** The package is being shared or saved. */
-  leave: (packed: Packed) => void;
+  leave: (packed: Packed) => () => void;
   note: (packed: Packed, route: DeliveryRoute, day: string, keeping: { withPackage: boolean }) => Promise<void>;
 }
 

@@ -6,15 +6,14 @@ import { SaveToPhone } from '../shell/SaveToPhone';
 import { SubPage } from '../shell/SubPage';
 import { useWording } from '../state/useWording';
 import { PdfPages } from './PdfPages';
-import { asExports, useSharing } from './useSharing';
+import { asExports, useSharing, type OnLeave } from './useSharing';
 
 interface Props {
   title: string;
   /** Undefined while they are made or read. */
   files: PdfFile[] | undefined;
   onBack: () => void;
-  /** The files are being shared or saved. */
-  onLeave?: () => void;
+  onLeave?: OnLeave;
   children?: ReactNode;
 }
 

@@ -10,20 +10,26 @@ import { useWording } from '../state/useWording';
 
 export const asExports = (files: PdfFile[]) => files.map((file) => ({ ...file, type: 'application/pdf' }));
 
+/** Called as files are shared or saved. What it returns is called if they did not leave after all. */
+export type OnLeave = () => (() => void) | undefined;
+
 /** The button that hands files to another app, or downloads them, and what to show if that fails. */
-export function useSharing(
-  files: PdfFile[] | undefined,
-  { mail, onLeave }: { mail?: Mail; onLeave?: () => void } = {},
-) {
+export function useSharing(files: PdfFile[] | undefined, { mail, onLeave }: { mail?: Mail; onLeave?: OnLeave } = {}) {
   const { t } = useWording();
   const [state, setState] = useState<'sharing' | 'shared' | 'failed'>();
 
   function share() {
     setState('sharing');
-    onLeave?.();
+    const takeBack = onLeave?.();
     shareFiles(asExports(files ?? []), mail).then(
-      (isShared) => setState(isShared ? 'shared' : undefined),
-      () => setState('failed'),
+      (isShared) => {
+        if (!isShared) takeBack?.();
+        setState(isShared ? 'shared' : undefined);
+      },
+      () => {
+        takeBack?.();
+        setState('failed');
+      },
     );
   }
 
