@@ -19,6 +19,8 @@ export const answerSchema = v.object({
   reopened: v.optional(v.boolean()),
   /** Reviewed on being taken over. With an empty value, the optional field was left empty there. */
   takenOver: v.optional(v.boolean()),
+  /** Made by a migration from a coarser answer. It serves its own draft, and is no known fact. */
+  assumed: v.optional(v.boolean()),
 });
 export type Answer = v.InferOutput<typeof answerSchema>;
 

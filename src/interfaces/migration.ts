@@ -22,6 +22,8 @@ export interface DraftEditor {
   add: (questionId: string, entryId: string, ...values: string[]) => void;
   /** For every entry, and in the draft's position. `options` gives the new names of options. */
   rename: (from: string, to: string, options?: Record<string, string>) => void;
+  /** Marks the answers that these questions hold for these entries once all migrations have run. */
+  assume: (questionIds: string[], entryIds: string[]) => void;
   nameApplicant: (name: string) => void;
   /** Changes the keys of ticked proofs, which are `id` or `id:entryId`. */
   renameProofs: (newKeys: (key: string) => string | string[]) => void;

@@ -8,6 +8,7 @@ import { keyOf } from '../../utils/form/scope';
 export function editDraft(before: DraftWithAnswers, migrations: readonly Migration[]): DraftWithAnswers {
   const draft = { ...before.draft };
   const answers = new Map(before.answers.map((answer) => [keyOf(answer), answer]));
+  const assumed = new Set<string>();
 
   function get(questionId: string, entryId = ''): DatedReply | undefined {
     const answer = answers.get(keyOf({ questionId, entryId }));
@@ -63,6 +64,9 @@ export function editDraft(before: DraftWithAnswers, migrations: readonly Migrati
       }
       if (draft.currentQuestionId === from) draft.currentQuestionId = to;
     },
+    assume(questionIds, entryIds) {
+      for (const questionId of questionIds) for (const entryId of entryIds) assumed.add(keyOf({ questionId, entryId }));
+    },
     nameApplicant(name) {
       draft.applicantName = name || undefined;
     },
@@ -72,5 +76,8 @@ export function editDraft(before: DraftWithAnswers, migrations: readonly Migrati
   };
 
   for (const migrate of migrations) migrate(editor);
-  return { draft, answers: [...answers.values()] };
+  return {
+    draft,
+    answers: [...answers].map(([key, answer]) => (assumed.has(key) ? { ...answer, assumed: true } : answer)),
+  };
 }

@@ -1,5 +1,6 @@
 import type { DraftWithAnswers } from '../../interfaces/draft';
 import { nameApplicant } from '../content/migrations/applicant';
+import { markAssumptions } from '../content/migrations/assumptions';
 import { migrateHome } from '../content/migrations/home';
 import { migrateMoney } from '../content/migrations/money';
 import { leaveEksToHand } from '../content/migrations/money/eks';
@@ -13,6 +14,7 @@ const MIGRATED_VERSION = 2;
 export function migrateDraft(before: DraftWithAnswers): DraftWithAnswers {
   if (before.draft.templateVersion >= MIGRATED_VERSION) return before;
   const { draft, answers } = editDraft(before, [
+    markAssumptions,
     migrateHome,
     migratePeople,
     migrateMoney,

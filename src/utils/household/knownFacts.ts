@@ -18,7 +18,7 @@ function leftEmptyAt({ question, stored }: Step, screen: Screen, { draft }: Eval
   return (stored ?? neighbour)?.updatedAt ?? (draft.status === 'complete' ? draft.createdAt : undefined);
 }
 
-/** `idOf` gives the id under which the household knows an entry. A waiver is no fact. */
+/** `idOf` gives the id under which the household knows an entry. A waiver is no fact, nor is an assumption. */
 function factsIn(evaluated: EvaluatedDraft, idOf: (entryId: string) => string): KnownFact[] {
   const { interview } = evaluated;
   return interview.screens.flatMap((screen) =>
@@ -26,7 +26,7 @@ function factsIn(evaluated: EvaluatedDraft, idOf: (entryId: string) => string): 
       const { question, scope, stored } = step;
       const value = valueFromNowOn(interview, step);
       const at = value ? stored?.updatedAt : leftEmptyAt(step, screen, evaluated);
-      if (!at || question.lasts === 'never') return [];
+      if (!at || question.lasts === 'never' || stored?.assumed) return [];
       const holdsIds = question.type === 'list' || question.optionsFrom;
       const isListed = scope.list && scope.entryId !== APPLICANT;
       const holder = scope.parent?.entryId;

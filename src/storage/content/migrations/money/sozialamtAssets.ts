@@ -42,6 +42,7 @@ function migratePerson(draft: DraftEditor, person: string): void {
       if (!reply) continue;
       draft.set(to, entry, reply);
       draft.set(list, person, { value: entry, updatedAt: reply.updatedAt });
+      draft.assume([list, 'ownedAssets'], [person]);
     }
   }
   for (const plan of draft.values('retirementPlans', person)) draft.set('retirementSubsidised', plan, 'yes');
@@ -58,6 +59,7 @@ function migrateProperties(draft: DraftEditor): void {
   );
   draft.set('properties', first, list);
   for (const person of others) draft.set('properties', person, []);
+  if (others.length > 0) draft.assume(['properties'], [first, ...others]);
 }
 
 export const migrateSozialamtAssets: Migration = (draft) => {

@@ -50,6 +50,9 @@ function migrateTravel(draft: DraftEditor, jobs: string[], costs: string[]): voi
   const kilometres = (cost: string) => draft.value('sozCommuteKm', cost);
   const distances = [...new Set(costs.map(kilometres))].sort((a, b) => Number(a ?? 0) - Number(b ?? 0));
   for (const job of jobs) draft.set('hasCommuteCosts', job, 'no');
+  if (costs.length > 0 && (jobs.length > 1 || distances.length > 1)) {
+    draft.assume(['hasCommuteCosts', 'commuteKilometres', 'commuteCosts'], jobs);
+  }
   distances.forEach((distance, index) => {
     const job = jobs[Math.min(index, jobs.length - 1)];
     const own = costs.filter((cost) => kilometres(cost) === distance);

@@ -26,6 +26,11 @@ function joinList(
   for (const owner of draft.holders(list)) {
     const entries = draft.values(list, owner);
     for (const entryId of entries) if (relationOf) draft.set('relation', entryId, relationOf(entryId, owner));
+    if (relationOf)
+      draft.assume(
+        ['relation'],
+        entries.filter((id) => draft.value('relation', id) === 'other'),
+      );
     draft.take(list, owner);
     draft.add('relatives', '', ...entries);
   }
