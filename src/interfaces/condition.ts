@@ -22,6 +22,7 @@ export type FactCondition = { questionId: string } & (
 export type Condition =
   | FactCondition
   | { isApplicant: true }
+  | { isFirstEntry: true }
   | { entryOf: string }
   | { pickedBy: string }
   | { is: string }
@@ -50,6 +51,7 @@ const conditionSchema: v.GenericSchema<Condition> = v.lazy(() =>
     v.strictObject({ questionId, pastAge: v.string() }),
     v.strictObject({ questionId, picksEntry: v.literal(true) }),
     v.strictObject({ isApplicant: v.literal(true) }),
+    v.strictObject({ isFirstEntry: v.literal(true) }),
     v.strictObject({ entryOf: v.string() }),
     v.strictObject({ pickedBy: questionId }),
     v.strictObject({ is: v.string() }),

@@ -61,6 +61,7 @@ function judgeOfOne(template: FormTemplate, condition: Condition): Judge {
       YES,
     );
   if ('isApplicant' in condition) return (_, scope) => (isApplicant(scope) ? YES : NO);
+  if ('isFirstEntry' in condition) return (_, scope) => (scope.position === 1 ? YES : NO);
   if ('entryOf' in condition) return (_, scope) => (scope.list?.id === condition.entryOf ? YES : NO);
   if ('pickedBy' in condition) return pickedJudge(condition.pickedBy);
   if ('not' in condition) {
