@@ -233,3 +233,16 @@ ion-searchbar.md .searchbar-search-icon {
   top: 0;
   height: 100%;
 }
+
+/* Large text on a narrow screen: the chosen words get the room of the arrow. */
+@container (max-width: 12em) {
+  .select.input {
+    gap: 0;
+    padding-inline: 8px 4px;
+    font-size: 0.9em;
+  }
+
+  .select.input > .icon {
+    font-size: 0.6em;
+  }
+}

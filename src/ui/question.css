@@ -180,3 +180,10 @@ ion-footer .beside {
 [data-same-for].entry {
   padding-top: 12px;
 }
+
+/* Large text on a narrow screen: a word must not break for the sake of an icon. */
+@container (max-width: 12em) {
+  .disclosure > .icon:first-child:not(:last-child) {
+    display: none;
+  }
+}
