@@ -8,12 +8,15 @@ import { usePacks, useWording } from '../components/state/useWording';
 import { MissingAnswers } from '../components/summary/Problems';
 import type { Delivery } from '../interfaces/delivery';
 import { offices } from '../storage/printWords';
+import { selectMissing } from '../utils/form/selectors';
 import { deliveryOf } from '../utils/handIn/delivery';
 import { answersStamp } from '../utils/handIn/packages';
 
 function ToOffice({ draft, answers, interview, delivery }: OpenedDraft & { delivery: Delivery }) {
   const application = useApplication(draft, interview, delivery);
-  const stamp = useMemo(() => answersStamp(answers), [answers]);
+  // A birthday can open questions while no answer changes. Then the steps begin again, where these are named.
+  const open = selectMissing(interview).length;
+  const stamp = useMemo(() => answersStamp(answers) + (open > 0 ? `-${open}` : ''), [answers, open]);
   return application && <HandInSteps key={stamp} answersStamp={stamp} draft={draft} application={application} />;
 }
 

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { button, householdDraft, NOW, openApp } from './support/app';
+import { goToStep } from './support/handIn';
 import { everything, untilChecked } from './support/storage';
 
 /** Years on, the children are adults, of whom much more is asked. */
@@ -41,4 +42,13 @@ test('a draft that was handed in reads the same years later, and under a newer e
   await expect.poll(text).toBe(before);
   await page.goto('/');
   await expect(row(page)).toContainText('100 %');
+});
+
+test('Hand in does not stay on its last step when a birthday has opened questions', async ({ page }) => {
+  await openApp(page, { drafts: [await completeDraft()], path: '/draft/A/hand-in' });
+  await goToStep(page, 'Send');
+  await expect(page.getByText('Answer missing')).toHaveCount(0);
+
+  await page.clock.setFixedTime(LATER);
+  await expect(page.getByText('Answer missing').first()).toBeVisible();
 });
