@@ -1,12 +1,13 @@
 import { chevronCollapseOutline, chevronExpandOutline } from 'ionicons/icons';
 import { memo } from 'react';
+import type { Scope } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { useKept } from '../../ui/stack/pageContext';
 import { selectTopics, stepsOf, type Topic } from '../../utils/form/summary';
 import { entryName } from '../../utils/text/wording';
 import type { SummaryView } from './SummaryView';
 import { TopicFold } from './TopicFold';
+import { useOpenTopics } from './useOpenTopics';
 
 /** So few answers need no folding. */
 const FEW_ANSWERS = 12;
@@ -22,9 +23,11 @@ function openAtFirst(topics: Topic[]): string[] {
 export const SummaryList = memo(function SummaryList({ view }: { view: SummaryView }) {
   const { t } = view.wording;
   const topics = selectTopics(view.interview);
-  const [open, setOpen] = useKept('open topics', openAtFirst(topics));
-  const isAllOpen = topics.every(({ key }) => open.includes(key));
-  const subjects = [...new Set(topics.map(({ subject }) => subject))];
+  const named = [...new Set(topics.map(({ subject }) => subject))];
+  const subjects = [...named.filter(({ parent }) => parent), ...named.filter(({ parent }) => !parent)];
+  const topicsOf = (subject: Scope) => topics.filter((topic) => topic.subject === subject);
+  const keys = subjects.flatMap(topicsOf).map(({ key }) => key);
+  const { isOpen, isAllOpen, toggle, toggleAll } = useOpenTopics(keys, openAtFirst(topics));
 
   return (
     <div className="stack">
@@ -34,30 +37,20 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
           look="quiet"
           icon={isAllOpen ? chevronCollapseOutline : chevronExpandOutline}
           data-open-all
-          onClick={() => setOpen(isAllOpen ? [] : topics.map(({ key }) => key))}
+          onClick={toggleAll}
         >
           {t(isAllOpen ? 'summary.closeAll' : 'summary.openAll')}
         </Button>
       </div>
-      {[...subjects.filter(({ parent }) => parent), ...subjects.filter(({ parent }) => !parent)].map((subject) => (
+      {subjects.map((subject) => (
         <Card key={subject.entryId ?? ''} data-subject={subject.entryId ?? ''}>
           <h2>
             <bdi>{subject.parent ? entryName(t, subject) : t('summary.household')}</bdi>
           </h2>
           <div className="folds">
-            {topics
-              .filter((topic) => topic.subject === subject)
-              .map((topic) => (
-                <TopicFold
-                  key={topic.key}
-                  view={view}
-                  topic={topic}
-                  isOpen={open.includes(topic.key)}
-                  onToggle={(isOpen) =>
-                    setOpen(isOpen ? [...open, topic.key] : open.filter((key) => key !== topic.key))
-                  }
-                />
-              ))}
+            {topicsOf(subject).map((topic) => (
+              <TopicFold key={topic.key} view={view} topic={topic} isOpen={isOpen(topic.key)} onToggle={toggle} />
+            ))}
           </div>
         </Card>
       ))}

@@ -1,5 +1,5 @@
 import { alertCircleOutline, checkmarkCircleOutline, ellipseOutline } from 'ionicons/icons';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import type { Scope } from '../../interfaces/interview';
 import { Fold } from '../../ui/Fold';
 import { List } from '../../ui/List';
@@ -15,7 +15,7 @@ interface Props {
   view: SummaryView;
   topic: Topic;
   isOpen: boolean;
-  onToggle: (isOpen: boolean) => void;
+  onToggle: (key: string, isOpen: boolean) => void;
 }
 
 function Answers({ view, cluster: { steps } }: { view: SummaryView; cluster: Cluster }) {
@@ -34,7 +34,7 @@ function Answers({ view, cluster: { steps } }: { view: SummaryView; cluster: Clu
   );
 }
 
-export function TopicFold({ view, topic, isOpen, onToggle }: Props) {
+export const TopicFold = memo(function TopicFold({ view, topic, isOpen, onToggle }: Props) {
   const { t } = view.wording;
   const steps = stepsOf(topic);
   const missing = steps.filter(isMissing).length;
@@ -61,7 +61,8 @@ export function TopicFold({ view, topic, isOpen, onToggle }: Props) {
           {subject}
         </>
       }
-      {...{ note, icon, isOpen, onToggle }}
+      {...{ note, icon, isOpen }}
+      onToggle={(isNowOpen) => onToggle(topic.key, isNowOpen)}
     >
       {topic.clusters
         .filter((cluster) => cluster.steps.length > 0)
@@ -77,4 +78,4 @@ export function TopicFold({ view, topic, isOpen, onToggle }: Props) {
         ))}
     </Fold>
   );
-}
+});

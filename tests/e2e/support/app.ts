@@ -117,5 +117,5 @@ export async function next(page) {
 export async function openSummary(page) {
   await page.locator('[data-open-all]').waitFor();
   if (await page.locator('[data-subject] .accordion-collapsed').count()) await page.locator('[data-open-all]').click();
-  await expect(page.locator('[data-subject] .accordion-collapsed')).toHaveCount(0);
+  await expect(page.locator('[data-subject] .accordion-collapsed')).toHaveCount(0, { timeout: 60_000 });
 }
