@@ -43,6 +43,8 @@ export interface Family {
   /** With service charges, without heating and hot water; for owners, what the home costs. */
   rent: number;
   heating: number;
+  /** Of an owner's loans. They count for Wohngeld alone (§ 12 WoGV). */
+  repayments?: number;
   hotWaterInFlat?: boolean;
   /** The town's Mietenstufe, 1 to 7. */
   rentLevel?: number;

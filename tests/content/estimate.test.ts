@@ -63,6 +63,34 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
     expect(run('estimate-family', { partner }).part('grundsicherung', 'grundsicherungsgeld').amount).toBe(1051.02);
   });
 
+  test('maintenance paid comes off the pay only under a title', () => {
+    const paying = (maintenanceIsFixed) =>
+      run('estimate-family', {
+        applicant: { expenseKinds: 'maintenance', maintenancePayments: 'son' },
+        son: { expenseAmount: '200.00', maintenanceIsFixed },
+      });
+    expect(paying('yes').part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965 + 200);
+    expect(paying('yes').part('wohngeld', 'wohngeld').steps).toContainEqual(expect.objectContaining({ id: 'Y', amount: 1918 - 200 }));
+    expect(paying('no').part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965);
+  });
+
+  test.each([
+    ['100', 1918 - 1800 / 12],
+    ['90', 1918],
+  ])('a degree of disability of %s leaves Wohngeld an income of %i', (disabilityDegree, amount) => {
+    const partner = { needs: 'disability', disabilityPapers: 'none', disabilityDegree };
+    const { steps } = run('estimate-family', { partner }).part('wohngeld', 'wohngeld');
+    expect(steps).toContainEqual(expect.objectContaining({ id: 'Y', amount }));
+  });
+
+  test("an owner's repayments count for Wohngeld alone", () => {
+    const { part, estimate } = run('estimate-family', { '': { housing: 'own', ownHomeCosts: '400.00', loanRepayment: '300.00' } });
+    // 400 + 300 + 225.40 for heating.
+    expect(part('wohngeld', 'wohngeld').steps).toContainEqual(expect.objectContaining({ id: 'M', amount: 925.4 }));
+    expect(part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965 - 970 + 400);
+    expect(estimate.notes).toEqual([]);
+  });
+
   test('yearly pay and a total rent', () => {
     const { interview } = run('estimate-family', {
       '': { rentKind: 'totalOnly', totalRent: '1090.00' },

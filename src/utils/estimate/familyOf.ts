@@ -55,6 +55,7 @@ function memberOf(interview: Interview, file: EstimateFile, person: Scope): Memb
     orphansPension: gets('orphansPension'),
     maintenanceAdvance: gets('maintenanceAdvance'),
     otherIncome: gets('otherIncome'),
+    maintenancePaid: gets('maintenancePaid'),
     // What comes off a pension or a Minijob is that one contribution.
     pays: {
       tax: is('paysTax'),
@@ -67,6 +68,7 @@ function memberOf(interview: Interview, file: EstimateFile, person: Scope): Memb
     pregnant: is('pregnant'),
     markG: is('markG'),
     reducedCapacity: is('reducedCapacity'),
+    severelyDisabled: is('severelyDisabled'),
     grundrenteYears: is('grundrenteYears'),
   };
 }
@@ -81,6 +83,7 @@ export function familyOf(interview: Interview, file: EstimateFile): Family {
     members: people.map((person) => memberOf(interview, file, person)),
     rent: less(costs('withHeating'), costs('heating')).plus(costs('withoutHeating')).toNumber(),
     heating: costs('heating'),
+    repayments: costs('repayments'),
     hotWaterInFlat: holds(interview, root, file.household.hotWaterInFlat),
   };
 }

@@ -37,7 +37,7 @@ function yearlyAllowances(family: Family, counted: Member[], rates: Rates): Big 
 }
 
 /** M of § 11 WoGG. The tables are read for all who live there, and each sum shrinks to those who count. Beyond twelve, § 19 (3) takes the tables' place. */
-function countedRent({ members, rent }: Family, level: number, counted: number, rates: Rates) {
+function countedRent({ members, rent, repayments }: Family, level: number, counted: number, rates: Rates) {
   const size = members.length;
   const fromTable = (id: string) =>
     less(Math.min(size, LARGEST_IN_FORMULA), LARGEST_IN_RENT_TABLES)
@@ -46,7 +46,7 @@ function countedRent({ members, rent }: Family, level: number, counted: number, 
   const share = (amount: Big | number) => toCents(new Big(amount).times(counted).div(size));
   const ceiling = share(fromTable(`wohngeldCeiling${level}`).plus(fromTable('wohngeldClimate')));
   const heating = share(fromTable('wohngeldHeating'));
-  return { ceiling, heating, total: least(share(rent), ceiling).plus(heating) };
+  return { ceiling, heating, total: least(share(sum([rent, repayments])), ceiling).plus(heating) };
 }
 
 /** § 19 with Anlagen 2 and 3. */
