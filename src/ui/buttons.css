@@ -101,3 +101,11 @@ ion-back-button.button {
   --border-radius: var(--corner);
   flex: none;
 }
+
+/* Large text on a narrow screen: the padding would grow with it, and break the words. */
+@container (max-width: 12em) {
+  ion-button.button.button:is(.primary, .secondary, .danger) {
+    --padding-start: 8px;
+    --padding-end: 8px;
+  }
+}

@@ -143,23 +143,52 @@
   font-weight: 600;
 }
 
+/* Large text on a narrow screen: no name would fit into half of it. */
+@container (max-width: 12em) {
+  .routes {
+    grid-auto-flow: row;
+    grid-template-rows: none;
+    gap: 2.5rem;
+  }
+
+  .route {
+    grid-row: auto;
+  }
+
+  .routes .route > .route-or {
+    inset-block-start: -2.1rem;
+    inset-inline: 0;
+  }
+
+  .route-total {
+    font-size: 1.1rem;
+  }
+
+  .route-bar {
+    height: 4rem;
+  }
+}
+
 .working > div {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   justify-content: space-between;
-  gap: 12px;
+  gap: 0 12px;
   padding-block: 6px;
   border-bottom: 1px solid var(--rule);
 }
 
 .working dt {
   display: flex;
+  flex: 1 1 7em;
   flex-direction: column;
   align-items: flex-start;
   min-width: 0;
 }
 
 .working dd {
+  margin-inline-start: auto;
   color: var(--pen);
   font-variant-numeric: tabular-nums;
   white-space: nowrap;

@@ -91,6 +91,12 @@
   font-weight: 700;
 }
 
+/* A Latin name on lines of its own starts where the Arabic around it does. */
+bdi {
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
+}
+
 .beside {
   display: block;
   color: var(--pencil);

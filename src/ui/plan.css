@@ -28,3 +28,15 @@
   background: var(--green);
   color: var(--paper);
 }
+
+/* Large text on a narrow screen: the number stands above the words. */
+@container (max-width: 12em) {
+  [data-plan-step] .row-text {
+    padding-inline-start: 0;
+  }
+
+  .plan-number {
+    position: static;
+    display: block;
+  }
+}

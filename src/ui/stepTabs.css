@@ -19,7 +19,7 @@
   border-bottom: 4px solid var(--rule);
   background: none;
   color: var(--pencil);
-  font-size: 0.8125rem;
+  font-size: min(0.8125rem, 6.5vw);
   cursor: pointer;
 }
 
