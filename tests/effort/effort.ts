@@ -3,11 +3,14 @@ import { createServer } from 'node:http';
 import { parseArgs } from 'node:util';
 import sirv from 'sirv';
 import config from '../../playwright.config';
+import { createQueue } from '../../src/utils/async/queue';
 import { householdDraft, openApp, startForm } from '../e2e/support/app';
 import { answerAsHousehold } from '../e2e/support/driver';
 import { confirmReview } from '../e2e/support/review';
 import { LIMITS } from './limits';
 import { measureReview, measureScreen } from './measure';
+
+const AT_ONCE = 2;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -67,15 +70,15 @@ await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
 const browser = await chromium.launch(config.use.launchOptions);
 try {
   const wanted = LIMITS.filter((run) => positionals.every((name) => [run.household, run.application].includes(name)));
+  const baseURL = `http://127.0.0.1:${server.address().port}`;
+  const queues = Array.from({ length: AT_ONCE }, createQueue);
   const results = await Promise.all(
-    wanted.map(async (run) => {
-      const page = await browser.newPage({
-        ...config.use,
-        ...config.use.contextOptions,
-        baseURL: `http://127.0.0.1:${server.address().port}`,
-      });
-      return measure(page, run);
-    }),
+    wanted.map((run, index) =>
+      queues[index % AT_ONCE](async () => {
+        const page = await browser.newPage({ ...config.use, ...config.use.contextOptions, baseURL });
+        return measure(page, run).finally(() => page.close());
+      }),
+    ),
   );
   wanted.forEach((run, index) => report(run, results[index]));
 } finally {
