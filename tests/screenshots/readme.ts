@@ -3,7 +3,7 @@ import { heading, householdDraft, openApp } from '../e2e/support/app';
 
 const SHOTS = [
   ['home', 'en', '/'],
-  ['question', 'uk', '/draft/d/edit?question=baseRent&entry='],
+  ['question', 'uk', '/draft/d/edit?question=housing&entry='],
   ['summary', 'ar', '/draft/d/summary?question=baseRent&entry='],
   ['hand-in', 'en', '/draft/d/hand-in'],
 ];
@@ -13,6 +13,7 @@ for (const [name, language, path] of SHOTS) {
     const draft = await householdDraft('couple-two-children', 'jobcenter-first', {
       id: 'd',
       title: 'Jobcenter 2027',
+      applicantName: 'Şule Yıldız',
       status: 'complete',
     });
     await openApp(page, { drafts: [draft], settings: { language }, path });
