@@ -62,3 +62,8 @@ it('keeps to the package that really left, when the sharing of a newer one is ca
   expect(await shelf.lastToLeave('forSending', false)).toEqual({ id: 'shared', proofKeys: ['lease'] });
   expect(await kept()).toEqual(['shared']);
 });
+
+it('names none once files that it does not keep have left', async () => {
+  await shelf.unmarkAll();
+  expect(await shelf.lastToLeave('forSending', false)).toBeUndefined();
+});

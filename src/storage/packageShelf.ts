@@ -115,6 +115,14 @@ export function packageShelf(
       return () => relabel((one) => ({ leftAt: leftAt(one) }));
     },
 
+    /** Files that are not kept here have left since, so none of these is known to be the one that went. */
+    async unmarkAll(): Promise<void> {
+      const labels = (await departed()).map(
+        ({ id, details }) => [id, { details: { ...details, leftAt: '' } }] as const,
+      );
+      await data.documents.update(householdId, Object.fromEntries(labels));
+    },
+
     /** The package that went by a route of this shape. Files for an upload may also have been printed, or the reverse. */
     async lastToLeave(output: Output, isLater: boolean): Promise<{ id: string; proofKeys: string[] } | undefined> {
       const gone = (await departed()).filter(({ details }) => details?.isLater === isLater);

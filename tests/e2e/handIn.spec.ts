@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { WHY_SKIPPED, hasForms } from '../pdf/support/forms';
 import { readPages, textOf, valuesOf } from '../pdf/support/readPdf';
-import { button, field, heading, householdDraft, next, openApp, openSummary, stored } from './support/app';
+import { button, field, heading, householdDraft, next, openApp, openSummary, stored, storedDraft } from './support/app';
 import { expectFirstPageDrawn, serveBlanks } from './support/blanks';
 import { everything, storedFiles } from './support/database';
 import { download, goToStep, noteHandedIn, packageIsMade, pickRoute, printFile, signOnScreen } from './support/handIn';
@@ -78,6 +78,13 @@ test('a signed package outlasts a restart, but no change to an answer, and the d
   await goToStep(page, 'Send');
   expect((await download(page)).some(hasPicture)).toBe(false);
   await expect(page.getByText('A signature is missing')).toBeVisible();
+});
+
+test('deleting a draft that was handed in says that its record goes too', async ({ page }) => {
+  const sendings = [{ id: 'sent', on: '2027-01-04', route: 'post', owed: [] }];
+  await openApp(page, { drafts: [await storedDraft('kindergeld', { sendings, handedInOn: '2027-01-04' })] });
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('alertdialog')).toContainText('The kept papers and the receipt will be deleted.');
 });
 
 test('both spouses sign for the Sozialamt', async ({ page }) => {

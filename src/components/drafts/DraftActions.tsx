@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
+import { loadPacks } from '../../storage/texts';
 import { Button } from '../../ui/Button';
 import { usePage } from '../../ui/stack/pageContext';
 import { readTitle, titleExcess } from '../../utils/text/draftTitle';
@@ -35,7 +36,12 @@ export function DraftActions({ draft, leave, children }: Props) {
   }
 
   async function remove(): Promise<void> {
-    const message = `${draft.title}\n\n${t('drafts.deleteWarning')}`;
+    // The record may be the only proof that something was handed in.
+    const hasRecord = Boolean(draft.sendings?.length);
+    if (hasRecord && !(await saved(loadPacks(['handIn'])))) return;
+    const message = [draft.title, hasRecord && t('record.forgetText'), t('drafts.deleteWarning')]
+      .filter(Boolean)
+      .join('\n\n');
     if (!(await confirm({ title: t('drafts.deleteTitle'), message, ok: t('drafts.delete') }))) return;
     isDoomed.current = leave !== undefined;
     if (leave) leave();

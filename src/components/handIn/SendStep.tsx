@@ -43,6 +43,7 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   const output = OUTPUT_FOR[route.carries];
   const { packed, ...making } = usePackage(parcel, output, recording?.shelf);
   const onLeave = () => packed && recording?.leave(packed);
+  const onOtherLeave = () => void recording?.shelf.unmarkAll().catch(() => undefined);
   const mail = route.carries === 'mail' ? mailFor(job, printWords) : undefined;
   const sharing = useSharing(packed?.files, { mail, onLeave });
   const [view, setView] = useState<View>();
@@ -53,7 +54,7 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   if (view === 'package')
     return <PdfPreview title={t('sending.package')} files={packed?.files} {...{ onBack, onLeave }} />;
   if (view === 'note') return recording && <NoteHandedIn {...{ recording, packed, routes, route, onRoute, onBack }} />;
-  if (view) return <OtherFiles {...{ parcel, onBack }} output={view} />;
+  if (view) return <OtherFiles {...{ parcel, onBack }} output={view} onLeave={onOtherLeave} />;
 
   const isTyped = route.carries === 'answers';
   const lacksSignature = packed?.isSigned === false && flow.steps.includes('sign');
