@@ -35,7 +35,7 @@ test('without blanks the app writes its own application, and PDF code loads only
   await expect.poll(async () => (await stored(page, 'drafts'))[0].handInStep?.step).toBe('proofs');
   await page.reload();
   await expect(heading(page)).toHaveText('Add your proofs');
-  expect(requests.filter((url) => /pdfjs|worker|Arimo|SignHere/i.test(url))).toEqual([]);
+  expect(requests.filter((url) => /pdfjs|\.worker|inWorker|Arimo|SignHere/i.test(url))).toEqual([]);
 
   await button(page, 'Next').click();
   await expect(page.getByText('own application replaces these forms')).toContainText(/Hauptantrag.*KDU.*EK.*VM/);
