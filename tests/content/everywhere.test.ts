@@ -75,6 +75,14 @@ test.each(['2026-12', '2027-07'])(
   },
 );
 
+test.each([
+  ['2027-01', []],
+  ['2027-02', ['rules.forecastStartsLate']],
+])('a forecast from %s, with money claimed from now', async (periodStart, doubts) => {
+  const interview = await changed('courier', 'jobcenter-first', { '': { periodStart } });
+  expect(selectDoubts(interview).map(({ textKey }) => textKey)).toEqual(doubts);
+});
+
 test('a child’s answers in Kinderzuschlag never carry the partner’s form label', async () => {
   const { interview } = await runHousehold('working-parents', 'kinderzuschlag');
   const steps = interview.screens.flatMap((screen) => screen.steps);
