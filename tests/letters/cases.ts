@@ -37,7 +37,7 @@ export const CASES = {
     answers: {
       '': {
         letterOffice: 'wohngeldstelle',
-        fileNumber: 'WG 17/26',
+        wohngeldNumber: 'WG 17/26',
         ...decision,
         alsoAffected: 'none',
         decisionError: 'Die Miete ist 685 Euro.',
@@ -107,7 +107,7 @@ export const CASES = {
     answers: {
       '': {
         letterOffice: 'wohngeldstelle',
-        fileNumber: { waiver: 'notOwned' },
+        wohngeldNumber: { waiver: 'notOwned' },
         refusedBenefit: 'Grundsicherungsgeld',
         submittedOn: '2026-10-02',
         letterDate: '2026-12-21',

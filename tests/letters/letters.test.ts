@@ -1,11 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { content, wordingFor } from '../../scripts/content/diskContent';
 import { lettersFile } from '../../src/storage/letterDrafts';
+import { applyChanges } from '../../src/utils/form/answers';
+import { evaluate } from '../../src/utils/form/evaluate';
 import { questionsById } from '../../src/utils/form/items';
 import { missingSteps } from '../../src/utils/form/progress';
-import { letterLimits, letterParagraphs } from '../../src/utils/letters/letterText';
+import { letterLimits, letterParagraphs, letterText } from '../../src/utils/letters/letterText';
 import { givenAnswers } from '../../src/utils/letters/startingAnswers';
 import { readPages } from '../pdf/support/readPdf';
+import { runHousehold, TODAY } from '../support/households';
+import { knownFrom } from '../support/inTurn';
 import { CASES } from './cases';
 import { pdfOf, write } from './support';
 
@@ -56,6 +60,18 @@ describe('a Widerspruch', () => {
     const notesAt = async (letterOffice) => (await write('letter-objection', { '': { letterOffice } })).delivery.notes;
     expect(await notesAt('sozialamt')).toContain('anyAuthority');
     expect(await notesAt('wohngeldstelle')).toContain('onlyThisOffice');
+  });
+
+  test('takes the Wohngeldnummer from the application for Wohngeld', async () => {
+    const known = knownFrom([(await runHousehold('working-parents', 'wohngeld')).interview]);
+    const { template, start, german } = await write('letter-objection', {}, { known });
+    const references = (value) => {
+      const answers = applyChanges(template, start, [{ questionId: 'letterOffice', reply: { value } }], 'letter');
+      return letterText({ interview: evaluate(template, answers, TODAY), german }, lettersFile).references;
+    };
+    const number = { caption: 'Wohngeldnummer', value: '913 000 20418' };
+    expect(references('wohngeldstelle')).toEqual([number]);
+    expect(references('jobcenter')).not.toContainEqual(number);
   });
 
   test('carries no other office’s number', async () => {
