@@ -70,7 +70,9 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
         son: { expenseAmount: '200.00', maintenanceIsFixed },
       });
     expect(paying('yes').part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965 + 200);
-    expect(paying('yes').part('wohngeld', 'wohngeld').steps).toContainEqual(expect.objectContaining({ id: 'Y', amount: 1918 - 200 }));
+    expect(paying('yes').part('wohngeld', 'wohngeld').steps).toContainEqual(
+      expect.objectContaining({ id: 'Y', amount: 1918 - 200 }),
+    );
     expect(paying('no').part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965);
   });
 
@@ -84,7 +86,9 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
   });
 
   test("an owner's repayments count for Wohngeld alone", () => {
-    const { part, estimate } = run('estimate-family', { '': { housing: 'own', ownHomeCosts: '400.00', loanRepayment: '300.00' } });
+    const { part, estimate } = run('estimate-family', {
+      '': { housing: 'own', ownHomeCosts: '400.00', loanRepayment: '300.00' },
+    });
     // 400 + 300 + 225.40 for heating.
     expect(part('wohngeld', 'wohngeld').steps).toContainEqual(expect.objectContaining({ id: 'M', amount: 925.4 }));
     expect(part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965 - 970 + 400);
