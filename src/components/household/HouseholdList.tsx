@@ -1,6 +1,7 @@
 import { peopleOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import type { Household } from '../../interfaces/household';
+import { BelowTheFold } from '../../ui/BelowTheFold';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Searchbar } from '../../ui/Searchbar';
@@ -11,6 +12,8 @@ import { householdName, openHousehold } from './useHouseholds';
 
 /** Beyond this many, a household is one line until it is opened. */
 const SHOWN_WITH_DRAFTS = 3;
+/** No phone shows more lines than this when Home opens. */
+const IN_SIGHT = 7;
 
 export function HouseholdList({ households }: { households: Household[] }) {
   const { t } = useWording();
@@ -48,7 +51,10 @@ export function HouseholdList({ households }: { households: Household[] }) {
           </section>
         ))
       ) : (
-        <List>{found.map(line)}</List>
+        <List>
+          {found.slice(0, IN_SIGHT).map(line)}
+          <BelowTheFold>{found.slice(IN_SIGHT).map(line)}</BelowTheFold>
+        </List>
       )}
     </>
   );
