@@ -37,6 +37,9 @@ ion-toast.app-toast::part(button) {
 }
 
 ion-modal.bottom-sheet {
+  --border-color: var(--rule);
+  --border-style: solid;
+  --border-width: 1px 0 0;
   --background: var(--paper);
   --height: auto;
   --max-width: var(--column);

@@ -46,3 +46,13 @@
     clip-path: inset(50%);
   }
 }
+
+/* Large text: beside its number, the name would break in the middle of the word. */
+@container (max-width: 12em) {
+  .step-tabs button {
+    flex-direction: column;
+    justify-content: flex-start;
+    gap: 0;
+    font-size: min(0.8125rem, 6vw);
+  }
+}
