@@ -12,6 +12,7 @@ export function checkLetter({ letter }: FormTemplate, references: References, t:
   };
   references.value(letter.subject, ROOT, 'subject');
   if (letter.dateIn) references.question(letter.dateIn, ROOT, 'dateIn');
+  if (letter.aboutIn) references.question(letter.aboutIn, ROOT, 'aboutIn');
   for (const { id, forEach, showIf, values = {}, details = [] } of letter.paragraphs) {
     const chain = references.repeat(forEach, showIf, ROOT, `paragraph ${id}`);
     for (const rule of [...Object.values(values), ...details]) references.value(rule, chain, `paragraph ${id}`);

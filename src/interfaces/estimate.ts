@@ -1,3 +1,10 @@
+export interface Pay {
+  gross: number;
+  net: number;
+  /** What the work itself costs, such as the way there. */
+  costs?: number;
+}
+
 /** Money is EUR a month. */
 export interface Member {
   id: string;
@@ -5,14 +12,14 @@ export interface Member {
   role: 'adult' | 'child';
   age: number;
   /** Pay above the Minijob limit, or any pay that is not taxed at a flat rate. */
-  wage?: { gross: number; net: number };
-  minijob?: { gross: number; net: number };
+  wage?: Pay;
+  minijob?: Pay;
   /** From self-employment. */
   profit?: number;
   /** The state pension. */
-  pension?: { gross: number; net: number };
+  pension?: Pay;
   /** Company, Riester or Rürup pension. */
-  extraPension?: number;
+  extraPension?: Pay;
   unemploymentBenefit?: number;
   maintenance?: number;
   orphansPension?: number;
@@ -20,6 +27,8 @@ export interface Member {
   otherIncome?: number;
   /** Maintenance paid under a title. */
   maintenancePaid?: number;
+  /** Paid without one, as far as it counts for Wohngeld. No other benefit takes it off. */
+  untitledMaintenance?: number;
   /** Wohngeld takes a tenth off for each. */
   pays?: { tax?: boolean; health?: boolean; pension?: boolean };
   getsKindergeld?: boolean;
@@ -27,7 +36,12 @@ export interface Member {
   inEducation?: boolean;
   /** No longer at a general school. */
   hasLeftSchool?: boolean;
+  /** Past the twelfth week. */
   pregnant?: boolean;
+  /** Pregnant, but not known to be past it. */
+  earlyPregnant?: boolean;
+  /** Works in a workshop for people with disabilities. */
+  inWorkshop?: boolean;
   markG?: boolean;
   /** Full reduction of earning capacity. */
   reducedCapacity?: boolean;
@@ -114,5 +128,7 @@ export interface ShownRoute {
 export interface Estimate {
   routes: ShownRoute[];
   reasons: string[];
+  /** What this household has that could raise an amount, but is not worked out. */
+  notCounted: string[];
   notes: string[];
 }

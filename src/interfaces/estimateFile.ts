@@ -1,9 +1,17 @@
 import * as v from 'valibot';
 import { conditionsSchema } from './condition';
 
-/** A total of answers: one question, or that question of each entry of a list that passes `where`. */
+/**
+ * A total of answers: one question, or that question of each entry of a list that passes `where`. `upTo` names the
+ * yearly amount that each answer counts for at most.
+ */
 const sumSchema = v.array(
-  v.strictObject({ questionId: v.string(), over: v.optional(v.string()), where: v.optional(conditionsSchema) }),
+  v.strictObject({
+    questionId: v.string(),
+    over: v.optional(v.string()),
+    where: v.optional(conditionsSchema),
+    upTo: v.optional(v.string()),
+  }),
 );
 export type AnswerSum = v.InferOutput<typeof sumSchema>;
 
@@ -16,9 +24,10 @@ const each = <const Key extends string, Schema extends v.GenericSchema>(keys: Ke
 export const estimateFileSchema = v.strictObject({
   people: v.string(),
   birthDate: v.string(),
+  dueDate: v.string(),
   town: v.string(),
   period: v.strictObject({ questionId: v.string(), timesAYear: v.record(v.string(), v.number()) }),
-  jobs: each(['list', 'gross', 'net'], v.string()),
+  jobs: each(['list', 'gross', 'net', 'tickets', 'kilometres', 'daysAWeek'], v.string()),
   person: each(
     [
       'adult',
@@ -27,6 +36,7 @@ export const estimateFileSchema = v.strictObject({
       'inEducation',
       'hasLeftSchool',
       'pregnant',
+      'inWorkshop',
       'markG',
       'reducedCapacity',
       'severelyDisabled',
@@ -42,11 +52,15 @@ export const estimateFileSchema = v.strictObject({
       'profit',
       'pensionGross',
       'pensionNet',
+      'extraPensionGross',
+      'extraPensionNet',
       'unemploymentBenefit',
       'maintenance',
       'orphansPension',
       'maintenanceAdvance',
       'maintenancePaid',
+      'untitledMaintenance',
+      'otherWorkCosts',
       'otherIncome',
     ],
     sumSchema,
@@ -55,6 +69,8 @@ export const estimateFileSchema = v.strictObject({
   household: each(['hotWaterInFlat', 'isRetired', 'mayGetAdvance'], conditionsSchema),
   /** Where the rules do not reach, so that no number is given. */
   outOfReach: remarksSchema,
+  /** What could raise an amount. */
+  notCounted: remarksSchema,
   notes: remarksSchema,
   /** The benefits' German names, with soft hyphens for a narrow column. */
   names: v.record(v.string(), v.string()),

@@ -1,6 +1,16 @@
 import * as v from 'valibot';
 import { conditionsSchema } from './condition';
 import type { FormDraft } from './draft';
+import type { LetterStart } from './reply';
+
+/** It is offered after a refusal on one of the forms `of`, if `when` holds in any interview and `unless` in none. */
+const insteadSchema = v.strictObject({
+  of: v.array(v.string()),
+  when: v.optional(conditionsSchema),
+  unless: v.optional(conditionsSchema),
+  /** The request to count back is due at the end of a month: so many after the refusal's date, or its last day to object. */
+  backdating: v.strictObject({ office: v.string(), from: v.picklist(['letter', 'final']), months: v.number() }),
+});
 
 /** Its `id` is that of the estimate's outcome, and names the text `outcomes.<id>`. */
 const planRuleSchema = v.strictObject({
@@ -16,8 +26,7 @@ const planRuleSchema = v.strictObject({
   follows: v.optional(v.array(v.string())),
   /** The estimate's answers say that there is such an award already. */
   awardedIf: v.optional(conditionsSchema),
-  /** After its refusal, the benefit that it excludes can count back. */
-  countsBack: v.optional(v.literal(true)),
+  instead: v.optional(insteadSchema),
 });
 export type PlanRule = v.InferOutput<typeof planRuleSchema>;
 
@@ -25,6 +34,8 @@ export type PlanRule = v.InferOutput<typeof planRuleSchema>;
 export const planFileSchema = v.strictObject({
   /** By kind of letter. */
   decisions: v.record(v.string(), v.picklist(['awarded', 'refused'])),
+  /** The step that follows each application made instead of a refused one. */
+  backdating: v.strictObject({ id: v.string(), templateId: v.string() }),
   steps: v.array(planRuleSchema),
 });
 export type PlanFile = v.InferOutput<typeof planFileSchema>;
@@ -37,6 +48,8 @@ export interface PlanStep extends PlanRule {
   draft: FormDraft | undefined;
   /** The day by which it has to arrive so that nothing is lost. */
   lastDay?: string;
+  /** The form that this letter asks to count back, and what the letter is begun with. */
+  backdates?: { templateId: string; start: LetterStart };
 }
 
 /** What a letter from an office has decided, on any of the forms that the office takes. */
@@ -44,4 +57,7 @@ export interface Decision {
   forms: string[];
   date: string;
   state: 'awarded' | 'refused';
+  /** The last day for objecting. */
+  dueOn?: string;
+  awardEndsOn?: string;
 }

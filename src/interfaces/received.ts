@@ -64,6 +64,14 @@ export type Sender = v.InferOutput<typeof senderSchema>;
 export const correspondenceSchema = v.strictObject({
   /** Templates of letters. */
   replies: v.strictObject({ widerspruch: v.string(), einspruch: v.string(), review: v.string(), chaser: v.string() }),
+  /**
+   * The letters that are chased after so many months, with the chaser's word for each. The wait ends with the office's
+   * next letter of the kind `decidedBy`, or without one with its next decision.
+   */
+  awaited: v.record(
+    v.string(),
+    v.strictObject({ about: v.string(), months: v.number(), decidedBy: v.optional(v.string()) }),
+  ),
   /** Kinds of letter that need no answer, so that their last day passes without a warning. */
   lapsing: ids,
   senders: v.array(senderSchema),

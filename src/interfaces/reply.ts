@@ -33,6 +33,8 @@ export const letterRulesSchema = v.strictObject({
   signers: v.optional(v.array(v.strictObject({ ...repeatEntries, id: v.string() }))),
   /** The question that takes the date which another page starts the letter with. */
   dateIn: v.optional(v.string()),
+  /** The question that takes what that page says the letter is about. */
+  aboutIn: v.optional(v.string()),
   /** It does not go to the office whose letter gave rise to it. */
   answersAnotherOffice: flag,
   /** One entry makes a notice for each office. */
@@ -70,6 +72,8 @@ export interface LetterStart {
   office?: string;
   /** The date of the letter that is answered, or of the application that is meant. */
   date?: string;
+  /** An option of the letter's `aboutIn` question. */
+  about?: string;
   fileNumber?: string;
   /** The last day for the letter. */
   dueOn?: string;

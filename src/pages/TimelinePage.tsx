@@ -28,8 +28,8 @@ export function TimelinePage() {
   if (!usePacks('received')) return null;
   if (!household) return <MissingPage />;
 
-  const drafts = [...household.drafts].reverse();
-  const events = timelineOf(drafts);
+  const all = applicationsOf([...household.drafts].reverse());
+  const events = timelineOf(all);
   const addLetter = (
     <Button look="primary" onClick={() => open(paths.received)}>
       {t('received.title')}
@@ -37,7 +37,7 @@ export function TimelinePage() {
   );
   return (
     <SubPage title={t('timeline.title')} lead={household.applicantName} actions={addLetter}>
-      {pendingOf(applicationsOf(drafts), today).map((pending) => (
+      {pendingOf(all, today).map((pending) => (
         <DueNotice key={pending.kind + pending.draft.id} pending={pending} />
       ))}
       {events.length === 0 && <p className="muted">{t('received.nothingYet')}</p>}

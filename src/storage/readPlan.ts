@@ -24,17 +24,19 @@ async function lastDayFor({ draft, templateId }: PlanStep, drafts: EvaluatedDraf
 }
 
 function decisionsIn(householdId: string): Decision[] {
-  return userData.state.getState().drafts.flatMap(({ received, householdId: own }) => {
+  return userData.state.getState().drafts.flatMap(({ received, dueOn, awardEndsOn, householdId: own }) => {
     const state = received && own === householdId && plan.decisions[received.kind];
-    return state ? { state, date: received.date, forms: senderById(received.sender)?.forms ?? [] } : [];
+    return state
+      ? { state, date: received.date, dueOn, awardEndsOn, forms: senderById(received.sender)?.forms ?? [] }
+      : [];
   });
 }
 
 export async function readPlan(householdId: string, today: string): Promise<PlanStep[]> {
   const drafts = await readEvaluatedDrafts(householdId, today);
   return Promise.all(
-    planOf(plan.steps, drafts, decisionsIn(householdId)).map(async (step) =>
-      isToDo(step) ? { ...step, lastDay: await lastDayFor(step, drafts, today) } : step,
+    planOf(plan, drafts, decisionsIn(householdId), today).map(async (step) =>
+      isToDo(step) && !step.backdates ? { ...step, lastDay: await lastDayFor(step, drafts, today) } : step,
     ),
   );
 }

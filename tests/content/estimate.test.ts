@@ -67,7 +67,7 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
     const paying = (maintenanceIsFixed) =>
       run('estimate-family', {
         applicant: { expenseKinds: 'maintenance', maintenancePayments: 'son' },
-        son: { expenseAmount: '200.00', maintenanceIsFixed },
+        son: { expenseAmount: '200.00', maintenanceIsFixed, namedTie: 'child' },
       });
     expect(paying('yes').part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965 + 200);
     expect(paying('yes').part('wohngeld', 'wohngeld').steps).toContainEqual(
@@ -92,7 +92,107 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
     // 400 + 300 + 225.40 for heating.
     expect(part('wohngeld', 'wohngeld').steps).toContainEqual(expect.objectContaining({ id: 'M', amount: 925.4 }));
     expect(part('grundsicherung', 'grundsicherungsgeld').amount).toBe(965 - 970 + 400);
-    expect(estimate.notes).toEqual([]);
+    expect(estimate.notCounted).toEqual([]);
+  });
+
+  const jobcenter = (changed) => run('estimate-family', changed).part('grundsicherung', 'grundsicherungsgeld').amount;
+  const wohngeldIncome = (household, changed) =>
+    run(household, changed)
+      .part('wohngeld', 'wohngeld')
+      .steps.find(({ id }) => id === 'Y').amount;
+  const inOldAge = (changed) =>
+    run('estimate-pensioner', changed).part('grundsicherung', 'grundsicherungImAlter').amount;
+
+  test.each([
+    ['child', 3000 / 12],
+    ['formerSpouse', 400],
+  ])('of 400 € paid to a %s without a title, Wohngeld takes off %i', (namedTie, counted) => {
+    const applicant = { expenseKinds: 'maintenance', maintenancePayments: 'paid' };
+    const paid = { expenseAmount: '400.00', maintenanceIsFixed: 'no', namedTie };
+    expect(wohngeldIncome('estimate-family', { applicant, paid })).toBe(1918 - counted);
+  });
+
+  test('maintenance under a title comes off unemployment benefit too', () => {
+    const partner = {
+      incomeSources: 'unemployment',
+      incomes: 'alg',
+      expenseKinds: 'maintenance',
+      maintenancePayments: 'paid',
+    };
+    const alg = { incomeKind: 'unemployment', incomeNet: '600.00', incomePeriod: 'monthly' };
+    const paid = { expenseAmount: '200.00', maintenanceIsFixed: 'yes' };
+    expect(jobcenter({ partner, alg, paid })).toBe(965 - (600 - 30 - 200));
+  });
+
+  // Twelve of forty weeks have passed 196 days before the due date. Today is 5 January.
+  test.each([
+    ['2027-07-20', 1051.02, []],
+    ['2027-07-21', 965, ['pregnancy']],
+    ['', 965, ['pregnancy']],
+  ])('a baby due on "%s" gives %d', (dueDate, amount, notCounted) => {
+    const partner = { needs: 'pregnant', dueDate };
+    expect(jobcenter({ partner })).toBe(amount);
+    expect(run('estimate-family', { partner }).estimate.notCounted).toEqual(notCounted);
+  });
+
+  const byTicket = (ticketCosts) => ({ hasCommuteCosts: 'yes', commuteMeans: 'transit', ticketCosts });
+
+  test('work costs count as far as they pass the flat amounts', () => {
+    // With 30 for insurance, 63 stay below the flat 100; twelve times 63 stay below 1230.
+    expect(jobcenter({ job: byTicket('63.00') })).toBe(965);
+    expect(wohngeldIncome('estimate-family', { job: byTicket('63.00') })).toBe(1918);
+    // 30 km × 0.20 × 230 days ÷ 12 = 115, and 20 for tools.
+    const job = { hasCommuteCosts: 'yes', commuteMeans: 'motor', commuteKilometres: '30', commuteDaysPerWeek: '5' };
+    const applicant = { expenseKinds: 'equipment', otherWorkCosts: '20.00' };
+    expect(jobcenter({ job, applicant })).toBe(965 + (30 + 135 - 100));
+    expect(wohngeldIncome('estimate-family', { job, applicant })).toBe(((30000 - 135 * 12) * 0.8) / 12);
+  });
+
+  test.each([
+    ['400.00', 0],
+    ['401.00', 30 + 90 - 100],
+  ])('with pay of %s, tickets for 90 add %i at the Jobcenter, and come off whole for Wohngeld', (pay, more) => {
+    const job = { incomeGross: pay, incomeNet: pay };
+    const both = [{ job }, { job: { ...job, ...byTicket('90.00') } }];
+    const [without, withTickets] = both.map(
+      (one) => run('estimate-mother', one).part('grundsicherung', 'grundsicherungsgeld').amount,
+    );
+    expect(withTickets - without).toBeCloseTo(more);
+    expect(wohngeldIncome('estimate-mother', both[0]) - wohngeldIncome('estimate-mother', both[1])).toBeCloseTo(90);
+  });
+
+  test('of a company pension, 100 € and 30 % of the rest stay free, and it earns no Grundrente allowance', () => {
+    const company = {
+      incomeKind: 'pension',
+      pensionKind: 'extra',
+      incomeGross: '200.00',
+      incomeNet: '200.00',
+      incomePeriod: 'monthly',
+    };
+    expect(inOldAge({ applicant: { incomes: 'pension,company' }, company })).toBe(563 + 560 - 790 - (200 - 130));
+    const applicant = { incomes: 'pension,company', hasGrundrenteYears: 'yes' };
+    const pension = { incomeGross: '500.00', incomeNet: '440.00' };
+    expect(inOldAge({ applicant, company, pension })).toBe(563 + 560 - (440 - 220) - (200 - 130));
+  });
+
+  test('of pay in a workshop, an eighth of the standard rate and half of the rest stay free', () => {
+    const applicant = {
+      birthDate: '1990-01-01',
+      ableToWork: 'no',
+      reducedCapacity: 'permanent',
+      workKinds: 'employed',
+      currentJobs: 'job',
+      worksInWorkshop: 'yes',
+      incomeSources: 'none',
+    };
+    const job = { incomeGross: '220.00', incomeNet: '220.00', incomePeriod: 'monthly', hasCommuteCosts: 'no' };
+    // 70.375 + 74.8125 = 145.19.
+    expect(inOldAge({ applicant, job })).toBe(1048.19);
+  });
+
+  test('a small child with a severe disability and a care level brings the Wohngeld allowance', () => {
+    const third = { needs: 'disability', disabilityDegree: '60', careLevel: '2' };
+    expect(wohngeldIncome('estimate-family', { third })).toBe(1918 - 1800 / 12);
   });
 
   test('yearly pay and a total rent', () => {
@@ -126,6 +226,25 @@ test.each([
   ).toBeDefined(),
 );
 
+test.each([
+  [[], {}],
+  [
+    ['parental'],
+    {
+      partner: { incomeSources: 'parental', incomes: 'one' },
+      one: { incomeKind: 'parental', incomeNet: '300.00', incomePeriod: 'monthly' },
+    },
+  ],
+  [['childcare'], { applicant: { expenseKinds: 'childcare' } }],
+  [
+    ['car'],
+    { job: { hasCommuteCosts: 'yes', commuteMeans: 'motor', commuteKilometres: '9', commuteDaysPerWeek: '5' } },
+  ],
+  [['repayments'], { '': { housing: 'own', ownHomeCosts: '400.00' } }],
+])('the result names as not counted only %j', (notCounted, changed) =>
+  expect(run('estimate-family', changed).estimate).toMatchObject({ reasons: [], notCounted }),
+);
+
 test('just beyond a limit the application is still named, and far beyond it is not', () => {
   const pension = (net) => run('estimate-pensioner', { pension: { incomeGross: net, incomeNet: net } });
   expect(pension('1130.00').part('grundsicherung', 'grundsicherungImAlter')).toMatchObject({
@@ -140,6 +259,7 @@ test.each([
   ['asylum', { partner: { incomeSources: 'asylum' } }],
   ['residence', { partner: { nationality: 'SY', hasResidencePermit: 'no' } }],
   ['residence', { applicant: { nationality: 'RO', workKinds: 'none' }, partner: { nationality: 'RO' } }],
+  ['mixed', { first: { birthDate: '2008-01-01', needs: 'pregnant' } }],
   ['mixed', { partner: { birthDate: '1950-01-01' } }],
   ['others', { first: { relation: 'parent', birthDate: '1960-01-01' } }],
   ['others', { first: { birthDate: '2001-06-01' } }],
@@ -184,6 +304,7 @@ test('every step, reason and note has its text', async () => {
   const keys = [
     ...routes.flatMap(({ parts }) => parts.flatMap(({ steps }) => steps.map(({ id }) => `estimate.steps.${id}`))),
     ...file.outOfReach.map(({ id }) => `estimate.reasons.${id}`),
+    ...[...file.notCounted.map(({ id }) => id), 'pregnancy'].map((id) => `estimate.notCounted.${id}`),
     ...file.notes.map(({ id }) => `estimate.notes.${id}`),
   ];
   expect(keys.filter((key) => t(key) === key)).toEqual([]);

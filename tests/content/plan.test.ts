@@ -1,11 +1,12 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { formIdsIn } from '../../scripts/content/checkForm';
 import { content, contentFiles, wordingFor } from '../../scripts/content/diskContent';
 import { fixedOptions, questionsById } from '../../src/utils/form/items';
 import { planOf } from '../../src/utils/plan/plan';
-import { answerAll, readHousehold } from '../support/households';
+import { answerAll, readHousehold, TODAY } from '../support/households';
 
-const { steps } = await content.file('plan');
+const file = await content.file('plan');
+const { steps } = file;
 
 async function draftOf(householdId, templateId, fields = {}, changed = {}) {
   const { answers } = readHousehold(householdId);
@@ -13,13 +14,19 @@ async function draftOf(householdId, templateId, fields = {}, changed = {}) {
   const { interview } = answerAll(await content.template(templateId), { answers });
   return { draft: { templateId, createdAt: '2027-01-01', status: 'draft', ...fields }, interview };
 }
-const plan = (drafts, decisions?) => planOf(steps, drafts, decisions).map(({ id, state }) => `${id} ${state}`);
+const plan = (drafts, decisions = [], today = TODAY) =>
+  planOf(file, drafts, decisions, today).map(({ id, state }) => `${id} ${state}`);
 const handedIn = { status: 'complete', handedInOn: '2027-01-02' };
 
 test('its rules name forms, texts, questions and options that exist', async () => {
   const { t } = await wordingFor('de', ['plan']);
   const forms = formIdsIn(contentFiles);
-  const named = steps.flatMap(({ templateId, follows = [], askedIn = [] }) => [templateId, ...follows, ...askedIn]);
+  const named = steps.flatMap(({ templateId, follows = [], askedIn = [], instead }) => [
+    templateId,
+    ...follows,
+    ...askedIn,
+    ...(instead?.of ?? []),
+  ]);
   expect(named.filter((id) => !forms.includes(id))).toEqual([]);
   expect(steps.filter(({ id }) => t(`outcomes.${id}`) === `outcomes.${id}`)).toEqual([]);
   const outcomes = (await content.template('estimate')).outcomes.filter(({ templateId }) => templateId);
@@ -59,8 +66,66 @@ test('an award opens what follows from it, and a refusal takes that away', async
   const waiting = ['grundsicherungsgeld handedIn', 'rundfunkbeitrag later', 'furnishing later'];
   expect(plan(drafts)).toEqual(waiting);
   expect(decided('awarded')).toEqual(['rundfunkbeitrag open', 'furnishing open', 'grundsicherungsgeld awarded']);
-  expect(decided('refused')).toEqual(['grundsicherungsgeld refused']);
+  expect(decided('refused')).toEqual(['wohngeld open', 'backdated open', 'grundsicherungsgeld refused']);
   expect(decided('refused', '2026-12-01')).toEqual(waiting);
+});
+
+describe('after a refusal', () => {
+  // Posted on 4 January, it can be objected to until 8 February.
+  const refusal = (...forms) => ({ forms, date: '2027-01-04', dueOn: '2027-02-08', state: 'refused' });
+  const lastDays = (drafts, decisions) =>
+    planOf(file, drafts, decisions, TODAY).flatMap(({ backdates, lastDay }) =>
+      backdates ? `${backdates.templateId} ${lastDay}` : [],
+    );
+
+  test.each([
+    // § 40 (7) SGB II and § 5 (3) BKGG: at once after the month in which it becomes final.
+    ['working-parents', 'wohngeld', ['jobcenter-first 2027-02-28']],
+    ['working-parents', 'kinderzuschlag', ['jobcenter-first 2027-02-28']],
+    // § 28 SGB X: six months after that month.
+    ['pensioner-munich', 'wohngeld', ['grundsicherung 2027-08-31']],
+    // § 25 (3) WoGG: the month after learning of it.
+    ['couple-two-children', 'jobcenter-first', ['wohngeld 2027-02-28', 'kinderzuschlag 2027-02-28']],
+    ['widow', 'grundsicherung', ['wohngeld 2027-02-28']],
+  ])('%s, refused %s, can have counted back: %j', async (household, form, expected) =>
+    expect(lastDays([await draftOf(household, form, handedIn)], [refusal(form)])).toEqual(expected),
+  );
+
+  test('the letter alone is enough, for six months after it is final', () => {
+    const steps = ['grundsicherungsgeld open', 'backdated open'];
+    expect(plan([], [refusal('wohngeld')], '2027-08-31')).toEqual(steps);
+    expect(plan([], [refusal('wohngeld')], '2027-09-01')).toEqual([]);
+  });
+
+  test('nothing is offered that was refused too, or is under way', async () => {
+    expect(plan([], [refusal('wohngeld'), refusal('jobcenter-first', 'jobcenter-renewal')])).toEqual([]);
+    expect(lastDays([await draftOf('single', 'jobcenter-first', handedIn)], [refusal('wohngeld')])).toEqual([]);
+  });
+
+  test('an award that has ended is applied for anew', async () => {
+    const ended = { status: 'complete', handedInOn: '2025-10-01', awardEndsOn: '2026-09-30' };
+    expect(plan([await draftOf('single', 'jobcenter-first', ended)], [refusal('wohngeld')])).toEqual([
+      'grundsicherungsgeld open',
+      'backdated open',
+    ]);
+  });
+
+  test('of another request, an award that runs stays one', async () => {
+    const award = { forms: ['jobcenter-first'], date: '2027-01-03', state: 'awarded' };
+    const drafts = [await draftOf('single', 'jobcenter-first', handedIn)];
+    expect(plan(drafts, [award, refusal('jobcenter-first')])).toEqual(plan(drafts, [award]));
+  });
+
+  test('each office’s letter has its own state', async () => {
+    const letter = await draftOf(
+      'single',
+      'letter-backdated',
+      { ...handedIn, createdAt: TODAY },
+      { '': { letterOffice: 'wohngeldstelle' } },
+    );
+    const drafts = [await draftOf('couple-two-children', 'jobcenter-first', handedIn), letter];
+    expect(lastDays(drafts, [refusal('jobcenter-first')])).toEqual(['kinderzuschlag 2027-02-28', 'wohngeld undefined']);
+  });
 });
 
 test.each([

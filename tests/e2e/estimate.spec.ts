@@ -65,7 +65,7 @@ test('a known household confirms its facts and is asked only what is new', async
   await expect(field(page, 'birthDate')).toHaveCount(0);
 });
 
-test('after a refusal the plan says that the other benefit can count back', async ({ page }) => {
+test('after a refusal the plan offers the other benefit, and the letter that counts it back', async ({ page }) => {
   const application = await householdDraft('single', 'jobcenter-first', {
     status: 'complete',
     handedInOn: '2026-12-10',
@@ -77,6 +77,7 @@ test('after a refusal the plan says that the other benefit can count back', asyn
   };
   await openApp(page, { drafts: [application, letter] });
   await expect(page.locator('[data-plan-step="grundsicherungsgeld"]')).toContainText('Refused');
-  await expect(page.getByText('It can count back.')).toBeVisible();
+  await expect(page.locator('[data-plan-step="wohngeld"]')).toContainText('by 31.01.2027');
+  await expect(page.locator('[data-plan-step="backdated"]')).toContainText('by 28.02.2027');
   await expect(page.locator('[data-plan-step="rundfunkbeitrag"]')).toHaveCount(0);
 });

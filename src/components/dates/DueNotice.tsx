@@ -4,7 +4,8 @@ import { correspondence } from '../../storage/correspondence';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { renewalOf, renewingForm } from '../../utils/dates/due';
-import { deciderOf, type Pending } from '../../utils/dates/pending';
+import type { Pending } from '../../utils/dates/pending';
+import { officeOf } from '../../utils/dates/silence';
 import { paths, useNavigation } from '../navigation';
 import { confirm, saved } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
@@ -42,10 +43,16 @@ function Renewal({ draft }: { draft: FormDraft }) {
 function Chase({ draft }: { draft: FormDraft }) {
   const { t } = useWording();
   const { open } = useNavigation();
-  const { drafts, senders } = useApplications();
-  const begun = drafts.find(({ replyTo, handedInOn }) => replyTo === draft.id && !handedInOn);
+  const all = useApplications();
+  const begun = all.drafts.find(({ replyTo, handedInOn }) => replyTo === draft.id && !handedInOn);
   const { id: replyTo, householdId, handedInOn: date } = draft;
-  const start = { householdId, date, replyTo, office: deciderOf(draft, senders)?.office };
+  const start = {
+    householdId,
+    date,
+    replyTo,
+    office: officeOf(draft, all),
+    about: all.awaited[draft.templateId]?.about,
+  };
   const path = begun ? paths.summary(begun.id) : paths.newLetter(correspondence.replies.chaser, start);
   return (
     <div className="cluster">

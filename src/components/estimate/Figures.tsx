@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The bars, and all that must be said beside them. */
-export function Figures({ estimate: { routes, notes }, names, chosen, onChoose }: Props) {
+export function Figures({ estimate: { routes, notCounted, notes }, names, chosen, onChoose }: Props) {
   const { t } = useWording();
   const [sheet, setSheet] = useState<{ part: ShownPart; isOpen: boolean }>();
   const meansTested = routes.flatMap(({ parts }) => parts).filter(({ benefit }) => !isOnEveryRoute(benefit));
@@ -30,12 +30,23 @@ export function Figures({ estimate: { routes, notes }, names, chosen, onChoose }
       {isNear && <Notice tone="warning">{t('estimate.near')}</Notice>}
       {!isNear && !hasAmount && <Notice>{t('estimate.zero')}</Notice>}
       {routes.some(({ isDoubtful }) => isDoubtful) && <Notice tone="warning">{t('estimate.lowIncome')}</Notice>}
+      {notCounted.length > 0 && (
+        <Notice title={t('estimate.mayBeMore')}>
+          <ul className="small">
+            {notCounted.map((id) => (
+              <li key={id}>{t(`estimate.notCounted.${id}`)}</li>
+            ))}
+          </ul>
+        </Notice>
+      )}
       <div className="stack tight small">
         <p>{t('estimate.caveat')}</p>
-        <p>{t('estimate.rentLimit')}</p>
+        {notes.map((id) => (
+          <p key={id}>{t(`estimate.notes.${id}`)}</p>
+        ))}
         <p className="muted">{t('estimate.tap')}</p>
       </div>
-      <Fold id="estimate notes" title={t('estimate.goodToKnow')}>
+      <Fold id="estimate assets" title={t('estimate.assetsTitle')}>
         {meansTested.map(({ benefit, freeAssets }) => (
           <p key={benefit}>
             <strong>
@@ -44,10 +55,6 @@ export function Figures({ estimate: { routes, notes }, names, chosen, onChoose }
             {freeAssets ? t('estimate.assets', { euros: euros(freeAssets) }) : t('estimate.assetsWohngeld')}
           </p>
         ))}
-        {notes.map((id) => (
-          <p key={id}>{t(`estimate.notes.${id}`)}</p>
-        ))}
-        <p>{t('estimate.notCounted')}</p>
       </Fold>
       {sheet && (
         <Sheet

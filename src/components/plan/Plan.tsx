@@ -32,13 +32,19 @@ export function Plan({ household }: { household: Household }) {
 
   // A last day is never folded away.
   const shown = showsAll ? steps : steps.slice(0, Math.max(SHOWN_AT_FIRST, steps.filter(isToDo).length));
-  const isRefused = steps.some(({ countsBack, state }) => countsBack && state === 'refused');
-  const mayBeRefused = steps.some(({ countsBack, state }) => countsBack && state !== 'awarded');
+  const mayBeRefused =
+    steps.some(({ instead, state }) => instead && state !== 'awarded') &&
+    !steps.some(({ state, backdates }) => backdates ?? state === 'refused');
   return (
     <Block title={t('plan.title')}>
       <List>
         {shown.map((step, index) => (
-          <PlanRow key={step.id} step={step} number={index + 1} householdId={household.id} />
+          <PlanRow
+            key={step.id + (step.backdates?.templateId ?? '')}
+            step={step}
+            number={index + 1}
+            householdId={household.id}
+          />
         ))}
       </List>
       {shown.length < steps.length && (
@@ -46,7 +52,7 @@ export function Plan({ household }: { household: Household }) {
           {t('drafts.showAll', { number: steps.length })}
         </Button>
       )}
-      {mayBeRefused && <p className={isRefused ? 'notice warning' : 'muted small'}>{t('plan.countsBack')}</p>}
+      {mayBeRefused && <p className="muted small">{t('plan.countsBack')}</p>}
     </Block>
   );
 }

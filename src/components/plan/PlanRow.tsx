@@ -6,8 +6,11 @@ import { paths, useNavigation } from '../navigation';
 import { catalogEntry, formTitle } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
 
-function pathOf({ templateId, draft, state }: PlanStep, householdId: string): string {
-  if (!draft) return catalogEntry(templateId) ? paths.form(templateId) : paths.newLetter(templateId, { householdId });
+function pathOf({ templateId, draft, state, backdates }: PlanStep, householdId: string): string {
+  if (!draft)
+    return catalogEntry(templateId)
+      ? paths.form(templateId)
+      : paths.newLetter(templateId, { ...backdates?.start, householdId });
   if (state !== 'begun') return paths.handIn(draft.id);
   return draft.currentQuestionId === null ? paths.summary(draft.id) : paths.question(draft.id);
 }
@@ -21,7 +24,7 @@ interface Props {
 export function PlanRow({ step, number, householdId }: Props) {
   const { t } = useWording();
   const { open } = useNavigation();
-  const { id, templateId, state, lastDay } = step;
+  const { id, templateId, state, lastDay, backdates } = step;
   const title = (
     <>
       <span className="plan-number" data-state={state} aria-hidden="true">
@@ -32,6 +35,7 @@ export function PlanRow({ step, number, householdId }: Props) {
   );
   return (
     <Row data-plan-step={id} data-state={state} title={title} onClick={() => open(pathOf(step, householdId))}>
+      {backdates && <span className="ink small">{formTitle(t, backdates.templateId)}</span>}
       {(isToDo(step) || state === 'later') && <span className="small">{t(`outcomes.${id}`)}</span>}
       <span className="cluster apart small">
         <span className="muted">{t(`plan.states.${state}`)}</span>

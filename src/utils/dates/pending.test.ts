@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
 import { expect, test } from 'vitest';
 import { allReminders, pendingOf } from './pending';
+import { timelineOf } from './timeline';
 
 const rules = {
   forms: [{ id: 'first', renewsWith: 'renewal' }],
   senders: [{ id: 'office', forms: ['first'] }],
   lapsing: ['grant'],
+  awaited: { objection: { about: 'objection', months: 3, decidedBy: 'objectionDecided' } },
 };
 const letter = (id, dueOn, received = {}, rest = {}) => ({
   id,
@@ -44,6 +46,33 @@ test('four weeks of silence count from the last contact, and end with a decision
   const decision = letter('decision', undefined, { remedy: 'widerspruch' });
   expect(pending([application, decision], '2027-06-01')).toEqual([]);
   expect(pending([application, { ...decision, householdId: 'other' }])).toEqual(['silence claim']);
+});
+
+// § 88 (2) SGG and § 75 VwGO give the office three months.
+test('an objection is chased after three months, until its own decision comes', () => {
+  const objection = {
+    id: 'objection',
+    householdId: 'h',
+    templateId: 'objection',
+    replyTo: 'a',
+    handedInOn: '2027-01-05',
+  };
+  const drafts = [letter('a', '2027-01-25', { remedy: 'widerspruch' }), objection];
+  const events = (all) => timelineOf({ ...rules, drafts: all }).map(({ kind, day }) => `${kind} ${day}`);
+  expect(events(drafts)[0]).toBe('answerDue 2027-04-05');
+  expect(pending(drafts, '2027-04-04')).toEqual([]);
+  expect(pending(drafts, '2027-04-05')).toEqual(['silence objection']);
+  expect(pending([{ ...objection, replyTo: undefined }], '2027-04-05')).toEqual(['silence objection']);
+
+  const later = (received) => [...drafts, letter('b', undefined, { date: '2027-04-01', remedy: 'klage', ...received })];
+  expect(pending(later({ kind: 'grant' }), '2027-04-05')).toEqual(['silence objection']);
+  expect(pending(later({ kind: 'objectionDecided', sender: 'other' }), '2027-04-05')).toEqual(['silence objection']);
+  expect(pending(later({ kind: 'objectionDecided' }), '2027-04-05')).toEqual([]);
+  expect(events(later({ kind: 'objectionDecided' }))).not.toContain('answerDue 2027-04-05');
+
+  const chased = [...drafts, { id: 'chaser', householdId: 'h', replyTo: 'objection', handedInOn: '2027-04-06' }];
+  expect(pending(chased, '2027-05-03')).toEqual([]);
+  expect(pending(chased, '2027-05-04')).toEqual(['silence objection']);
 });
 
 test('a later grant replaces an award’s end', () => {

@@ -1,9 +1,7 @@
 import dayjs from 'dayjs';
 import type { FormDraft } from '../../interfaces/draft';
-import type { Sender } from '../../interfaces/received';
 import { dueDrafts, isPending, type Applications } from './due';
-
-const SILENT_WEEKS = 4;
+import { silentSince } from './silence';
 
 /** A day that calls for action. For a silence it is the day on which that began. */
 export interface Pending {
@@ -22,29 +20,8 @@ function openDeadline(draft: FormDraft, all: Applications, today: string): strin
   return dueOn < today && all.lapsing.includes(received.kind) ? undefined : dueOn;
 }
 
-export const deciderOf = ({ templateId }: FormDraft, senders: readonly Sender[]): Sender | undefined =>
-  senders.find(({ forms }) => forms.includes(templateId));
-
-/** Since when nothing has passed between an undecided application and its office. */
-function silentSince(draft: FormDraft, { drafts, senders }: Applications): string | undefined {
-  const { handedInOn, householdId, sendings = [] } = draft;
-  const sender = deciderOf(draft, senders);
-  if (!handedInOn || !sender || draft.awardEndsOn || draft.gotAnswer) return undefined;
-  const own = drafts.filter((other) => other.householdId === householdId);
-  const letters = own.flatMap(({ received }) =>
-    received?.sender === sender.id && received.date >= handedInOn ? received : [],
-  );
-  const isSuperseded = own.some(
-    (other) => sender.forms.includes(other.templateId) && (other.handedInOn ?? '') > handedInOn,
-  );
-  if (isSuperseded || letters.some(({ remedy }) => remedy)) return undefined;
-  const chased = own.flatMap((other) => (other.replyTo === draft.id && other.handedInOn) || []);
-  return [handedInOn, ...sendings.map(({ on }) => on), ...letters.map(({ date }) => date), ...chased].sort().pop();
-}
-
 /** What calls for action today: the days still to be met, soonest first, then those that have passed, then silences. */
 export function pendingOf(all: Applications, today: string): Pending[] {
-  const longAgo = dayjs(today).subtract(SILENT_WEEKS, 'week').format('YYYY-MM-DD');
   const found = (kind: Pending['kind'], dayOf: (draft: FormDraft) => string | undefined) =>
     all.drafts.flatMap((draft): Pending | [] => {
       const day = dayOf(draft);
@@ -59,7 +36,7 @@ export function pendingOf(all: Applications, today: string): Pending[] {
   return [
     ...deadlines.filter((one) => !isMissed(one)),
     ...deadlines.filter(isMissed).reverse(),
-    ...found('silence', (draft) => silentSince(draft, all)).filter(({ day }) => day <= longAgo),
+    ...found('silence', (draft) => silentSince(draft, all, today)),
   ];
 }
 

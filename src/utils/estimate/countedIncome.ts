@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import type { Family, Member, Rates } from '../../interfaces/estimate';
-import { least, less, percent, sum, toCents, ZERO } from './money';
+import { least, less, most, percent, sum, toCents, ZERO } from './money';
 import { minorsOf } from './needs';
 import { grundrenteAllowance } from './pensionAllowance';
 
@@ -8,17 +8,27 @@ export const grossEarnings = ({ wage, minijob, profit }: Member): Big => sum([wa
 
 export const netEarnings = ({ wage, minijob, profit }: Member): Big => sum([wage?.net, minijob?.net, profit]);
 
+export const workCosts = ({ wage, minijob }: Member): Big => sum([wage?.costs, minijob?.costs]);
+
 /** All that is not earned by work, without Kindergeld. */
 export const unearnedIncome = (member: Member, pension: 'gross' | 'net'): Big =>
   sum([
     member.pension?.[pension],
-    member.extraPension,
+    member.extraPension?.[pension],
     member.unemploymentBenefit,
     member.maintenance,
     member.orphansPension,
     member.maintenanceAdvance,
     member.otherIncome,
   ]);
+
+const insuranceAllowance = ({ age }: Member, rates: Rates) => (age >= 18 ? rates('insuranceAllowance') : 0);
+
+/** § 11b (2) SGB II: a flat amount for insurance and work costs, or beyond small earnings what they really are. */
+function basicAllowance(member: Member, rates: Rates): Big {
+  const mayProveMore = grossEarnings(member).gt(rates('workCostsFromEarnings'));
+  return most(rates('earningsBase'), mayProveMore ? workCosts(member).plus(insuranceAllowance(member, rates)) : 0);
+}
 
 /** § 11b (2) to (3) SGB II. The bands are measured on gross pay. */
 export function earningsAllowance(family: Family, member: Member, rates: Rates): Big {
@@ -31,7 +41,7 @@ export function earningsAllowance(family: Family, member: Member, rates: Rates):
   const top = minorsOf(family).some((minor) => minor !== member) ? 'earningsBand3WithChild' : 'earningsBand3';
   return toCents(
     sum([
-      least(gross, rates(isYoungLearner ? 'minijobLimit' : 'earningsBase')),
+      least(gross, isYoungLearner ? rates('minijobLimit') : basicAllowance(member, rates)),
       isYoungLearner ? ZERO : band('earningsBase', 'earningsBand1', 'earningsBand1Percent'),
       band('earningsBand1', 'earningsBand2', 'earningsBand2Percent'),
       band('earningsBand2', top, 'earningsBand3Percent'),
@@ -50,7 +60,7 @@ export interface CountedIncome {
 export function countedIncome(family: Family, member: Member, rates: Rates): CountedIncome {
   const earned = less(netEarnings(member), earningsAllowance(family, member, rates));
   // The basic allowance on earnings includes the one for insurance.
-  const insurance = member.age >= 18 ? less(rates('insuranceAllowance'), grossEarnings(member)) : ZERO;
+  const insurance = less(insuranceAllowance(member, rates), grossEarnings(member));
   const unearned = less(unearnedIncome(member, 'net'), grundrenteAllowance(member, rates));
   return {
     earned: less(earned, member.maintenancePaid),

@@ -35,7 +35,7 @@ function reasonsAgainst(interview: Interview, file: EstimateFile): string[] {
 
 export function estimateOf(interview: Interview, file: EstimateFile, rentLevel = LOWEST_RENT_LEVEL): Estimate {
   const reasons = reasonsAgainst(interview, file);
-  if (reasons.length > 0) return { reasons, notes: [], routes: [] };
+  if (reasons.length > 0) return { reasons, notCounted: [], notes: [], routes: [] };
 
   const rates = ratesOf(interview.template.amounts);
   const given = familyOf(interview, file);
@@ -63,7 +63,9 @@ export function estimateOf(interview: Interview, file: EstimateFile, rentLevel =
       isDoubtful: amountIn([route], 'wohngeld', 'wohngeld') > 0 && !isEnoughToLiveOn(family, route, rates),
     };
   });
-  return { reasons, notes: remarks(interview, file.notes), routes };
+  const notCounted = remarks(interview, file.notCounted);
+  if (family.members.some(({ earlyPregnant }) => earlyPregnant)) notCounted.push('pregnancy');
+  return { reasons, notCounted, notes: remarks(interview, file.notes), routes };
 }
 
 /** The one that brings more. Of two alike, the one whose limit is near; else Wohngeld, which the law puts first. */

@@ -1,18 +1,22 @@
 import type Big from 'big.js';
 import type { Calculation, Family, Member, Rates } from '../../interfaces/estimate';
-import { grossEarnings, netEarnings, unearnedIncome } from './countedIncome';
+import { grossEarnings, netEarnings, unearnedIncome, workCosts } from './countedIncome';
 import { calculation, least, less, percent, sum, toCents } from './money';
 import { housingCosts, needOf, type Need } from './needs';
 import { allowanceCeiling, grundrenteAllowance, pensionAllowance } from './pensionAllowance';
 
+/** § 82 (3) SGB XII. */
+function onEarnings(member: Member, rates: Rates): Big {
+  const gross = grossEarnings(member);
+  if (!member.inWorkshop) return least(percent(gross, rates('sozialhilfeEarningsPercent')), allowanceCeiling(rates));
+  const base = percent(rates('regelbedarf1'), rates('workshopBasePercent'));
+  return base.plus(percent(less(gross, base), rates('workshopEarningsPercent')));
+}
+
 function allowances(member: Member, rates: Rates): Big {
-  const onEarnings = least(
-    percent(grossEarnings(member), rates('sozialhilfeEarningsPercent')),
-    allowanceCeiling(rates),
-  );
   return sum([
-    least(toCents(onEarnings), netEarnings(member)),
-    pensionAllowance(member.extraPension, rates),
+    least(toCents(onEarnings(member, rates)).plus(workCosts(member)), netEarnings(member)),
+    least(pensionAllowance(member.extraPension?.gross, rates), member.extraPension?.net ?? 0),
     least(grundrenteAllowance(member, rates), member.pension?.net ?? 0),
   ]);
 }
@@ -31,6 +35,6 @@ export function grundsicherungImAlter(family: Family, rates: Rates): Calculation
     ['housing', housingCosts(family), '§§ 35, 42a SGB XII'],
     ['need', all('total'), '§ 42 SGB XII'],
     ['income', income, '§§ 43, 82 SGB XII'],
-    ['allowances', free, '§§ 82 (3), (4), 82a SGB XII'],
+    ['allowances', free, '§§ 82 (2)–(4), 82a SGB XII'],
   ]);
 }

@@ -1,4 +1,4 @@
-import type { EstimatedBenefit, Family, Member, Rates, BenefitRoute } from '../../interfaces/estimate';
+import type { EstimatedBenefit, Family, Member, Pay, Rates, BenefitRoute } from '../../interfaces/estimate';
 import { netEarnings, unearnedIncome } from './countedIncome';
 import { percent, sum } from './money';
 import { adultsOf, housingCosts, needOf } from './needs';
@@ -26,12 +26,13 @@ export function isEnoughToLiveOn(family: Family, route: BenefitRoute, rates: Rat
 /** The same family with more or less income, to find out whether a limit is near. */
 export function withIncomeTimes(family: Family, factor: number): Family {
   const times = (amount = 0) => amount * factor;
-  const pay = (amounts: Member['wage']) => ({ gross: times(amounts?.gross), net: times(amounts?.net) });
+  const pay = (amounts?: Pay) => ({ ...amounts, gross: times(amounts?.gross), net: times(amounts?.net) });
   const members = family.members.map((member) => ({
     ...member,
     wage: pay(member.wage),
     minijob: pay(member.minijob),
     pension: pay(member.pension),
+    extraPension: pay(member.extraPension),
     profit: times(member.profit),
     unemploymentBenefit: times(member.unemploymentBenefit),
     maintenance: times(member.maintenance),

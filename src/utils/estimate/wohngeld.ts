@@ -9,12 +9,13 @@ import { grundrenteAllowance } from './pensionAllowance';
 const LARGEST_IN_RENT_TABLES = 5;
 const LARGEST_IN_FORMULA = 12;
 
-/** §§ 14 to 16 WoGG. A Minijob is taxed at a flat rate, so no flat expenses come off it. */
+/** §§ 14 to 16 WoGG. A Minijob is taxed at a flat rate, so only its real costs come off it. */
 function yearlyIncome(member: Member, rates: Rates): Big {
   const yearly = (monthly: Big | number | undefined) => sum([monthly]).times(12);
-  const pensions = yearly(sum([member.pension?.gross, member.extraPension, member.orphansPension]));
+  const pensions = yearly(sum([member.pension?.gross, member.extraPension?.gross, member.orphansPension]));
   const expenses = sum([
-    least(yearly(member.wage?.gross), rates('wageExpensesYearly')),
+    least(yearly(member.wage?.gross), most(rates('wageExpensesYearly'), yearly(member.wage?.costs))),
+    least(yearly(member.minijob?.gross), yearly(member.minijob?.costs)),
     least(pensions, rates('pensionExpensesYearly')),
   ]);
   const income = yearly(grossEarnings(member).plus(unearnedIncome(member, 'gross'))).minus(expenses);
@@ -31,7 +32,7 @@ function yearlyAllowances(family: Family, counted: Member[], rates: Rates): Big 
       member.severelyDisabled ? rates('wohngeldDisabilityYearly') : 0,
       member.role === 'child' ? least(grossEarnings(member).times(12), rates('wohngeldChildEarningsYearly')) : 0,
       grundrenteAllowance(member, rates).times(12),
-      sum([member.maintenancePaid]).times(12),
+      sum([member.maintenancePaid, member.untitledMaintenance]).times(12),
     ]),
   ]);
 }

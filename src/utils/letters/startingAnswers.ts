@@ -8,11 +8,13 @@ import { evaluate } from '../form/evaluate';
 import { fixedOptions, questionsById } from '../form/items';
 import { factsFor } from '../household/factsFor';
 
-/** The offices that a letter can go to. */
-export function officesOf(template: FormTemplate, { officeIn }: LettersFile): readonly string[] {
-  const question = questionsById(template).get(officeIn);
+function optionsOf(template: FormTemplate, questionId: string): readonly string[] {
+  const question = questionsById(template).get(questionId);
   return question ? fixedOptions(question) : [];
 }
+
+/** The offices that a letter can go to. */
+export const officesOf = (template: FormTemplate, { officeIn }: LettersFile) => optionsOf(template, officeIn);
 
 /**
  * What has changed is not put to the review, which would pass its screen by. It is `prefilled` on that screen, or
@@ -44,18 +46,20 @@ export function givenAnswers(
   start: LetterStart,
   dealtWith: readonly string[] = [],
 ): Change[] {
-  const { dateIn, answersAnotherOffice } = template.letter ?? {};
+  const { dateIn, aboutIn = '', answersAnotherOffice } = template.letter ?? {};
   const offered = officesOf(template, file);
   const only = (offices: readonly string[]) => (offices.length === 1 ? offices[0] : undefined);
   const named = answersAnotherOffice ? undefined : offered.find((office) => office === start.office);
   const certain = named ?? only(offered);
   const proposed = answersAnotherOffice ? undefined : only(offered.filter((office) => dealtWith.includes(office)));
+  const about = optionsOf(template, aboutIn).find((option) => option === start.about);
   const answer = (questionId: string | undefined, value: string | undefined, takenOver?: boolean): Change[] =>
     questionId && value ? [{ questionId, reply: { value, takenOver } }] : [];
   return [
     ...answer(file.officeIn, certain ?? proposed, certain !== undefined),
     ...answer(file.fileNumberIn, named && start.fileNumber, true),
     ...answer(dateIn, start.date),
+    ...answer(aboutIn, about),
   ];
 }
 

@@ -1,28 +1,12 @@
-import type { Condition } from '../../interfaces/condition';
-import type { FormDraft } from '../../interfaces/draft';
 import type { EvaluatedDraft } from '../../interfaces/household';
-import type { Decision, PlanRule, PlanState, PlanStep } from '../../interfaces/plan';
-import { judge } from '../form/conditions';
-import { YES } from '../form/verdict';
-
-function stateOf(
-  { templateId, awardEndsOn, handedInOn, status }: FormDraft,
-  decisions: readonly Decision[],
-): PlanState {
-  if (!handedInOn) return status === 'complete' ? 'ready' : 'begun';
-  const [latest] = decisions
-    .filter(({ forms, date }) => forms.includes(templateId) && date >= handedInOn)
-    .sort((a, b) => b.date.localeCompare(a.date));
-  return latest?.state ?? (awardEndsOn ? 'awarded' : 'handedIn');
-}
+import type { Decision, PlanFile, PlanRule, PlanState, PlanStep } from '../../interfaces/plan';
+import { backdatingStep, refusalReplacedBy } from './afterRefusal';
+import { stateOf } from './decisions';
+import { holdsInAny, latestFirst, latestOf } from './drafts';
 
 export const isToDo = ({ state }: PlanStep): boolean => state === 'open' || state === 'begun' || state === 'ready';
 
 const isSent = ({ state }: PlanStep) => state === 'handedIn' || state === 'awarded';
-
-/** A preselected No that the user has not seen points to nothing. */
-const holdsInAny = (drafts: readonly EvaluatedDraft[], conditions: Condition[] | undefined) =>
-  !!conditions && drafts.some(({ interview }) => judge(interview, interview.root, conditions) === YES);
 
 function isPointedTo({ when, askedIn, unless }: PlanRule, household: readonly EvaluatedDraft[]): boolean {
   const asking = household.filter(({ draft }) => askedIn?.includes(draft.templateId) ?? true);
@@ -30,17 +14,17 @@ function isPointedTo({ when, askedIn, unless }: PlanRule, household: readonly Ev
 }
 
 /**
- * A household's applications: those begun, those chosen in its estimate, those that its answers point to, and what
- * follows from an award. What is to do comes first. Empty while it would only repeat the list of drafts.
+ * A household's applications: those begun, those chosen in its estimate, those that its answers or a refusal point to,
+ * and what follows from an award. What is to do comes first. Empty while it would only repeat the list of drafts.
  */
 export function planOf(
-  rules: readonly PlanRule[],
+  file: PlanFile,
   household: readonly EvaluatedDraft[],
-  decisions: readonly Decision[] = [],
+  decisions: readonly Decision[],
+  today: string,
 ): PlanStep[] {
-  const latestFirst = household.map(({ draft }) => draft).sort((a, b) => b.createdAt.localeCompare(a.createdAt));
   const estimates = household.filter(({ draft }) => draft.estimate);
-  const chosen = latestFirst.find((draft) => draft.estimate)?.estimate?.outcomes;
+  const chosen = latestFirst(estimates)[0]?.estimate?.outcomes;
   const steps: PlanStep[] = [];
 
   function stateBeforeDraft(rule: PlanRule): PlanState | undefined {
@@ -52,10 +36,14 @@ export function planOf(
     return causes.some((cause) => chosen !== undefined || isSent(cause)) ? 'later' : undefined;
   }
 
-  for (const rule of rules) {
-    const draft = latestFirst.find(({ templateId }) => templateId === rule.templateId);
-    const state = draft ? stateOf(draft, decisions) : stateBeforeDraft(rule);
+  for (const rule of file.steps) {
+    const refusal = refusalReplacedBy(rule, household, decisions, today);
+    const latest = latestOf(rule.templateId, household);
+    const isBygone = refusal && latest?.handedInOn && latest.handedInOn < refusal.date;
+    const draft = isBygone ? undefined : latest;
+    const state = draft ? stateOf(draft, decisions) : refusal ? 'open' : stateBeforeDraft(rule);
     if (state) steps.push({ ...rule, draft, state });
+    if (refusal) steps.push(...backdatingStep(file.backdating, rule, refusal, household, today));
   }
   if (!chosen && steps.every(({ draft, state }) => draft && state !== 'refused')) return [];
   const rank = (step: PlanStep) => (isToDo(step) ? 0 : step.state === 'later' ? 2 : 1);
