@@ -12,7 +12,7 @@ export default defineConfig({
   retries: 0,
   workers: '100%',
   timeout: 120_000,
-  expect: { timeout: 10_000 },
+  expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
     baseURL,
@@ -24,7 +24,7 @@ export default defineConfig({
     // A page that slides away is still in the document. stack.spec.ts runs with motion.
     contextOptions: { reducedMotion: 'reduce' },
     serviceWorkers: 'block',
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { documentSchema } from './document';
 
-export const DISCLAIMER_VERSION = 1;
+/** Raised when the notices say something new, so that everyone sees them again. */
+export const DISCLAIMER_VERSION = 2;
 export const TEXT_SIZES = [100, 125, 150, 200] as const;
 
 export const settingsSchema = v.object({

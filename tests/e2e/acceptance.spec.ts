@@ -2,12 +2,14 @@ import { expect, test } from '@playwright/test';
 import { content } from '../../scripts/content/diskContent';
 import {
   alert,
+  back,
   button,
   field,
   heading,
   householdDraft,
   next,
   openApp,
+  openThenGoOffline,
   question,
   startForm,
   stored,
@@ -47,8 +49,8 @@ test('1. a fresh install leads from the disclaimer to an empty Home', async ({ p
   expect((await stored(page, 'settings')).disclaimerAcceptedAt).toMatch(/^\d{4}-/);
 });
 
-test('the disclaimer returns when its version changes', async ({ page }) => {
-  await openApp(page, { settings: { disclaimerVersion: 0 } });
+test('the disclaimer returns for someone who accepted that of 1.0.0', async ({ page }) => {
+  await openApp(page, { settings: { disclaimerVersion: 1 } });
   await expect(button(page, 'I understand')).toBeVisible();
 });
 
@@ -84,7 +86,7 @@ test('3. hidden answers leave the Summary, the progress and the copy, and return
   await editFromSummary(page, 'otherIncome', 'no');
   await expect(row(page, 'otherIncome')).toContainText('No');
   for (const id of FOLLOW_UPS) await expect(row(page, id)).toHaveCount(0);
-  expect(await progress()).toBeLessThan(before);
+  await expect.poll(progress).toBeLessThan(before);
   await button(page, 'Copy all').click();
   await expect.poll(() => clipboard(page)).toContain('sonstige Einkünfte: Nein');
   expect(await clipboard(page)).not.toContain('Stiftung Nord');
@@ -92,7 +94,7 @@ test('3. hidden answers leave the Summary, the progress and the copy, and return
   await editFromSummary(page, 'otherIncome', 'yes');
   await expect(row(page, 'otherIncomePayer')).toContainText('Stiftung Nord');
   await expect(row(page, 'otherIncomeAmount')).toContainText('12,50 €');
-  expect(await progress()).toBe(before);
+  await expect.poll(progress).toBe(before);
 });
 
 test('4. an amount is validated', async ({ page }) => {
@@ -143,7 +145,7 @@ test('6. a draft resumes at question 7 after a force-quit', async ({ page, conte
   await reopened.goto('/');
   await reopened.locator('[data-draft-id] .row').click();
   await expect(heading(reopened)).toHaveText(seventh);
-  for (let screen = 7; screen > 1; screen--) await button(reopened, 'Back').click();
+  for (let screen = 7; screen > 1; screen--) await back(reopened);
   await expect(field(reopened, 'firstName')).toHaveValue('Mar’iana');
 });
 
@@ -159,10 +161,8 @@ test('7. Copy all holds the headings and the labelled answers, in German', async
   expect(blocks.flat()).not.toContainEqual(expect.stringMatching(/^(WEP|KI) /));
 });
 
-test('8. offline, a topic shows and its link explains', async ({ page, context }) => {
-  await openApp(page);
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+test('8. offline, a topic shows and its link explains', async ({ page }) => {
+  await openThenGoOffline(page);
   await button(page, /^Info: Child benefits/).click();
   await expect(page.getByText(/Familienkasse/).first()).toBeVisible();
   await expect(page.locator('.sheet > :last-child')).toContainText('not legal advice');
@@ -186,7 +186,7 @@ test('10. Delete all data asks twice and leaves nothing', async ({ page }) => {
   await button(alert(page), 'Delete').click();
   await expect(button(page, 'I understand')).toBeVisible();
   expect(await everything(page)).toEqual({});
-  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
   await button(page, 'I understand').click();
   await expect(page.getByText('No drafts yet')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, householdDraft, NOW, openApp } from './support/app';
+import { button, householdDraft, NOW, openApp, tapsCount } from './support/app';
 import { goToStep } from './support/handIn';
 import { everything, untilChecked } from './support/storage';
 
@@ -34,6 +34,7 @@ test('a draft that was handed in reads the same years later, and under a newer e
   await openApp(page, { drafts, path: '/draft/A/summary' });
   const text = () => page.locator('ion-content:visible').innerText();
   await expect(page.getByText('Complete').first()).toBeVisible();
+  await tapsCount(page);
   const before = await text();
   expect(before).not.toMatch(/new(er)? (edition|version)/i);
 

@@ -36,7 +36,7 @@ test('a template update drops nothing until it is confirmed, and flags what no l
   expect(await stored(page, 'answers:d')).toHaveLength(widow.answers.length);
 
   await button(alert(page), 'Update draft').click();
-  await expect(button(page, 'Review the changes')).toHaveCount(0);
+  await expect(page.getByText('Review the changes')).toHaveCount(0);
   expect(await storedValue(page, 'd', 'aQuestionThatWasRemoved')).toBeUndefined();
   expect((await stored(page, 'drafts'))[0]).toMatchObject({ status: 'draft', templateVersion: 2 });
   await openSummary(page);
@@ -47,7 +47,7 @@ test('a draft can be renamed from Home', async ({ page }) => {
   await openApp(page, { drafts: [await storedDraft('kindergeld')] });
   await button(page, 'Rename').click();
   await page.getByLabel('Title of this draft').fill(' Für Mia ');
-  await page.keyboard.press('Enter');
+  await page.getByLabel('Title of this draft').press('Enter');
   await expect(page.locator('[data-draft-id] .row-title')).toHaveText('Für Mia');
   await expect(page.locator('[data-draft-id]')).toContainText('0 %');
 });

@@ -62,7 +62,7 @@ test('a signed package outlasts a restart, but no change to an answer, and the d
   await expect(page.getByText('decisions may come online only')).toBeVisible();
   const signed = await download(page);
   expect(signed.map(hasPicture)).toEqual([false, true]);
-  expect(Object.keys(await storedFiles(page))).toHaveLength(signed.length);
+  await expect.poll(async () => Object.keys(await storedFiles(page))).toHaveLength(signed.length);
 
   await page.reload();
   expect(await download(page)).toEqual(signed);
@@ -115,7 +115,7 @@ test('where the law asks for ink nobody signs on the screen, and the address ser
   await expect(page.locator('.option')).toHaveText([/online form.*No printer/, 'By post']);
   await button(page, 'Copy the answers').click();
   await button(page, /Şule$/).first().click();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Şule');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Şule');
   await button(page, 'Back').click();
 
   await button(page, /Add the address/).click();

@@ -94,7 +94,7 @@ for (const platform of platforms) {
       const exported = () => [...phone.files.keys()].filter((path) => path.startsWith('/CACHE/exports/'));
       await button(page, 'Back').click();
       await expect(heading(page)).toHaveText('Read and sign');
-      expect(exported()).toHaveLength(2);
+      await expect.poll(exported).toHaveLength(2);
       await page.clock.setFixedTime(new Date(NOW).getTime() + 3_600_000);
       await phone.emit('App', 'resume');
       await expect.poll(exported).toEqual([]);
@@ -107,8 +107,10 @@ for (const platform of platforms) {
     const phone = await emulatePhone(page, platform, { CapacitorHttp: { get: () => new Promise(() => undefined) } });
     const draft = await householdDraft('couple-two-children', 'kindergeld', { id: 'household', status: 'complete' });
     for (const entry of Object.entries(storedValues([draft]))) phone.preferences.set(...entry);
+    await page.clock.setFixedTime(NOW);
     await page.goto('/draft/household/hand-in');
     await button(page, 'Download the blank forms').click();
+    await expect.poll(() => phone.callsTo('CapacitorHttp.get')).toHaveLength(1);
     await button(page, 'Cancel').click();
     await expect(button(page, 'Download the blank forms')).toBeEnabled();
     expect(phone.callsTo('CapacitorHttp.get')).toHaveLength(1);

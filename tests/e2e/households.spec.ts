@@ -113,6 +113,7 @@ test('an adviser with 30 households finds one, sees nothing of the others, and d
   await openApp(page, { drafts: [await jobcenterDraft(), ...others] });
   await expect(page.locator('[data-household-id]')).toHaveCount(30);
   await page.getByRole('searchbox').fill('sule yildiz');
+  await expect(page.locator('[data-household-id]')).toHaveCount(1);
   await page.locator('[data-household-id]').click();
   await expect(page.locator('[data-draft-id]')).toHaveCount(1);
   await expect(page.getByText(/Klientin|Draft w/)).toHaveCount(0);

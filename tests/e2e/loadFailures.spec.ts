@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, field, heading, openApp, startForm, stored, toast } from './support/app';
+import { button, field, heading, openApp, openThenGoOffline, startForm, stored, toast } from './support/app';
 
 /** Refuses some of the app's own files until the returned function is called. */
 async function cutOff(page, files) {
@@ -27,9 +27,7 @@ test('offline, a form that has not loaded offers Home and another try, never an 
   page,
   context,
 }) => {
-  await openApp(page);
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await openThenGoOffline(page);
   await page.locator('[data-template-id="kindergeld"]').click();
   await expect(heading(page)).toHaveText('This page could not load');
   for (let tries = 0; tries < 2; tries++) {

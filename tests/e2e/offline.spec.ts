@@ -140,7 +140,7 @@ test('the app can be installed, and asks for persistent storage once in use', as
   await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
   await page.goto('/');
   await button(page, 'I understand').click();
-  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+  await expect.poll(() => page.evaluate(() => window.askedToPersist)).toBe(true);
 
   const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
   const { display, icons } = JSON.parse(data);

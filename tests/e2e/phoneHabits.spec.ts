@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, field, heading, mainAction, next, startForm } from './support/app';
+import { button, field, heading, mainAction, next, startForm, tapsCount } from './support/app';
 import { platforms } from './support/phone';
 import { draftOnHome, firstName, openFirstQuestion, openPhoneApp, reopenDraft, untilSaved } from './support/phoneApp';
 
@@ -70,6 +70,7 @@ for (const platform of platforms) {
       const insets = { top: 59, bottom: 34 };
       await (await page.context().newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
       await openFirstQuestion(page, platform);
+      await tapsCount(page);
       expect((await button(page, 'Save and exit').boundingBox()).y).toBeGreaterThanOrEqual(insets.top);
       const { y, height } = await mainAction(page).boundingBox();
       expect(y + height).toBeLessThanOrEqual(page.viewportSize().height - insets.bottom);

@@ -96,7 +96,9 @@ test('A poor photo is named, retaken, and cut by a tap', async ({ page }) => {
   await tool(page, 'Corners');
   await tool(page, 'Whole picture');
   await tapPicture(page, 0.3, 0.25);
-  expect((await shownCorners(page))[0]).toEqual({ x: expect.closeTo(0.3), y: expect.closeTo(0.25) });
+  await expect
+    .poll(async () => (await shownCorners(page))[0])
+    .toEqual({ x: expect.closeTo(0.3), y: expect.closeTo(0.25) });
   await tool(page, 'Done');
   await savePage(page);
   await expect(proofRow(page, STATEMENTS)).toContainText('Too dark');

@@ -160,8 +160,8 @@ test('Translate hands over the whole German question and never an answer or titl
   expect(sent.get('sl')).toBe('de');
   expect(sent.get('text')).not.toContain('werdende Mutter');
   expect(sent.get('text')).not.toMatch(/Lindner|Secret/);
-  expect(await clipboard(page)).toBe(sent.get('text'));
-  expect(await storedValue(page, 'd', 'lastName')).toBe('Lindner');
+  await expect.poll(() => clipboard(page)).toBe(sent.get('text'));
+  await expect.poll(() => storedValue(page, 'd', 'lastName')).toBe('Lindner');
 
   await Promise.all([context.waitForEvent('page'), button(page, 'Translate').click()]);
 });

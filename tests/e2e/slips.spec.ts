@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import {
   alert,
   button,
+  doubleTap,
   field,
   heading,
   householdDraft,
@@ -17,19 +18,6 @@ const summaryRow = (page, key) => page.locator(`[data-answer="${key}"]`).getByRo
 
 async function openWidow(page, path, fields = {}) {
   await openApp(page, { drafts: [await householdDraft('widow', 'grundsicherung', { id: 'd', ...fields })], path });
-}
-
-/** Taps the same spot again once `opened` is there. Animations stand still meanwhile, so a slow machine is no late tap. */
-async function doubleTap(page, target, opened) {
-  await target.click({ trial: true });
-  const { x, y, width, height } = await target.boundingBox();
-  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Animation.setPlaybackRate', { playbackRate: 0 });
-  await tap();
-  await opened.waitFor();
-  await tap();
-  await browser.send('Animation.setPlaybackRate', { playbackRate: 1 });
 }
 
 test('a double tap on an answer in the Summary ticks nothing on its question', async ({ page }) => {

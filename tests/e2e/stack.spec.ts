@@ -1,5 +1,16 @@
 import { devices, expect, test } from '@playwright/test';
-import { alert, button, field, heading, householdDraft, mainAction, openApp, stored, tapsCount } from './support/app';
+import {
+  alert,
+  button,
+  doubleTap,
+  field,
+  heading,
+  householdDraft,
+  mainAction,
+  openApp,
+  stored,
+  tapsCount,
+} from './support/app';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
@@ -49,7 +60,7 @@ for (const [platform, device] of [
       await arrive(page, 'Sources');
       await button(page, 'Back').click();
       await arrive(page, 'Antragshilfe');
-      expect(await scrollTop(page)).toBe(left);
+      await expect.poll(() => scrollTop(page)).toBe(left);
     });
 
     test('Back from a page that has not appeared yet leaves the one before usable', async ({ page }) => {
@@ -72,7 +83,7 @@ for (const [platform, device] of [
       await openApp(page, { drafts, path: '/draft/d/summary' });
       await page.locator('[data-subject="mia"] ion-item').first().click();
       const row = page.locator('[data-answer="mia/lastName"]');
-      await row.scrollIntoViewIfNeeded();
+      await row.getByRole('button').first().click({ trial: true });
       const before = await row.boundingBox();
       await row.getByRole('button').first().click();
       await arrive(page, /./);
@@ -85,7 +96,7 @@ for (const [platform, device] of [
       await mainAction(page).click();
       await arrive(page, 'Summary');
       await expect(row).toContainText('Lindner');
-      expect((await row.boundingBox()).y).toBeCloseTo(before.y, -1);
+      await expect.poll(async () => (await row.boundingBox()).y).toBeCloseTo(before.y, -1);
     });
   });
 }
@@ -201,8 +212,7 @@ test('the disclaimer guards every address, and a double tap on it opens nothing'
     await expect(heading(page)).toHaveText('Before you start');
     await expect(page.locator('ion-router-outlet')).toHaveCount(0);
   }
-  await tapsCount(page);
-  await button(page, 'I understand').dblclick({ delay: 80 });
+  await doubleTap(page, button(page, 'I understand'), page.locator('ion-router-outlet h1'));
   await arrive(page, 'Antragshilfe');
   await expect(page).toHaveURL('/');
 });

@@ -59,7 +59,7 @@ test('an answer that finds no room is told on every screen, holds back the paper
   await makeRoom();
   await expect(unsavedNotice(page)).toBeHidden();
   expect(await storedValue(page, 'A', 'street')).toBe('Neue Straße');
-  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
 });
 
 for (const key of ['answers:A', 'drafts']) {

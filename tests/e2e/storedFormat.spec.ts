@@ -1,13 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
+import { DISCLAIMER_VERSION } from '../../src/interfaces/settings';
 import { decryptBackup } from '../../src/storage/backup/encryption';
 import { migrateDrafts } from '../../src/storage/migrations/migrateDrafts';
 import { button, field, NOW, openApp, storedValue } from './support/app';
 import { download, lock, PASSWORD, readable, share, unlock } from './support/backup';
 import { storeFiles, storeInFormat1 } from './support/database';
-import { platforms } from './support/phone';
-import { openPhoneApp } from './support/phoneApp';
+import { emulatePhone, platforms } from './support/phone';
 
 // The releases that began each format wrote these fixtures. Every later release must read them as they are.
 const fixture = (format, name) => readFileSync(`tests/fixtures/format-${format}/${name}`);
@@ -19,6 +19,11 @@ function contentsOf(format) {
   if (format === 2) return json(2, 'contents.json');
   const former = json(1, 'drafts.json').map((one) => ({ ...one, draft: { ...one.draft, householdId: one.draft.id } }));
   return JSON.parse(JSON.stringify({ drafts: migrateDrafts(former, []), documents: [] }));
+}
+
+async function acceptNewerDisclaimer(page, format) {
+  const { disclaimerVersion } = JSON.parse(json(format, 'plain.json').settings);
+  if (disclaimerVersion !== DISCLAIMER_VERSION) await button(page, 'I understand').click();
 }
 
 async function expectEverything(page, format, takeFile) {
@@ -41,6 +46,7 @@ for (const format of [1, 2]) {
     if (format === 1) await storeInFormat1(page, json(1, 'plain.json'));
     else await storeFiles(page, Object.fromEntries(bytesOf(json(2, 'plainFiles.json')).map(([n, b]) => [n, [...b]])));
     await page.reload();
+    await acceptNewerDisclaimer(page, format);
     await expectEverything(page, format, download);
     const left = await page.evaluate(() => ({ ...localStorage }));
     expect(left).toEqual(format === 1 ? { 'CapacitorStorage.formatVersion': '2' } : {});
@@ -48,12 +54,14 @@ for (const format of [1, 2]) {
 
   for (const platform of platforms) {
     test(`sealed data in format ${format} is read on ${platform}`, async ({ page }) => {
-      const phone = await openPhoneApp(page, platform);
+      const phone = await emulatePhone(page, platform);
       const { preferences, keychain, files = {} } = json(format, 'sealed.json');
       phone.preferences = new Map(Object.entries(preferences));
       phone.keychain = new Map(Object.entries(keychain));
       for (const [path, bytes] of bytesOf(files)) phone.files.set(path, bytes);
+      await page.clock.setFixedTime(NOW);
       await phone.launch();
+      await acceptNewerDisclaimer(page, format);
       await expectEverything(page, format, () => share(page, phone));
     });
   }
@@ -70,6 +78,7 @@ test('a backup of format 1 adds nothing to the migrated drafts that it was made 
   await openApp(page, { values: {} });
   await storeInFormat1(page, json(1, 'plain.json'));
   await page.goto('/backup');
+  await acceptNewerDisclaimer(page, 1);
   await unlock(page, fixture(1, 'backup.age'));
   await expect(page.getByText('Already on this device')).toHaveCount(2, { timeout: 30_000 });
 });
@@ -94,6 +103,7 @@ test('a page of version 1.0.0 that is still open asks for an update and writes n
   const id = new URL(old.url()).pathname.split('/')[2];
 
   await page.goto('/');
+  await acceptNewerDisclaimer(page, 1);
   await expect(page.locator('[data-draft-id]')).toHaveCount(1);
   await old.locator('ion-footer .primary').click();
   await expect(old.getByRole('alert')).toContainText('Please update the app');

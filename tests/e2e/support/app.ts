@@ -104,18 +104,61 @@ export async function startForm(page, templateId) {
 /** Waits until the guard against double taps has let go. */
 export const tapsCount = (page) => page.waitForFunction(() => !document.documentElement.hasAttribute('data-held'));
 
-/** Reads to the end of the screen, taps Next and waits for whatever follows. */
-export async function next(page) {
+/** A tap during a save is ignored, so this waits until the screen has been left. */
+async function leaveScreen(page, tap) {
   const screen = await page.locator('[data-screen]').getAttribute('data-screen');
-  await page.locator('.tools').evaluate((end) => end.scrollIntoView());
   await tapsCount(page);
-  await mainAction(page).click();
+  await tap();
   await page.waitForFunction((left) => document.querySelector('[data-screen]')?.dataset.screen !== left, screen);
+}
+
+/** Reads to the end of the screen, taps Next and waits for whatever follows. */
+export const next = (page) =>
+  leaveScreen(page, async () => {
+    await page.locator('.tools').evaluate((end) => end.scrollIntoView());
+    await mainAction(page).click();
+  });
+
+export const back = (page) => leaveScreen(page, () => button(page, 'Back').click());
+
+/** Runs in the page. */
+function holdLongTimers() {
+  const { setTimeout } = window;
+  const held = [];
+  window.setTimeout = (run, ms, ...rest) => (ms >= 300 ? void held.push([run, ms]) : setTimeout(run, ms, ...rest));
+  window.releaseTimers = () => {
+    window.setTimeout = setTimeout;
+    for (const [run, ms] of held) setTimeout(run, ms);
+  };
+}
+
+/** Taps the same spot again once `opened` is there. Timers wait meanwhile, so a slow machine is no late tap. */
+export async function doubleTap(page, target, opened) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.evaluate(holdLongTimers);
+  await tap();
+  await opened.waitFor();
+  await tap();
+  await page.evaluate(() => window.releaseTimers());
+}
+
+/** Opens the app, and cuts the connection once the texts that it loads behind the first screen are there. */
+export async function openThenGoOffline(page) {
+  const loaded = ['info', 'glossary'].map((pack) =>
+    page.waitForEvent('requestfinished', (request) => request.url().includes(`content-text-en-${pack}-`)),
+  );
+  await Promise.all([openApp(page), ...loaded]);
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
 }
 
 /** Unfolds every topic of the Summary. */
 export async function openSummary(page) {
   await page.locator('[data-open-all]').waitFor();
+  // Ionic draws a fold, and gives it its class, a frame after it appears.
+  await expect(page.locator('ion-accordion:not(.accordion-collapsed, .accordion-expanded)')).toHaveCount(0);
   if (await page.locator('[data-subject] .accordion-collapsed').count()) await page.locator('[data-open-all]').click();
   await expect(page.locator('[data-subject] .accordion-collapsed')).toHaveCount(0, { timeout: 60_000 });
 }

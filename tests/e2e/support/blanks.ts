@@ -30,5 +30,5 @@ export const darkPixels = (canvas) =>
 export async function expectFirstPageDrawn(page) {
   const first = page.getByRole('img', { name: /^Page 1 of/ });
   await first.scrollIntoViewIfNeeded({ timeout: 60_000 });
-  expect(await first.locator('canvas').evaluate(darkPixels)).toBeGreaterThan(3000);
+  await expect.poll(() => first.locator('canvas').evaluate(darkPixels)).toBeGreaterThan(3000);
 }

@@ -27,6 +27,15 @@ export async function signOnScreen(page) {
   await expect(heading(page)).toHaveText('Read and sign');
 }
 
+/** Runs in the page: lists the downloads that it begins from now on. */
+function noteDownloads() {
+  window.begunDownloads = [];
+  HTMLAnchorElement.prototype.click = function () {
+    window.begunDownloads.push(this.download);
+    HTMLElement.prototype.click.call(this);
+  };
+}
+
 /** The files that the main action hands over: downloaded, or on a phone shared. */
 export async function download(page, { phone, action = phone ? 'Share, save or print' : 'Download' } = {}) {
   if (phone) {
@@ -38,18 +47,17 @@ export async function download(page, { phone, action = phone ? 'Share, save or p
   const downloads = [];
   const collect = (one) => downloads.push(one);
   page.on('download', collect);
-  await button(page, action).click(MAKING);
-  await expect.poll(() => downloads.length).toBeGreaterThan(0);
-  // The files come one by one, and the button is disabled until the last.
-  for (let seen = 0; seen < downloads.length;) {
-    seen = downloads.length;
-    await page.waitForTimeout(300);
-    await expect(button(page, action)).toBeEnabled(MAKING);
-  }
+  await page.evaluate(noteDownloads);
+  const control = button(page, action);
+  await control.click(MAKING);
+  // The files come one by one, and the button is disabled until the last. Ionic's inner button follows a frame late.
+  await page.waitForFunction(() => window.begunDownloads.length > 0);
+  await expect.poll(() => control.evaluate((inner) => inner.getRootNode().host.disabled), MAKING).toBe(false);
+  const names = await page.evaluate(() => window.begunDownloads);
+  await expect.poll(() => downloads.map((one) => one.suggestedFilename()).sort()).toEqual([...names].sort());
   page.off('download', collect);
-  return Promise.all(
-    downloads.map(async (one) => ({ name: one.suggestedFilename(), bytes: readFileSync(await one.path()) })),
-  );
+  const pathOf = (name) => downloads.find((one) => one.suggestedFilename() === name).path();
+  return Promise.all(names.map(async (name) => ({ name, bytes: readFileSync(await pathOf(name)) })));
 }
 
 /** From any step to the one file for the post. */

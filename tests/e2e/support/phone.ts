@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { tapsCount } from './app';
 import { cameraStandIns } from './standIns/camera';
 import { fileStandIns } from './standIns/files';
 import { notificationStandIns } from './standIns/notifications';
@@ -92,6 +93,8 @@ class Phone {
 
   /** Android's hardware Back. */
   async pressBack() {
+    // A page that has only just appeared may not be listening yet.
+    await tapsCount(this.page);
     await this.emit('App', 'backButton', { canGoBack: true });
     await this.page.evaluate(() => window.Capacitor.triggerEvent('backbutton', 'document'));
   }
