@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 export const ARRIVALS = ['post', 'served', 'portal'] as const;
-export type Arrival = (typeof ARRIVALS)[number];
 
 export const REMEDIES = ['widerspruch', 'einspruch', 'klage', 'unknown'] as const;
 

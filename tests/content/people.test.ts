@@ -24,6 +24,7 @@ async function run(householdId, formId, changes = {}, start = undefined) {
     template,
     interview,
     index,
+    filled,
     shown: shown.flatMap(({ steps }) => steps.map(stepKey)),
     step: (key) => stepsOf(interview).find((step) => stepKey(step) === key),
     doubts: selectDoubts(interview).map(({ step, textKey }) => `${stepKey(step)} ${textKey}`),
@@ -103,11 +104,12 @@ describe('children', () => {
   });
 });
 
-test('a Fiktionsbescheinigung ticks neither Ja nor Nein, and the checklist says so', async () => {
-  const { papers, proofs } = await run('single-mother', 'jobcenter-first', {
+test('a Fiktionsbescheinigung ticks neither Ja nor Nein, is listed for the hand, and the checklist says why', async () => {
+  const { papers, proofs, filled } = await run('single-mother', 'jobcenter-first', {
     'applicant/hasResidencePermit': 'fiction',
   });
   expect(papers.HA['23 Gültiger Aufenthaltstitel'] ?? '').toBe('');
+  expect(filled[0].boxes.filter(({ gap }) => gap === 'onPaper').map(({ item }) => item)).toContain('23');
   expect(proofs.filter((key) => /^(fictionCertificate|residencePermit):applicant/.test(key))).toEqual([
     'fictionCertificate:applicant',
   ]);
