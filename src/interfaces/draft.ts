@@ -44,8 +44,14 @@ const sendingSchema = v.object({
   owed: v.array(v.string()),
   /** Only proofs, after the application. */
   isLater: v.optional(v.boolean()),
+  /** Of the answers that its package was made from. */
+  answersStamp: v.optional(v.string()),
 });
 export type Sending = v.InferOutput<typeof sendingSchema>;
+
+/** The application that a short letter announces, and the routes that the letter can take. */
+const shortLetterSchema = v.object({ formId: v.string(), routes: v.array(v.string()) });
+export type ShortLetter = v.InferOutput<typeof shortLetterSchema>;
 
 export const draftSchema = v.object({
   id: v.string(),
@@ -94,6 +100,8 @@ export const draftSchema = v.object({
   gotAnswer: v.optional(v.boolean()),
   /** Makes it a letter that was received, which has no answers. */
   received: v.optional(receivedSchema),
+  /** Makes it a short letter that has left the app. The application itself is another draft. */
+  shortLetter: v.optional(shortLetterSchema),
   /** The letter that it answers, or the application that it chases. That wait ends once this is handed in. */
   replyTo: v.optional(v.string()),
   /** Of a letter to an office. It names its enclosures, and the notices of one change share it. */

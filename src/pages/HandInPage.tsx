@@ -1,9 +1,11 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
 import { HandInSteps } from '../components/handIn/HandInSteps';
+import { ShortLetterRecord } from '../components/handIn/ShortLetterRecord';
 import { useApplication } from '../components/handIn/useApplication';
-import { paths } from '../components/navigation';
+import { paths, useNavigation, useRouteParam } from '../components/navigation';
 import { SubPage } from '../components/shell/SubPage';
+import { useUserState } from '../components/state/useUserState';
 import { usePacks, useWording } from '../components/state/useWording';
 import { MissingAnswers } from '../components/summary/Problems';
 import type { Delivery } from '../interfaces/delivery';
@@ -34,5 +36,17 @@ function HandIn(opened: OpenedDraft) {
 }
 
 export function HandInPage() {
+  const draftId = useRouteParam('draftId');
+  const draft = useUserState(({ drafts }) => drafts.find(({ id }) => id === draftId));
+  const [wasShortLetter] = useState(Boolean(draft?.shortLetter));
+  const { home } = useNavigation();
+  // A short letter goes with its last note, and leaves nothing to show.
+  const isGone = wasShortLetter && !draft;
+  const leave = useEffectEvent(home);
+  useEffect(() => {
+    if (isGone) leave();
+  }, [isGone]);
+  if (isGone) return null;
+  if (draft?.shortLetter) return <ShortLetterRecord draft={draft} letter={draft.shortLetter} />;
   return <OpenDraft savedOnly>{(opened) => <HandIn {...opened} />}</OpenDraft>;
 }

@@ -39,7 +39,7 @@ function Questions({ letterId, form }: { letterId: string; form: FormTemplate })
   const close = () => navigation.back(paths.form(form.id));
   return (
     template && (
-      <UnsavedInterview template={template} title={t('letter.notKept')} onExit={close}>
+      <UnsavedInterview template={template} title={t('letter.title')} onExit={close}>
         {(interview, back) => <Answered {...{ interview, form }} onBack={back} onClose={close} />}
       </UnsavedInterview>
     )

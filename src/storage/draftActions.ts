@@ -31,7 +31,7 @@ export async function startDraft(
   changes: Change[] = [],
   extra: Partial<FormDraft> = {},
 ): Promise<string> {
-  const id = uuid();
+  const id = extra.id ?? uuid();
   const now = new Date().toISOString();
   const answers = applyChanges(template, new Map(), changes, id);
   const interview = selectInterview(template, answers, today());
@@ -93,7 +93,7 @@ export function saveAnswers(
         // They bear signatures. What cannot be removed now is never used, and goes when Hand in is opened.
         if (voidsPackages)
           void packageShelf(data, draft, '')
-            .discardUnsent()
+            .discardUnshared()
             .catch(() => undefined);
         if (position) onMoved?.(position);
       }

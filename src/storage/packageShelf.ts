@@ -1,34 +1,16 @@
 import type { StoredDocument } from '../interfaces/document';
 import type { FormDraft, Sending } from '../interfaces/draft';
-import type { Output, PdfFile } from '../interfaces/printing';
+import type { Departure, Package } from '../interfaces/package';
+import type { PdfFile } from '../interfaces/printing';
+import { alternatives, departuresIn, unnotedFiles } from '../utils/handIn/departures';
 import type { UserData } from './userData';
-
-/** A package as it leaves the app. Its signatures exist only as part of its pages. */
-export interface Package {
-  id: string;
-  output: Output;
-  /** Names what it holds, apart from the date and the signatures. */
-  contentStamp: string;
-  signatureStamp: string;
-  /** Everyone who has to sign has done so on the screen. */
-  isSigned: boolean;
-  files: PdfFile[];
-}
-
-/** What is known of a package when it leaves the app. */
-export interface Departure {
-  /** The keys of the proofs whose pages it holds. */
-  proofKeys: string[];
-  isLater: boolean;
-}
-
-const leftAt = ({ details }: StoredDocument): string => String(details?.leftAt ?? '');
 
 export type PackageShelf = ReturnType<typeof packageShelf>;
 
 /**
  * A draft's packages. One is kept as soon as it is made, because the system may end the app while the user is in the
- * office's portal, and the record has to hold the very files that went.
+ * office's portal, and the record has to hold the very files that went. Once it has left the app, only the user's word
+ * removes it.
  */
 export function packageShelf(
   data: UserData,
@@ -37,21 +19,10 @@ export function packageShelf(
 ) {
   const draft = () => data.state.getState().drafts.find(({ id }) => id === draftId);
   const own = async () => (await data.documents.list(householdId)).filter((one) => one.draftId === draftId);
-  const isSent = ({ purpose }: StoredDocument) => draft()?.sendings?.some(({ id }) => id === purpose);
+  const unnoted = async () => unnotedFiles(await own(), draft() ?? { id: draftId });
+  const unshared = async () => (await unnoted()).filter(({ details }) => !details?.leftAt);
   const isCurrent = ({ details }: StoredDocument) => details?.answersStamp === answersStamp;
-  const unsent = async () => (await own()).filter((one) => one.kind === 'package' && !isSent(one));
-  const ids = (documents: StoredDocument[]) => documents.map(({ id }) => id);
-
-  /** Those that have left the app and are not yet noted, the latest first. */
-  const departed = async () => (await unsent()).filter(leftAt).sort((a, b) => leftAt(b).localeCompare(leftAt(a)));
-
-  /** The last of each shape to have left may be with the office already, so it waits for its note. */
-  async function disposable(): Promise<StoredDocument[]> {
-    const gone = await departed();
-    const waits = ({ purpose, details }: StoredDocument) =>
-      gone.find((one) => one.details?.output === details?.output)?.purpose === purpose;
-    return (await unsent()).filter((one) => !waits(one));
-  }
+  const ids = (some: readonly { id: string }[]) => some.map(({ id }) => id);
 
   async function remove(documents: StoredDocument[]): Promise<void> {
     if (documents.length > 0) await data.documents.remove(householdId, ids(documents));
@@ -63,13 +34,38 @@ export function packageShelf(
     return Promise.all(documents.map(async (one) => ({ name: one.name ?? '', bytes: await read(one) })));
   }
 
-  return {
-    filesOf,
+  /** Replaces those that have not left, except the same content in another shape. */
+  async function keep({ id, files, output, contentStamp, signatureStamp, isSigned }: Package): Promise<void> {
+    if ((await own()).some(({ purpose }) => purpose === id)) return;
+    const replaced = (await unshared()).filter(
+      ({ details }) => details?.output === output || details?.contentStamp !== contentStamp,
+    );
+    const added = files.map(({ name, bytes }) => ({
+      kind: 'package' as const,
+      purpose: id,
+      draftId,
+      name,
+      details: { output, contentStamp, signatureStamp, isSigned, answersStamp },
+      content: new Blob([bytes.slice()], { type: 'application/pdf' }),
+    }));
+    await data.documents.add(householdId, added, ids(replaced));
+  }
 
-    /** Without new signatures, a package that was signed earlier serves too. */
+  const discard = async (departures: readonly Departure[]) =>
+    remove((await unnoted()).filter(({ purpose }) => ids(departures).includes(purpose)));
+
+  return {
+    draftId,
+    householdId,
+    answersStamp,
+    filesOf,
+    keep,
+
+    /** Never one of earlier answers. Without new signatures, a package that was signed earlier serves too. */
     async find(wanted: Pick<Package, 'output' | 'contentStamp' | 'signatureStamp'>): Promise<Package | undefined> {
-      const found = (await unsent())
+      const found = (await unnoted())
         .filter(isCurrent)
+        .reverse()
         .find(
           ({ details }) =>
             details?.output === wanted.output &&
@@ -83,67 +79,43 @@ export function packageShelf(
       return { ...wanted, id: found.purpose, isSigned: found.details?.isSigned === true, files };
     },
 
-    /** Replaces the unsent ones, except the same content for another route. */
-    async keep({ id, files, ...details }: Package): Promise<void> {
-      if ((await own()).some(({ purpose }) => purpose === id)) return;
-      const replaced = (await disposable()).filter(
-        (one) => one.details?.output === details.output || one.details?.contentStamp !== details.contentStamp,
-      );
-      const label = { kind: 'package', purpose: id, draftId } as const;
-      const added = files.map(({ name, bytes }) => ({
-        ...label,
-        name,
-        details: { ...details, answersStamp },
-        content: new Blob([bytes.slice()], { type: 'application/pdf' }),
-      }));
-      await data.documents.add(householdId, added, ids(replaced));
-    },
-
     /** Called as it is shared or saved, since the app may not live to hear how that ended. Returns its undoing. */
-    async markLeft(packageId: string, { proofKeys, isLater }: Departure): Promise<() => Promise<void>> {
-      const mark = { leftAt: new Date().toISOString(), proofKeys: JSON.stringify(proofKeys), isLater };
-      // Its forerunner of the same shape has been overtaken, whatever the clock says.
-      const all = await unsent();
-      const output = all.find(({ purpose }) => purpose === packageId)?.details?.output;
-      const sameShape = all.filter(({ details }) => details?.output === output);
-      const relabel = (change: (one: StoredDocument) => StoredDocument['details']) =>
+    async markLeft({ id, inMemory, leftAt = '', proofKeys, isLater }: Departure): Promise<() => Promise<void>> {
+      if (inMemory) await keep(inMemory);
+      const files = (await unnoted()).filter(({ purpose }) => purpose === id);
+      const label = (mark: StoredDocument['details']) =>
         data.documents.update(
           householdId,
-          Object.fromEntries(sameShape.map((one) => [one.id, { details: { ...one.details, ...change(one) } }])),
+          Object.fromEntries(files.map((one) => [one.id, { details: { ...one.details, ...mark } }])),
         );
-      await relabel(({ purpose }) => (purpose === packageId ? mark : { leftAt: '' }));
-      return () => relabel((one) => ({ leftAt: leftAt(one) }));
+      await label({ leftAt, proofKeys: JSON.stringify(proofKeys), isLater });
+      return () => label({});
     },
 
-    /** Files that are not kept here have left since, so none of these is known to be the one that went. */
-    async unmarkAll(): Promise<void> {
-      const labels = (await departed()).map(
-        ({ id, details }) => [id, { details: { ...details, leftAt: '' } }] as const,
-      );
-      await data.documents.update(householdId, Object.fromEntries(labels));
+    /** The user has said that these were not handed in. */
+    discard,
+
+    discardUnshared: async () => remove(await unshared()),
+
+    discardOutdated: async () => remove((await unshared()).filter((one) => !isCurrent(one))),
+
+    /** One write turns the package into a record. */
+    async note(went: Departure, when: Pick<Sending, 'on' | 'route' | 'owed'>): Promise<void> {
+      if (went.inMemory) await keep(went.inMemory);
+      const sending: Sending = { ...when, id: went.id, isLater: went.isLater, answersStamp: went.answersStamp };
+      const before = draft()?.sendings ?? [];
+      // One of earlier answers left before any of today's answers, whichever is noted first.
+      const after = before.filter((one) => went.answersStamp !== answersStamp && one.answersStamp === answersStamp);
+      const sendings = [...before.filter((one) => !after.includes(one)), sending, ...after];
+      const handedInOn = sendings[0] === sending ? sending.on : draft()?.handedInOn;
+      await data.updateDraft(draftId, { sendings, handedInOn, handInStep: undefined });
     },
 
-    /** The package that went by a route of this shape. Files for an upload may also have been printed, or the reverse. */
-    async lastToLeave(output: Output, isLater: boolean): Promise<{ id: string; proofKeys: string[] } | undefined> {
-      const gone = (await departed()).filter(({ details }) => details?.isLater === isLater);
-      const isWhole = ({ details }: StoredDocument) => ![output, details?.output].includes('forOnlineForm');
-      const found = gone.find(({ details }) => details?.output === output) ?? gone.find(isWhole);
-      return found && { id: found.purpose, proofKeys: JSON.parse(String(found.details?.proofKeys)) as string[] };
+    /** After a note: what was made for the same handing-in, and did not go. */
+    async discardAlternatives(went: Departure): Promise<void> {
+      await discard(alternatives(departuresIn(await unnoted()), went));
+      await remove((await unshared()).filter(({ details }) => details?.answersStamp === went.answersStamp));
     },
-
-    discardUnshared: async () => remove(await disposable()),
-
-    discardUnsent: async () => remove(await unsent()),
-
-    discardOutdated: async () => remove((await unsent()).filter((one) => !isCurrent(one))),
-
-    /** One write turns the package with this sending's id into a record. */
-    note: (sending: Sending) =>
-      data.updateDraft(draftId, {
-        sendings: [...(draft()?.sendings ?? []), sending],
-        handedInOn: draft()?.sendings?.length ? draft()?.handedInOn : sending.on,
-        handInStep: undefined,
-      }),
 
     /** Takes back a note, with its package and its receipt. */
     async forget(sendingId: string): Promise<void> {

@@ -8,6 +8,7 @@ import {
   lastDayOf,
   readAddress,
 } from '../../src/utils/handIn/delivery';
+import { shortLetterDay } from '../../src/utils/handIn/shortLetters';
 import { chosenRoute, enclosedProofs, mailFor, mailtoUrl } from '../../src/utils/handIn/packages';
 import { printJob } from '../../src/utils/papers/printJob';
 import { householdIds, readHousehold, runHousehold } from '../support/households';
@@ -105,4 +106,14 @@ test('only the link that says so carries the postcode, and text stays text in a 
   const parameters = new URL(mailtoUrl(mailFor(job, words))).searchParams;
   expect([...parameters.keys()]).toEqual(['subject', 'body']);
   expect(parameters.get('subject')).toMatch(/^Antrag auf Grundsicherungsgeld.*A&bcc=x B, Geburtsdatum: 01\.03\.1985/);
+});
+
+test('a short letter counts for its own household and form, until that form has followed', () => {
+  const form = { householdId: 'ours', templateId: 'wohngeld' };
+  const letter = { householdId: 'ours', shortLetter: { formId: 'wohngeld' }, handedInOn: '2027-01-04' };
+  const dayWith = (...drafts) => shortLetterDay(form, drafts);
+  expect(dayWith(letter, { ...form, handedInOn: '2026-01-10' })).toBe('2027-01-04');
+  expect(dayWith(letter, { ...form, handedInOn: '2027-01-04' })).toBeUndefined();
+  for (const other of [{ householdId: 'theirs' }, { shortLetter: { formId: 'kindergeld' } }, { handedInOn: undefined }])
+    expect(dayWith({ ...letter, ...other })).toBeUndefined();
 });

@@ -4,7 +4,7 @@ import { WHY_SKIPPED, hasForms } from '../pdf/support/forms';
 import { readPages, textOf, valuesOf } from '../pdf/support/readPdf';
 import { button, field, heading, householdDraft, next, openApp, openSummary, stored, storedDraft } from './support/app';
 import { expectFirstPageDrawn, serveBlanks } from './support/blanks';
-import { everything, storedFiles } from './support/database';
+import { everything, storedFiles, storeValues } from './support/database';
 import { download, goToStep, noteHandedIn, packageIsMade, pickRoute, printFile, signOnScreen } from './support/handIn';
 
 const finished = (household, form, id = 'household') => householdDraft(household, form, { id, status: 'complete' });
@@ -15,6 +15,8 @@ async function openFinished(page, household, form = 'jobcenter-first', screen = 
 
 const expectAccessible = async (page) => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 const hasPicture = ({ bytes }) => /\/Subtype\s*\/Image/.test(Buffer.from(bytes).toString('latin1'));
+
+const departureIsStored = (page) => expect.poll(async () => JSON.stringify(await everything(page))).toContain('leftAt');
 
 async function typeAddress(page, text) {
   await button(page, /Add the address/).click();
@@ -48,11 +50,20 @@ test('without blanks the app writes its own application, and PDF code loads only
 
   await button(page, 'Other files').click();
   await button(page, 'Answer sheet with checklist').click();
-  expect((await download(page))[0].name).toBe('Antwortblatt.pdf');
+  const sheet = await download(page);
+  expect(sheet[0].name).toBe('Antwortblatt.pdf');
+
+  await button(page, 'Back').click();
+  await button(page, 'Handed in?').click();
+  await expect(page.getByRole('radio', { name: /one file for printing/ })).toBeChecked();
+  await page.getByRole('radio', { name: /Answer sheet/ }).check();
+  await button(page, 'Save').click();
+  await button(page, 'See what you handed in').click();
+  expect(await download(page)).toEqual(sheet);
   expect(requests.filter((url) => !url.includes(new URL(page.url()).host))).toEqual([]);
 });
 
-test('a signed package outlasts a restart, but no change to an answer, and the drawing is not kept', async ({
+test('a signed package outlasts a restart, and after a changed answer it can be noted but not sent', async ({
   page,
 }) => {
   await openFinished(page, 'single');
@@ -64,6 +75,7 @@ test('a signed package outlasts a restart, but no change to an answer, and the d
   expect(signed.map(hasPicture)).toEqual([false, true]);
   await expect.poll(async () => Object.keys(await storedFiles(page))).toHaveLength(signed.length);
 
+  await departureIsStored(page);
   await page.reload();
   expect(await download(page)).toEqual(signed);
 
@@ -72,12 +84,24 @@ test('a signed package outlasts a restart, but no change to an answer, and the d
   await page.locator('[data-answer]', { hasText: 'Jörg' }).first().getByRole('button').first().click();
   await field(page, 'firstName').fill('Jörn');
   await button(page, /^(Next|Save|Done)$/).click();
-  await expect.poll(() => storedFiles(page)).toEqual({});
+  await expect.poll(async () => JSON.stringify(await stored(page, 'answers:household'))).toContain('Jörn');
   await page.goto('/draft/household/hand-in');
   await expect(heading(page)).toHaveText('Before you hand in');
   await goToStep(page, 'Send');
   expect((await download(page)).some(hasPicture)).toBe(false);
   await expect(page.getByText('A signature is missing')).toBeVisible();
+
+  await goToStep(page, 'Check');
+  await button(page, 'Yes, handed in').click();
+  await button(page, 'Preview').click();
+  await expectFirstPageDrawn(page);
+  await expect(button(page, 'Download')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await button(page, 'Save').click();
+  await expect(heading(page)).toHaveText('Handed in');
+  await expect(page.getByText('The office has your earlier answers')).toBeVisible();
+  await button(page, 'See what you handed in').click();
+  expect(await download(page)).toEqual(signed);
 });
 
 test('deleting a draft that was handed in says that its record goes too', async ({ page }) => {
@@ -149,7 +173,9 @@ test('with the storage full the package still goes out, and the day can still be
   expect((await stored(page, 'drafts'))[0].handedInOn).toBe('2027-01-04');
 });
 
-test('the short letter takes three screens, is addressed and signed, and stores nothing', async ({ page }) => {
+test('the short letter takes three screens, is addressed and signed, and gets a record of its own', async ({
+  page,
+}) => {
   await openApp(page, { path: '/form/jobcenter-renewal' });
   await page.getByRole('button', { name: /short letter/ }).click();
   const screens = [
@@ -165,14 +191,37 @@ test('the short letter takes three screens, is addressed and signed, and stores 
   await expectFirstPageDrawn(page);
   await signOnScreen(page);
   await button(page, 'Next').click();
+  await packageIsMade(page);
+  expect(JSON.stringify(await everything(page))).not.toContain('Weser');
   const [letter] = await download(page);
   expect(letter.name).toBe('Formloser-Antrag.pdf');
   expect(hasPicture(letter)).toBe(true);
   expect(await textOf(letter.bytes)).toMatch(
     /Olena Yıldız.*Weserstraße 7b.*Jobcenter Musterstadt.*Am Markt 1.*01\.03\.1985.*05\.01\.2027.*Weiterbewilligung/,
   );
-  expect(JSON.stringify(await everything(page))).not.toContain('Weser');
-  expect(await storedFiles(page)).toEqual({});
+
+  await departureIsStored(page);
+  await page.goto('/');
+  await button(page, /Informal application.*Did you hand in this letter/).click();
+  await button(page, 'Yes, handed in').click();
+  await button(page, 'Save').click();
+  await expect(page.locator('[data-sending="upload"]')).toContainText('Your receipt');
+  await button(page, 'See what you handed in').click();
+  expect(await download(page)).toEqual([letter]);
+
+  const [{ householdId }] = await stored(page, 'drafts');
+  const application = await householdDraft('single', 'jobcenter-renewal', {
+    id: 'form',
+    householdId,
+    status: 'complete',
+  });
+  await storeValues(page, {
+    drafts: JSON.stringify([...(await stored(page, 'drafts')), application.draft]),
+    'answers:form': JSON.stringify(application.answers),
+  });
+  await page.goto('/draft/form/hand-in');
+  await expect(page.getByText('You handed in your short letter on 05.01.2027.')).toBeVisible();
+  await expect(page.getByText('Nothing has been sent yet')).toBeVisible();
 });
 
 test('a note can be taken back', async ({ page }) => {

@@ -49,7 +49,7 @@ export function ImportPreview({ backup, plan: { arrivals, documents }, onBack }:
       <List>
         {arrivals.map(({ draft, fate }) => (
           <Row key={draft.id} title={<bdi>{draft.title}</bdi>}>
-            <span className="muted small">{formTitle(t, draft.templateId)}</span>
+            <span className="muted small">{formTitle(t, draft.shortLetter?.formId ?? draft.templateId)}</span>
             {draft.applicantName && <bdi className="muted small">{draft.applicantName}</bdi>}
             <span className="muted small">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
             <span className={fate === 'same' ? 'done' : 'ink'}>{t(`backup.${fate}`)}</span>

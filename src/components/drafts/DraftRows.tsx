@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { Button } from '../../ui/Button';
 import { EstimateRow } from '../estimate/EstimateRow';
+import { ShortLetterRow } from '../handIn/ShortLetterRow';
 import { useWording } from '../state/useWording';
 import { DraftRow } from './DraftRow';
 
@@ -16,9 +17,10 @@ export function DraftRows({ drafts: all }: { drafts: FormDraft[] }) {
   const shown = showsAll ? drafts : drafts.slice(0, SHOWN_AT_FIRST);
   return (
     <>
-      {shown.map((draft) =>
-        draft.estimate ? <EstimateRow key={draft.id} draft={draft} /> : <DraftRow key={draft.id} draft={draft} />,
-      )}
+      {shown.map((draft) => {
+        const Row = draft.estimate ? EstimateRow : draft.shortLetter ? ShortLetterRow : DraftRow;
+        return <Row key={draft.id} draft={draft} />;
+      })}
       {shown.length < drafts.length && (
         <Button look="quiet" onClick={() => setShowsAll(true)}>
           {t('drafts.showAll', { number: drafts.length })}

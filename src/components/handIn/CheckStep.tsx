@@ -1,4 +1,6 @@
 import { documentsOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import type { FormDraft } from '../../interfaces/draft';
 import { Button } from '../../ui/Button';
 import { Fold } from '../../ui/Fold';
 import { LetterLimits } from '../replies/LetterLimits';
@@ -12,6 +14,7 @@ import { MissingAnswers, NeedsCheck } from '../summary/Problems';
 import { GetBlanks } from './GetBlanks';
 import { LastDay } from './LastDay';
 import { PaperList } from './PaperList';
+import { ShortLetterWent } from './ShortLetterWent';
 import { NextButton, StepPage, type HandInFlow } from './StepPage';
 import type { Application } from './useApplication';
 import type { Blanks } from './useBlanks';
@@ -19,15 +22,17 @@ import { Working } from './Working';
 
 interface Props {
   flow: HandInFlow;
-  draftId: string;
+  draft: FormDraft;
   application: Application;
   blanks: Blanks;
   lastDay: string | undefined;
-  handedInOn: string | undefined;
+  /** The question whether earlier papers went. */
+  children?: ReactNode;
 }
 
-export function CheckStep({ flow, draftId, application, blanks, lastDay, handedInOn }: Props) {
+export function CheckStep({ flow, draft, application, blanks, lastDay, children }: Props) {
   const { t } = useWording();
+  const { id: draftId, handedInOn } = draft;
   const { interview, papers } = application;
   const { progress, lacking, receipts, toConfirm } = blanks;
   // The official forms are one tap away, so that tap is the step's action until it has been tried.
@@ -51,11 +56,17 @@ export function CheckStep({ flow, draftId, application, blanks, lastDay, handedI
 
   return (
     <StepPage flow={flow} actions={actions} alarm={working}>
+      {children}
       {handedInOn ? (
         <Notice tone="success" title={`${t('dates.handedInOn')} ${formatDate(handedInOn)}`} />
       ) : (
-        <LastDay day={lastDay} reason={t(`handIn.${interview.template.id}.date`, { defaultValue: '' })} />
+        <LastDay
+          day={lastDay}
+          reason={t(`handIn.${interview.template.id}.date`, { defaultValue: '' })}
+          mayHaveGone={Boolean(children)}
+        />
       )}
+      {!handedInOn && <ShortLetterWent application={draft} />}
       <MissingAnswers draftId={draftId} interview={interview} />
       <NeedsCheck draftId={draftId} interview={interview} />
       <LeftOutNotice interview={interview} />

@@ -2,15 +2,18 @@ import { useMemo, useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { offices } from '../../storage/printWords';
 import { laterDelivery, lastDayOf } from '../../utils/handIn/delivery';
-import { chosenRoute, enclosedProofs } from '../../utils/handIn/packages';
+import { alternatives, owedAfter } from '../../utils/handIn/departures';
+import { chosenRoute } from '../../utils/handIn/packages';
 import type { Contents, Drawings } from '../../utils/papers/printJob';
 import { paths, useNavigation } from '../navigation';
 import { proofFiles } from '../proofs/proofFiles';
 import { saved } from '../shell/dialogs';
 import { useToday } from '../state/useToday';
+import { useWording } from '../state/useWording';
 import { CheckStep } from './CheckStep';
-import { HandInRecord } from './HandInRecord';
-import type { Recording } from './NoteHandedIn';
+import { EarlierPackages } from './EarlierPackages';
+import { HandInRecord, OfficeHasEarlierAnswers } from './HandInRecord';
+import { NoteHandedIn } from './NoteHandedIn';
 import { ProofsStep } from './ProofsStep';
 import { SendStep } from './SendStep';
 import { SignStep } from './SignStep';
@@ -18,8 +21,8 @@ import type { HandInFlow, StepName } from './StepPage';
 import type { Application } from './useApplication';
 import { useBlanks } from './useBlanks';
 import { useHandIn } from './useHandIn';
-import type { Packed } from './usePackage';
 import { useParcel } from './useParcel';
+import { useRecording } from './useRecording';
 
 function stepsOf({ proofs }: Contents, isLater: boolean): StepName[] {
   if (isLater) return ['proofs', 'send'];
@@ -34,6 +37,7 @@ interface Props {
 
 /** Its `key` has to be the stamp, so that a changed answer drops the drawings: they live here and nowhere else. */
 export function HandInSteps({ draft, application, answersStamp }: Props) {
+  const { t } = useWording();
   const navigation = useNavigation();
   const today = useToday();
   const { interview, delivery } = application;
@@ -68,7 +72,50 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
     () => proofFiles(draft.householdId, contents.proofs),
   );
 
-  if (!blanks.isLoaded) return null;
+  const [isNotingEarlier, setNotingEarlier] = useState(false);
+  const recording = useRecording(shelf, {
+    isLater,
+    owed(went, route) {
+      // A letter's enclosures are the user's choice, so none is owed.
+      const needed = application.letter ? [] : (went.isLater ? later : application).proofs.map(({ key }) => key);
+      return owedAfter(went, route, needed, draft.tickedProofs);
+    },
+    onNoted() {
+      setNotingEarlier(false);
+      setSigned(undefined);
+      goTo(undefined);
+    },
+  });
+  if (!blanks.isLoaded || !recording.departures) return null;
+
+  // Packages that left before an answer changed are asked about in the order in which they left.
+  const oldest = recording.departures.filter((one) => one.answersStamp !== answersStamp).at(-1);
+  const earlier = oldest ? alternatives(recording.departures, oldest) : [];
+  if (oldest && isNotingEarlier) {
+    const { routes } = (oldest.isLater ? later : application).delivery;
+    return (
+      <NoteHandedIn
+        {...{ recording, routes }}
+        departures={earlier}
+        route={chosenRoute(routes, routeId)}
+        onRoute={pickRoute}
+        onBack={() => setNotingEarlier(false)}
+      >
+        {!oldest.isLater && <OfficeHasEarlierAnswers />}
+      </NoteHandedIn>
+    );
+  }
+  const earlierPackages = (
+    <EarlierPackages
+      title={t('record.earlierTitle')}
+      recording={recording}
+      departures={earlier}
+      onNote={() => setNotingEarlier(true)}
+    >
+      <p>{t('record.earlierText')}</p>
+    </EarlierPackages>
+  );
+
   const hasRecord = Boolean(draft.sendings?.length);
   if (hasRecord && !place) {
     return (
@@ -77,7 +124,9 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
         owed={later.proofs}
         onSendOwed={() => goTo({ step: 'proofs', isLater: true })}
         onAgain={() => goTo({ step: 'check' })}
-      />
+      >
+        {earlierPackages}
+      </HandInRecord>
     );
   }
 
@@ -98,36 +147,13 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
     void saved(shelf.discardUnshared());
   }
 
-  const keysWithPages = ({ job }: Packed) =>
-    contents.proofs.filter((_, index) => job.proofs[index]?.files.length).map(({ key }) => key);
-
-  const recording: Recording = {
-    shelf,
-    notedDay: hasRecord ? undefined : draft.handedInOn,
-    leave(packed) {
-      const marked = shelf.markLeft(packed.id, { proofKeys: keysWithPages(packed), isLater }).catch(() => undefined);
-      return () => void marked.then((undo) => undo?.()).catch(() => undefined);
-    },
-    async note(packed, route, on, { withPackage }) {
-      // What was added after sharing is not with the office.
-      const left = await shelf.lastToLeave(packed.output, isLater);
-      if (!left && withPackage) await shelf.keep(packed);
-      const { id, proofKeys } = left ?? { id: packed.id, proofKeys: keysWithPages(packed) };
-      const enclosed = enclosedProofs(packed.job, route, (index) =>
-        proofKeys.includes(contents.proofs[index]?.key ?? ''),
-      );
-      // A letter's enclosures are the user's choice, so none is owed.
-      const owed = contents.letter ? [] : contents.proofs.flatMap(({ key }, index) => (enclosed[index] ? [] : key));
-      await shelf.note({ id, on, route: route.id, owed, isLater });
-      setSigned(undefined);
-      goTo(undefined);
-      void saved(shelf.discardUnsent());
-    },
-  };
-
   switch (flow.current) {
     case 'check':
-      return <CheckStep {...{ flow, application, blanks, lastDay }} draftId={draft.id} handedInOn={draft.handedInOn} />;
+      return (
+        <CheckStep {...{ flow, application, blanks, lastDay }} draft={draft}>
+          {oldest && earlierPackages}
+        </CheckStep>
+      );
     case 'proofs':
       return <ProofsStep {...{ flow, draft }} proofs={contents.proofs} mayFollow={contents.papers.length > 0} />;
     case 'sign':

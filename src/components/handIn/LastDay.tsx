@@ -14,8 +14,15 @@ export function LastDayLine({ day }: { day: string }) {
   return t(`lastDay.${key}`, { date: dayInWords(day, language).replace(/ /g, '\u00a0') });
 }
 
+interface Props {
+  day: string | undefined;
+  reason: string;
+  /** Earlier papers have left the app. */
+  mayHaveGone: boolean;
+}
+
 /** That nothing has gone yet, by when it has to arrive, and why. */
-export function LastDay({ day, reason }: { day: string | undefined; reason: string }) {
+export function LastDay({ day, reason, mayHaveGone }: Props) {
   const { t } = useWording();
   const today = useToday();
   return (
@@ -32,8 +39,12 @@ export function LastDay({ day, reason }: { day: string | undefined; reason: stri
         </p>
       )}
       <p className="hint">
-        <strong>{t('handInScreen.nothingSent')}</strong>
-        <br />
+        {!mayHaveGone && (
+          <>
+            <strong>{t('handInScreen.nothingSent')}</strong>
+            <br />
+          </>
+        )}
         {t('handInScreen.nothingSentText')}
       </p>
     </Card>

@@ -1,64 +1,74 @@
-import { useState } from 'react';
+import { documentsOutline } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
 import type { DeliveryRoute } from '../../interfaces/delivery';
-import type { PackageShelf } from '../../storage/packageShelf';
+import type { Departure } from '../../interfaces/package';
+import type { PdfFile } from '../../interfaces/printing';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { TextInput } from '../../ui/TextInput';
+import { choicesFor } from '../../utils/handIn/departures';
 import { dateInWords } from '../../utils/input/monthNames';
 import { readDate } from '../../utils/input/readDate';
 import { formatDate } from '../../utils/text/format';
 import { inLatinDigits } from '../question/inLatinDigits';
-import { saveFailure } from '../shell/dialogs';
+import { saved, saveFailure } from '../shell/dialogs';
 import { SubPage } from '../shell/SubPage';
 import { useToday } from '../state/useToday';
 import { useWording } from '../state/useWording';
-import type { Packed } from './usePackage';
-
-/** Where a handing-in is recorded. The short letter has none. */
-export interface Recording {
-  shelf: PackageShelf;
-  /** The day that the user has already typed into the Summary. */
-  notedDay?: string;
-  /** The package is being shared or saved. */
-  leave: (packed: Packed) => () => void;
-  note: (packed: Packed, route: DeliveryRoute, day: string, keeping: { withPackage: boolean }) => Promise<void>;
-}
+import { DepartureChoice } from './DepartureChoice';
+import { PdfPreview } from './PdfPreview';
+import type { Recording } from './useRecording';
 
 interface Props {
   recording: Recording;
-  packed: Packed | undefined;
+  /** What has left the app for this handing-in; undefined while that is not known. */
+  departures: Departure[] | undefined;
+  /** The package that Send shows. It may have been copied by hand. */
+  shown?: Departure;
   routes: DeliveryRoute[];
   route: DeliveryRoute;
   onRoute: (id: string) => void;
   onBack: () => void;
+  children?: ReactNode;
 }
 
-export function NoteHandedIn({ recording, packed, routes, route, onRoute, onBack }: Props) {
+export function NoteHandedIn({ recording, departures, shown, routes, route, onRoute, onBack, children }: Props) {
   const { t, language } = useWording();
   const today = useToday();
   const [text, setText] = useState(formatDate(recording.notedDay ?? today));
   const [isRefused, setRefused] = useState(false);
   const [isSaving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
+  const [pickedId, setPickedId] = useState<string>();
+  const [files, setFiles] = useState<PdfFile[]>();
+  const choices = departures ? choicesFor(route, departures, shown) : [];
+  const chosen = choices.find(({ id }) => id === pickedId) ?? choices[0];
   const { value: day, error } = readDate({}, text, today, language);
   const problem = error ? t(`input.${error.key}`, error.values) : t('summary.missing');
 
   async function save({ withPackage }: { withPackage: boolean }): Promise<void> {
     setRefused(!day);
-    if (!day || !packed) return;
+    if (!day || !chosen) return;
     setSaving(true);
     try {
-      await recording.note(packed, route, day, { withPackage });
+      await recording.note(withPackage ? chosen : { ...chosen, inMemory: undefined }, route, day);
     } catch (cause) {
       setFailure(saveFailure(cause));
       setSaving(false);
     }
   }
 
+  async function show({ id, inMemory }: Departure): Promise<void> {
+    setFiles(inMemory?.files ?? (await recording.shelf.filesOf(id)));
+  }
+
+  // Its answers may be out of date, and it bears signatures, so it cannot be sent from here.
+  if (files) return <PdfPreview title={t('preview.title')} files={files} onBack={() => setFiles(undefined)} readOnly />;
+
   const action = (
-    <Button look="primary" disabled={!packed} busy={isSaving} onClick={() => void save({ withPackage: true })}>
+    <Button look="primary" disabled={!chosen} busy={isSaving} onClick={() => void save({ withPackage: true })}>
       {t('common.save')}
     </Button>
   );
@@ -72,7 +82,7 @@ export function NoteHandedIn({ recording, packed, routes, route, onRoute, onBack
   );
   return (
     <SubPage subject="note" title={t('record.noteTitle')} onBack={onBack} actions={action} alarm={alarm}>
-      <p>{t('record.noteHelp')}</p>
+      {children}
       <Field
         label={t('dates.handedInOn')}
         error={isRefused && !day ? problem : undefined}
@@ -99,6 +109,15 @@ export function NoteHandedIn({ recording, packed, routes, route, onRoute, onBack
           />
         )}
       </Field>
+      {chosen && (
+        <div className="stack tight">
+          <DepartureChoice {...{ choices, chosen }} onPick={setPickedId} />
+          <p>{t('record.noteHelp')}</p>
+          <Button look="quiet" icon={documentsOutline} onClick={() => void saved(show(chosen))}>
+            {t('preview.title')}
+          </Button>
+        </div>
+      )}
     </SubPage>
   );
 }

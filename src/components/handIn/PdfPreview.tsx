@@ -14,22 +14,30 @@ interface Props {
   files: PdfFile[] | undefined;
   onBack: () => void;
   onLeave?: OnLeave;
+  /** They are only shown. */
+  readOnly?: boolean;
   children?: ReactNode;
 }
 
 /** Shows files one at a time, and hands all of them over. */
-export function PdfPreview({ title, files, onBack, onLeave, children }: Props) {
+export function PdfPreview({ title, files, onBack, onLeave, readOnly, children }: Props) {
   const { t } = useWording();
   const sharing = useSharing(files, { onLeave });
   const [picked, setPicked] = useState<string>();
   const shown = files?.find(({ name }) => name === picked) ?? files?.[0];
   return (
-    <SubPage subject="files" title={title} onBack={onBack} actions={sharing.button} alarm={sharing.alarm}>
+    <SubPage
+      subject="files"
+      title={title}
+      onBack={onBack}
+      actions={readOnly ? undefined : sharing.button}
+      alarm={sharing.alarm}
+    >
       {children}
       {files && shown && (
         <>
-          <SaveToPhone files={asExports(files)} onSaved={onLeave} />
-          <p className="muted small">{t('preview.personal')}</p>
+          {!readOnly && <SaveToPhone files={asExports(files)} onSaved={onLeave} />}
+          {!readOnly && <p className="muted small">{t('preview.personal')}</p>}
           {files.length > 1 && (
             <Field label={t('sending.files', { number: files.length })}>
               {(control) => (

@@ -6,12 +6,13 @@ import { Fold } from '../../ui/Fold';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
+import { alternatives } from '../../utils/handIn/departures';
 import { mailFor, OUTPUT_FOR } from '../../utils/handIn/packages';
 import { SaveToPhone } from '../shell/SaveToPhone';
 import { useWording } from '../state/useWording';
 import { AnswersToCopy } from './AnswersToCopy';
 import { LastDayLine } from './LastDay';
-import { NoteHandedIn, type Recording } from './NoteHandedIn';
+import { NoteHandedIn } from './NoteHandedIn';
 import { AddressRow, EditAddress, type Addressing } from './OfficeAddress';
 import { OTHER_OUTPUTS, OtherFiles, type OtherOutput } from './OtherFiles';
 import { PackageRow } from './PackageRow';
@@ -20,6 +21,7 @@ import { RouteChoice } from './RouteChoice';
 import { StepPage, type HandInFlow } from './StepPage';
 import { usePackage } from './usePackage';
 import type { Parcel } from './useParcel';
+import type { Recording } from './useRecording';
 import { asExports, useSharing } from './useSharing';
 import { MakingState } from './Working';
 
@@ -32,7 +34,7 @@ interface Props {
   onRoute: (id: string) => void;
   address: Addressing;
   lastDay?: string;
-  recording?: Recording;
+  recording: Recording;
   children?: ReactNode;
 }
 
@@ -41,9 +43,8 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   const { contents, job } = parcel;
   const { office, routes } = contents.delivery;
   const output = OUTPUT_FOR[route.carries];
-  const { packed, ...making } = usePackage(parcel, output, recording?.shelf);
-  const onLeave = () => packed && recording?.leave(packed);
-  const onOtherLeave = () => void recording?.shelf.unmarkAll().catch(() => undefined);
+  const { packed, ...making } = usePackage(parcel, output, recording.shelf);
+  const onLeave = () => packed && recording.leave(packed);
   const mail = route.carries === 'mail' ? mailFor(job, printWords) : undefined;
   const sharing = useSharing(packed?.files, { mail, onLeave });
   const [view, setView] = useState<View>();
@@ -53,20 +54,24 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   if (view === 'answers') return <AnswersToCopy {...{ parcel, onBack }} />;
   if (view === 'package')
     return <PdfPreview title={t('sending.package')} files={packed?.files} {...{ onBack, onLeave }} />;
-  if (view === 'note') return recording && <NoteHandedIn {...{ recording, packed, routes, route, onRoute, onBack }} />;
-  if (view) return <OtherFiles {...{ parcel, onBack }} output={view} onLeave={onOtherLeave} />;
+  if (view === 'note') {
+    const shown = packed && recording.describe(packed);
+    const departures = shown && recording.departures && alternatives(recording.departures, shown);
+    return <NoteHandedIn {...{ recording, departures, shown, routes, route, onRoute, onBack }} />;
+  }
+  if (view) return <OtherFiles {...{ parcel, onBack, recording }} output={view} />;
 
   const isTyped = route.carries === 'answers';
   const lacksSignature = packed?.isSigned === false && flow.steps.includes('sign');
   const others = OTHER_OUTPUTS.filter((one) => one !== output && (one !== 'editable' || job.blanks.length > 0));
-  const reminder = sharing.isShared && recording && (
+  const reminder = sharing.isShared && (
     <p className="hint" role="status">
       {t('sending.thenNote')}
     </p>
   );
   const actions = (
     <>
-      {recording && <Button onClick={() => setView('note')}>{t('sending.done')}</Button>}
+      <Button onClick={() => setView('note')}>{t('sending.done')}</Button>
       {isTyped ? (
         <Button look="primary" onClick={() => setView('answers')}>
           {t('sending.answers')}

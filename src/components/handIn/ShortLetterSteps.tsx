@@ -1,14 +1,25 @@
 import { useState } from 'react';
-import { lastDayOf } from '../../utils/handIn/delivery';
+import { v4 as uuid } from 'uuid';
+import { userData } from '../../storage/appData';
+import { startDraft } from '../../storage/draftActions';
+import { shortLetterShelf } from '../../storage/shortLetterShelf';
+import { addressOf, lastDayOf } from '../../utils/handIn/delivery';
 import { chosenRoute } from '../../utils/handIn/packages';
+import { senderAnswers } from '../../utils/letters/startingAnswers';
 import type { Contents, Drawings } from '../../utils/papers/printJob';
+import { uniqueTitle } from '../../utils/text/draftTitle';
+import { applicantName } from '../../utils/text/wording';
+import { useHouseholdOf } from '../household/useHouseholdOf';
+import { paths, useNavigation } from '../navigation';
 import { AskForMoneyNow } from '../replies/AskForMoneyNow';
+import { formTitle } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
 import { AddressRow, EditAddress, type Addressing } from './OfficeAddress';
 import { SendStep } from './SendStep';
 import { SignStep } from './SignStep';
 import type { HandInFlow, StepName } from './StepPage';
 import { useParcel } from './useParcel';
+import { useRecording } from './useRecording';
 
 interface Props {
   formId: string;
@@ -17,18 +28,42 @@ interface Props {
   onClose: () => void;
 }
 
-/** Sign and Send for the letter that secures the month. Nothing of it is stored. */
+/** Sign and Send for the letter that secures the month. It is stored once it leaves the app or is noted. */
 export function ShortLetterSteps({ formId, contents, onBack, onClose }: Props) {
   const { t } = useWording();
+  const navigation = useNavigation();
   const { delivery, interview } = contents;
+  const known = useHouseholdOf(applicantName(interview));
+  const [{ id, householdId }] = useState(() => ({ id: uuid(), householdId: known?.id ?? uuid() }));
   const [current, go] = useState<StepName>('sign');
   const [signatures, setSignatures] = useState<Drawings>();
   const [routeId, setRouteId] = useState<string>();
-  const [lines, setLines] = useState(delivery.office.address);
+  const [typed, setTyped] = useState<string[]>();
   const [isAddressing, setAddressing] = useState(false);
+  const [usual] = useState(() => addressOf(delivery.office, known?.drafts ?? []));
+  const lines = typed?.length === 0 ? delivery.office.address : (typed ?? usual);
   const parcel = useParcel(contents, { officeAddress: lines, signatures });
-  const address: Addressing = { lines, save: (typed) => setLines(typed.length > 0 ? typed : delivery.office.address) };
+  const address: Addressing = { lines, save: setTyped };
+  const route = chosenRoute(delivery.routes, routeId);
   const flow: HandInFlow = { steps: ['sign', 'send'], current, lead: t('letter.title'), go, onBack, onClose };
+
+  function store() {
+    const { template } = interview;
+    const titles = userData.state.getState().drafts.map(({ title }) => title);
+    const title = uniqueTitle(`${t('letter.title')} · ${formTitle(t, formId)}`, titles);
+    return startDraft(userData, template, title, senderAnswers(interview, template), {
+      id,
+      householdId,
+      status: 'complete',
+      currentQuestionId: null,
+      shortLetter: { formId, routes: delivery.routes.map((one) => one.id) },
+      handInRoute: route.id,
+      officeAddress: typed && { officeId: delivery.office.id, lines: typed, notedAt: new Date().toISOString() },
+    });
+  }
+  const recording = useRecording(shortLetterShelf(userData, { id, householdId }, store), {
+    onNoted: () => navigation.replace(paths.handIn(id)),
+  });
 
   if (isAddressing) return <EditAddress {...{ contents, address }} onBack={() => setAddressing(false)} />;
   if (current === 'sign') {
@@ -40,8 +75,7 @@ export function ShortLetterSteps({ formId, contents, onBack, onClose }: Props) {
   }
   return (
     <SendStep
-      {...{ flow, parcel, address }}
-      route={chosenRoute(delivery.routes, routeId)}
+      {...{ flow, parcel, address, route, recording }}
       onRoute={setRouteId}
       lastDay={lastDayOf(delivery, interview, interview.today)}
     >

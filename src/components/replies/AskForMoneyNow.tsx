@@ -2,27 +2,25 @@ import { walletOutline } from 'ionicons/icons';
 import { v4 as uuid } from 'uuid';
 import type { FormTemplate } from '../../interfaces/template';
 import { lettersFile } from '../../storage/letterDrafts';
-import { printWords } from '../../storage/printWords';
 import { Button } from '../../ui/Button';
 import { givenAnswers, senderAnswers } from '../../utils/letters/startingAnswers';
-import { letterhead } from '../../utils/papers/letterhead';
 import type { Contents } from '../../utils/papers/printJob';
+import { applicantName } from '../../utils/text/wording';
 import { useNewDraft } from '../drafts/useNewDraft';
-import { useHouseholdInView } from '../household/useHouseholds';
+import { useHouseholdOf } from '../household/useHouseholdOf';
 import { useTemplate } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
 
 function Offer({ template, contents }: { template: FormTemplate; contents: Contents }) {
   const { t } = useWording();
   const { start } = useNewDraft(template);
-  const inView = useHouseholdInView();
+  const household = useHouseholdOf(applicantName(contents.interview));
   const { interview, delivery } = contents;
 
   function begin(): void {
-    const [sender] = letterhead(contents, printWords).sender;
     const given = givenAnswers(template, lettersFile, { office: delivery.office.id, date: interview.today });
     void start([...senderAnswers(interview, template), ...given], {
-      householdId: inView && inView.applicantName === sender ? inView.id : undefined,
+      householdId: household?.id,
       letterId: uuid(),
     });
   }

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { APPLICANT } from '../../interfaces/condition';
-import type { Delivery, HandInRule, Office, OfficesFile } from '../../interfaces/delivery';
+import type { Delivery, DeliveryRoute, HandInRule, Office, OfficesFile } from '../../interfaces/delivery';
 import type { FormDraft } from '../../interfaces/draft';
 import type { Interview } from '../../interfaces/interview';
 import { holds } from '../form/conditions';
@@ -9,13 +9,16 @@ import { findStep } from '../form/scope';
 const answerTo = ({ entries, root }: Interview, questionId = ''): string | undefined =>
   findStep(entries.get(APPLICANT) ?? root, questionId)?.value;
 
+export const routesNamed = (ids: readonly string[], { routes }: OfficesFile): DeliveryRoute[] =>
+  ids.flatMap((id) => {
+    const route = routes[id];
+    return route ? { id, ...route } : [];
+  });
+
 function deliveryBy(file: OfficesFile, office: Office, procedureId: string): Delivery {
   const procedure = file.procedures[procedureId];
   if (!procedure) throw new Error(`offices.json has no procedure ${procedureId}`);
-  const routes = procedure.routes.flatMap((id) => {
-    const route = file.routes[id];
-    return route && office.routes.includes(id) ? { id, ...route } : [];
-  });
+  const routes = routesNamed(procedure.routes, file).filter(({ id }) => office.routes.includes(id));
   return { office, routes, signature: procedure.signature, notes: procedure.notes ?? [] };
 }
 

@@ -48,12 +48,14 @@ export function contentStamp({ head, signers, proofs, blanks, ...rest }: PrintJo
 export const signatureStamp = ({ signers }: PrintJob): string =>
   signers.flatMap(({ png }) => (png ? digest(png) : [])).join('');
 
+export const goesOnPaper = ({ carries }: DeliveryRoute): boolean => OUTPUT_FOR[carries] === 'forPrinting';
+
 /** Whether each proof of a job goes along on this route. One that the user has on paper cannot be uploaded. */
-export const enclosedProofs = (
-  { proofs }: PrintJob,
-  { carries }: DeliveryRoute,
-  hasPages = (index: number) => Boolean(proofs[index]?.files.length),
-): boolean[] => proofs.map(({ ticked }, index) => hasPages(index) || (ticked && OUTPUT_FOR[carries] === 'forPrinting'));
+export const enclosedProofs = ({ proofs }: PrintJob, route: DeliveryRoute): boolean[] =>
+  proofs.map(({ files, ticked }) => files.length > 0 || (ticked && goesOnPaper(route)));
+
+/** The editable forms and the answer sheet come without proofs. */
+export const holdsProofs = (output: Output): boolean => Object.values(OUTPUT_FOR).includes(output);
 
 export interface Mail {
   subject: string;
