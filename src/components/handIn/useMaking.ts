@@ -21,15 +21,14 @@ export function useMaking<Result, Options extends unknown[] = []>(
   function start(...options: Options) {
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
-    const update = (next: (now: Making<Result>) => Making<Result>) => signal.aborted || setMaking(next);
-    // Progress comes over its own channel from the worker, and may arrive after the result.
-    const onProgress = (done: number) => void update((now) => (now.done === undefined ? now : { done }));
+    const update = (next: Making<Result>) => signal.aborted || setMaking(next);
+    const onProgress = (done: number) => void update({ done });
     setMaking({ done: 0 });
     import('../../utils/pdf/inWorker')
       .then((tools) => make(tools, { onProgress, signal }, ...options))
       .then(
-        (result) => update(() => ({ result })),
-        () => update(() => ({ hasFailed: true })),
+        (result) => update({ result }),
+        () => update({ hasFailed: true }),
       );
   }
   return { ...making, start };

@@ -1,24 +1,32 @@
-import { proxy, type Remote } from 'comlink';
+import { expose, type Remote } from 'comlink';
 import type { BlankRecord } from '../../interfaces/blank';
 import type { Blank, FileRefusal, Output, PrintJob, PrintResult, PrintWords } from '../../interfaces/printing';
 import { unlessAborted } from '../device/abort';
 import { withWorker } from '../device/worker';
 import type { ReadText } from './check/recognise';
 import type { Photograph } from './package/proofPages';
-import type { PdfTasks } from './papers.worker';
+import type { PageTasks, PdfTasks } from './papers.worker';
 
 const LARGEST_FILE_BYTES = 25_000_000;
 
-/** Aborting ends the worker, and rejects. */
-const inWorker = <Result>(work: (tasks: Remote<PdfTasks>) => Promise<Result>, signal?: AbortSignal) =>
-  withWorker(
-    new Worker(new URL('./papers.worker.ts', import.meta.url), { type: 'module' }),
-    (tasks: Remote<PdfTasks>) => unlessAborted(work(tasks), signal),
-  );
+export interface Watch {
+  onProgress?: (done: number) => void;
+  signal?: AbortSignal;
+}
 
 const readText: ReadText = async (bytes) => (await import('./pdfjs')).readPrintedText(bytes);
 
 const photograph: Photograph = async (pdf, pages) => (await import('./pdfjs')).pagesAsJpegs(pdf, pages);
+
+/** Aborting ends the worker, and rejects. */
+function inWorker<Result>(
+  work: (tasks: Remote<PdfTasks>) => Promise<Result>,
+  { onProgress = () => undefined, signal }: Watch = {},
+): Promise<Result> {
+  const worker = new Worker(new URL('./papers.worker.ts', import.meta.url), { type: 'module' });
+  expose({ readText, photograph, onProgress } satisfies PageTasks, worker);
+  return withWorker(worker, (tasks: Remote<PdfTasks>) => unlessAborted(work(tasks), signal));
+}
 
 async function withBytes<Result>(
   file: Blob,
@@ -29,22 +37,12 @@ async function withBytes<Result>(
 
 export const recogniseFile = (file: Blob, records: BlankRecord[], origin: Blank['trust'], signal?: AbortSignal) =>
   withBytes(file, (bytes) =>
-    inWorker<Blank | FileRefusal>((tasks) => tasks.recognise(bytes, records, proxy(readText), origin), signal),
+    inWorker<Blank | FileRefusal>((tasks) => tasks.recognise(bytes, records, origin), { signal }),
   );
 
 /** The number of pages, or one of `tooLarge`, `inflates`, `notPdf`, `damaged` and `password`. */
 export const checkProofPdf = (file: Blob) =>
   withBytes(file, (bytes) => inWorker<{ pages: number } | FileRefusal>((tasks) => tasks.checkProof(bytes)));
 
-export interface Watch {
-  onProgress?: (done: number) => void;
-  signal?: AbortSignal;
-}
-
-export const makeFiles = (
-  job: PrintJob,
-  words: PrintWords,
-  output: Output,
-  { onProgress = () => undefined, signal }: Watch = {},
-): Promise<PrintResult> =>
-  inWorker((tasks) => tasks.makeFiles(job, words, output, proxy(photograph), proxy(onProgress)), signal);
+export const makeFiles = (job: PrintJob, words: PrintWords, output: Output, watch?: Watch): Promise<PrintResult> =>
+  inWorker((tasks) => tasks.makeFiles(job, words, output), watch);
