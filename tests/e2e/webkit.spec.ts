@@ -6,7 +6,6 @@ import { real, through } from '../pdf/support/resave';
 import { darkPixels } from './support/blanks';
 import { WHY_NO_WEBKIT, hasWebKit, inWebKit } from './support/webkit';
 
-test.skip(!hasForms, WHY_SKIPPED);
 test.skip(!hasWebKit, WHY_NO_WEBKIT);
 
 /** Runs in the page. */
@@ -19,6 +18,7 @@ function tap(name) {
 }
 
 test('WebKit goes from Start to a previewed PDF on a re-saved blank', async ({ baseURL }) => {
+  test.skip(!hasForms, WHY_SKIPPED);
   test.slow();
   const blank = test.info().outputPath('resaved.pdf');
   writeFileSync(blank, through('qpdf --decrypt --object-streams=disable 0.pdf out.pdf', real('KG1')));
@@ -57,5 +57,23 @@ test('WebKit goes from Start to a previewed PDF on a re-saved blank', async ({ b
     );
     const text = await textOf(await run(() => window.previewed));
     expect(text).toMatch(/KG 1 - Seite 1.*Roggen.*Nora/s);
+  });
+});
+
+/** Runs in the page: word from another window has the app read its store over and over. */
+function keepReading() {
+  const otherWindow = new BroadcastChannel('antragshilfe');
+  for (let count = 0; count < 2000; count++) otherWindow.postMessage('written');
+}
+
+test('a page that Safari keeps in its history does not block the next one’s saves', async ({ baseURL }) => {
+  await inWebKit(async ({ goto, run, until }) => {
+    await goto(baseURL);
+    await until(tap, 'I understand');
+    await until(() => document.querySelector('[data-template-id]'));
+    await run(keepReading);
+    await goto(`${baseURL}/form/kindergeld`);
+    await until(tap, 'Start');
+    expect(await until(() => document.querySelector('[data-question-id]')?.dataset.questionId)).toBe('firstName');
   });
 });

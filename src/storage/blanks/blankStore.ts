@@ -1,5 +1,5 @@
-import { clear, createStore, del, getMany, set } from 'idb-keyval';
 import type { Blank } from '../../interfaces/printing';
+import { objectStore } from '../stores/objectStore';
 
 export interface StoredBlank extends Omit<Blank, 'trust'> {
   /** Absent in blanks kept by 1.0.0. */
@@ -9,19 +9,19 @@ export interface StoredBlank extends Omit<Blank, 'trust'> {
 }
 
 // Blanks are too large for Preferences. They hold nothing personal, so they are not sealed.
-const store = createStore('antragshilfe-blanks', 'blanks');
+const store = objectStore<StoredBlank>('antragshilfe-blanks', 'blanks');
 
 /** A blank that only the user has vouched for is kept under its draft, so that no other applicant gets it. */
 const keyOf = (paperId: string, draftId?: string) => (draftId ? `${paperId} ${draftId}` : paperId);
 
 export async function readBlanks(paperIds: string[], draftId?: string): Promise<StoredBlank[]> {
   const keys = paperIds.map((paperId) => keyOf(paperId, draftId));
-  return (await getMany<StoredBlank | undefined>(keys, store)).filter((blank) => blank !== undefined);
+  return (await store.getMany(keys)).filter((blank) => blank !== undefined);
 }
 
 export const writeBlank = (blank: StoredBlank, draftId?: string): Promise<void> =>
-  set(keyOf(blank.paperId, draftId), blank, store);
+  store.set(keyOf(blank.paperId, draftId), blank);
 
-export const removeBlank = (paperId: string, draftId?: string): Promise<void> => del(keyOf(paperId, draftId), store);
+export const removeBlank = (paperId: string, draftId?: string): Promise<void> => store.remove(keyOf(paperId, draftId));
 
-export const clearBlanks = (): Promise<void> => clear(store);
+export const clearBlanks = (): Promise<void> => store.clear();

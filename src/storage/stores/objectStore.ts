@@ -1,11 +1,11 @@
-import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { openDB, unwrap, wrap, type IDBPDatabase } from 'idb';
 
 /** The one object store of an IndexedDB database, which is opened on first use. A write resolves once it is on disk. */
 export function objectStore<Value>(databaseName: string, name: string) {
   let connection: Promise<IDBPDatabase> | undefined;
   const forget = () => (connection = undefined);
 
-  async function use<Result>(work: (database: IDBPDatabase) => Promise<Result>): Promise<Result> {
+  async function use<Result>(work: (database: IDBDatabase) => Promise<Result>): Promise<Result> {
     const opened = (connection ??= openDB(databaseName, undefined, {
       upgrade: (database) => void database.createObjectStore(name),
       blocking: close,
@@ -16,7 +16,7 @@ export function objectStore<Value>(databaseName: string, name: string) {
       opened.then((database) => database.close()).catch(() => undefined);
     }
     try {
-      return await work(await opened);
+      return await work(unwrap(await opened));
     } catch (error) {
       // Safari drops connections without a word, so the next attempt makes a new one.
       close();
@@ -24,28 +24,45 @@ export function objectStore<Value>(databaseName: string, name: string) {
     }
   }
 
-  const write = (change: (store: IDBPObjectStore<unknown, [string], string, 'readwrite'>) => Promise<unknown>) =>
+  /**
+   * Commits as soon as the requests are placed. Left alone, a transaction waits for its page, and in Safari one whose
+   * page has been left or put to sleep blocks every later write (WebKit bug 315804).
+   */
+  const transact = <Result>(mode: IDBTransactionMode, place: (store: IDBObjectStore) => IDBRequest<Result>[]) =>
     use(async (database) => {
-      const { store, done } = database.transaction(name, 'readwrite', { durability: 'strict' });
-      await Promise.all([done, (async () => change(store))()]);
+      const transaction = database.transaction(name, mode, { durability: 'strict' });
+      let requests: IDBRequest<Result>[];
+      try {
+        requests = place(transaction.objectStore(name));
+      } catch (error) {
+        // A request that throws leaves the transaction alive, with the others in it.
+        transaction.abort();
+        throw error;
+      }
+      transaction.commit();
+      const results = Promise.all(requests.map((request) => wrap(request)));
+      if (mode === 'readwrite') await Promise.all([results, wrap(transaction).done]);
+      return results;
     });
 
+  async function write<Result>(place: (store: IDBObjectStore) => IDBRequest<Result>[]): Promise<void> {
+    await transact('readwrite', place);
+  }
+
+  const getMany = (keys: readonly string[]) =>
+    transact('readonly', (store) => keys.map((key) => store.get(key) as IDBRequest<Value | undefined>));
+
+  /** All of them or none. */
+  const setAll = (entries: ReadonlyMap<string, Value>) =>
+    write((store) => [...entries].map(([key, value]) => store.put(value, key)));
+
   return {
-    get: (key: string) => use((database) => database.get(name, key) as Promise<Value | undefined>),
-    keys: () => use((database) => database.getAllKeys(name) as Promise<string[]>),
-    set: (key: string, value: Value) => write((store) => store.put(value, key)),
-    /** All of them or none. */
-    setAll: (entries: ReadonlyMap<string, Value>) =>
-      write(async (store) => {
-        try {
-          await Promise.all([...entries].map(async ([key, value]) => store.put(value, key)));
-        } catch (error) {
-          // A `put` that throws leaves the transaction alive, with the others in it.
-          if (!store.transaction.error) store.transaction.abort();
-          throw error;
-        }
-      }),
-    remove: (key: string) => write((store) => store.delete(key)),
-    clear: () => write((store) => store.clear()),
+    getMany,
+    get: async (key: string) => (await getMany([key]))[0],
+    keys: async () => (await transact('readonly', (store) => [store.getAllKeys()])).flat() as string[],
+    setAll,
+    set: (key: string, value: Value) => setAll(new Map([[key, value]])),
+    remove: (key: string) => write((store) => [store.delete(key)]),
+    clear: () => write((store) => [store.clear()]),
   };
 }

@@ -13,6 +13,11 @@ export const eviction = createStore<Eviction>(() => ({ isPossible: false }));
 export function watchEviction(): void {
   if (isPhone) return;
   const note = (isKept: boolean) => eviction.setState({ isPossible: !isKept });
+  // WebKit on Linux has no storage manager, and so promises nothing.
+  if (!('storage' in navigator)) {
+    note(false);
+    return;
+  }
   const askToKeep = () => void navigator.storage.persist().then(note);
   void navigator.storage.persisted().then(note);
   // Some browsers put this to the user as a question, which makes sense only once the app is in use.

@@ -17,6 +17,19 @@ async function freePort() {
   return port;
 }
 
+/** Runs in the page. */
+function recordErrors() {
+  window.errors = [];
+  addEventListener('error', ({ message }) => window.errors.push(message));
+  addEventListener('unhandledrejection', ({ reason }) => window.errors.push(String(reason)));
+}
+
+/** Runs in the page. */
+function describePage() {
+  const { errors, location } = window;
+  return JSON.stringify({ at: location.pathname, is: document.visibilityState, errors, text: document.body.innerText });
+}
+
 /** Runs `use` in WebKit's GTK port, which Playwright cannot drive, through plain WebDriver calls. */
 export async function inWebKit(use) {
   const screen = spawn('Xvfb', ['-displayfd', '1', '-screen', '0', '600x1000x24', '-nolisten', 'tcp']);
@@ -58,7 +71,15 @@ export async function inWebKit(use) {
       const [id] = Object.values(await until((wanted) => document.querySelector(wanted), selector));
       await call(`${session}/element/${id}/value`, { text });
     }
-    await use({ goto: (url) => call(`${session}/url`, { url }), run, until, type });
+    async function goto(url) {
+      await call(`${session}/url`, { url });
+      await run(recordErrors);
+    }
+    await use({ goto, run, until, type }).catch(async (error) => {
+      // Playwright takes no screenshot of this browser.
+      error.message += `\nThe page: ${await run(describePage).catch(String)}`;
+      throw error;
+    });
   } finally {
     if (session) await call(session, undefined, 'DELETE').catch(() => undefined);
     driver.kill();
