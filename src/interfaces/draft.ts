@@ -19,7 +19,7 @@ export const answerSchema = v.object({
   reopened: v.optional(v.boolean()),
   /** Reviewed on being taken over. With an empty value, the optional field was left empty there. */
   takenOver: v.optional(v.boolean()),
-  /** Made by a migration from a coarser answer. It serves its own draft, and is no known fact. */
+  /** Made by a migration from a coarser answer. It is shown as a guess, and is no known fact until Next confirms it. */
   assumed: v.optional(v.boolean()),
 });
 export type Answer = v.InferOutput<typeof answerSchema>;
@@ -74,6 +74,8 @@ export const draftSchema = v.object({
   estimate: v.optional(
     v.object({ route: v.optional(v.string()), outcomes: v.array(v.string()), place: v.optional(v.string()) }),
   ),
+  /** Fingerprints of the household's newer answers, in place of which the user keeps this draft's own. */
+  declined: v.optional(v.array(v.string())),
   tickedProofs: v.optional(v.array(v.string())),
   /** Where handing in was left. After a change to the answers it begins again. */
   handInStep: v.optional(

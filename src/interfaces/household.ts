@@ -20,12 +20,20 @@ export interface KnownFact {
   shownOptions: string[] | undefined;
   /** When it was last given or confirmed. */
   at: string;
+  /** The day of a change that was announced and is still to come. */
+  from?: string;
   /** Where it was answered, which is how it is worded. */
   source: { interview: Interview; step: Step };
 }
 
 /** By `entryId/questionId`. */
 export type KnownFacts = ReadonlyMap<string, KnownFact>;
+
+/** What is known today, and what will be once the announced changes have come true. */
+export interface Knowledge {
+  known: KnownFacts;
+  ahead: KnownFacts;
+}
 
 export interface EvaluatedDraft {
   draft: FormDraft;

@@ -43,6 +43,8 @@ export interface Doubt {
   other?: Step;
   /** The application cannot be marked complete. */
   blocks: boolean;
+  /** Nothing speaks against the answer, but the user did not give it. */
+  isGuess?: boolean;
 }
 
 /** The entries that one screen asks at once. */

@@ -57,8 +57,12 @@ export const factSchema = v.strictObject({
   atMost: v.optional(v.string()),
   /** A list of which each form asks another part, so that known entries never spare its screen. */
   partial: v.optional(v.boolean()),
+  /** It is counted from its application's day or period, so another application's answer corrects nothing. */
+  dated: v.optional(v.literal(true)),
   /** A list whose new entries the answer must be given again for. */
   about: v.optional(v.string()),
+  /** It holds whoever lives in the home, so it is not asked again for a new person. */
+  impersonal: v.optional(v.literal(true)),
   /** An entry of this list goes with the only person who picked it, if these conditions hold for it. */
   onlyIfPicked: v.optional(v.union([v.literal(true), conditionsSchema])),
   /** The entries of a list for which these hold have left it, so the household no longer knows them. */

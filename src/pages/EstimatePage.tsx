@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { EstimateResult, type Choices } from '../components/estimate/EstimateResult';
 import { KnownFactsReview } from '../components/household/KnownFactsReview';
 import { bringIntoView, useHouseholdInView } from '../components/household/useHouseholds';
-import { useKnownFacts } from '../components/household/useKnownFacts';
+import { useKnowledge } from '../components/household/useKnowledge';
 import { paths, useNavigation } from '../components/navigation';
 import { UnsavedInterview } from '../components/question/UnsavedInterview';
 import { saved } from '../components/shell/dialogs';
@@ -35,12 +35,12 @@ interface ReviewProps {
 
 function Review({ household, template, onStart }: ReviewProps) {
   const { t } = useWording();
-  const known = useKnownFacts(household.id);
+  const knowledge = useKnowledge(household.id);
   const start = (changes: Change[]) =>
     onStart({ householdId: household.id, answers: applyChanges(template, new Map(), changes, template.id) });
   return (
-    known && (
-      <KnownFactsReview household={household} known={known} target={template} parent={paths.home} onConfirm={start}>
+    knowledge && (
+      <KnownFactsReview {...{ household, knowledge }} target={template} parent={paths.home} onConfirm={start}>
         <Button onClick={() => onStart({})}>{t('household.someoneElse')}</Button>
       </KnownFactsReview>
     )

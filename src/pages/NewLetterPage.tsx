@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ForWhom } from '../components/household/ForWhom';
 import { useHouseholdInView, useHouseholds } from '../components/household/useHouseholds';
-import { useKnownFacts } from '../components/household/useKnownFacts';
+import { useKnowledge } from '../components/household/useKnowledge';
 import { useRouteParam, useRouteValues } from '../components/navigation';
 import { NewLetter } from '../components/replies/NewLetter';
 import { useOfficesDealtWith } from '../components/replies/useOfficesDealtWith';
@@ -20,7 +20,7 @@ function ForHousehold({ templateId, given }: { templateId: string; given: Letter
   const inView = useHouseholdInView();
   const [pickedId, setPickedId] = useState(given.householdId ?? inView?.id ?? '');
   const household = useHouseholds().find(({ id }) => id === pickedId);
-  const known = useKnownFacts(household?.id);
+  const known = useKnowledge(household?.id)?.known;
   const dealtWith = useOfficesDealtWith(household);
   if (given.householdId && !household) return <MissingPage reason="draft" />;
   if (!template || !dealtWith || (household && !known)) return null;

@@ -7,6 +7,7 @@ import type { Change } from '../interfaces/draft';
 import type { Move, Position } from '../interfaces/interview';
 import { userData } from '../storage/appData';
 import { saveAnswers } from '../storage/draftActions';
+import { screenAfterWhole } from '../utils/form/navigation';
 
 function Questions(opened: OpenedDraft) {
   const { draft, template } = opened;
@@ -18,6 +19,7 @@ function Questions(opened: OpenedDraft) {
       ? undefined
       : { questionId: draft.currentQuestionId, entryId: draft.currentEntryId },
   );
+  const [whole] = useState(draft.status === 'complete' ? opened.interview : undefined);
 
   const save = (changes: Change[], move?: Move) =>
     saveAnswers(userData, draft.id, template, changes, move, { onMoved: setPosition });
@@ -26,6 +28,7 @@ function Questions(opened: OpenedDraft) {
       opened={opened}
       wanted={position}
       save={save}
+      forward={whole && ((interview, index) => screenAfterWhole(interview, index, whole))}
       onFinish={() => navigation.replace(paths.summary(draft.id))}
       onBackOut={navigation.home}
     />

@@ -1,6 +1,6 @@
 import { KnownFactsReview } from '../components/household/KnownFactsReview';
 import { useHouseholds } from '../components/household/useHouseholds';
-import { useKnownFacts } from '../components/household/useKnownFacts';
+import { useKnowledge } from '../components/household/useKnowledge';
 import { useRouteParam } from '../components/navigation';
 import { MissingPage } from '../components/shell/MissingPage';
 import { catalogEntry, useTemplate } from '../components/state/useTemplate';
@@ -8,8 +8,8 @@ import type { Household } from '../interfaces/household';
 
 function LoadedReview({ household, templateId }: { household: Household; templateId: string }) {
   const target = useTemplate(templateId);
-  const known = useKnownFacts(household.id);
-  return target && known && <KnownFactsReview household={household} known={known} target={target} />;
+  const knowledge = useKnowledge(household.id);
+  return target && knowledge && <KnownFactsReview {...{ household, knowledge, target }} />;
 }
 
 export function ReviewPage() {

@@ -4,6 +4,7 @@ import { DraftDates } from '../components/dates/DraftDates';
 import { DraftActions } from '../components/drafts/DraftActions';
 import { OpenDraft, type OpenedDraft } from '../components/drafts/OpenDraft';
 import { TemplateUpdateNotice } from '../components/drafts/TemplateUpdateNotice';
+import { NewerAnswers } from '../components/household/NewerAnswers';
 import { SourceButton } from '../components/links/SourceButton';
 import { paths, useNavigation } from '../components/navigation';
 import { LetterMeaning } from '../components/replies/LetterMeaning';
@@ -13,6 +14,7 @@ import { copy, saved } from '../components/shell/dialogs';
 import { SubPage } from '../components/shell/SubPage';
 import { useGerman, useWording } from '../components/state/useWording';
 import { DraftStatus } from '../components/summary/DraftStatus';
+import { Guesses } from '../components/summary/Guesses';
 import { LeftOutNotice } from '../components/summary/LeftOutNotice';
 import { MissingAnswers, NeedsCheck } from '../components/summary/Problems';
 import { SummaryList } from '../components/summary/SummaryList';
@@ -69,6 +71,8 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
     <SubPage title={t('summary.title')} lead={draft.title} subject={draft.status} {...{ bar, actions, alarm }}>
       <DraftStatus draft={draft} interview={interview} />
       <TemplateUpdateNotice {...opened} />
+      <NewerAnswers draftId={draft.id} interview={interview} />
+      {!draft.handedInOn && <Guesses draftId={draft.id} interview={interview} />}
       <NeedsCheck draftId={draft.id} interview={interview} />
       <MissingAnswers draftId={draft.id} interview={interview} />
       <LeftOutNotice interview={interview} />

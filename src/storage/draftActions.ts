@@ -3,7 +3,7 @@ import type { Change, FormDraft } from '../interfaces/draft';
 import type { Move, Position } from '../interfaces/interview';
 import type { FormTemplate } from '../interfaces/template';
 import { draftDay } from '../utils/dates/draftDay';
-import { applyChanges, listAnswers } from '../utils/form/answers';
+import { applyChanges, listAnswers, onlyRepeat } from '../utils/form/answers';
 import { screenAfter } from '../utils/form/navigation';
 import { positionOf } from '../utils/form/scope';
 import { selectChanged, selectInterview, selectMissing, selectProgress } from '../utils/form/selectors';
@@ -75,9 +75,12 @@ export function saveAnswers(
 ) {
   return data.unsaved.save(draftId, changes, (allChanges) =>
     data.updateAnswers(draftId, (draft, before) => {
-      const answers = selectChanged(template, before, allChanges(before), draftId);
-      const edited: Partial<FormDraft> =
-        answers === before ? {} : { status: 'draft', updatedAt: new Date().toISOString() };
+      const all = allChanges(before);
+      const answers = selectChanged(template, before, all, draftId);
+      const isEdited = answers !== before && !onlyRepeat(before, all);
+      const edited: Partial<FormDraft> = isEdited
+        ? { status: 'draft', updatedAt: new Date().toISOString() }
+        : { status: draft.status };
       const after = { ...draft, ...edited };
       const interview = selectInterview(template, answers, draftDay(after, today()));
       const progress = after.status === 'complete' ? 100 : selectProgress(interview);
@@ -88,7 +91,7 @@ export function saveAnswers(
         applicantName: applicantName(interview),
         ...(!keepPosition && at(position)),
       };
-      const voidsPackages = answers !== before && draft.handInStep !== undefined;
+      const voidsPackages = isEdited && draft.handInStep !== undefined;
       function onSaved(): void {
         // They bear signatures. What cannot be removed now is never used, and goes when Hand in is opened.
         if (voidsPackages)
@@ -118,6 +121,13 @@ export async function markComplete(data: UserData, draftId: string, template: Fo
     if (selectMissing(selectInterview(template, answers, today())).length > 0) throw new StoreRefusal('incomplete');
     return { answers, patch: { status: 'complete', progress: 100, updatedAt: new Date().toISOString() } };
   });
+}
+
+/** Stores answers that the user takes from another draft. A complete draft stays so, unless they open a question. */
+export async function takeAnswers(data: UserData, draft: FormDraft, template: FormTemplate, changes: Change[]) {
+  await saveAnswers(data, draft.id, template, changes);
+  const isWhole = selectMissing(selectInterview(template, await data.readAnswers(draft.id), today())).length === 0;
+  if (draft.status === 'complete' && isWhole) await markComplete(data, draft.id, template);
 }
 
 /** Drops the answers that the newer template has no question for. */

@@ -14,6 +14,15 @@
   text-align: end;
 }
 
+.known-block {
+  align-self: stretch;
+}
+
+.known-heading {
+  padding-top: 4px;
+  font-weight: 700;
+}
+
 .known-names {
   display: block;
   font-weight: 600;
@@ -23,4 +32,14 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 9.5rem), 1fr));
   gap: 8px;
+}
+
+.newer {
+  align-self: stretch;
+  padding-top: 8px;
+  border-top: 1px solid rgb(var(--ion-text-color-rgb), 0.15);
+}
+
+.notice.warning .known {
+  --rule: rgb(var(--ion-text-color-rgb), 0.15);
 }

@@ -4,7 +4,7 @@ import { betterRoute, estimateOf, pointersOf } from '../../src/utils/estimate/es
 import { familyOf } from '../../src/utils/estimate/familyOf';
 import { outcomesOf } from '../../src/utils/form/outcomes';
 import { applyChanges } from '../../src/utils/form/answers';
-import { knownFacts } from '../../src/utils/household/knownFacts';
+import { knowledgeOf } from '../../src/utils/household/knownFacts';
 import { reviewOf, takenAnswers } from '../../src/utils/household/review';
 import { answerAll, readHousehold, runHousehold } from '../support/households';
 
@@ -312,7 +312,7 @@ test('every step, reason and note has its text', async () => {
 
 test('a household known from the Jobcenter form has fewer screens', async () => {
   const { interview } = await runHousehold('couple-two-children', 'jobcenter-first');
-  const known = knownFacts([{ draft: { updatedAt: '' }, interview }]);
+  const known = knowledgeOf([{ draft: { updatedAt: '' }, interview }]).known;
   const review = reviewOf(known, template, interview.today);
   const groups = Object.fromEntries(review.groups.map(({ key }) => [key, 'same']));
   const start = applyChanges(template, new Map(), takenAnswers(review, { groups, someoneJoined: false }), '');

@@ -1,8 +1,9 @@
-import { expect, test } from 'vitest';
-import { content } from '../../scripts/content/diskContent';
+import { describe, expect, test } from 'vitest';
+import { content, wordingFor } from '../../scripts/content/diskContent';
+import { knownBlocks } from '../../src/utils/household/knownLines';
 import { reviewOf } from '../../src/utils/household/review';
-import { runHousehold, TODAY } from '../support/households';
-import { knownFrom } from '../support/inTurn';
+import { answerAll, runHousehold, TODAY } from '../support/households';
+import { afterReview, knownFrom } from '../support/inTurn';
 
 async function reviewAfterJobcenter(householdId, formId) {
   const { interview } = await runHousehold(householdId, 'jobcenter-first');
@@ -35,4 +36,56 @@ test('how often a pension is paid stands with the pension, not under work', asyn
   const { groups } = reviewOf(knownFrom([interview]), await content.template('wohngeld'), TODAY);
   const cardOf = (id) => groups.find(({ facts }) => facts.some(({ questionId }) => questionId === id)).key;
   expect(cardOf('incomePeriod')).toBe(cardOf('incomeKind'));
+});
+
+describe('a line says what it belongs to', () => {
+  async function blocksOf(householdId, formId) {
+    const { interview, template } = await runHousehold(householdId, formId);
+    const wording = await wordingFor('en', template.library);
+    const { groups } = reviewOf(knownFrom([interview]), template, TODAY);
+    return groups.flatMap(({ key, facts }) => knownBlocks(wording, facts, key).map((block) => ({ key, ...block })));
+  }
+
+  test('as a landlord’s street does', async () => {
+    const blocks = await blocksOf('widow', 'grundsicherung');
+    const withStreet = blocks.filter(({ lines }) => lines.some(({ label }) => label === 'Street'));
+    expect(withStreet.map(({ heading }) => heading)).toContain('Who is your landlord?');
+  });
+
+  test.each([
+    ['sozialamt-everything', 'lebensunterhalt'],
+    ['jobcenter-owners', 'jobcenter-first'],
+    ['wohngeld-everything', 'wohngeld'],
+    ['advance-visiting-father', 'unterhaltsvorschuss'],
+    ['kindergeld-abroad', 'kindergeld'],
+  ])('in every card of %s for %s', async (householdId, formId) => {
+    const part =
+      /^(Street|Postcode|Town or city|Address|Name|From|Until|Since|Period|Amount|Value|Paid until|Applied on)\b[^?]*$/;
+    const bare = (await blocksOf(householdId, formId)).filter(({ heading }) => !heading).flatMap(({ lines }) => lines);
+    expect(bare.map(({ label }) => label).filter((label) => part.test(label))).toEqual([]);
+  });
+});
+
+describe('after "moved out"', () => {
+  async function askedBesides(formId, personId, people) {
+    const { interview, household } = await runHousehold('couple-two-children', 'jobcenter-first');
+    const template = await content.template(formId);
+    const asked = (replies, answers) =>
+      answerAll(template, { answers }, afterReview(knownFrom([interview]), template, replies)).shown.map(
+        ({ steps }) => steps[0].question.id,
+      );
+    const usual = asked({}, household.answers);
+    const fewer = { ...household.answers, '': { ...household.answers[''], people } };
+    return asked({ [personId]: 'movedOut' }, fewer).filter((id) => !usual.includes(id));
+  }
+
+  test('a renewal asks nobody’s identity again', async () => {
+    expect(await askedBesides('jobcenter-renewal', 'mia', 'emre,can')).toEqual([]);
+  });
+
+  test('a form that prints the marital status asks it again', async () => {
+    const asked = await askedBesides('jobcenter-first', 'emre', 'mia,can');
+    expect(asked).toContain('maritalStatus');
+    expect(asked.filter((id) => ['firstName', 'birthDate', 'birthPlace', 'nationality'].includes(id))).toEqual([]);
+  });
 });

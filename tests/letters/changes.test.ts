@@ -6,23 +6,29 @@ import { indexAnswers, listAnswers } from '../../src/utils/form/answers';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { selectMissing } from '../../src/utils/form/selectors';
 import { factsFor } from '../../src/utils/household/factsFor';
+import { comingChanges } from '../../src/utils/household/review';
 import { ownProofs } from '../../src/utils/letters/notices';
 import { TODAY } from '../support/households';
-import { knownFrom } from '../support/inTurn';
+import { afterReview, knowledgeFrom, knownFrom } from '../support/inTurn';
 import { memoryStore, startOn } from '../support/memoryStore';
 import { application, write } from './support';
 
 /** What a renewal would be offered after this notice, by `entry/question`. */
 const knownAfter = async (id) => offeredOn('2027-02-01', [await write(id)]);
 
-async function offeredOn(day, notices) {
+function knowledgeOn(day, notices) {
   const writtenAt = (hour) => (answer) => ({ ...answer, updatedAt: `${TODAY}T1${hour}:00:00.000Z` });
-  const known = knownFrom(
+  return knowledgeFrom(
     [application, ...notices].map(({ template, answers }, n) =>
       evaluate(template, indexAnswers(answers.map(writtenAt(n))), day),
     ),
   );
-  const facts = factsFor(known, await content.template('jobcenter-renewal'), day);
+}
+
+const renewal = await content.template('jobcenter-renewal');
+
+function offeredOn(day, notices, when = 'known') {
+  const facts = factsFor(knowledgeOn(day, notices)[when], renewal, day);
   return Object.fromEntries(facts.map(({ entryId = '', questionId, value }) => [`${entryId}/${questionId}`, value]));
 }
 
@@ -58,15 +64,29 @@ describe('a change that is announced', () => {
     ['letter-moved', { '': later }, '/street', 'Sonnenallee', 'Erkstraße'],
     ['letter-moved-in', { ayse: later }, '/people', 'emre,mia,can', 'emre,mia,can,ayse'],
     ['letter-moved-out', { emre: later }, '/people', 'emre,mia,can', 'mia,can'],
-  ])('by %s is known from its day on', async (id, more, key, before, after) => {
+  ])('by %s is named before its day, and known from then on', async (id, more, key, before, after) => {
     const notice = await write(id, more);
-    expect((await offeredOn('2027-01-31', [notice]))[key]).toBe(before);
-    expect((await offeredOn('2027-02-01', [notice]))[key]).toBe(after);
+    expect(offeredOn('2027-01-31', [notice])[key]).toBe(before);
+    expect(offeredOn('2027-02-01', [notice])[key]).toBe(after);
+
+    const coming = (day) => comingChanges(knowledgeOn(day, [notice]), renewal, day);
+    const [{ day, facts }] = coming('2027-01-31');
+    expect(day).toBe('2027-02-01');
+    expect(facts.map(({ entryId = '', questionId }) => `${entryId}/${questionId}`)).toContain(key);
+    expect(offeredOn('2027-01-31', [notice], 'ahead')[key]).toBe(after);
+    expect(coming('2027-02-01')).toEqual([]);
+  });
+
+  test('does not come true early by a renewal that has taken it', async () => {
+    const move = await write('letter-moved', { '': later });
+    const answers = listAnswers(afterReview(knowledgeOn(TODAY, [move]).ahead, renewal));
+    expect(answers.find(({ questionId }) => questionId === 'street').value).toBe('Erkstraße');
+    expect(offeredOn('2027-01-31', [move, { template: renewal, answers }])['/street']).toBe('Sonnenallee');
   });
 
   test('outlasts what was confirmed in between, and loses nobody who came since', async () => {
     const notices = [await write('letter-moved-out', { emre: later }), await write('letter-birth')];
-    expect((await offeredOn('2027-02-01', notices))['/people']).toBe('mia,can,ela');
+    expect(offeredOn('2027-02-01', notices)['/people']).toBe('mia,can,ela');
   });
 });
 

@@ -3,7 +3,7 @@ import { content } from '../../scripts/content/diskContent';
 import { migrateDraft } from '../../src/storage/migrations/migrateDraft';
 import { applyChanges, indexAnswers } from '../../src/utils/form/answers';
 import { evaluate } from '../../src/utils/form/evaluate';
-import { knownFacts } from '../../src/utils/household/knownFacts';
+import { knowledgeOf } from '../../src/utils/household/knownFacts';
 import { TODAY } from '../support/households';
 import { recorded, storedDraft } from './recorded';
 
@@ -13,7 +13,7 @@ async function fate(run, questionId, entryId, changes = []) {
   const { draft, answers } = migrateDraft(storedDraft(run));
   const interview = evaluate(template, applyChanges(template, indexAnswers(answers), changes, draft.id), TODAY);
   const step = (entryId ? interview.entries.get(entryId) : interview.root).steps.get(questionId);
-  const known = [...knownFacts([{ draft, interview }]).values()];
+  const known = [...knowledgeOf([{ draft, interview }]).known.values()];
   return { answered: step?.value !== undefined, known: known.some(({ source }) => source.step === step) };
 }
 

@@ -1,13 +1,15 @@
 import { content } from '../../scripts/content/diskContent';
 import { applyChanges } from '../../src/utils/form/answers';
-import { knownFacts } from '../../src/utils/household/knownFacts';
+import { knowledgeOf } from '../../src/utils/household/knownFacts';
 import { reviewOf, takenAnswers } from '../../src/utils/household/review';
 import { runHousehold, TODAY } from './households';
 
-export const knownFrom = (interviews) =>
-  knownFacts(
+export const knowledgeFrom = (interviews) =>
+  knowledgeOf(
     interviews.map((interview) => ({ draft: { status: 'complete', createdAt: '2000', updatedAt: '' }, interview })),
   );
+
+export const knownFrom = (interviews) => knowledgeFrom(interviews).known;
 
 /** The answers that a form starts with after a review in which all is the same, but for `replies`. */
 export function afterReview(known, target, { someoneJoined = false, ...replies } = {}) {

@@ -9,8 +9,8 @@ export function useEarlierAnswers({ id, householdId, reviewed }: FormDraft): Ans
   useEffect(() => {
     if (!reviewed) return;
     Promise.all([import('../../storage/knownFacts'), import('../../utils/household/factsFor')])
-      .then(async ([{ readKnownFacts }, { asAnswers }]) =>
-        asAnswers((await readKnownFacts(householdId, today(), id)).values()),
+      .then(async ([{ readKnowledge }, { asAnswers }]) =>
+        asAnswers((await readKnowledge(householdId, today(), id)).known.values()),
       )
       .then(setAnswers, () => undefined);
   }, [id, householdId, reviewed]);

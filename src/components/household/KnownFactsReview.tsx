@@ -1,21 +1,23 @@
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import type { Change } from '../../interfaces/draft';
-import type { Household, KnownFacts } from '../../interfaces/household';
+import type { Household, Knowledge } from '../../interfaces/household';
 import type { FormTemplate } from '../../interfaces/template';
 import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { notedAwardEnd } from '../../utils/household/awardEnd';
-import { formatDate } from '../../utils/text/format';
+import { comingChanges } from '../../utils/household/review';
+import { formatDate, today } from '../../utils/text/format';
 import { useNewDraft } from '../drafts/useNewDraft';
 import { paths } from '../navigation';
 import { SubPage } from '../shell/SubPage';
 import { formTitle } from '../state/useTemplate';
 import { useWording } from '../state/useWording';
+import { ComingChanges } from './ComingChanges';
 import { useReview } from './useReview';
 
 interface Props {
   household: Household;
-  known: KnownFacts;
+  knowledge: Knowledge;
   target: FormTemplate;
   parent?: string;
   /** Takes the confirmed answers, where they are not to begin a draft. */
@@ -24,10 +26,12 @@ interface Props {
 }
 
 /** Shows all that the new draft would begin with. Nothing is stored before the user confirms. */
-export function KnownFactsReview({ household, known, target, parent, onConfirm, children }: Props) {
+export function KnownFactsReview({ household, knowledge, target, parent, onConfirm, children }: Props) {
   const { t } = useWording();
   const { start } = useNewDraft(target);
-  const { cards, confirm, isEmpty } = useReview(known, target);
+  const coming = useMemo(() => comingChanges(knowledge, target, today()), [knowledge, target]);
+  const [looksAhead, setLooksAhead] = useState(false);
+  const { cards, confirm, reset, isEmpty } = useReview(looksAhead ? knowledge.ahead : knowledge.known, target);
   const awardEnd = notedAwardEnd(household.drafts, target, catalog.forms);
 
   function begin(): void {
@@ -46,6 +50,16 @@ export function KnownFactsReview({ household, known, target, parent, onConfirm, 
         {t(isEmpty ? 'review.nothing' : 'review.intro')}
       </p>
       {children}
+      {coming.length > 0 && (
+        <ComingChanges
+          changes={coming}
+          isTaken={looksAhead}
+          onTake={(isTaken) => {
+            setLooksAhead(isTaken);
+            reset();
+          }}
+        />
+      )}
       {cards}
       {awardEnd && (
         <p>

@@ -1,46 +1,25 @@
 import type { KnownFact } from '../../interfaces/household';
-import type { Wording } from '../../interfaces/ports';
-import { isFigures } from '../../utils/input/readInput';
-import { answerText } from '../../utils/text/answerText';
-import { questionLabel, scopeName } from '../../utils/text/wording';
+import { knownBlocks } from '../../utils/household/knownLines';
 import { useWording } from '../state/useWording';
 
-interface Line {
-  label: string;
-  answer: string;
-  names: string[];
-  isFigure: boolean;
-}
-
-/** People who gave the same answer share a line. A list that has entries speaks through their lines. */
-function linesOf(wording: Wording, facts: KnownFact[]): Line[] {
-  const lines = new Map<string, Line>();
-  for (const { value, source } of facts) {
-    const { question, scope, entries } = source.step;
-    if (!value || entries?.length) continue;
-    const answer = answerText(wording, source.interview, { ...source.step, value });
-    const key = `${question.id} ${answer}`;
-    const names = [...(lines.get(key)?.names ?? []), scopeName(wording.t, scope)].filter(Boolean);
-    const label = questionLabel(wording.t, question, names.length > 1 ? undefined : scope);
-    lines.set(key, { label, answer, names, isFigure: isFigures(question) });
-  }
-  return [...lines.values()];
-}
-
-export function KnownLines({ facts, withNames }: { facts: KnownFact[]; withNames: boolean }) {
-  return (
-    <dl className="known">
-      {linesOf(useWording(), facts).map(({ label, answer, names, isFigure }, index) => (
-        <div key={index}>
-          <dt className="muted small">
-            {withNames && names.length > 0 && <bdi className="known-names">{names.join(', ')}</bdi>}
-            {label}
-          </dt>
-          <dd className="ink">
-            <bdi dir={isFigure ? 'ltr' : undefined}>{answer}</bdi>
-          </dd>
-        </div>
-      ))}
-    </dl>
-  );
+/** `subject` is the entry that goes without saying. */
+export function KnownLines({ facts, subject }: { facts: KnownFact[]; subject?: string }) {
+  return knownBlocks(useWording(), facts, subject).map(({ heading, lines }, index) => (
+    <div key={index} className="known-block">
+      {heading && <p className="known-heading small">{heading}</p>}
+      <dl className="known">
+        {lines.map(({ label, answer, names, isFigure }, line) => (
+          <div key={line}>
+            <dt className="muted small">
+              {names.length > 0 && <bdi className="known-names">{names.join(', ')}</bdi>}
+              {label}
+            </dt>
+            <dd className="ink">
+              <bdi dir={isFigure ? 'ltr' : undefined}>{answer}</bdi>
+            </dd>
+          </div>
+        ))}
+      </dl>
+    </div>
+  ));
 }

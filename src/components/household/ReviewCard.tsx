@@ -21,6 +21,10 @@ export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) 
   const id = useId();
   const { key, personId, section, facts, asOf } = group;
   const scope = facts.find(({ entryId }) => entryId === key)?.source.step.scope;
+  const aloneInSection = withNames ? undefined : APPLICANT;
+  const subject = section ? aloneInSection : key;
+  // A list that has entries speaks through their lines.
+  const lines = facts.filter(({ source }) => !source.step.entries?.length);
   const canLeave = personId !== undefined && personId !== APPLICANT;
   const replies: GroupReply[] = canLeave ? ['same', 'changed', 'movedOut'] : ['same', 'changed'];
   return (
@@ -31,7 +35,7 @@ export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) 
         </h2>
         {asOf && <span className="muted small">{t('review.asOf', { date: formatDay(asOf) })}</span>}
       </div>
-      {reply !== 'movedOut' && <KnownLines facts={facts} withNames={withNames && section !== undefined} />}
+      {reply !== 'movedOut' && <KnownLines facts={lines} subject={subject} />}
       {isOwed && (
         <p className="alarm" role="alert">
           {t('review.owed')}

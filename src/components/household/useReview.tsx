@@ -10,11 +10,13 @@ import { today } from '../../utils/text/format';
 import { useWording } from '../state/useWording';
 import { ReviewCard } from './ReviewCard';
 
+const NO_REPLIES: ReviewReplies = { groups: {}, someoneJoined: false };
+
 /** The cards of a review. `confirm` gives the answers to begin with, or points at the card that is still open. */
 export function useReview(known: KnownFacts, target: FormTemplate) {
   const { t } = useWording();
   const element = useRef<HTMLDivElement>(null);
-  const [replies, setReplies] = useState<ReviewReplies>({ groups: {}, someoneJoined: false });
+  const [replies, setReplies] = useState(NO_REPLIES);
   const [hasTried, setHasTried] = useState(false);
   const review = useMemo(() => reviewOf(known, target, today()), [known, target]);
 
@@ -50,5 +52,5 @@ export function useReview(known: KnownFacts, target: FormTemplate) {
       {review.groups.filter(({ personId }) => !personId).map(card)}
     </div>
   );
-  return { cards, confirm, isEmpty: review.groups.length === 0 };
+  return { cards, confirm, reset: () => setReplies(NO_REPLIES), isEmpty: review.groups.length === 0 };
 }

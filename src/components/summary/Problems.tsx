@@ -23,7 +23,7 @@ interface Props {
 
 const MISSING_AT_FIRST = 3;
 
-const nameOf = (t: Translate, interview: Interview, scope: Scope) =>
+export const nameOf = (t: Translate, interview: Interview, scope: Scope) =>
   needsName(interview, scope) ? scopeName(t, scope) : '';
 
 interface RowProps {
@@ -35,7 +35,7 @@ interface RowProps {
   children?: ReactNode;
 }
 
-function ProblemRow({ draftId, step, title, about, children }: RowProps) {
+export function ProblemRow({ draftId, step, title, about, children }: RowProps) {
   const { open } = useNavigation();
   return (
     <Row data-problem={stepKey(step)} onClick={() => open(paths.edit(draftId, positionOf(step)))}>
@@ -54,7 +54,7 @@ function ProblemRow({ draftId, step, title, about, children }: RowProps) {
 export function NeedsCheck({ draftId, interview }: Props) {
   const wording = useWording();
   const { t } = wording;
-  const doubts = selectDoubts(interview);
+  const doubts = selectDoubts(interview).filter((doubt) => !doubt.isGuess);
   const steps = [...new Set(doubts.map(({ step }) => step))];
   if (steps.length === 0) return null;
   return (

@@ -28,6 +28,7 @@ const INCIDENTAL = new Set<string>([
   'updatedAt',
   'applicantName',
   'reviewed',
+  'declined',
   'remind',
   'settledEnd',
   'settledDue',

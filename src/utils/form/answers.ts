@@ -22,11 +22,16 @@ function isSame(stored: Answer | undefined, reply: Reply | undefined): boolean {
   return stored.value === reply.value && stored.waiver === reply.waiver && !showsNewOption && !stored.reopened;
 }
 
+/** The changes repeat what is stored. At most they confirm a guess. */
+export const onlyRepeat = (index: AnswerIndex, changes: readonly Change[]): boolean =>
+  changes.every(({ questionId, entryId, reply }) => isSame(index.get(entryId ?? '')?.get(questionId), reply));
+
 /** The questions that speak for all entries of a list. For the household, every later yes/no or tick-all one may. */
 function questionsAbout(template: FormTemplate, listId: string): Question[] {
   const questions = [...questionsById(template).values()];
   const at = questions.findIndex(({ id }) => id === listId);
-  const mayDeny = ({ type, lasts }: Question) => (type === 'yesno' || type === 'multi') && lasts !== 'always';
+  const mayDeny = ({ type, lasts, impersonal }: Question) =>
+    (type === 'yesno' || type === 'multi') && lasts !== 'always' && !impersonal;
   const isHousehold = questions[at]?.includesApplicant;
   return questions.slice(at + 1).filter((question) => question.about === listId || (isHousehold && mayDeny(question)));
 }
@@ -34,8 +39,10 @@ function questionsAbout(template: FormTemplate, listId: string): Question[] {
 /** Reopens the application's own answers about a list, unless they were given together with its new entry. */
 function reopened(template: FormTemplate, before: AnswerIndex, now: AnswerIndex, listId: string) {
   const answers = new Map(now.get(''));
-  for (const { id } of questionsAbout(template, listId)) {
+  for (const { id, optionsFrom } of questionsAbout(template, listId)) {
     const answer = answers.get(id);
+    // A pick among people reopens by itself, once it offers someone new.
+    if (optionsFrom && answer?.shownOptions) continue;
     if (answer && answer === before.get('')?.get(id)) answers.set(id, { ...answer, reopened: true });
   }
   return answers;
@@ -62,10 +69,14 @@ export function applyChanges(
   const grownLists: string[] = [];
   for (const { questionId, entryId, reply } of changes) {
     const stored = next.get(entryId ?? '')?.get(questionId);
-    if (isSame(stored, reply)) continue;
+    const isRepeated = isSame(stored, reply);
+    if (isRepeated && !stored?.assumed) continue;
     changed = true;
     const entry = new Map(next.get(entryId ?? ''));
-    if (reply) entry.set(questionId, { id: stored?.id ?? uuid(), draftId, questionId, entryId, ...reply, updatedAt });
+    // A confirmed guess keeps its date, or it would pass for newer than what a later application says.
+    if (stored && isRepeated) entry.set(questionId, { ...stored, assumed: undefined });
+    else if (reply)
+      entry.set(questionId, { id: stored?.id ?? uuid(), draftId, questionId, entryId, ...reply, updatedAt });
     else entry.delete(questionId);
     next.set(entryId ?? '', entry);
     const kept = entryIdsIn(questionId, reply?.value);

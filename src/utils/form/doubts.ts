@@ -15,10 +15,17 @@ function spellingDoubts(step: Step): Doubt[] {
   return message ? [{ step, textKey: `input.${message.key}`, values: message.values, blocks: false }] : [];
 }
 
+/** A migration made it from a coarser answer, and the user has not confirmed it. */
+export const isGuess = ({ stored, value }: Step): boolean => !!stored?.assumed && value !== undefined;
+
+const guessDoubts = (step: Step): Doubt[] =>
+  isGuess(step) ? [{ step, textKey: 'guess.doubt', blocks: false, isGuess: true }] : [];
+
 /** Why an answer deserves a second look. */
 export const doubtsAbout = (interview: Interview, step: Step): Doubt[] => [
   ...brokenRules(interview, step),
   ...spellingDoubts(step),
+  ...guessDoubts(step),
 ];
 
 /** Everything that still needs a check, in the order of the questions. */

@@ -61,3 +61,11 @@ export function editScreenAfter(
     (screen, at) => at > index && (screen.steps.some(isNew) || wasVisited(screen, visited)),
   );
 }
+
+const peopleIn = ({ entries }: Interview) => [...entries.values()].filter(({ list }) => list?.includesApplicant);
+
+/** Next in a draft that was `whole`: once a person has been added, only what that has opened is asked. */
+export function screenAfterWhole(interview: Interview, index: number, whole: Interview): Screen | undefined {
+  const hasGrown = peopleIn(interview).some(({ entryId = '' }) => !whole.entries.has(entryId));
+  return hasGrown ? editScreenAfter(interview, index, whole, []) : screenAfter(interview, index);
+}

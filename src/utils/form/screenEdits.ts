@@ -1,6 +1,7 @@
 import type { AnswerIndex, Interview, Position, Screen, Step } from '../../interfaces/interview';
 import { NONE } from '../../interfaces/question';
 import type { FormTemplate } from '../../interfaces/template';
+import { isGuess } from './doubts';
 import { changesOf, editOf, isOwnEdit, shownText, withEdits, type Edit, type Edits } from './edits';
 import { joinValues, questionsById, splitValues } from './items';
 import { screenIndexOf } from './navigation';
@@ -99,7 +100,13 @@ export function acceptedText(step: Step): string {
   return step.options || !step.stored || step.stored.reopened ? shownText(step, undefined) : '';
 }
 
-/** Next accepts what the screen shows: a preselected No, an empty list, ticks beside a new option or a new person. */
+/** Saving a guess as it is stored confirms it. */
+function confirmationOf(step: Step): Edit {
+  const { value = '', waiver, shownOptions } = step.stored ?? {};
+  return { ...positionOf(step), text: value, waiver, reading: { value }, shownOptions };
+}
+
+/** Next accepts what the screen shows: a preselected No, an empty list, a guess, ticks beside a new option or person. */
 function withShownAccepted(visit: Visit, screen: Screen, edits: Edits, sameFor: SameFor): Edits {
   const shared = anyoneSteps(screen);
   const ticks = shared.length > 0 ? shownTicks(shared, edits) : undefined;
@@ -108,7 +115,7 @@ function withShownAccepted(visit: Visit, screen: Screen, edits: Edits, sameFor: 
     const text = answered.has(stepKey(step)) ? '' : acceptedText(step);
     return text ? editOf(step, text, undefined, visit.today, visit.language) : [];
   });
-  return withEdits(answered, ...accepted);
+  return withEdits(answered, ...accepted, ...screen.steps.filter(isGuess).map(confirmationOf));
 }
 
 /** What a screen begins with: the earlier ticks and Yeses that it asks again. */

@@ -48,7 +48,7 @@ const screensByStep = weakMapMemoize(
   ({ screens }: Interview) => new Map(screens.flatMap((screen) => screen.steps.map((step) => [step, screen]))),
 );
 
-const screenOf = (interview: Interview, step: Step): Screen | undefined => screensByStep(interview).get(step);
+export const screenOf = (interview: Interview, step: Step): Screen | undefined => screensByStep(interview).get(step);
 
 /** The parts of a shared screen have short labels, such as "Since when?", which need the screen's question. */
 export function contextOf({ t }: Wording, interview: Interview, step: Step): string | undefined {

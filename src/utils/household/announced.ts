@@ -19,15 +19,22 @@ function announcedFor({ questionId, owner, at, source: { interview } }: KnownFac
   return day && day > at ? day : undefined;
 }
 
-/** Takes facts in the order of writing. A change that was announced is left out until its day, and is then as of that day. */
-export function asTheyCameTrue(written: KnownFact[]): DatedFact[] {
+/**
+ * Takes facts in the order of writing. A change that was announced is as of its day, also where a draft has taken it
+ * in advance. Until that day it has `from`.
+ */
+export function asTheyComeTrue(written: KnownFact[]): DatedFact[] {
   const before = new Map<string, string>();
+  const announced = new Map<string, string>();
   return written
-    .flatMap((fact): DatedFact | [] => {
-      const day = announcedFor(fact);
+    .map((fact): DatedFact => {
+      const change = `${keyOf(fact)} ${fact.value}`;
+      const day = announcedFor(fact) ?? announced.get(change);
       const replaces = before.get(keyOf(fact));
-      if (day && fact.value !== replaces)
-        return day > fact.source.interview.today ? [] : { ...fact, at: day, replaces };
+      if (day && day > fact.at && fact.value !== replaces) {
+        announced.set(change, day);
+        return { ...fact, at: day, replaces, from: day > fact.source.interview.today ? day : undefined };
+      }
       before.set(keyOf(fact), fact.value);
       return fact;
     })

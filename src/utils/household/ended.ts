@@ -1,10 +1,14 @@
-import type { Interview, Step } from '../../interfaces/interview';
+import type { Interview, Scope, Step } from '../../interfaces/interview';
 import { holds } from '../form/conditions';
 import { joinValues, splitValues } from '../form/items';
 
 function endedIn(interview: Interview, { question: { endsIf }, entries = [] }: Step): (string | undefined)[] {
   return endsIf ? entries.filter((entry) => holds(interview, entry, endsIf)).map(({ entryId }) => entryId) : [];
 }
+
+/** A list's entries, without those that a notice ends. */
+export const entriesFromNowOn = (interview: Interview, step: Step): Scope[] =>
+  (step.entries ?? []).filter(({ entryId }) => !endedIn(interview, step).includes(entryId));
 
 /** The ticks of a step that only led to a list of which every entry has ended. */
 function emptiedTicks(interview: Interview, { question, scope }: Step): string[] {

@@ -1,11 +1,11 @@
 import { APPLICANT } from '../../interfaces/condition';
-import type { EvaluatedDraft, KnownFact, KnownFacts } from '../../interfaces/household';
+import type { EvaluatedDraft, Knowledge, KnownFact, KnownFacts } from '../../interfaces/household';
 import type { Screen, Step } from '../../interfaces/interview';
 import { joinValues, splitValues } from '../form/items';
 import { isTakenOver } from '../form/navigation';
 import { keyOf } from '../form/scope';
 import { applicantName } from '../text/wording';
-import { asTheyCameTrue, withEntriesSince } from './announced';
+import { asTheyComeTrue, withEntriesSince, type DatedFact } from './announced';
 import { valueFromNowOn } from './ended';
 import { haveSameApplicant, identityOf } from './samePerson';
 
@@ -55,8 +55,8 @@ function withEarlierTicks(fact: KnownFact, earlier: KnownFact | undefined): Know
   };
 }
 
-/** What a household's drafts know between them. Of equally recent answers, that of the later draft counts. */
-export function knownFacts(drafts: readonly EvaluatedDraft[]): KnownFacts {
+/** All that a household's drafts say, oldest first. Of equally recent answers, that of the later draft comes last. */
+export function factsInOrder(drafts: readonly EvaluatedDraft[]): DatedFact[] {
   const latestFirst = [...drafts].reverse().sort((a, b) => b.draft.updatedAt.localeCompare(a.draft.updatedAt));
   const named = latestFirst.find(({ interview }) => applicantName(interview));
   const ids = new Map<string, string>();
@@ -71,11 +71,20 @@ export function knownFacts(drafts: readonly EvaluatedDraft[]): KnownFacts {
         return ids.get(identity) ?? entryId;
       }).reverse(),
     );
+  return asTheyComeTrue(facts.reverse().sort((a, b) => a.at.localeCompare(b.at)));
+}
 
+function latestOf(facts: DatedFact[]): KnownFacts {
   const known = new Map<string, KnownFact>();
-  for (const fact of asTheyCameTrue(facts.reverse().sort((a, b) => a.at.localeCompare(b.at)))) {
+  for (const fact of facts) {
     const earlier = known.get(keyOf(fact));
     known.set(keyOf(fact), withEarlierTicks(withEntriesSince(fact, earlier), earlier));
   }
   return known;
+}
+
+/** What a household's drafts know between them. */
+export function knowledgeOf(drafts: readonly EvaluatedDraft[]): Knowledge {
+  const facts = factsInOrder(drafts);
+  return { known: latestOf(facts.filter(({ from }) => !from)), ahead: latestOf(facts) };
 }

@@ -1,9 +1,10 @@
 import { APPLICANT } from '../../interfaces/condition';
 import type { Change } from '../../interfaces/draft';
-import type { KnownFact, KnownFacts } from '../../interfaces/household';
+import type { Knowledge, KnownFact, KnownFacts } from '../../interfaces/household';
 import type { FormTemplate, Section } from '../../interfaces/template';
 import { applyChanges, listAnswers } from '../form/answers';
 import { flattenQuestions, joinValues, questionsById, splitValues } from '../form/items';
+import { keyOf } from '../form/scope';
 import { factsFor } from './factsFor';
 
 /** What is confirmed in one go: a person's names and numbers, all about someone who lives elsewhere, or the rest of a section. */
@@ -84,9 +85,13 @@ export function takenAnswers({ target, people, groups }: Review, replies: Review
   const said = (reply: GroupReply) => groups.filter((group) => replyTo(group, replies) === reply);
   const gone = said('movedOut').flatMap(({ personId }) => personId ?? []);
   const changedPeople = said('changed').flatMap(({ personId }) => personId ?? []);
-  // Who comes or goes can change what is true of the applicant, such as the marital status.
   const peopleChanged = replies.someoneJoined || gone.length > 0;
   const questionOf = ({ questionId }: KnownFact) => questionsById(target).get(questionId);
+  // Who comes or goes can change what is true of the household, and the applicant's marital status.
+  const restsOnPeople = (fact: KnownFact) =>
+    (fact.entryId ?? APPLICANT) === APPLICANT && !!people && questionOf(fact)?.about === people.questionId;
+  const isAskedAgain = (fact: KnownFact) =>
+    !!questionOf(fact)?.partial || changedPeople.includes(fact.entryId ?? '') || (peopleChanged && restsOnPeople(fact));
   const change = ({ questionId, entryId, value, shownOptions }: KnownFact, takenOver: boolean): Change => ({
     questionId,
     entryId,
@@ -96,20 +101,28 @@ export function takenAnswers({ target, people, groups }: Review, replies: Review
   const changes = groups.flatMap((group) => {
     const reply = replyTo(group, replies);
     if (!reply) return [];
-    const isSame = reply === 'same' && !(peopleChanged && group.personId === APPLICANT);
     return group.facts
       .filter((fact) => reply === 'same' || questionOf(fact)?.type !== 'currency')
-      .map((fact) => change(fact, isSame && !questionOf(fact)?.partial && !changedPeople.includes(fact.entryId ?? '')));
+      .map((fact) => change(fact, reply === 'same' && !isAskedAgain(fact)));
   });
   if (!people) return changes;
 
   // Taking people off the list, as a user would, also takes what was only theirs.
   const remaining = joinValues(splitValues(people.value).filter((id) => !gone.includes(id)));
-  const all = applyChanges(target, new Map(), [change(people, !peopleChanged), ...changes], '');
-  const left = applyChanges(target, all, [change({ ...people, value: remaining }, !peopleChanged)], '');
+  const all = applyChanges(target, new Map(), [change(people, !replies.someoneJoined), ...changes], '');
+  const left = applyChanges(target, all, [change({ ...people, value: remaining }, !replies.someoneJoined)], '');
   return listAnswers(left).map(({ questionId, entryId, value, shownOptions, takenOver }) => ({
     questionId,
     entryId,
     reply: { value, shownOptions, takenOver },
   }));
+}
+
+/** What announced changes will make different in a form, by the day from which each holds. */
+export function comingChanges({ known, ahead }: Knowledge, target: FormTemplate, today: string) {
+  const coming = factsFor(ahead, target, today).filter(
+    (fact) => fact.from && fact.value && ahead.get(keyOf(fact))?.value !== known.get(keyOf(fact))?.value,
+  );
+  const days = [...new Set(coming.flatMap(({ from }) => from ?? []))].sort();
+  return days.map((day) => ({ day, facts: coming.filter(({ from }) => from === day) }));
 }

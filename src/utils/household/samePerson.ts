@@ -28,3 +28,31 @@ export function identityOf(entry: Scope): string | undefined {
   const born = birthDateOf(entry);
   return born && nameOf(entry) ? [entry.list?.id, nameOf(entry), born].join('/') : undefined;
 }
+
+/** Without a name or birth date, what an entry is asked first says what it is, such as its kind of income. */
+const kindOf = (entry: Scope) =>
+  nameOf(entry) || birthDateOf(entry) ? undefined : [...entry.steps.values()][0]?.value;
+
+/** From the surest to the loosest: the last ones find a person whose name or birth date was corrected. */
+const TELLS = [(entry: Scope) => entry.entryId, identityOf, nameOf, birthDateOf, kindOf];
+
+/** For each scope of `other`, the one of `own` that is about the same person or thing, where only one can be. */
+export function matchScopes(own: Interview, other: Interview): Map<Scope, Scope> {
+  const matches = new Map<Scope, Scope>();
+  function match(theirs: Scope, ours: Scope): void {
+    matches.set(theirs, ours);
+    const taken = new Set<Scope>();
+    for (const tell of TELLS) {
+      for (const entry of theirs.children.filter((child) => !matches.has(child) && tell(child))) {
+        const isLike = (one: Scope) =>
+          tell(one) === tell(entry) && (one.entryId === entry.entryId || one.list?.id === entry.list?.id);
+        const [twin, second] = ours.children.filter((one) => !taken.has(one) && isLike(one));
+        if (!twin || second || theirs.children.filter((one) => !matches.has(one) && isLike(one)).length > 1) continue;
+        taken.add(twin);
+        match(entry, twin);
+      }
+    }
+  }
+  match(other.root, own.root);
+  return matches;
+}
