@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { Button } from '../../ui/Button';
 import { Fold } from '../../ui/Fold';
+import { NewerAnswers } from '../household/NewerAnswers';
 import { LetterLimits } from '../replies/LetterLimits';
 import { LetterMeaning } from '../replies/LetterMeaning';
 import { Notices } from '../replies/Notices';
 import { Notice } from '../../ui/Notice';
 import { formatDate } from '../../utils/text/format';
 import { useWording } from '../state/useWording';
+import { Guesses } from '../summary/Guesses';
 import { LeftOutNotice } from '../summary/LeftOutNotice';
 import { MissingAnswers, NeedsCheck } from '../summary/Problems';
 import { GetBlanks } from './GetBlanks';
@@ -68,6 +70,8 @@ export function CheckStep({ flow, draft, application, blanks, lastDay, children 
       )}
       {!handedInOn && <ShortLetterWent application={draft} />}
       <MissingAnswers draftId={draftId} interview={interview} />
+      <NewerAnswers draftId={draftId} interview={interview} />
+      <Guesses draftId={draftId} interview={interview} />
       <NeedsCheck draftId={draftId} interview={interview} />
       <LeftOutNotice interview={interview} />
       {application.letter && (

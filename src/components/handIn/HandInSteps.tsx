@@ -5,6 +5,7 @@ import { laterDelivery, lastDayOf } from '../../utils/handIn/delivery';
 import { alternatives, owedAfter } from '../../utils/handIn/departures';
 import { chosenRoute } from '../../utils/handIn/packages';
 import type { Contents, Drawings } from '../../utils/papers/printJob';
+import { NewerAnswers } from '../household/NewerAnswers';
 import { paths, useNavigation } from '../navigation';
 import { proofFiles } from '../proofs/proofFiles';
 import { saved } from '../shell/dialogs';
@@ -160,7 +161,8 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
       return <SignStep {...{ flow, parcel }} onDrawings={sign} />;
     case 'send': {
       const route = chosenRoute(contents.delivery.routes, routeId);
-      return <SendStep {...{ flow, parcel, route, address, lastDay, recording }} onRoute={pickRoute} />;
+      const notice = <NewerAnswers draftId={draft.id} interview={interview} />;
+      return <SendStep {...{ notice, flow, parcel, route, address, lastDay, recording }} onRoute={pickRoute} />;
     }
   }
 }

@@ -35,10 +35,12 @@ interface Props {
   address: Addressing;
   lastDay?: string;
   recording: Recording;
+  /** Stands first, since someone who comes back to this step does not pass the check again. */
+  notice?: ReactNode;
   children?: ReactNode;
 }
 
-export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recording, children }: Props) {
+export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recording, notice, children }: Props) {
   const { t } = useWording();
   const { contents, job } = parcel;
   const { office, routes } = contents.delivery;
@@ -88,6 +90,7 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
       actions={actions}
       alarm={making.hasFailed ? <MakingState {...making} /> : sharing.alarm || reminder}
     >
+      {notice}
       {lastDay && (
         <p className="person">
           <LastDayLine day={lastDay} />

@@ -3,7 +3,7 @@ import { APPLICANT } from '../../interfaces/condition';
 import { Option } from '../../ui/Option';
 import type { GroupReply, ReviewGroup } from '../../utils/household/review';
 import { formatDay } from '../../utils/text/format';
-import { scopeName, sectionTitle } from '../../utils/text/wording';
+import { applicantName, scopeName, sectionTitle } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 import { KnownLines } from './KnownLines';
 
@@ -20,18 +20,20 @@ export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) 
   const { t } = useWording();
   const id = useId();
   const { key, personId, section, facts, asOf } = group;
-  const scope = facts.find(({ entryId }) => entryId === key)?.source.step.scope;
+  const source = facts.find(({ entryId }) => entryId === key)?.source;
+  // A letter has no list of people that would name its sender.
+  const name = source && ((key === APPLICANT && applicantName(source.interview)) || scopeName(t, source.step.scope));
   const aloneInSection = withNames ? undefined : APPLICANT;
   const subject = section ? aloneInSection : key;
   // A list that has entries speaks through their lines.
-  const lines = facts.filter(({ source }) => !source.step.entries?.length);
+  const lines = facts.filter((fact) => !fact.source.step.entries?.length);
   const canLeave = personId !== undefined && personId !== APPLICANT;
   const replies: GroupReply[] = canLeave ? ['same', 'changed', 'movedOut'] : ['same', 'changed'];
   return (
     <section className="stack tight" data-group={key} data-open={reply ? undefined : ''}>
       <div className="cluster apart">
         <h2 id={id}>
-          <bdi>{section ? sectionTitle(t, section) : scope && scopeName(t, scope)}</bdi>
+          <bdi>{section ? sectionTitle(t, section) : name}</bdi>
         </h2>
         {asOf && <span className="muted small">{t('review.asOf', { date: formatDay(asOf) })}</span>}
       </div>

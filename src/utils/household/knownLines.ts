@@ -23,6 +23,8 @@ export interface KnownBlock {
 /** What a question belongs to away from its screen: that screen, the tick that led to it, or its entry's list. */
 export function headingOf(wording: Wording, interview: Interview, step: Step): string | undefined {
   const { question, scope } = step;
+  // A person's name and birth date speak for themselves, whichever screen asked them.
+  if (question.lasts === 'always' && (question.format === 'name' || question.format === 'birthDate')) return undefined;
   const { together } = screenOf(interview, step) ?? {};
   const lead = together?.mode === 'anyone' && together.leadId !== question.id && scope.steps.get(together.leadId);
   if (lead) return questionLabel(wording.t, lead.question, scope);
@@ -38,7 +40,8 @@ function factText(wording: Wording, { value, source: { interview, step } }: Know
 
 /** People who gave the same answer share a line. Every line names whom it is about, unless that is the `subject`. */
 export function knownBlocks(wording: Wording, facts: KnownFact[], subject?: string): KnownBlock[] {
-  const blocks = new Map<string | undefined, Map<string, KnownLine>>();
+  // Lines that need no heading come first, where they stand under no other.
+  const blocks = new Map<string | undefined, Map<string, KnownLine>>([[undefined, new Map()]]);
   for (const fact of facts.filter(({ value }) => value)) {
     const { interview, step } = fact.source;
     const { question, scope } = step;
@@ -52,5 +55,5 @@ export function knownBlocks(wording: Wording, facts: KnownFact[], subject?: stri
     const label = questionLabel(wording.t, question, names.length > 1 ? undefined : scope);
     lines.set(key, { label, answer, names, isFigure: isFigures(question) });
   }
-  return [...blocks].map(([heading, lines]) => ({ heading, lines: [...lines.values()] }));
+  return [...blocks].flatMap(([heading, lines]) => (lines.size > 0 ? { heading, lines: [...lines.values()] } : []));
 }
