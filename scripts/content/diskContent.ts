@@ -3,7 +3,7 @@ import { join, sep } from 'node:path';
 import type { ContentFiles, Wording } from '../../src/interfaces/ports';
 import amounts from '../../src/storage/content/amounts.json' with { type: 'json' };
 import { createContentLoader, type ContentLoader } from '../../src/storage/contentLoader';
-import { addTexts, createTranslator } from '../../src/utils/text/translator';
+import { addTexts, createTranslator, wordingIn } from '../../src/utils/text/translator';
 
 export const CONTENT_FOLDER = join(import.meta.dirname, '../../src/storage/content');
 
@@ -28,5 +28,5 @@ export async function wordingFor(
 ): Promise<Wording> {
   const translator = createTranslator(amounts);
   for (const pack of ['app', ...packs]) addTexts(translator, language, await from.texts(language, pack));
-  return { language, t: translator.getFixedT(language) };
+  return wordingIn(translator, language);
 }

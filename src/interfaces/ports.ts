@@ -25,7 +25,10 @@ export interface FileStore {
 export type ContentFiles = Record<string, () => Promise<unknown>>;
 
 /** Looks up a text in one language. `defaultValue` is used where a template carries its own wording. */
-export type Translate = (key: string, values?: Record<string, string | number | undefined>) => string;
+export interface Translate {
+  (key: string, values?: Record<string, string | number | undefined>): string;
+  isRightToLeft?: true;
+}
 
 export interface Wording {
   language: string;

@@ -13,6 +13,7 @@ import { List } from '../ui/List';
 import { Row } from '../ui/Row';
 import { outlineOf, type OutlinePart } from '../utils/form/outline';
 import { positionOf } from '../utils/form/scope';
+import { joined } from '../utils/text/direction';
 import { scopeName, sectionTitle } from '../utils/text/wording';
 
 function PartRow({ part, onJump }: { part: OutlinePart; onJump: (step: Step) => void }) {
@@ -21,7 +22,7 @@ function PartRow({ part, onJump }: { part: OutlinePart; onJump: (step: Step) => 
   const isDone = isBegun && open.length === 0;
   return (
     <Row
-      title={[sectionTitle(t, section), scopeName(t, subject)].filter(Boolean).join(' – ')}
+      title={joined(t, [sectionTitle(t, section), scopeName(t, subject)], ' – ')}
       icon={isDone ? checkmarkCircle : isBegun ? contrastOutline : ellipseOutline}
       onClick={() => onJump(open[0] ?? first)}
     >

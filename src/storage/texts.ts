@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import { createStore } from 'zustand/vanilla';
 import type { Wording } from '../interfaces/ports';
-import { addTexts, createTranslator, GERMAN } from '../utils/text/translator';
+import { addTexts, createTranslator, GERMAN, wordingIn } from '../utils/text/translator';
 import { content } from './bundledContent';
 import amounts from './content/amounts.json';
 
@@ -10,7 +10,7 @@ const loaded = new Set<string>();
 const packsInUse = new Set(['app']);
 let wanted = GERMAN;
 
-const wordingOf = weakMapMemoize((language: string): Wording => ({ language, t: translator.getFixedT(language) }));
+const wordingOf = weakMapMemoize((language: string) => wordingIn(translator, language));
 
 export const currentWording = createStore<Wording>(() => wordingOf(GERMAN));
 

@@ -86,6 +86,15 @@ h2 {
   hyphenate-limit-chars: 14 4 4;
 }
 
+/* Arabic letters reach further up and down, and have no slanted form. */
+[dir='rtl'] :is(h1, h2) {
+  line-height: 1.4;
+}
+
+[dir='rtl'] * {
+  font-style: normal !important;
+}
+
 h1 {
   font-size: min(1.5rem, 11vw);
   outline: none;

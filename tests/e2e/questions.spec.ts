@@ -212,6 +212,17 @@ test('the overview jumps to a topic', async ({ page }) => {
   await expect(page.locator('.chapters strong')).toHaveText('Money');
 });
 
+test('the Summary never puts a Yes behind a box that asks the reverse', async ({ page }) => {
+  await openApp(page, {
+    drafts: [await householdDraft('couple-two-children', 'jobcenter-first', { id: 'd' })],
+    path: '/draft/d/summary',
+  });
+  await openSummary(page);
+  const row = page.locator('[data-answer="/hasFixedHome"]');
+  await expect(row).toContainText('Kein fester Wohnsitz: Nein');
+  await expect(row).not.toContainText('Kein fester Wohnsitz: Ja');
+});
+
 test('in Arabic, identifiers run left to right and are copied without marks', async ({ page }) => {
   await openApp(page, {
     drafts: [await householdDraft('couple-two-children', 'jobcenter-first', { id: 'd' })],

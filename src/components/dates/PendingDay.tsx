@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { Translate } from '../../interfaces/ports';
 import type { Pending } from '../../utils/dates/pending';
+import { joined } from '../../utils/text/direction';
 import { formatDate } from '../../utils/text/format';
 import { useToday } from '../state/useToday';
 import { useWording } from '../state/useWording';
@@ -23,7 +24,7 @@ export function PendingDay({ pending, unnamed }: { pending: Pending; unnamed?: b
   return (
     <Dated day={day}>
       <strong>{headline(t, pending, left < 0)}</strong>
-      {!unnamed && <bdi className="small">{[draft.applicantName, draft.title].filter(Boolean).join(' · ')}</bdi>}
+      {!unnamed && <bdi className="small">{joined(t, [draft.applicantName, draft.title])}</bdi>}
       {kind === 'letter' && left >= 0 && (
         <span className={left <= 3 ? 'alarm small' : 'small'}>
           {left === 0 ? t('dates.today') : t('dates.daysLeft', { number: left })}

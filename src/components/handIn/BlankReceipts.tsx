@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { Receipt } from '../../storage/blanks/blankShelf';
 import { Notice } from '../../ui/Notice';
+import { joined } from '../../utils/text/direction';
 import { useWording } from '../state/useWording';
 import { usePaperTitles } from './usePaperTitles';
 
@@ -35,7 +36,7 @@ export function BlankReceipts({ receipts, isWorking }: { receipts: Receipt[]; is
       </div>
       <div role="status">
         {accepted.length > 0 && (
-          <p className="done">{t('blanks.recognised', { paper: accepted.map(titleOf).join('; ') })}</p>
+          <p className="done">{t('blanks.recognised', { paper: joined(t, accepted.map(titleOf), '; ') })}</p>
         )}
         {accepted.some(({ blank }) => blank?.hadEntries) && <p>{t('blanks.emptied')}</p>}
       </div>

@@ -7,6 +7,7 @@ import type { PackageShelf } from '../../storage/packageShelf';
 import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { listed } from '../../utils/text/direction';
 import { scopeName } from '../../utils/text/wording';
 import { paths, useNavigation } from '../navigation';
 import { Notices } from '../replies/Notices';
@@ -49,7 +50,10 @@ export function HandInRecord({ draft, shelf, owed, onSendOwed, onAgain, children
   }
 
   const namesFor = (proofId: string) =>
-    owed.flatMap(({ id, scope }) => (id === proofId && scope.parent ? scopeName(t, scope) : [])).join(', ');
+    listed(
+      t,
+      owed.flatMap(({ id, scope }) => (id === proofId ? scopeName(t, scope) : [])),
+    );
   const sentStamp = sendings.filter(({ isLater }) => !isLater).at(-1)?.answersStamp;
   const isOwing = Boolean(sendings.at(-1)?.owed.length);
   const action = (

@@ -1,5 +1,6 @@
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { joined } from '../../utils/text/direction';
 import { useDraftsInView } from '../household/useHouseholds';
 import { paths, useNavigation } from '../navigation';
 import { useWording } from '../state/useWording';
@@ -14,7 +15,7 @@ export function OwedProofs() {
       number > 0 && (
         <Card key={id} data-owed-proofs>
           <h2>{t('owedProofs.title', { number })}</h2>
-          <bdi className="small">{[applicantName, title].filter(Boolean).join(' · ')}</bdi>
+          <bdi className="small">{joined(t, [applicantName, title])}</bdi>
           <Button onClick={() => open(paths.handIn(id))}>{t('owedProofs.send')}</Button>
         </Card>
       )

@@ -2,6 +2,7 @@ import type { FilledPaper } from '../../interfaces/filledPaper';
 import type { Paper } from '../../interfaces/paper';
 import type { PrintJob } from '../../interfaces/printing';
 import { Notice } from '../../ui/Notice';
+import { listed } from '../../utils/text/direction';
 import { useWording } from '../state/useWording';
 import { distinctPapers } from './PaperList';
 
@@ -22,7 +23,12 @@ export function PaperNotices({ papers, blanks, lacking }: Props) {
     named.length > 0 && (
       <Notice>
         <span className="small">
-          {t(`preview.${key}`, { papers: named.map(({ title }) => title.split(':')[0]).join(', ') })}
+          {t(`preview.${key}`, {
+            papers: listed(
+              t,
+              named.map(({ title }) => title.replace(/:.*/, '')),
+            ),
+          })}
         </span>
       </Notice>
     );

@@ -7,6 +7,7 @@ import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { alternatives } from '../../utils/handIn/departures';
+import { needsHandwriting } from '../../utils/handIn/handwriting';
 import { mailFor, OUTPUT_FOR } from '../../utils/handIn/packages';
 import { SaveToPhone } from '../shell/SaveToPhone';
 import { useWording } from '../state/useWording';
@@ -108,6 +109,7 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
         </Notice>
       )}
       {lacksSignature && route.carries === 'paper' && <Notice>{t('sending.signAfterPrinting')}</Notice>}
+      {output === 'forSending' && needsHandwriting(job) && <Notice tone="warning">{t('sending.handwriting')}</Notice>}
       <RouteChoice parcel={parcel} route={route} onPick={onRoute} />
       {packed && <SaveToPhone files={asExports(packed.files)} onSaved={onLeave} />}
       {children}

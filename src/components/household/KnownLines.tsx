@@ -1,17 +1,19 @@
 import type { KnownFact } from '../../interfaces/household';
 import { knownBlocks } from '../../utils/household/knownLines';
+import { listed } from '../../utils/text/direction';
 import { useWording } from '../state/useWording';
 
 /** `subject` is the entry that goes without saying. */
 export function KnownLines({ facts, subject }: { facts: KnownFact[]; subject?: string }) {
-  return knownBlocks(useWording(), facts, subject).map(({ heading, lines }, index) => (
+  const wording = useWording();
+  return knownBlocks(wording, facts, subject).map(({ heading, lines }, index) => (
     <div key={index} className="known-block">
       {heading && <p className="known-heading small">{heading}</p>}
       <dl className="known">
         {lines.map(({ label, answer, names, isFigure }, line) => (
           <div key={line}>
             <dt className="muted small">
-              {names.length > 0 && <bdi className="known-names">{names.join(', ')}</bdi>}
+              {names.length > 0 && <bdi className="known-names">{listed(wording.t, names)}</bdi>}
               {label}
             </dt>
             <dd className="ink">

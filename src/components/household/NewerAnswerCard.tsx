@@ -6,6 +6,7 @@ import { stepKey } from '../../utils/form/scope';
 import { headingOf } from '../../utils/household/knownLines';
 import type { NewerAnswer } from '../../utils/household/newerAnswers';
 import { answerText } from '../../utils/text/answerText';
+import { joined } from '../../utils/text/direction';
 import { questionLabel } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 import { AnswerValue } from '../summary/AnswerValue';
@@ -23,7 +24,7 @@ export function NewerAnswerCard({ answer: { differences, source, changes }, inte
   const { t } = wording;
   const id = useId();
   const [{ own: first }] = differences;
-  const about = [nameOf(t, interview, first.scope), headingOf(wording, interview, first)].filter(Boolean).join(' · ');
+  const about = joined(t, [nameOf(t, interview, first.scope), headingOf(wording, interview, first)]);
 
   function line(term: string, step: Step) {
     const text = (step.value || step.stored?.waiver) && answerText(wording, interview, step);

@@ -4,20 +4,6 @@ import { glossary } from '../../storage/bundledContent';
 import { markTerms } from '../../utils/text/glossary';
 import { TermSheet } from './TermSheet';
 
-// Right-to-left text would show the groups of a phone number, or a minus sign, in reverse order.
-const FIGURES = /(\B-\d[\d,]*|\d[\d.]*(?:[ -](?:[A-Z] )?\d[\d.]*)*\d)/;
-
-const isolateFigures = (text: string) =>
-  text.split(FIGURES).map((part, index) =>
-    index % 2 && /[ -]/.test(part) ? (
-      <bdi key={index} dir="ltr">
-        {part}
-      </bdi>
-    ) : (
-      part
-    ),
-  );
-
 /** Bundled text whose glossary terms can be tapped. Needs the text pack `glossary`. */
 export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
   // Each tap makes a new sheet, also for the same term.
@@ -44,7 +30,7 @@ export const WithTerms = memo(function WithTerms({ text }: { text: string }) {
         {piece}
       </span>
     ) : (
-      isolateFigures(piece)
+      piece
     ),
   );
   return (

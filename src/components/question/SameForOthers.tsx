@@ -1,5 +1,6 @@
 import type { Scope } from '../../interfaces/interview';
 import { Field } from '../../ui/Field';
+import { listed } from '../../utils/text/direction';
 import { shortName } from '../../utils/text/names';
 import { useWording } from '../state/useWording';
 import { MustSee } from './MustSee';
@@ -15,9 +16,10 @@ export function SameForOthers({ others }: { others: Scope[] }) {
   const ids = others.map(({ entryId = '' }) => entryId);
   const pick = ({ entryId }: Scope, isOn: boolean) =>
     setSameFor({ answer, differing: ids.filter((id) => (id === entryId ? isOn : differing.includes(id))) });
+  const names = others.map((other) => shortName(t, other));
   const label = (
     <>
-      <Said id="question.sameFor" /> <bdi className="ink">{others.map((other) => shortName(t, other)).join(', ')}</bdi>
+      <Said id="question.sameFor" /> <bdi className="ink">{listed(t, names)}</bdi>
     </>
   );
   return (

@@ -3,6 +3,7 @@ import type { Translate } from '../../interfaces/ports';
 import { doubtsAbout, doubtText } from '../../utils/form/doubts';
 import { stepKey } from '../../utils/form/scope';
 import { previewOf, type Preview, type Visit } from '../../utils/form/screenEdits';
+import { joined } from '../../utils/text/direction';
 import { questionLabel, scopeName } from '../../utils/text/wording';
 import { confirm } from '../shell/dialogs';
 
@@ -21,7 +22,7 @@ export function newDoubts(arrival: Visit, leaving: Preview): Doubt[] {
 export function askToKeep(t: Translate, doubts: Doubt[]): Promise<boolean> {
   const paragraphs = doubts.map((doubt) => {
     const { question, scope } = doubt.step;
-    const subject = [scopeName(t, scope), questionLabel(t, question, scope)].filter(Boolean).join(' · ');
+    const subject = joined(t, [scopeName(t, scope), questionLabel(t, question, scope)]);
     return `${subject}\n${doubtText(t, doubt)}`;
   });
   return confirm({

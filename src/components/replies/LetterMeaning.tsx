@@ -1,10 +1,9 @@
 import { Notice } from '../../ui/Notice';
 import '../../ui/letter.css';
+import { isUnprintable } from '../../utils/handIn/handwriting';
 import { letterParagraphs } from '../../utils/letters/letterText';
 import type { Answers } from '../../utils/papers/letterhead';
 import { useWording } from '../state/useWording';
-
-const OTHER_SCRIPT = /[^\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\p{Script=Common}\p{Script=Inherited}]/u;
 
 /** The German that will be sent, each paragraph with its meaning. */
 export function LetterMeaning({ interview, german }: Answers) {
@@ -25,7 +24,7 @@ export function LetterMeaning({ interview, german }: Answers) {
           </div>
         ))}
       </div>
-      {OTHER_SCRIPT.test(sent.join()) && <Notice tone="warning">{t('replies.unprintable')}</Notice>}
+      {sent.some(isUnprintable) && <Notice tone="warning">{t('replies.unprintable')}</Notice>}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Notice } from '../../ui/Notice';
 import { isGuess } from '../../utils/form/doubts';
 import { stepKey } from '../../utils/form/scope';
 import { answerText } from '../../utils/text/answerText';
+import { joined, listed } from '../../utils/text/direction';
 import { isHeading, questionLabel, screenLabel } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 import { AnswerValue } from './AnswerValue';
@@ -41,7 +42,7 @@ export function Guesses({ draftId, interview }: { draftId: string; interview: In
           <ProblemRow key={stepKey(first)} draftId={draftId} step={first} title={screenLabel(t, screen)} about="">
             {linesOf(wording, interview, screen).map(({ step, label, answer, names }) => (
               <span key={stepKey(step)}>
-                <bdi className="muted small">{[names.join(', '), label].filter(Boolean).join(' · ')}</bdi>{' '}
+                <bdi className="muted small">{joined(t, [listed(t, names), label])}</bdi>{' '}
                 <AnswerValue step={step}>{answer}</AnswerValue>
               </span>
             ))}

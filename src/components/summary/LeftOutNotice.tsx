@@ -3,6 +3,7 @@ import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { leftOutOf } from '../../utils/form/leftOut';
+import { listed } from '../../utils/text/direction';
 import { scopeName } from '../../utils/text/wording';
 import { paths, useNavigation } from '../navigation';
 import { formTitle } from '../state/useTemplate';
@@ -26,7 +27,12 @@ export function LeftOutNotice({ interview }: { interview: Interview }) {
               onClick={templateId ? () => open(pathTo(templateId)) : undefined}
             >
               <span className="row-title">
-                <bdi>{people.map((person) => scopeName(t, person)).join(', ')}</bdi>
+                <bdi>
+                  {listed(
+                    t,
+                    people.map((person) => scopeName(t, person)),
+                  )}
+                </bdi>
               </span>
               <span className="small">{t(`leftOut.${id}`)}</span>
               {templateId && <span className="ink small">{formTitle(t, templateId)}</span>}

@@ -11,6 +11,7 @@ import { isMissing } from '../../utils/form/progress';
 import { needsName, positionOf, stepKey } from '../../utils/form/scope';
 import { contextOf } from '../../utils/form/summary';
 import { answerText } from '../../utils/text/answerText';
+import { joined } from '../../utils/text/direction';
 import { questionLabel, scopeName, screenLabel } from '../../utils/text/wording';
 import { paths, useNavigation } from '../navigation';
 import { useWording } from '../state/useWording';
@@ -64,7 +65,7 @@ export function NeedsCheck({ draftId, interview }: Props) {
           <ProblemRow
             key={stepKey(step)}
             {...{ draftId, step }}
-            about={[nameOf(t, interview, step.scope), contextOf(wording, interview, step)].filter(Boolean).join(' · ')}
+            about={joined(t, [nameOf(t, interview, step.scope), contextOf(wording, interview, step)])}
             title={questionLabel(t, step.question, step.scope)}
           >
             <AnswerValue step={step}>{answerText(wording, interview, step)}</AnswerValue>

@@ -6,6 +6,7 @@ import { Row } from '../../ui/Row';
 import { doubtsAbout, doubtText } from '../../utils/form/doubts';
 import { isMissing } from '../../utils/form/progress';
 import { stepKey } from '../../utils/form/scope';
+import { copyLabel } from '../../utils/form/summary';
 import { fieldLabel, itemsBehind } from '../../utils/papers/fieldLabels';
 import { answerText } from '../../utils/text/answerText';
 import { questionLabel } from '../../utils/text/wording';
@@ -21,7 +22,7 @@ export function SummaryRow({ view, step, context }: { view: SummaryView; step: S
   const inGerman = answerText(german, interview, step);
   const doubts = doubtsAbout(interview, step).map((doubt) => doubtText(t, doubt));
   const onPaper = [
-    [fieldLabel(interview, step), inGerman !== answer && inGerman].filter(Boolean).join(': '),
+    inGerman === answer ? fieldLabel(interview, step) : `${copyLabel(german, interview, step)}: ${inGerman}`,
     ...itemsBehind(interview, step).map(
       (item) => `${item.label}: ${german.t(item.ticked ? 'answers.yes' : 'answers.no')}`,
     ),

@@ -7,6 +7,7 @@ import { doubtsAbout } from '../../utils/form/doubts';
 import { isMissing } from '../../utils/form/progress';
 import { stepKey } from '../../utils/form/scope';
 import { contextOf, stepsOf, type Cluster, type Topic } from '../../utils/form/summary';
+import { joined } from '../../utils/text/direction';
 import { entryName, sectionTitle } from '../../utils/text/wording';
 import { SummaryRow } from './SummaryRow';
 import type { SummaryView } from './SummaryView';
@@ -70,7 +71,7 @@ export const TopicFold = memo(function TopicFold({ view, topic, isOpen, onToggle
           <Fragment key={cluster.scope.entryId ?? ''}>
             {cluster.scope !== topic.subject && (
               <h3>
-                <bdi className="person">{pathTo(cluster.scope).join(' · ')}</bdi>
+                <bdi className="person">{joined(t, pathTo(cluster.scope))}</bdi>
               </h3>
             )}
             <Answers view={view} cluster={cluster} />

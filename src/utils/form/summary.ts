@@ -61,7 +61,7 @@ export function contextOf({ t }: Wording, interview: Interview, step: Step): str
 }
 
 /** Where a box's caption and the answer would not read right together, the question stands in for the caption. */
-function copyLabel(german: Wording, interview: Interview, step: Step): string {
+export function copyLabel(german: Wording, interview: Interview, step: Step): string {
   const { items, isVerbatim } = formPlace(interview, step);
   if (isVerbatim) return fieldLabel(interview, step);
   return [items, questionLabel(german.t, step.question, step.scope).replace(/[?:]$/, '')].filter(Boolean).join(' · ');

@@ -21,6 +21,9 @@ const LINE_TO_WRITE_ON = '_'.repeat(24);
 export const printableOrLine = (text: string | undefined, { typeface }: Press): string =>
   text && typeface.canPrint(text) ? text : LINE_TO_WRITE_ON;
 
+/** A first name alone still tells the office whom a paper is about. */
+const printableName = (name: string, { typeface }: Press) => typeface.printablePart(name);
+
 /** A box's value, with a line for whatever the user has to add to it. */
 export function valueOrLine({ value, gap }: FilledBox, press: Press): string {
   const known = printableOrLine(value, press);
@@ -45,13 +48,13 @@ export async function newPrintout(title: string, press: Press, document?: PDFDoc
 }
 
 export const paperHeading = ({ title, forName }: PrintPaper, press: Press): string =>
-  forName ? `${title} – ${printableOrLine(forName, press)}` : title;
+  forName ? `${title} – ${printableName(forName, press)}` : title;
 
 /** One line for each kind of proof, with everyone whom it is about. */
 export function proofLines(proofs: PrintProof[], press: Press): string[] {
   return [...new Set(proofs.map(({ text }) => text))].map((text) => {
     const names = proofs.flatMap((proof) =>
-      proof.text === text && proof.forName ? printableOrLine(proof.forName, press) : [],
+      proof.text === text && proof.forName ? printableName(proof.forName, press) : [],
     );
     return names.length > 0 ? `${text}: ${names.join(', ')}` : text;
   });

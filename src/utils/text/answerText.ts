@@ -1,9 +1,16 @@
 import { APPLICANT } from '../../interfaces/condition';
-import type { Interview, Step } from '../../interfaces/interview';
-import type { Wording } from '../../interfaces/ports';
+import type { Interview, Scope, Step } from '../../interfaces/interview';
+import type { Translate, Wording } from '../../interfaces/ports';
 import { isCountry, splitValues } from '../form/items';
+import { listed } from './direction';
 import { countryName, formatAmount, formatDate, formatIban, formatNumber } from './format';
 import { entryName, optionLabel } from './wording';
+
+const entryNames = (t: Translate, entries: readonly Scope[]) =>
+  listed(
+    t,
+    entries.map((entry) => entryName(t, entry)),
+  );
 
 function textValue({ t, language }: Wording, { question }: Step, value: string): string {
   if (question.format === 'iban') return formatIban(value);
@@ -21,11 +28,12 @@ export function valueText(wording: Wording, interview: Interview, step: Step): s
     case 'choice':
       return optionLabel(t, interview, step, value);
     case 'multi':
-      return splitValues(value)
-        .map((option) => optionLabel(t, interview, step, option))
-        .join(', ');
+      return listed(
+        t,
+        splitValues(value).map((option) => optionLabel(t, interview, step, option)),
+      );
     case 'list':
-      return (step.entries ?? []).map((entry) => entryName(t, entry)).join(', ');
+      return entryNames(t, step.entries ?? []);
     case 'text':
       return textValue(wording, step, value);
     case 'number':
@@ -44,7 +52,7 @@ export function answerText(wording: Wording, interview: Interview, step: Step): 
   // "Who lives with you?" is not answered with oneself.
   if (step.question.includesApplicant) {
     const others = step.entries?.filter(({ entryId }) => entryId !== APPLICANT) ?? [];
-    return others.map((entry) => entryName(wording.t, entry)).join(', ') || wording.t('answers.nobody');
+    return entryNames(wording.t, others) || wording.t('answers.nobody');
   }
   const text =
     valueText(wording, interview, step) ||

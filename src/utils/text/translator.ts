@@ -1,6 +1,9 @@
 import { createInstance, type i18n } from 'i18next';
 import type { Amounts } from '../../interfaces/amounts';
+import type { Translate, Wording } from '../../interfaces/ports';
 import { amountPlaceholders } from '../dates/amounts';
+import { withDirectionMarks } from './direction';
+import { languageOf } from './languages';
 
 export const GERMAN = 'de';
 
@@ -15,6 +18,14 @@ export function createTranslator(amounts: Amounts): i18n {
     interpolation: { escapeValue: false, defaultVariables: amountPlaceholders(amounts) },
   });
   return translator;
+}
+
+export function wordingIn(translator: i18n, language: string): Wording {
+  const t: Translate = translator.getFixedT(language);
+  if (languageOf(language).direction === 'ltr') return { language, t };
+  const marked: Translate = (key, values) => withDirectionMarks(t(key, values));
+  marked.isRightToLeft = true;
+  return { language, t: marked };
 }
 
 export function addTexts(translator: i18n, language: string, files: readonly unknown[]): void {

@@ -5,6 +5,7 @@ import { NONE } from '../../interfaces/question';
 import type { Question, Section } from '../../interfaces/template';
 import { optionsOwner } from '../form/borrowedOptions';
 import { isApplicant } from '../form/scope';
+import { joined } from './direction';
 
 const optional = (t: Translate, key: string, own = '') => t(key, { defaultValue: own });
 
@@ -88,7 +89,7 @@ export function entryName(t: Translate, entry: Scope): string {
 
 /** Whom or what a scope is about, outermost first. Empty for the application as a whole. */
 export const scopeName = (t: Translate, scope: Scope): string =>
-  scope.parent ? [scopeName(t, scope.parent), entryName(t, scope)].filter(Boolean).join(' · ') : '';
+  scope.parent ? joined(t, [scopeName(t, scope.parent), entryName(t, scope)]) : '';
 
 export function optionLabel(t: Translate, interview: Interview, { question }: Step, value: string): string {
   const entry = question.optionsFrom && interview.entries.get(value);
