@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { EstimateResult, type Choices } from '../components/estimate/EstimateResult';
 import { KnownFactsReview } from '../components/household/KnownFactsReview';
 import { bringIntoView, useHouseholdInView } from '../components/household/useHouseholds';
@@ -17,6 +16,7 @@ import { catalog } from '../storage/bundledContent';
 import { keepEstimate } from '../storage/estimates';
 import { Button } from '../ui/Button';
 import { useKept } from '../ui/stack/pageContext';
+import { useOneAtATime } from '../ui/useOneAtATime';
 import { applyChanges } from '../utils/form/answers';
 import { formatDate, today } from '../utils/text/format';
 
@@ -56,13 +56,11 @@ export function EstimatePage() {
   const knowsSomething = household?.drafts.some(({ progress }) => progress !== 0);
   // Back from a suggested form returns to the result.
   const [run, setRun] = useKept<Run | undefined>('run', knowsSomething ? undefined : { householdId: household?.id });
-  const isKeeping = useRef(false);
+  const oneAtATime = useOneAtATime();
   if (!template) return null;
   if (!run && household) return <Review household={household} template={template} onStart={setRun} />;
 
   const keep = async (answers: AnswerIndex, estimate: Choices, formId: string | undefined) => {
-    if (isKeeping.current) return;
-    isKeeping.current = true;
     const title = `${formTitle(t, template.id)} ${formatDate(today())}`;
     const keeping = keepEstimate(userData, template, answers, { title, estimate, householdId: run?.householdId });
     if (await saved(keeping)) {
@@ -72,7 +70,6 @@ export function EstimatePage() {
       if (formId) navigation.open(paths.form(formId));
       else navigation.home();
     }
-    isKeeping.current = false;
   };
   return (
     <UnsavedInterview
@@ -87,7 +84,7 @@ export function EstimatePage() {
           interview={interview}
           onBack={back}
           onAnswerMissing={toMissing}
-          onKeep={(choices, formId) => void keep(answers, choices, formId)}
+          onKeep={(choices, formId) => void oneAtATime(() => keep(answers, choices, formId))}
         />
       )}
     </UnsavedInterview>

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { CalendarButton } from '../components/dates/CalendarButton';
 import { PendingDay } from '../components/dates/PendingDay';
 import { ReminderOption } from '../components/dates/ReminderOption';
@@ -20,6 +19,7 @@ import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { Fold } from '../ui/Fold';
 import { Notice } from '../ui/Notice';
+import { useOneAtATime } from '../ui/useOneAtATime';
 import { isPhone } from '../utils/device/platform';
 
 export function KeptLetterPage() {
@@ -29,7 +29,7 @@ export function KeptLetterPage() {
   const isEditing = useRoutePath() === paths.editKeptLetter(id);
   const draft = useUserState(({ drafts }) => drafts.find((one) => one.id === id));
   const kinds = useLetterKinds();
-  const isAsking = useRef(false);
+  const oneAtATime = useOneAtATime();
   const received = draft?.received;
   const kind = kinds?.find((one) => one.id === received?.kind);
   if (!kinds) return null;
@@ -37,11 +37,8 @@ export function KeptLetterPage() {
   if (isEditing) return <LetterForm kind={kind} kept={draft} />;
 
   async function remove(): Promise<void> {
-    if (isAsking.current) return;
-    isAsking.current = true;
     const question = { title: t('received.delete'), message: t('received.deleteWarning'), ok: t('drafts.delete') };
     if ((await confirm(question)) && (await saved(userData.deleteDraft(id)))) navigation.home();
-    isAsking.current = false;
   }
 
   const letter = { draft, received, kind };
@@ -72,7 +69,7 @@ export function KeptLetterPage() {
         <Button look="quiet" onClick={() => navigation.open(paths.editKeptLetter(id))}>
           {t('received.change')}
         </Button>
-        <Button look="quiet" onClick={() => void remove()}>
+        <Button look="quiet" onClick={() => void oneAtATime(remove)}>
           {t('received.delete')}
         </Button>
       </div>

@@ -44,9 +44,9 @@ export async function startApp(container: HTMLElement): Promise<void> {
   if (awaitedPhoto)
     void import('../components/proofs/restorePhoto').then((photos) => photos.restorePhoto(awaitedPhoto));
   if (isPhone) {
-    const tidy = () =>
-      void import('../utils/device/shareFiles').then((files) => files.removeOldExports()).catch(() => undefined);
-    tidy();
-    onResume(tidy);
+    const check = () =>
+      void import('../components/shell/checkPhoneStorage').then(({ checkPhoneStorage }) => checkPhoneStorage());
+    check();
+    onResume(check);
   }
 }

@@ -127,6 +127,17 @@ for (const platform of platforms) {
   });
 }
 
+test('a full disk, of which Preferences says nothing, is told when the app comes back', async ({ page }) => {
+  const phone = await openFirstQuestion(page, 'android');
+  await expect.poll(() => phone.callsTo('Filesystem.deleteFile')).toHaveLength(1);
+  expect(phone.files.size).toBe(0);
+  await expect(page.locator('ion-toast')).toHaveCount(0);
+
+  phone.fail('Filesystem.writeFile', "'writeFile' failed with: write failed: ENOSPC", 'OS-PLUG-FILE-0013');
+  await phone.emit('App', 'resume');
+  await expect(page.locator('ion-toast')).toContainText('New answers may be lost');
+});
+
 for (const way of ['Start afresh', 'Open a backup file']) {
   test(`a Keystore key that is broken for good leads on with “${way}”`, async ({ page }) => {
     const phone = await savedName(page, 'android');

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { Change, FormDraft } from '../../interfaces/draft';
 import type { FormTemplate } from '../../interfaces/template';
 import { userData } from '../../storage/appData';
 import { startDraft } from '../../storage/draftActions';
+import { useOneAtATime } from '../../ui/useOneAtATime';
 import { readTitle, titleExcess, uniqueTitle } from '../../utils/text/draftTitle';
 import { formatDate, today } from '../../utils/text/format';
 import { saved } from '../shell/dialogs';
@@ -22,17 +23,17 @@ export function useNewDraft(template: FormTemplate) {
     ),
   );
   const [title, setTitle] = useState(usualTitle);
-  const starting = useRef(false);
+  const oneAtATime = useOneAtATime();
 
-  async function start(changes?: Change[], extra?: Partial<FormDraft>): Promise<void> {
-    if (starting.current || titleExcess(title) > 0) return;
-    starting.current = true;
-    const draftId = startDraft(userData, template, readTitle(title, usualTitle), changes, extra);
-    starting.current = await saved(draftId);
-    if (!starting.current) return;
-    justStarted.add(await draftId);
-    navigation.replace(paths.question(await draftId));
-  }
+  const start = (changes?: Change[], extra?: Partial<FormDraft>) =>
+    oneAtATime(async () => {
+      if (titleExcess(title) > 0) return;
+      const draftId = startDraft(userData, template, readTitle(title, usualTitle), changes, extra);
+      if (!(await saved(draftId))) return;
+      justStarted.add(await draftId);
+      navigation.replace(paths.question(await draftId));
+      return 'left';
+    });
 
   return { title, setTitle, start };
 }

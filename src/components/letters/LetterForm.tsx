@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import type { LetterKind } from '../../interfaces/received';
 import { Button } from '../../ui/Button';
+import { useOneAtATime } from '../../ui/useOneAtATime';
 import { ForWhom } from '../household/ForWhom';
 import { useHouseholdInView, useHouseholds } from '../household/useHouseholds';
 import { paths, useNavigation } from '../navigation';
@@ -25,7 +26,7 @@ export function LetterForm({ kind, kept }: { kind: LetterKind; kept?: FormDraft 
   const [typed, setTyped] = useState(atFirst);
   const [showsProblems, setShowsProblems] = useState(false);
   const form = useRef<HTMLDivElement>(null);
-  const isSaving = useRef(false);
+  const oneAtATime = useOneAtATime();
   const reading = readLetter(kind, typed, useToday(), wording);
   const parent = kept ? paths.keptLetter(kept.id) : paths.received;
 
@@ -36,11 +37,12 @@ export function LetterForm({ kind, kept }: { kind: LetterKind; kept?: FormDraft 
       requestAnimationFrame(() => form.current?.querySelector('[role="alert"]')?.scrollIntoView({ block: 'center' }));
       return;
     }
-    if (isSaving.current) return;
-    isSaving.current = true;
-    const id = keepLetter({ kind, received, awardEndsOn, householdId }, kept);
-    isSaving.current = await saved(id);
-    if (isSaving.current) navigation.replace(paths.keptLetter(await id));
+    await oneAtATime(async () => {
+      const id = keepLetter({ kind, received, awardEndsOn, householdId }, kept);
+      if (!(await saved(id))) return;
+      navigation.replace(paths.keptLetter(await id));
+      return 'left';
+    });
   }
 
   async function leave(): Promise<void> {

@@ -1,6 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { userData } from '../../storage/appData';
 import { FilePicker } from '../../ui/FilePicker';
+import { useOneAtATime } from '../../ui/useOneAtATime';
 import { takePhoto } from '../../utils/device/camera';
 import { isPhone } from '../../utils/device/platform';
 import { tellCause } from './problems';
@@ -14,10 +15,8 @@ interface Props {
 }
 
 function PhoneCamera({ target, onPhotos, children }: Props) {
-  const isOpen = useRef(false);
+  const oneAtATime = useOneAtATime();
   async function open() {
-    if (isOpen.current) return;
-    isOpen.current = true;
     try {
       await userData.updateSettings({ awaitedPhoto: target });
       const photo = await takePhoto();
@@ -25,11 +24,10 @@ function PhoneCamera({ target, onPhotos, children }: Props) {
     } catch (error) {
       tellCause(error);
     }
-    isOpen.current = false;
     // If this fails, the next start forgets it.
-    await userData.updateSettings({ awaitedPhoto: undefined }).catch(() => undefined);
+    void userData.updateSettings({ awaitedPhoto: undefined }).catch(() => undefined);
   }
-  return children(() => void open());
+  return children(() => void oneAtATime(open));
 }
 
 export function TakePhoto(props: Props) {

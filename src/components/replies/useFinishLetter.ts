@@ -1,6 +1,6 @@
-import { useRef } from 'react';
 import { userData } from '../../storage/appData';
 import { completeLetter } from '../../storage/letterDrafts';
+import { useOneAtATime } from '../../ui/useOneAtATime';
 import type { OpenedDraft } from '../drafts/OpenDraft';
 import { paths, useNavigation } from '../navigation';
 import { saved } from '../shell/dialogs';
@@ -11,12 +11,10 @@ import { noticeTitle } from './letterTitle';
 export function useFinishLetter({ draft, template }: OpenedDraft): () => Promise<void> {
   const { t } = useWording();
   const { open } = useNavigation();
-  const isBusy = useRef(false);
-  return async () => {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    const titleFor = (office: string) => noticeTitle(t, template.id, office);
-    if (await saved(completeLetter(userData, draft, template, titleFor))) open(paths.handIn(draft.id));
-    isBusy.current = false;
-  };
+  const oneAtATime = useOneAtATime();
+  return () =>
+    oneAtATime(async () => {
+      const titleFor = (office: string) => noticeTitle(t, template.id, office);
+      if (await saved(completeLetter(userData, draft, template, titleFor))) open(paths.handIn(draft.id));
+    });
 }

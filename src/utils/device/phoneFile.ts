@@ -1,4 +1,4 @@
-import { Filesystem, type Directory } from '@capacitor/filesystem';
+import { Directory, Filesystem } from '@capacitor/filesystem';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 interface Place {
@@ -8,6 +8,7 @@ interface Place {
 
 /** The bridge carries text and copies it several times, which a cheap phone cannot do with a whole large file. */
 const PIECE_BYTES = 3_000_000;
+const TRIAL_BYTES = 200_000;
 
 export function ignoreIfMissing(error: unknown): undefined {
   if ((error as { code?: string }).code !== 'OS-PLUG-FILE-0008') throw error;
@@ -29,6 +30,16 @@ export async function writePhoneFile(place: Place, content: Blob): Promise<strin
     // The plugin has no code for it, and passes on the system's words.
     const isFull = /ENOSPC|No space left|out of space/.test(String(error));
     throw isFull ? new DOMException('The disk is full', 'QuotaExceededError') : error;
+  }
+}
+
+/** Writes a file of the size of a large draft, and removes it again. */
+export async function tryWriting(): Promise<void> {
+  const place = { directory: Directory.Cache, path: 'room' };
+  try {
+    await writePhoneFile(place, new Blob([new Uint8Array(TRIAL_BYTES)]));
+  } finally {
+    await Filesystem.deleteFile(place).catch(ignoreIfMissing);
   }
 }
 
