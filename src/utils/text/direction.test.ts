@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import amounts from '../../storage/content/amounts.json';
 import { joined, listed, withDirectionMarks } from './direction';
 import { readTitle } from './draftTitle';
+import { addTexts, createTranslator, wordingIn } from './translator';
 
 const MARKS = { '\u200f': '⟵', '\u2066': '[', '\u2068': '{', '\u2069': ']' };
 const visible = (text) => text.replace(/\p{Cf}/gu, (mark) => MARKS[mark]);
@@ -22,6 +24,16 @@ test.each([
 
 test.each(['', 'Jobcenter', 'إعانة (Wohngeld) حتى 31.01.2027'])('leaves alone what needs no mark: %s', (text) => {
   expect(withDirectionMarks(text)).toBe(text);
+});
+
+test.each([
+  ['ar', '[(Anlage EKS)]'],
+  ['fa', '[(Anlage EKS)]'],
+  ['en', '(Anlage EKS)'],
+])('the wording in %s gives %s', (language, expected) => {
+  const translator = createTranslator(amounts);
+  addTexts(translator, language, [{ title: '({{paper}})' }]);
+  expect(visible(wordingIn(translator, language).t('title', { paper: 'Anlage EKS' }))).toBe(expected);
 });
 
 test('names of any script stay apart, and in the order of the language', () => {
