@@ -1,5 +1,5 @@
 import type { FormDraft } from './draft';
-import type { Interview, Step } from './interview';
+import type { Interview, Scope, Step } from './interview';
 
 /** The drafts that are about the same people, last edited first. */
 export interface Household {
@@ -22,6 +22,8 @@ export interface KnownFact {
   at: string;
   /** The day of a change that was announced and is still to come. */
   from?: string;
+  /** Its entry in the latest draft that names it in full. An estimate knows first names at most. */
+  namedAs?: Scope;
   /** Where it was answered, which is how it is worded. */
   source: { interview: Interview; step: Step };
 }

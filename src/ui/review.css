@@ -15,6 +15,8 @@
 }
 
 .known-block {
+  display: flex;
+  flex-direction: column;
   align-self: stretch;
 }
 

@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { content, wordingFor } from '../../scripts/content/diskContent';
-import { knownBlocks } from '../../src/utils/household/knownLines';
+import { evaluate } from '../../src/utils/form/evaluate';
+import { knownBlocks, subjectName } from '../../src/utils/household/knownLines';
 import { reviewOf } from '../../src/utils/household/review';
 import { answerAll, runHousehold, TODAY } from '../support/households';
 import { afterReview, knownFrom } from '../support/inTurn';
+import { answered } from '../support/templates';
 
 async function reviewAfterJobcenter(householdId, formId) {
   const { interview } = await runHousehold(householdId, 'jobcenter-first');
@@ -50,6 +52,25 @@ describe('a line says what it belongs to', () => {
     const blocks = await blocksOf('widow', 'grundsicherung');
     const withStreet = blocks.filter(({ lines }) => lines.some(({ label }) => label === 'Street'));
     expect(withStreet.map(({ heading }) => heading)).toContain('Who is your landlord?');
+  });
+
+  test('and the lines of each pension stand together', async () => {
+    const blocks = (await blocksOf('widow', 'grundsicherung')).filter(({ about }) => about.includes('Income'));
+    expect(
+      blocks.map(({ about, lines }) => [about, lines.find(({ label }) => label === 'Amount, net').answer]),
+    ).toEqual([
+      ['Helga Krüger · Income 1', '486,20 €'],
+      ['Helga Krüger · Income 2', '291,75 €'],
+    ]);
+  });
+
+  test('under the full name, also where a later draft knows the first name only', async () => {
+    const { interview, template, index } = await runHousehold('couple-two-children', 'jobcenter-first');
+    const rough = evaluate(template, answered(template, { 'emre/lastName': undefined }, index), TODAY);
+    const work = knownFrom([interview, rough]).get('emre/workKinds');
+    const { t } = await wordingFor('en', template.library);
+    expect(work.source.interview).toBe(rough);
+    expect(subjectName(t, work)).toBe('Emre Yıldız');
   });
 
   test.each([

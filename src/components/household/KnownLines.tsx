@@ -6,8 +6,14 @@ import { useWording } from '../state/useWording';
 /** `subject` is the entry that goes without saying. */
 export function KnownLines({ facts, subject }: { facts: KnownFact[]; subject?: string }) {
   const wording = useWording();
-  return knownBlocks(wording, facts, subject).map(({ heading, lines }, index) => (
+  const blocks = knownBlocks(wording, facts, subject);
+  return blocks.map(({ heading, about, lines }, index) => (
     <div key={index} className="known-block">
+      {about && about !== blocks[index - 1]?.about && (
+        <p className="person">
+          <bdi>{about}</bdi>
+        </p>
+      )}
       {heading && <p className="known-heading small">{heading}</p>}
       <dl className="known">
         {lines.map(({ label, answer, names, isFigure }, line) => (

@@ -1,9 +1,10 @@
 import { useId } from 'react';
 import { APPLICANT } from '../../interfaces/condition';
 import { Option } from '../../ui/Option';
+import { subjectName } from '../../utils/household/knownLines';
 import type { GroupReply, ReviewGroup } from '../../utils/household/review';
 import { formatDay } from '../../utils/text/format';
-import { applicantName, scopeName, sectionTitle } from '../../utils/text/wording';
+import { sectionTitle } from '../../utils/text/wording';
 import { useWording } from '../state/useWording';
 import { KnownLines } from './KnownLines';
 
@@ -20,9 +21,7 @@ export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) 
   const { t } = useWording();
   const id = useId();
   const { key, personId, section, facts, asOf } = group;
-  const source = facts.find(({ entryId }) => entryId === key)?.source;
-  // A letter has no list of people that would name its sender.
-  const name = source && ((key === APPLICANT && applicantName(source.interview)) || scopeName(t, source.step.scope));
+  const own = facts.find(({ entryId }) => entryId === key);
   const aloneInSection = withNames ? undefined : APPLICANT;
   const subject = section ? aloneInSection : key;
   // A list that has entries speaks through their lines.
@@ -33,7 +32,7 @@ export function ReviewCard({ group, reply, isOwed, withNames, onReply }: Props) 
     <section className="stack tight" data-group={key} data-open={reply ? undefined : ''}>
       <div className="cluster apart">
         <h2 id={id}>
-          <bdi>{section ? sectionTitle(t, section) : name}</bdi>
+          <bdi>{section ? sectionTitle(t, section) : own && subjectName(t, own)}</bdi>
         </h2>
         {asOf && <span className="muted small">{t('review.asOf', { date: formatDay(asOf) })}</span>}
       </div>

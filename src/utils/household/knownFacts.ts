@@ -1,6 +1,6 @@
 import { APPLICANT } from '../../interfaces/condition';
 import type { EvaluatedDraft, Knowledge, KnownFact, KnownFacts } from '../../interfaces/household';
-import type { Screen, Step } from '../../interfaces/interview';
+import type { Scope, Screen, Step } from '../../interfaces/interview';
 import { joinValues, splitValues } from '../form/items';
 import { isTakenOver } from '../form/navigation';
 import { keyOf } from '../form/scope';
@@ -74,11 +74,17 @@ export function factsInOrder(drafts: readonly EvaluatedDraft[]): DatedFact[] {
   return asTheyComeTrue(facts.reverse().sort((a, b) => a.at.localeCompare(b.at)));
 }
 
+const isNamedInFull = ({ list, steps }: Scope) => list?.entryName?.every((id) => steps.get(id)?.value);
+
 function latestOf(facts: DatedFact[]): KnownFacts {
+  const named = new Map(
+    facts.flatMap(({ entryId, source: { step } }) => (isNamedInFull(step.scope) ? [[entryId, step.scope]] : [])),
+  );
   const known = new Map<string, KnownFact>();
   for (const fact of facts) {
     const earlier = known.get(keyOf(fact));
-    known.set(keyOf(fact), withEarlierTicks(withEntriesSince(fact, earlier), earlier));
+    const latest = withEarlierTicks(withEntriesSince(fact, earlier), earlier);
+    known.set(keyOf(fact), { ...latest, namedAs: named.get(fact.entryId) });
   }
   return known;
 }

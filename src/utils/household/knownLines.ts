@@ -1,10 +1,11 @@
+import { APPLICANT } from '../../interfaces/condition';
 import type { KnownFact } from '../../interfaces/household';
 import type { Interview, Step } from '../../interfaces/interview';
-import type { Wording } from '../../interfaces/ports';
+import type { Translate, Wording } from '../../interfaces/ports';
 import { contextOf, screenOf } from '../form/summary';
 import { isFigures } from '../input/readInput';
 import { answerText } from '../text/answerText';
-import { questionLabel, scopeName } from '../text/wording';
+import { applicantName, questionLabel, scopeName } from '../text/wording';
 import { entriesFromNowOn } from './ended';
 
 export interface KnownLine {
@@ -17,6 +18,8 @@ export interface KnownLine {
 /** Lines under the question that they belong to, as "Street" does to "Who is your landlord?". */
 export interface KnownBlock {
   heading: string | undefined;
+  /** The job, account or other thing that all its lines are about. */
+  about: string;
   lines: KnownLine[];
 }
 
@@ -38,22 +41,41 @@ function factText(wording: Wording, { value, source: { interview, step } }: Know
   return answerText(wording, interview, { ...step, value, entries: entriesFromNowOn(interview, step) });
 }
 
-/** People who gave the same answer share a line. Every line names whom it is about, unless that is the `subject`. */
-export function knownBlocks(wording: Wording, facts: KnownFact[], subject?: string): KnownBlock[] {
-  // Lines that need no heading come first, where they stand under no other.
-  const blocks = new Map<string | undefined, Map<string, KnownLine>>([[undefined, new Map()]]);
-  for (const fact of facts.filter(({ value }) => value)) {
-    const { interview, step } = fact.source;
-    const { question, scope } = step;
-    const heading = headingOf(wording, interview, step);
-    const lines = blocks.get(heading) ?? new Map<string, KnownLine>();
-    blocks.set(heading, lines);
+/** Whom or what a fact is about. A letter has no list of people that would name its sender. */
+export function subjectName(t: Translate, { entryId, namedAs, source: { interview, step } }: KnownFact): string {
+  return (!namedAs && entryId === APPLICANT && applicantName(interview)) || scopeName(t, namedAs ?? step.scope);
+}
+
+/** The lines of one block. People who gave the same answer share a line. */
+function linesOf(wording: Wording, facts: KnownFact[], nameOf: (fact: KnownFact) => string): KnownLine[] {
+  const lines = new Map<string, KnownLine>();
+  for (const fact of facts) {
+    const { question, scope } = fact.source.step;
     const answer = factText(wording, fact);
     const key = `${question.id} ${answer}`;
-    const name = fact.entryId === subject ? '' : scopeName(wording.t, scope);
-    const names = [...(lines.get(key)?.names ?? []), name].filter(Boolean);
+    const names = [...(lines.get(key)?.names ?? []), nameOf(fact)].filter(Boolean);
     const label = questionLabel(wording.t, question, names.length > 1 ? undefined : scope);
     lines.set(key, { label, answer, names, isFigure: isFigures(question) });
   }
-  return [...blocks].flatMap(([heading, lines]) => (lines.size > 0 ? { heading, lines: [...lines.values()] } : []));
+  return [...lines.values()];
+}
+
+/** Each thing keeps its lines together. Whom they are about is named, unless that is the `subject`. */
+export function knownBlocks(wording: Wording, facts: KnownFact[], subject?: string): KnownBlock[] {
+  const nameOf = (fact: KnownFact) => (fact.entryId === subject ? '' : subjectName(wording.t, fact));
+  const blocks = new Map<string, Omit<KnownBlock, 'lines'> & { facts: KnownFact[] }>();
+  for (const fact of facts.filter(({ value }) => value)) {
+    const { interview, step } = fact.source;
+    const isThing = step.scope.list && !step.scope.list.includesApplicant && fact.entryId !== subject;
+    const heading = headingOf(wording, interview, step);
+    const key = `${isThing ? (fact.entryId ?? '') : ''} ${heading ?? ''}`;
+    const block = blocks.get(key) ?? { heading, about: isThing ? nameOf(fact) : '', facts: [] };
+    blocks.set(key, block);
+    block.facts.push(fact);
+  }
+  // Lines without a heading come first, where they stand under no other.
+  const order = [...new Set(['', ...[...blocks.values()].map(({ about }) => about)])];
+  return [...blocks.values()]
+    .sort((a, b) => order.indexOf(a.about) - order.indexOf(b.about) || Number(!!a.heading) - Number(!!b.heading))
+    .map(({ facts: own, ...block }) => ({ ...block, lines: linesOf(wording, own, block.about ? () => '' : nameOf) }));
 }
