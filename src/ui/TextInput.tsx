@@ -18,5 +18,10 @@ export function TextInput({ multiline, onText, ...rest }: Props) {
     onChange: (event: ChangeEvent<HTMLInputElement | HTMLTextAreaElement>) => onText(event.target.value),
     ...rest,
   };
-  return multiline ? <textarea rows={4} {...props} /> : <input type="text" {...props} />;
+  return (
+    <div className="typed">
+      {multiline ? <textarea rows={4} {...props} /> : <input type="text" {...props} />}
+      {rest.placeholder && <span aria-hidden data-placeholder={rest.placeholder} />}
+    </div>
+  );
 }

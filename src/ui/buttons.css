@@ -102,10 +102,18 @@ ion-back-button.button {
   flex: none;
 }
 
-/* Large text on a narrow screen: the padding would grow with it, and break the words. */
+/* Large text on a narrow screen: padding and icons would grow with it, and break the words. */
 @container (max-width: 12em) {
   ion-button.button.button:is(.primary, .secondary, .danger) {
     --padding-start: 8px;
     --padding-end: 8px;
+  }
+
+  .sheet ion-button:not(.bare) > .icon:not(:only-child) {
+    display: none;
+  }
+
+  .sheet ion-button > .icon + .button-text {
+    margin-inline-start: 0;
   }
 }

@@ -66,10 +66,34 @@
 }
 
 .input::placeholder {
+  color: transparent;
+}
+
+/* A native placeholder is cut off, so a text that wraps lies over the field. It keeps its room while hidden. */
+.typed {
+  display: grid;
+  grid-template-columns: 100%;
+}
+
+.typed > * {
+  grid-area: 1 / 1;
+}
+
+.typed > [data-placeholder] {
+  align-self: center;
+  padding: 6px 13px;
   color: var(--pencil);
   font-size: 0.9375rem;
-  font-weight: 400;
-  opacity: 1;
+  line-height: 1.25;
+  pointer-events: none;
+}
+
+.typed > [data-placeholder]::before {
+  content: attr(data-placeholder);
+}
+
+.typed > :not(:placeholder-shown) + [data-placeholder] {
+  visibility: hidden;
 }
 
 .input[aria-invalid='true'] {
@@ -223,6 +247,11 @@ ion-searchbar.searchbar-left-aligned {
 
 ion-searchbar.searchbar-left-aligned .searchbar-input {
   min-height: var(--target);
+  text-overflow: ellipsis;
+}
+
+ion-searchbar.searchbar-left-aligned .searchbar-input::placeholder {
+  font-size: min(1em, 6.5vw);
 }
 
 ion-searchbar.md.searchbar-left-aligned .searchbar-input {
@@ -234,8 +263,23 @@ ion-searchbar.md .searchbar-search-icon {
   height: 100%;
 }
 
-/* Large text on a narrow screen: the chosen words get the room of the arrow. */
+/* Large text on a narrow screen: the words get the room of the arrow, and the room below the tick. */
 @container (max-width: 12em) {
+  .option {
+    display: flow-root;
+    padding-inline: 8px;
+  }
+
+  .option input {
+    float: left;
+    margin-block: 0.15em 0;
+    margin-inline: 0 8px;
+  }
+
+  [dir='rtl'] .option input {
+    float: right;
+  }
+
   .select.input {
     gap: 0;
     padding-inline: 8px 4px;

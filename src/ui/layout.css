@@ -61,7 +61,7 @@
   flex-direction: column;
   align-items: flex-start;
   gap: 8px;
-  padding: 12px 14px;
+  padding: 12px var(--inset);
   border: 1px solid var(--rule);
   border-radius: var(--corner);
   background: var(--sheet);
@@ -111,8 +111,12 @@ bdi {
   flex-wrap: wrap;
 }
 
+/* The action moves below before a word would break. */
 .with-action.wrapping > .row-text {
-  flex-basis: 8rem;
+  flex: 1 1 auto;
+  width: min-content;
+  min-width: min(8rem, 100%);
+  overflow-wrap: break-word;
 }
 
 .unseen {
@@ -122,4 +126,18 @@ bdi {
   overflow: hidden;
   clip-path: inset(50%);
   white-space: nowrap;
+}
+
+/* Has no width where a line holds few letters, whether the cause is the screen, the setting or the system's text size. */
+.spare-room {
+  position: fixed;
+  width: calc(100vw - 25ch);
+  height: 1px;
+  visibility: hidden;
+}
+
+@container (max-width: 12em) {
+  .sheet > * {
+    --inset: 8px;
+  }
 }

@@ -102,7 +102,7 @@ ion-card.card {
   display: flex;
   flex-direction: column;
   gap: 8px;
-  padding: 14px;
+  padding: 14px var(--inset);
   contain: none;
   overflow: visible;
 }
@@ -161,16 +161,16 @@ ion-progress-bar {
 }
 
 .folds ion-accordion > .row {
-  --padding-start: 14px;
-  --inner-padding-end: 14px;
+  --padding-start: var(--inset);
+  --inner-padding-end: var(--inset);
 }
 
 .folds {
-  margin-inline: -14px;
+  margin-inline: calc(-1 * var(--inset));
 }
 
 .folds .fold-content {
-  padding-inline: 14px;
+  padding-inline: var(--inset);
 }
 
 .folds .fold-content > ion-list:first-child {

@@ -62,6 +62,7 @@ ion-buttons.top-bar {
   gap: 8px;
   padding: 10px var(--gutter);
   font-size: min(1.0625rem, 7.5vw);
+  hyphens: none;
 }
 
 .action-bar > ion-button.button.button {

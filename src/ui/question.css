@@ -21,6 +21,10 @@
   white-space: nowrap;
 }
 
+.entry-head > span {
+  flex: none;
+}
+
 .chapters bdi {
   overflow: hidden;
   text-overflow: ellipsis;
@@ -166,7 +170,7 @@ ion-footer .beside {
   font-size: 0.75em;
 }
 
-/* The globe says enough, and the row stays one line. */
+/* The globe says enough. */
 .tools .select > [aria-hidden][lang] {
   display: none;
 }

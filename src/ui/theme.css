@@ -19,6 +19,7 @@
   --corner: 4px;
   --button-corner: var(--corner);
   --gutter: 16px;
+  --inset: 14px;
   --column: 680px;
 
   --ion-font-family: var(--sans);

@@ -28,6 +28,25 @@ function layoutFaults() {
   return faults;
 }
 
+/** Runs in the page: the words that break at the end of a line without a hyphen. Answers and web addresses get none. */
+function brokenWords() {
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const broken = [];
+  while (texts.nextNode()) {
+    const text = texts.currentNode;
+    if (text.parentElement.closest('.ink') || text.parentElement.getBoundingClientRect().width <= 1) continue;
+    for (const { 0: word, index } of text.data.matchAll(/[\w-]+\.[a-z]\S+|\p{L}{2,}/gu)) {
+      if (word.includes('.')) continue;
+      const range = new Range();
+      // A range that starts right after a soft hyphen takes in that hyphen, on the line above.
+      range.setStart(text, text.data[index - 1] === '\u00ad' ? index + 1 : index);
+      range.setEnd(text, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+    }
+  }
+  return broken;
+}
+
 for (const language of ['de', 'ar']) {
   for (const colorScheme of ['light', 'dark']) {
     test(`axe finds nothing on any screen in ${language}, ${colorScheme}`, async ({ page }) => {
@@ -51,6 +70,10 @@ for (const language of ['de', 'uk', 'ar']) {
     test.slow();
     await page.setViewportSize({ width: 320, height: 640 });
     await tour(page, { language, textSize: 200 }, async (name) => {
+      await expect
+        .configure({ soft: true })
+        .poll(() => page.evaluate(brokenWords), name)
+        .toEqual([]);
       await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
       expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
     });

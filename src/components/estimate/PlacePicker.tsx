@@ -6,6 +6,7 @@ import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Searchbar } from '../../ui/Searchbar';
 import { placeKey, searchPlaces } from '../../utils/estimate/rentLevels';
+import { hasOtherScript } from '../../utils/input/readText';
 import { SubPage } from '../shell/SubPage';
 import { useWording } from '../state/useWording';
 
@@ -28,7 +29,9 @@ export function PlacePicker({ places, town, onPick, onBack }: Props) {
     <SubPage title={t('estimate.place.title')} onBack={onBack}>
       <p>{t('estimate.place.help')}</p>
       <Searchbar label={t('estimate.place.search')} value={typed} onText={setTyped} />
-      {found.length === 0 && <p role="status">{t('household.noMatch')}</p>}
+      {found.length === 0 && (
+        <p role="status">{t(hasOtherScript(typed) ? 'input.latinSpelling' : 'household.noMatch')}</p>
+      )}
       <List>
         {found.map((place) => (
           <Row key={placeKey(place)} title={<German>{place.name}</German>} onClick={() => onPick(placeKey(place))}>

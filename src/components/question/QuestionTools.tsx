@@ -35,12 +35,12 @@ export function QuestionTools({ subject, beforeLeaving }: { subject: string; bef
       <Button look="quiet" icon={languageOutline} onClick={translate}>
         {t('translate.action')}
       </Button>
+      <LanguagePicker />
       {language !== GERMAN && (
         <Toggle checked={showGerman} onCheck={setShowGerman}>
           {t('question.inGerman')}
         </Toggle>
       )}
-      <LanguagePicker />
     </div>
   );
 }

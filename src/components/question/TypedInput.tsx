@@ -57,7 +57,8 @@ export function TypedInput({ step, control, text, waiver }: Props) {
   const { question } = step;
   const placeholder = placeholderKey(question, waiver);
   const isWords = !isFigures(question);
-  const mayTranslate = question.format === 'longText' ? text.trim() !== '' : !question.format && hasOtherScript(text);
+  const mayTranslate =
+    question.format === 'longText' ? text.trim() !== '' : isWords && !question.format && hasOtherScript(text);
   return (
     <>
       <TextInput

@@ -24,6 +24,12 @@ interface Props {
   children: (interview: Interview, back: () => void, answers: AnswerIndex, toMissing: () => void) => ReactNode;
 }
 
+interface State {
+  answers: AnswerIndex;
+  position?: Position;
+  opensAt?: Position;
+}
+
 const startOf = (screen: Screen | undefined) => screen && positionOf(screen.steps[0]);
 
 /** Runs a template in memory. Nothing is stored. */
@@ -31,7 +37,7 @@ export function UnsavedInterview({ template, title, onExit, startWith, finishedW
   const { t } = useWording();
   const today = useToday();
   const interviewOf = (answers: AnswerIndex) => selectInterview(template, answers, today);
-  const [{ answers, position }, setState] = useState((): { answers: AnswerIndex; position?: Position } => {
+  const [{ answers, position, opensAt }, setState] = useState((): State => {
     if (finishedWith) return { answers: finishedWith };
     const given = startWith ?? new Map();
     return { answers: given, position: startOf(screenAfter(interviewOf(given), -1)) };
@@ -41,7 +47,11 @@ export function UnsavedInterview({ template, title, onExit, startWith, finishedW
     const interview = interviewOf(answers);
     const [missing] = selectMissing(interview);
     const back = () => setState({ answers, position: startOf(interview.screens.slice(-1)[0]) });
-    return children(interview, back, answers, () => setState({ answers, position: missing && positionOf(missing) }));
+    const toMissing = () => {
+      const screen = interview.screens.find(({ steps }) => missing && steps.includes(missing));
+      setState({ answers, position: startOf(screen), opensAt: missing && positionOf(missing) });
+    };
+    return children(interview, back, answers, toMissing);
   }
 
   const save = (changes: Change[], move?: Move) => {
@@ -56,7 +66,7 @@ export function UnsavedInterview({ template, title, onExit, startWith, finishedW
   );
   return (
     <QuestionScreen
-      {...{ template, title, answers, position, today, save, bar }}
+      {...{ template, title, answers, position, opensAt, today, save, bar }}
       onFinish={() => undefined}
       onBackOut={onExit}
     />

@@ -58,7 +58,7 @@ test.each([
   ['postcode', '62123', 'noSuchPostcode'],
   ['street', 'Postfach 12 34 56', 'poBox'],
   ['street', 'вул. Хрещатик', 'latinSpelling'],
-  ['reference', '12Б', 'latinSpelling'],
+  ['reference', '12Б', 'strayLetters'],
   ['reference', '١٢ أ', 'latinSpelling'],
   [undefined, 'Шпаркассе', 'latinSpelling'],
   ['longText', 'أنا مريض', 'needsGerman'],
@@ -86,3 +86,19 @@ test.each([
 test('an IBAN is shown in fours', () => {
   expect(inputText({ type: 'text', format: 'iban' }, 'DE40123456780000123456')).toBe('DE40 1234 5678 0000 1234 56');
 });
+
+test.each([
+  ['reference', '12\u0430', '\u0430'],
+  ['name', 'K\u043ev\u0430lchuk', '\u043e \u0430'],
+])('in the %s %s, the Cyrillic letters that look Latin are named', (format, value, letters) =>
+  expect(read(value, format)).toEqual({ value, warning: { key: 'strayLetters', values: { letters } } }),
+);
+
+test.each(['Ludwigsburger Str. 12a', 'Hauptstraße 5', 'Am Markt, 3 b', 'Hauptstr.5'])(
+  'the street %s would repeat its house number',
+  (value) => expect(read(value, 'street')).toEqual({ value, warning: { key: 'numberInStreet' } }),
+);
+
+test.each(['Straße des 17. Juni', 'Straße 12', 'Str. 614', 'Q 7'])('%s is the name of a street', (value) =>
+  expect(read(value, 'street')).toEqual({ value }),
+);
