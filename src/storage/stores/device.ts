@@ -3,11 +3,11 @@ import { isPhone } from '../../utils/device/platform';
 import type { Device } from '../session';
 import { withOneWrite } from './inOneWrite';
 import { localStore } from './localStore';
-import { withReadAhead } from './readAhead';
+import { remembering } from './remembering';
 import { sealedStore } from './sealedStore';
 import { webFiles } from './webFiles';
 import { webStore } from './webStore';
-import { windowLock } from './windowLock';
+import { createWindowLock } from './windowLock';
 
 const loadSealedFiles = async () => (await import('./sealedFiles')).sealedFiles;
 const phoneFiles: FileStore = {
@@ -18,18 +18,19 @@ const phoneFiles: FileStore = {
   clear: async () => (await loadSealedFiles()).clear(),
 };
 
-const readingAhead = withReadAhead(webStore, windowLock);
+function browser(): Device {
+  const { values, forget } = remembering(webStore);
+  return {
+    ...withOneWrite(values),
+    acrossTabs: createWindowLock(forget),
+    files: webFiles,
+    formerValues: localStore('CapacitorStorage.'),
+    journal: localStore('antragshilfe.unsaved.'),
+  };
+}
 
 /**
  * Plain in a browser, which has no safer place for a key than beside the data; sealed on phones.
  * There `get` rejects while the key cannot be read, and hands over the sealed text when the key is gone.
  */
-export const device: Device = isPhone
-  ? { values: sealedStore, files: phoneFiles }
-  : {
-      ...withOneWrite(readingAhead.values),
-      acrossTabs: readingAhead.acrossTabs,
-      files: webFiles,
-      formerValues: localStore('CapacitorStorage.'),
-      journal: localStore('antragshilfe.unsaved.'),
-    };
+export const device: Device = isPhone ? { values: sealedStore, files: phoneFiles } : browser();
