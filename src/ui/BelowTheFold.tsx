@@ -1,17 +1,13 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useAfterFirstFrame } from './afterFirstFrame';
 
 let hasDrawnOnce = false;
 
 /** What cannot be in sight when the app starts is drawn after the first frame. Later pages have it at once. */
 export function BelowTheFold({ children }: { children: ReactNode }) {
-  const [isDue, setIsDue] = useState(hasDrawnOnce);
+  const isDue = useAfterFirstFrame(hasDrawnOnce);
   useEffect(() => {
-    if (isDue) {
-      hasDrawnOnce = true;
-      return;
-    }
-    const idle = setTimeout(() => startTransition(() => setIsDue(true)), 100);
-    return () => clearTimeout(idle);
+    hasDrawnOnce ||= isDue;
   }, [isDue]);
   return isDue && children;
 }

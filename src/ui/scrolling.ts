@@ -1,4 +1,5 @@
 import { useEffect, type RefObject } from 'react';
+import { afterFirstFrame } from './afterFirstFrame';
 import { usePage } from './stack/pageContext';
 
 type Content = RefObject<HTMLIonContentElement | null>;
@@ -16,6 +17,16 @@ function onResize(element: Element, signal: AbortSignal, listener: () => void): 
   const observer = new ResizeObserver(listener);
   observer.observe(element);
   signal.addEventListener('abort', () => observer.disconnect());
+}
+
+/** Moving the focus styles the page anew, which need not hold up its first frame. */
+function focusSoon(heading: HTMLElement | null | undefined, signal: AbortSignal): void {
+  const before = document.activeElement;
+  const cancel = afterFirstFrame(() => {
+    if (document.activeElement === before || document.activeElement === document.body)
+      heading?.focus({ preventScroll: true });
+  });
+  signal.addEventListener('abort', cancel);
 }
 
 /** A new subject starts at the top, with the focus on its heading unless a field has it. After Back the page is where it was left. */
@@ -44,7 +55,7 @@ export function useScrollPosition(content: Content, subject: string): void {
         scroller.addEventListener('scroll', remember, { signal, passive: true });
         const focused = content.current?.querySelector(':focus');
         if (focused) focused.scrollIntoView({ block: 'center' });
-        else content.current?.parentElement?.querySelector('h1')?.focus({ preventScroll: true });
+        else focusSoon(content.current?.parentElement?.querySelector('h1'), signal);
       }),
     [content, subject, kept],
   );

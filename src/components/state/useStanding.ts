@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { userData } from '../../storage/appData';
 import { content } from '../../storage/bundledContent';
+import { afterFirstFrame } from '../../ui/afterFirstFrame';
 import { isRecord } from '../../utils/dates/draftDay';
 import { evaluate } from '../../utils/form/evaluate';
 import { selectProgress } from '../../utils/form/selectors';
@@ -24,10 +25,12 @@ export function useStanding(draft: FormDraft): Standing {
   const key = [id, status, updatedAt, today].join();
   useEffect(() => {
     if (!isInDoubt) return;
-    Promise.all([content.template(templateId), userData.readAnswers(id)]).then(
-      ([template, answers]) => setWorked({ key, progress: selectProgress(evaluate(template, answers, today)) }),
-      () => undefined,
-    );
+    return afterFirstFrame(() => {
+      Promise.all([content.template(templateId), userData.readAnswers(id)]).then(
+        ([template, answers]) => setWorked({ key, progress: selectProgress(evaluate(template, answers, today)) }),
+        () => undefined,
+      );
+    });
   }, [isInDoubt, key, id, templateId, today]);
   if (isRecord(draft)) return { progress: 100, isComplete: true };
   const progress = isInDoubt && worked?.key === key ? worked.progress : draft.progress;

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import type { Scope } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { useGradually } from '../../ui/useGradually';
 import { selectTopics, stepsOf, type Topic } from '../../utils/form/summary';
 import { entryName } from '../../utils/text/wording';
 import type { SummaryView } from './SummaryView';
@@ -11,6 +12,8 @@ import { useOpenTopics } from './useOpenTopics';
 
 /** So few answers need no folding. */
 const FEW_ANSWERS = 12;
+
+const CARDS_AT_ONCE = 10;
 
 const answersIn = (topic: Topic) => stepsOf(topic).filter((step) => step.value !== undefined).length;
 
@@ -28,6 +31,7 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
   const topicsOf = (subject: Scope) => topics.filter((topic) => topic.subject === subject);
   const keys = subjects.flatMap(topicsOf).map(({ key }) => key);
   const { isOpen, isAllOpen, toggle, toggleAll } = useOpenTopics(keys, openAtFirst(topics));
+  const drawn = useGradually(subjects, CARDS_AT_ONCE);
 
   return (
     <div className="stack">
@@ -42,7 +46,7 @@ export const SummaryList = memo(function SummaryList({ view }: { view: SummaryVi
           {t(isAllOpen ? 'summary.closeAll' : 'summary.openAll')}
         </Button>
       </div>
-      {subjects.map((subject) => (
+      {drawn.map((subject) => (
         <Card key={subject.entryId ?? ''} data-subject={subject.entryId ?? ''}>
           <h2>
             <bdi>{subject.parent ? entryName(t, subject) : t('summary.household')}</bdi>
