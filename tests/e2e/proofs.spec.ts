@@ -3,10 +3,10 @@ import { expect, test } from '@playwright/test';
 import { png } from '../pdf/support/pictures';
 import { alert, button, tapsCount, toast } from './support/app';
 import { storedFiles } from './support/database';
+import { chooseFiles } from './support/files';
 import { photoOf, withExif } from './support/photos';
 import {
   addPhoto,
-  chooseFiles,
   editor,
   MADE_PAGE,
   openPages,

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { blankFile } from '../../pdf/support/standIns';
+import { chooseFiles } from './files';
 
 /** Stands in for the server's passing through of blanks. Gives the ids that were asked for. */
 export async function serveBlanks(page, fileOf = blankFile) {
@@ -14,11 +15,9 @@ export async function serveBlanks(page, fileOf = blankFile) {
 }
 
 /** Picks files, given as their bytes by their names. */
-export async function pickBlanks(page, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose files' }).click();
-  const payload = ([name, bytes]) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
-  await (await chooser).setFiles(Object.entries(files).map(payload));
+export function pickBlanks(page, files) {
+  const named = Object.entries(files).map(([name, buffer]) => ({ name, buffer }));
+  return chooseFiles(page, page.getByRole('button', { name: 'Choose files' }), named);
 }
 
 export const darkPixels = (canvas) =>

@@ -1,26 +1,12 @@
-import { expect, test } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { expect } from '@playwright/test';
 import { button, householdDraft, NOW, openApp, storedValues } from './app';
+import { chooseFiles } from './files';
 import { goToStep } from './handIn';
 import { emulatePhone } from './phone';
 import { photoOf } from './photos';
 
 export const editor = (page) => page.locator('.editor');
 export const MADE_PAGE = '.stage[aria-busy="false"] img';
-
-export async function chooseFiles(page, control, files) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
-  // From disk, because handing a large file over as bytes takes many seconds.
-  const paths = files.map(({ name, buffer }) => {
-    const folder = test.info().outputPath(randomUUID());
-    mkdirSync(folder);
-    writeFileSync(join(folder, name), buffer);
-    return join(folder, name);
-  });
-  await chooser.setFiles(paths);
-}
 
 /** Taps the camera button in a row of the checklist or in a document's pages, and waits for the editor. */
 export async function takePhoto(page, within, jpeg, phone = undefined) {
