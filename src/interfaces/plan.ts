@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { conditionsSchema } from './condition';
+import { conditionsSchema, repeatEntries } from './condition';
 import type { FormDraft } from './draft';
 import type { LetterStart } from './reply';
 
@@ -26,6 +26,8 @@ const planRuleSchema = v.strictObject({
   follows: v.optional(v.array(v.string())),
   /** The estimate's answers say that there is such an award already. */
   awardedIf: v.optional(conditionsSchema),
+  /** People in those forms who need an application of their own, unless they are in a draft of this one. */
+  newcomers: v.optional(v.strictObject({ askedIn: v.array(v.string()), ...repeatEntries })),
   instead: v.optional(insteadSchema),
 });
 export type PlanRule = v.InferOutput<typeof planRuleSchema>;
@@ -57,6 +59,8 @@ export interface Decision {
   forms: string[];
   date: string;
   state: 'awarded' | 'refused';
+  /** When it was entered in the app. */
+  keptAt: string;
   /** The last day for objecting. */
   dueOn?: string;
   awardEndsOn?: string;

@@ -24,12 +24,14 @@ async function lastDayFor({ draft, templateId }: PlanStep, drafts: EvaluatedDraf
 }
 
 function decisionsIn(householdId: string): Decision[] {
-  return userData.state.getState().drafts.flatMap(({ received, dueOn, awardEndsOn, householdId: own }) => {
-    const state = received && own === householdId && plan.decisions[received.kind];
-    return state
-      ? { state, date: received.date, dueOn, awardEndsOn, forms: senderById(received.sender)?.forms ?? [] }
-      : [];
-  });
+  return userData.state
+    .getState()
+    .drafts.flatMap(({ received, dueOn, awardEndsOn, createdAt: keptAt, householdId: own }) => {
+      const state = received && own === householdId && (awardEndsOn ? 'awarded' : plan.decisions[received.kind]);
+      return state
+        ? { state, date: received.date, keptAt, dueOn, awardEndsOn, forms: senderById(received.sender)?.forms ?? [] }
+        : [];
+    });
 }
 
 export async function readPlan(householdId: string, today: string): Promise<PlanStep[]> {

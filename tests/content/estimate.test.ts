@@ -132,6 +132,7 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
   ])('a baby due on "%s" gives %d', (dueDate, amount, notCounted) => {
     const partner = { needs: 'pregnant', dueDate };
     expect(jobcenter({ partner })).toBe(amount);
+    expect(run('estimate-family', { partner }).pointers).not.toContain('kindergeld');
     expect(run('estimate-family', { partner }).estimate.notCounted).toEqual(notCounted);
   });
 

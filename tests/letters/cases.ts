@@ -80,7 +80,7 @@ export const CASES = {
     answers: {
       '': {
         letterOffice: 'sozialamt',
-        fileNumber: { waiver: 'notOwned' },
+        sozialamtNumber: { waiver: 'notOwned' },
         submittedOn: '2026-12-14',
         moneyLeft: '12.40',
       },

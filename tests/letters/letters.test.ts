@@ -75,9 +75,17 @@ describe('a Widerspruch', () => {
   });
 
   test('carries no other office’s number', async () => {
-    const { letter } = await write('letter-objection', { '': { letterOffice: 'sozialamt', fileNumber: 'S 4' } });
+    const { letter } = await write('letter-objection', { '': { letterOffice: 'sozialamt', sozialamtNumber: 'S 4' } });
     expect(letter.references).toEqual([{ caption: 'Ihr Zeichen', value: 'S 4' }]);
   });
+});
+
+test('the Sozialamt’s file number is known to the next letter', async () => {
+  const first = await write('letter-objection', { '': { letterOffice: 'sozialamt', sozialamtNumber: 'S 4' } });
+  const template = await content.template('letter-chaser');
+  const office = givenAnswers(template, lettersFile, { office: 'sozialamt' });
+  const answers = applyChanges(template, afterReview(knownFrom([first.interview]), template), office, 'letter');
+  expect(evaluate(template, answers, TODAY).root.steps.get('sozialamtNumber').value).toBe('S 4');
 });
 
 test('a letter declares only what was answered', async () => {
@@ -130,6 +138,12 @@ describe('a letter that another page starts', () => {
 
   test('does not send a backdated application to the office that refused', async () => {
     expect(await given('letter-backdated', start, ['jobcenter'])).toEqual({ letterDate: '2026-12-21' });
+  });
+
+  test('takes what it is about, if the letter offers that', async () => {
+    expect(await given('letter-chaser', { about: 'objection' })).toEqual({ waitingFor: 'objection' });
+    expect(await given('letter-backdated', { about: 'jobcenter' })).toEqual({ letterOffice: 'jobcenter' });
+    expect(await given('letter-backdated', { about: 'jugendamt' })).toEqual({});
   });
 
   test('takes no office that it cannot go to, nor that office’s number', async () => {

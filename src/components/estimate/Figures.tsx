@@ -27,6 +27,7 @@ export function Figures({ estimate: { routes, notCounted, notes }, names, chosen
   return (
     <>
       <RouteBars {...{ routes, names, chosen, onChoose }} onExplain={(part) => setSheet({ part, isOpen: true })} />
+      <p className="muted small">{t('estimate.tap')}</p>
       {isNear && <Notice tone="warning">{t('estimate.near')}</Notice>}
       {!isNear && !hasAmount && <Notice>{t('estimate.zero')}</Notice>}
       {routes.some(({ isDoubtful }) => isDoubtful) && <Notice tone="warning">{t('estimate.lowIncome')}</Notice>}
@@ -44,7 +45,6 @@ export function Figures({ estimate: { routes, notCounted, notes }, names, chosen
         {notes.map((id) => (
           <p key={id}>{t(`estimate.notes.${id}`)}</p>
         ))}
-        <p className="muted">{t('estimate.tap')}</p>
       </div>
       <Fold id="estimate assets" title={t('estimate.assetsTitle')}>
         {meansTested.map(({ benefit, freeAssets }) => (

@@ -59,6 +59,8 @@ export function backdatingStep(
   const draft = latestOf(letter.templateId, toOffice);
   const state = draft ? stateOf(draft, []) : 'open';
   const due = monthEndAfter(from === 'letter' ? date : dueOn, months);
+  // The day is the safe one, and the real one can lie in the month after it.
+  if (!draft && today > monthEndAfter(due, 1)) return [];
   const lastDay = due >= today && !draft?.handedInOn ? due : undefined;
   const start = { about: office, date, dueOn: lastDay };
   return [{ ...letter, draft, state, lastDay, backdates: { templateId, start } }];

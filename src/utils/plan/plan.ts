@@ -1,7 +1,8 @@
 import type { EvaluatedDraft } from '../../interfaces/household';
 import type { Decision, PlanFile, PlanRule, PlanState, PlanStep } from '../../interfaces/plan';
+import { scopesFor } from '../form/conditions';
 import { backdatingStep, refusalReplacedBy } from './afterRefusal';
-import { stateOf } from './decisions';
+import { decisionOn, stateOf } from './decisions';
 import { holdsInAny, latestFirst, latestOf } from './drafts';
 
 export const isToDo = ({ state }: PlanStep): boolean => state === 'open' || state === 'begun' || state === 'ready';
@@ -11,6 +12,14 @@ const isSent = ({ state }: PlanStep) => state === 'handedIn' || state === 'award
 function isPointedTo({ when, askedIn, unless }: PlanRule, household: readonly EvaluatedDraft[]): boolean {
   const asking = household.filter(({ draft }) => askedIn?.includes(draft.templateId) ?? true);
   return holdsInAny(asking, when) && !holdsInAny(household, unless);
+}
+
+function hasNewcomer({ templateId, newcomers }: PlanRule, household: readonly EvaluatedDraft[]): boolean {
+  const own = household.filter(({ draft }) => draft.templateId === templateId);
+  return household
+    .filter(({ draft }) => newcomers?.askedIn.includes(draft.templateId))
+    .flatMap(({ interview }) => scopesFor(interview, interview.root, newcomers ?? {}))
+    .some(({ entryId = '' }) => !own.some(({ interview }) => interview.entries.has(entryId)));
 }
 
 /**
@@ -24,14 +33,18 @@ export function planOf(
   today: string,
 ): PlanStep[] {
   const estimates = household.filter(({ draft }) => draft.estimate);
-  const chosen = latestFirst(estimates)[0]?.estimate?.outcomes;
+  const [estimate] = latestFirst(estimates);
+  const chosen = estimate?.estimate?.outcomes;
   const steps: PlanStep[] = [];
 
   function stateBeforeDraft(rule: PlanRule): PlanState | undefined {
-    const { id, follows, when, awardedIf } = rule;
-    if (!follows) return chosen?.includes(id) || isPointedTo(rule, household) ? 'open' : undefined;
+    const { id, templateId, instead, follows, when, awardedIf } = rule;
+    // A letter kept since the estimate shows that its step was taken without the app.
+    const since = decisions.filter(({ keptAt }) => keptAt >= (estimate?.createdAt ?? ''));
+    if (!follows && chosen?.includes(id)) return (instead && decisionOn(templateId, undefined, since)?.state) ?? 'open';
+    if (!follows) return isPointedTo(rule, household) ? 'open' : undefined;
     if (when && !isPointedTo(rule, household)) return undefined;
-    const causes = steps.filter(({ templateId, state }) => follows.includes(templateId) && state !== 'refused');
+    const causes = steps.filter((step) => follows.includes(step.templateId) && step.state !== 'refused');
     if (causes.some(({ state }) => state === 'awarded') || holdsInAny(estimates, awardedIf)) return 'open';
     return causes.some((cause) => chosen !== undefined || isSent(cause)) ? 'later' : undefined;
   }
@@ -39,9 +52,10 @@ export function planOf(
   for (const rule of file.steps) {
     const refusal = refusalReplacedBy(rule, household, decisions, today);
     const latest = latestOf(rule.templateId, household);
-    const isBygone = refusal && latest?.handedInOn && latest.handedInOn < refusal.date;
+    const isNewlyNeeded = hasNewcomer(rule, household);
+    const isBygone = latest?.handedInOn && (isNewlyNeeded || latest.handedInOn < (refusal?.date ?? ''));
     const draft = isBygone ? undefined : latest;
-    const state = draft ? stateOf(draft, decisions) : refusal ? 'open' : stateBeforeDraft(rule);
+    const state = draft ? stateOf(draft, decisions) : refusal || isNewlyNeeded ? 'open' : stateBeforeDraft(rule);
     if (state) steps.push({ ...rule, draft, state });
     if (refusal) steps.push(...backdatingStep(file.backdating, rule, refusal, household, today));
   }
