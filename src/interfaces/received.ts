@@ -65,12 +65,14 @@ export const correspondenceSchema = v.strictObject({
   replies: v.strictObject({ widerspruch: v.string(), einspruch: v.string(), review: v.string(), chaser: v.string() }),
   /**
    * The letters that are chased after so many months, with the chaser's word for each. The wait ends with the office's
-   * next letter of the kind `decidedBy`, or without one with its next decision.
+   * next letter of the kind `decidedBy`, or else of one that is `deciding`.
    */
   awaited: v.record(
     v.string(),
     v.strictObject({ about: v.string(), months: v.number(), decidedBy: v.optional(v.string()) }),
   ),
+  /** Kinds of letter that decide on an application. A penalty or a demand to repay does not. */
+  deciding: ids,
   /** Kinds of letter that need no answer, so that their last day passes without a warning. */
   lapsing: ids,
   senders: v.array(senderSchema),

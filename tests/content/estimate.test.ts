@@ -196,6 +196,23 @@ describe('from answers to amounts, worked by hand from the statutes', () => {
     expect(wohngeldIncome('estimate-family', { third })).toBe(1918 - 1800 / 12);
   });
 
+  // § 2 (4) UhVorschG: 394 less half of 600 − 102.50 − 100, rounded up; 227 for the younger child.
+  test.each([
+    ['yes', 196 + 227],
+    ['no', 394 + 227],
+  ])('at a vocational school (%s), a child’s pay lowers the Unterhaltsvorschuss', (attendsVocationalSchool, amount) => {
+    const first = {
+      birthDate: '2010-03-01',
+      childMaintenance: 'none',
+      attendsEducation: 'yes',
+      attendsVocationalSchool,
+      workKinds: 'employed',
+      currentJobs: 'own',
+    };
+    const own = { incomeGross: '600.00', incomeNet: '600.00', incomePeriod: 'monthly', hasCommuteCosts: 'no' };
+    expect(run('estimate-mother', { first, own }).part('wohngeld', 'unterhaltsvorschuss').amount).toBe(amount);
+  });
+
   test('yearly pay and a total rent', () => {
     const { interview } = run('estimate-family', {
       '': { rentKind: 'totalOnly', totalRent: '1090.00' },

@@ -9,7 +9,7 @@ import { letterLimits, letterParagraphs, letterText } from '../../src/utils/lett
 import { givenAnswers } from '../../src/utils/letters/startingAnswers';
 import { readPages } from '../pdf/support/readPdf';
 import { runHousehold, TODAY } from '../support/households';
-import { knownFrom } from '../support/inTurn';
+import { afterReview, knownFrom } from '../support/inTurn';
 import { CASES } from './cases';
 import { pdfOf, write } from './support';
 

@@ -9,7 +9,7 @@ const NOTICE_WEEKS = 6;
 export type EndingDraft = FormDraft & { awardEndsOn: string };
 
 /** The drafts, and the content that says what renews what and who decides on it. */
-export interface Applications extends Pick<Correspondence, 'senders' | 'lapsing' | 'awaited'> {
+export interface Applications extends Pick<Correspondence, 'senders' | 'lapsing' | 'awaited' | 'deciding'> {
   drafts: readonly FormDraft[];
   forms: Catalog['forms'];
 }

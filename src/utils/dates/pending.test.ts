@@ -7,6 +7,7 @@ const rules = {
   forms: [{ id: 'first', renewsWith: 'renewal' }],
   senders: [{ id: 'office', forms: ['first'] }],
   lapsing: ['grant'],
+  deciding: ['grant', 'refusal'],
   awaited: { objection: { about: 'objection', months: 3, decidedBy: 'objectionDecided' } },
 };
 const letter = (id, dueOn, received = {}, rest = {}) => ({
@@ -39,7 +40,7 @@ test('four weeks of silence count from the last contact, and end with a decision
   expect(pending([application], '2027-01-04')).toEqual([]);
   expect(pending([application])).toEqual(['silence claim']);
   const chaser = { id: 'chaser', householdId: 'h', replyTo: 'claim', handedInOn: '2026-12-20' };
-  for (const contact of [letter('request'), chaser]) {
+  for (const contact of [letter('demand', undefined, { kind: 'repayment', remedy: 'widerspruch' }), chaser]) {
     expect(pending([application, contact])).toEqual([]);
     expect(pending([application, contact], '2027-01-17')).toEqual(['silence claim']);
   }

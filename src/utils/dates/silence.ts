@@ -38,7 +38,8 @@ function undecidedSince(draft: FormDraft, all: Applications): string | undefined
     (other) =>
       other.householdId === householdId && forms?.includes(other.templateId) && (other.handedInOn ?? '') > handedInOn,
   );
-  const decides = ({ kind, remedy }: Received) => (awaited?.decidedBy ? kind === awaited.decidedBy : remedy);
+  const decides = ({ kind }: Received) =>
+    awaited?.decidedBy ? kind === awaited.decidedBy : all.deciding.includes(kind);
   return isSuperseded || lettersSince(handedInOn, draft, all).some(decides) ? undefined : handedInOn;
 }
 
