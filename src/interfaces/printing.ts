@@ -47,6 +47,8 @@ export interface ApplicationWords {
   subject: string;
   /** Follows the greeting, in the short letter and in the app's own application. */
   request: string[];
+  /** Opens the cover sheet and the e-mail of papers that are no application. */
+  coverIntro?: string;
   /** Who signs beside the applicant; the id is the role. */
   signers?: (Needed & Pick<Signer, 'declares'>)[];
   /** Numbers by which the office finds the case. */
@@ -158,6 +160,7 @@ export interface PrintJob {
   applicantName?: string;
   head: Letterhead;
   request: string[];
+  coverIntro?: string;
   signers: Signer[];
   /** Takes the place of the cover sheet and the papers. */
   letter?: Pick<LetterText, 'subject' | 'paragraphs' | 'asksForReceipt'>;

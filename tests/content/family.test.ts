@@ -3,6 +3,8 @@ import { content } from '../../scripts/content/diskContent';
 import { selectDoubts } from '../../src/utils/form/doubts';
 import { keyOf } from '../../src/utils/form/scope';
 import { deliveryOf } from '../../src/utils/handIn/delivery';
+import { mailFor } from '../../src/utils/handIn/packages';
+import { otherSigners } from '../../src/utils/papers/letterhead';
 import { printJob } from '../../src/utils/papers/printJob';
 import { answerAll, readHousehold, runHousehold } from '../support/households';
 import { knownFrom, runInTurn } from '../support/inTurn';
@@ -69,5 +71,31 @@ describe('the Rundfunkbeitrag', () => {
     const known = knownFrom(runs.map(({ interview }) => interview));
     const has = (questionId) => known.has(keyOf({ questionId, entryId: 'applicant' }));
     expect([has('lastName'), has('birthName')]).toEqual([true, false]);
+  });
+});
+
+test.each([
+  ['noah,lia', ['Jonas Keller']],
+  ['lia', []],
+])('KG 1 for %s is also signed by the person in its item 2: %j', async (claimedChildren, names) => {
+  const { answers } = readHousehold('kindergeld-unmarried');
+  const household = { answers: { ...answers, '': { ...answers[''], claimedChildren } } };
+  const { interview } = answerAll(await content.template('kindergeld'), household);
+  expect(otherSigners(interview, printWords.applications.kindergeld.signers).map(({ name }) => name)).toEqual(names);
+});
+
+describe('the final Anlage EKS', () => {
+  test('is not announced as an application', async () => {
+    expect(mailFor(await jobOf('eks-shop', 'eks-final'), printWords).text).toContain('meine abschließenden Angaben');
+    expect(mailFor(await jobOf('single', 'jobcenter-first'), printWords).text).toContain('meinen Antrag');
+  });
+
+  test('with nobody self-employed points once at the question that settles it', async () => {
+    const answers = Object.entries(readHousehold('eks-shop').answers).map(([id, given]) => [
+      id,
+      { ...given, wasSelfEmployedInPeriod: 'no' },
+    ]);
+    const { interview } = answerAll(await content.template('eks-final'), { answers: Object.fromEntries(answers) });
+    expect(selectDoubts(interview).map(({ step }) => step.question.id)).toEqual(['wasSelfEmployedInPeriod']);
   });
 });

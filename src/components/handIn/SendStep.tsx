@@ -12,6 +12,7 @@ import { mailFor, OUTPUT_FOR } from '../../utils/handIn/packages';
 import { SaveToPhone } from '../shell/SaveToPhone';
 import { useWording } from '../state/useWording';
 import { AnswersToCopy } from './AnswersToCopy';
+import { FurtherSignatures } from './FurtherSignatures';
 import { LastDayLine } from './LastDay';
 import { NoteHandedIn } from './NoteHandedIn';
 import { AddressRow, EditAddress, type Addressing } from './OfficeAddress';
@@ -110,6 +111,7 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
       )}
       {lacksSignature && route.carries === 'paper' && <Notice>{t('sending.signAfterPrinting')}</Notice>}
       {output === 'forSending' && needsHandwriting(job) && <Notice tone="warning">{t('sending.handwriting')}</Notice>}
+      {!isTyped && <FurtherSignatures parcel={parcel} />}
       <RouteChoice parcel={parcel} route={route} onPick={onRoute} />
       {packed && <SaveToPhone files={asExports(packed.files)} onSaved={onLeave} />}
       {children}

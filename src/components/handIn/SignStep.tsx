@@ -13,6 +13,7 @@ import type { Drawings } from '../../utils/papers/printJob';
 import { useLoaded } from '../state/useLoaded';
 import { useWording } from '../state/useWording';
 import { BoxNotes } from './BoxNotes';
+import { FurtherSignatures } from './FurtherSignatures';
 import type { Parcel } from './useParcel';
 import { distinctPapers } from './PaperList';
 import { PaperNotices } from './PaperNotices';
@@ -56,17 +57,6 @@ function WhereToSign({ parcel: { contents } }: { parcel: Parcel }) {
       ))}
     </Fold>
   );
-}
-
-function FurtherSignatures({ parcel: { contents, job } }: { parcel: Parcel }) {
-  const { t } = useWording();
-  return distinctPapers(contents.papers)
-    .filter(({ id, alsoSignedByHand }) => alsoSignedByHand && job.blanks.some(({ record }) => record.id === id))
-    .map(({ id, title }) => (
-      <Notice key={id} tone="warning" title={t('signing.where')}>
-        <German>{title}</German>: {t(`papers.${id}.sign`)}
-      </Notice>
-    ));
 }
 
 interface Props {

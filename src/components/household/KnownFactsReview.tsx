@@ -2,11 +2,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { Change } from '../../interfaces/draft';
 import type { Household, Knowledge } from '../../interfaces/household';
 import type { FormTemplate } from '../../interfaces/template';
-import { catalog } from '../../storage/bundledContent';
 import { Button } from '../../ui/Button';
 import { notedAwardEnd } from '../../utils/household/awardEnd';
 import { comingChanges } from '../../utils/household/review';
 import { formatDate, today } from '../../utils/text/format';
+import { applicationsOf } from '../dates/applications';
 import { useNewDraft } from '../drafts/useNewDraft';
 import { paths } from '../navigation';
 import { SubPage } from '../shell/SubPage';
@@ -32,7 +32,7 @@ export function KnownFactsReview({ household, knowledge, target, parent, onConfi
   const coming = useMemo(() => comingChanges(knowledge, target, today()), [knowledge, target]);
   const [looksAhead, setLooksAhead] = useState(false);
   const { cards, confirm, reset, isEmpty } = useReview(looksAhead ? knowledge.ahead : knowledge.known, target);
-  const awardEnd = notedAwardEnd(household.drafts, target, catalog.forms);
+  const awardEnd = notedAwardEnd(applicationsOf(household.drafts), target);
 
   function begin(): void {
     const taken = confirm();

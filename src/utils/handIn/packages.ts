@@ -4,6 +4,7 @@ import type { DeliveryRoute } from '../../interfaces/delivery';
 import type { AnswerIndex } from '../../interfaces/interview';
 import type { Output, PrintJob, PrintWords } from '../../interfaces/printing';
 import { listAnswers } from '../form/answers';
+import { coverIntroOf } from '../papers/coverIntro';
 
 export const OUTPUT_FOR: Record<DeliveryRoute['carries'], Output> = {
   files: 'forSending',
@@ -63,9 +64,10 @@ export interface Mail {
 }
 
 /** Offices sort mail by the numbers in its subject, and may take a message without text for spam. */
-export function mailFor({ title, head, applicantName, letter, papers }: PrintJob, words: PrintWords): Mail {
+export function mailFor(job: PrintJob, words: PrintWords): Mail {
+  const { title, head, applicantName, letter } = job;
   const references = head.references.filter(({ value }) => value).map(({ caption, value }) => `${caption}: ${value}`);
-  const cover = papers.length > 0 ? words.cover.intro : words.cover.laterIntro;
+  const cover = coverIntroOf(job, words);
   const { greeting, closing } = words.letter;
   return {
     subject: [letter?.subject ?? title, applicantName, ...references].filter(Boolean).join(', ').replace(/\s+/g, ' '),

@@ -1,17 +1,13 @@
-import type { Catalog } from '../../interfaces/catalog';
-import type { Change, FormDraft } from '../../interfaces/draft';
+import type { Change } from '../../interfaces/draft';
 import type { FormTemplate } from '../../interfaces/template';
+import { renewingForm, type Applications } from '../dates/due';
 import { questionsById } from '../form/items';
 
-/** The latest noted end of an award that a form renews, as the answer to the question in which the form asks it. */
-export function notedAwardEnd(
-  drafts: readonly FormDraft[],
-  target: FormTemplate,
-  forms: Catalog['forms'],
-): { day: string; change: Change } | undefined {
+/** The latest end of an award that a form renews, noted on a draft or a letter, as the answer to the form's question. */
+export function notedAwardEnd(all: Applications, target: FormTemplate): { day: string; change: Change } | undefined {
   const question = questionsById(target).get(target.asksAwardEndIn ?? '');
-  const isRenewed = ({ templateId }: FormDraft) => forms.find(({ id }) => id === templateId)?.renewsWith === target.id;
-  const ends = drafts.filter(isRenewed).flatMap(({ awardEndsOn }) => awardEndsOn ?? []);
+  const renewed = all.drafts.filter((draft) => renewingForm(draft, all) === target.id);
+  const ends = renewed.flatMap(({ awardEndsOn }) => awardEndsOn ?? []);
   const day = ends.sort().pop();
   if (!question || !day) return undefined;
   const value = question.format === 'month' ? day.slice(0, 7) : day;

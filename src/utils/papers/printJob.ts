@@ -79,6 +79,7 @@ export function printJob(
     applicantName: name,
     head: { ...head, references: [...head.references, ...(letter?.references ?? []), ...application] },
     request: own.request,
+    coverIntro: own.coverIntro,
     // Where the law asks for ink, no drawing is passed on.
     signers: [{ role: 'applicant' as const, name }, ...others].map((signer) => ({
       ...signer,

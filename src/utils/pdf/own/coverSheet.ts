@@ -1,4 +1,5 @@
 import type { PrintJob } from '../../../interfaces/printing';
+import { coverIntroOf } from '../../papers/coverIntro';
 import { printableOrLine, type Printout } from '../press';
 import { endLetter, startLetter, writeList, writeParagraphs } from './letter';
 
@@ -6,7 +7,7 @@ export async function writeCoverSheet(printout: Printout, job: PrintJob, enclose
   const { press } = printout;
   const { cover } = press.words;
   const writer = startLetter(printout, job.head, `${cover.subject}: ${job.title}`);
-  writeParagraphs(writer, [job.papers.length > 0 ? cover.intro : cover.laterIntro]);
+  writeParagraphs(writer, [coverIntroOf(job, press.words)]);
   writeList(writer, cover.enclosed, enclosed);
   writeList(writer, cover.toFollow, toFollow);
   await endLetter(writer, { signers: [], date: job.head.date });
