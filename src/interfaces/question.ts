@@ -43,6 +43,8 @@ export const factSchema = v.strictObject({
   optionsOf: v.optional(v.strictObject({ questionId: v.string(), ticked: v.optional(v.boolean()) })),
   /** Options that unfold from one line, by the name of that line. */
   optionGroups: v.optional(v.record(v.string(), v.array(v.string()))),
+  /** By option, the answer to another fact that says the same about the same person, for forms that ask it that way. */
+  sameAs: v.optional(v.record(v.string(), v.strictObject({ questionId: v.string(), equals: v.string() }))),
   picture: v.optional(pictureSchema),
   default: v.optional(v.string()),
   min: v.optional(v.number()),

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
+import { content } from '../../scripts/content/diskContent';
 import { selectCopyText } from '../../src/utils/form/summary';
 import { stepKey } from '../../src/utils/form/scope';
-import { fieldLabel } from '../../src/utils/papers/fieldLabels';
+import { fieldLabel, itemsOf } from '../../src/utils/papers/fieldLabels';
 import { runHousehold } from '../support/households';
-import { stepsOf } from '../support/templates';
+import { interviewOf, stepsOf } from '../support/templates';
 
 test.each([
   ['/iban', 'HA 18 · IBAN'],
@@ -19,6 +20,16 @@ test.each([
       stepsOf(interview).find((step) => stepKey(step) === key),
     ),
   ).toBe(label);
+});
+
+test('Wohngeld names Bavaria’s form only once the state is known to be Bavaria', async () => {
+  const template = await content.template('wohngeld');
+  const label = (state) => {
+    const interview = interviewOf(template, { people: 'none', 'applicant/nationality': 'TR', ...state });
+    return itemsOf(interview, stepsOf(interview));
+  };
+  expect(label({})).not.toContain('Bayern');
+  expect(label({ federalState: 'bavaria' })).toContain('Bayern');
 });
 
 // The paper asks these items the other way round or together, so the user's own "Ja" would be copied wrongly.

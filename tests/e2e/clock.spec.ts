@@ -42,7 +42,7 @@ test('a draft that was handed in reads the same years later, and under a newer e
   await page.reload();
   await expect.poll(text).toBe(before);
   await page.goto('/');
-  await expect(row(page)).toContainText('100 %');
+  await expect(row(page)).toContainText('Handed in on 05.01.2027');
 });
 
 test('Hand in does not stay on its last step when a birthday has opened questions', async ({ page }) => {

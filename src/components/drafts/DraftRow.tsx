@@ -4,7 +4,8 @@ import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
-import { formatDay } from '../../utils/text/format';
+import { isRecord } from '../../utils/dates/draftDay';
+import { formatDate, formatDay } from '../../utils/text/format';
 import { paths, useNavigation } from '../navigation';
 import { useStanding } from '../state/useStanding';
 import { formTitle } from '../state/useTemplate';
@@ -34,13 +35,19 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: FormDraft }) 
               </>
             )}
           </span>
-          <span className="cluster apart small">
-            <span className={isComplete ? 'done' : 'ink'}>
-              {progress !== undefined && t('common.percent', { percent: progress })}
-              {isComplete && ` · ${t('drafts.complete')}`}
+          {draft.handedInOn && isRecord(draft) ? (
+            <span className="done small">
+              {t('dates.handedInOn')} {formatDate(draft.handedInOn)}
             </span>
-            <span className="muted">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
-          </span>
+          ) : (
+            <span className="cluster apart small">
+              <span className={isComplete ? 'done' : 'ink'}>
+                {progress !== undefined && t('common.percent', { percent: progress })}
+                {isComplete && ` · ${t('drafts.complete')}`}
+              </span>
+              <span className="muted">{t('drafts.edited', { date: formatDay(draft.updatedAt) })}</span>
+            </span>
+          )}
         </Row>
       </List>
       <ProgressBar percent={progress ?? 0} label={t('question.progress')} />

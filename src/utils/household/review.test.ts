@@ -114,6 +114,7 @@ describe('what is known', () => {
     ['a friend', 'Olga Tal', '1971-05-05', undefined],
     ['a mother of the same name', 'Ada Berg', '1962-01-01', undefined],
     ['the applicant under a new surname', 'Ada Tal', '1990-01-01', '500.00'],
+    ['the applicant in the letters of another keyboard', 'ÂDA BERĞ', '1990-01-01', '500.00'],
     ['the applicant with a corrected birth date', 'Ada Berg', '1990-10-01', '500.00'],
   ])('when the last draft is about %s', (_, name, born, rent) => {
     const later = interviewOf(form, { people: 'none', 'applicant/name': name, 'applicant/born': born });

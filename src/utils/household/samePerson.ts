@@ -1,8 +1,12 @@
 import { APPLICANT } from '../../interfaces/condition';
 import type { Interview, Scope } from '../../interfaces/interview';
+import { searchable } from '../text/searchable';
 import { givenName } from '../text/wording';
 
 const nameOf = (entry: Scope) => givenName(entry).toLocaleLowerCase('de');
+
+/** A passport has "GULSEN ISIK" for Gülşen Işık. */
+const plainNameOf = (entry: Scope) => givenName(entry).split(' ').map(searchable).join(' ');
 
 const birthDateOf = (entry: Scope) =>
   [...entry.steps.values()].find((step) => step?.question.format === 'birthDate')?.value;
@@ -15,7 +19,7 @@ export function haveSameApplicant(a: Interview, b: Interview): boolean {
   const [one, other] = [a, b].map(({ entries }) => entries.get(APPLICANT));
   if (!one || !other) return true;
   const [born, otherBorn] = [birthDateOf(one), birthDateOf(other)];
-  const [name, otherName] = [nameOf(one), nameOf(other)];
+  const [name, otherName] = [plainNameOf(one), plainNameOf(other)];
   const shareAName = name.split(' ').some((part) => part && otherName.split(' ').includes(part));
   if (!born || !otherBorn) return !name || !otherName || name.split(' ')[0] === otherName.split(' ')[0];
   if (born === otherBorn) return shareAName || !name || !otherName;

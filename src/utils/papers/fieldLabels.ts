@@ -44,16 +44,21 @@ const PREFERENCES = [
   ...USES.map((use) => ({ use, mustHold: false })),
 ];
 
-/** The closest reads of an answer, on the first paper that has one. */
-function closestReads(interview: Interview, step: Step): BoxRead[] {
-  const all = readsByQuestion(interview.template).get(step.question.id) ?? [];
+function closestAmong(all: BoxRead[], interview: Interview, step: Step): BoxRead[] | undefined {
   for (const { use, mustHold } of PREFERENCES) {
     const own = all.filter(
       (read) => read.use === use && follow(interview, read.way, mustHold).some((one) => isAbout(step, one)),
     );
     if (own.length > 0) return own.filter(({ paper }) => paper === own[0]?.paper);
   }
-  return [];
+  return undefined;
+}
+
+/** The closest reads of an answer, on the first paper that has one. One that only a later answer might call for comes last. */
+function closestReads(interview: Interview, step: Step): BoxRead[] {
+  const all = readsByQuestion(interview.template).get(step.question.id) ?? [];
+  const due = all.filter(({ paper }) => paper.forEach ?? holds(interview, interview.root, paper.showIf));
+  return closestAmong(due, interview, step) ?? closestAmong(all, interview, step) ?? [];
 }
 
 function itemRange(items: string[]): string {
