@@ -6,5 +6,5 @@ export type OfflineStage = (typeof STAGES)[number];
 export function stageOf(url: string, language: string): OfflineStage {
   const textLanguage = /content-text-([a-z]+)-/.exec(url)?.[1];
   if (textLanguage) return textLanguage === language || textLanguage === 'de' ? 'forms' : 'languages';
-  return /\.worker|pdfjs|scanic|hyphenation|\.(ttf|pfb|wasm)$/i.test(url) ? 'tools' : 'forms';
+  return /\.worker|pdfjs|scanic|hyphenation|calendarEntry|-512\.png|\.(ttf|pfb|wasm)$/i.test(url) ? 'tools' : 'forms';
 }

@@ -1,5 +1,6 @@
 import { APPLICANT } from '../../../../interfaces/condition';
 import type { DraftEditor } from '../../../../interfaces/migration';
+import { dayOfMonth } from '../../../../utils/dates/months';
 import { addTicks, copyTick, copyTicks, dropTicks, replies, retire } from './ticks';
 
 const SUPPORT_DETAILS = [
@@ -12,9 +13,6 @@ const SUPPORT_DETAILS = [
   'supportOfficePostcode',
   'supportOfficeCity',
 ];
-
-const lastDayOf = (month: string) =>
-  new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0)).toISOString().slice(0, 10);
 
 function education(draft: DraftEditor): void {
   copyTick(draft, 'sozStatus', 'training', 'attendsEducation');
@@ -51,7 +49,7 @@ function jobcenterSupport(draft: DraftEditor): void {
 function sozialamtSupport(draft: DraftEditor): void {
   // Benefits are paid by the month, so the last month paid gives the last day.
   for (const [person, reply] of replies(draft, 'sozEarlierUntil')) {
-    draft.set('supportUntil', person, { ...reply, value: lastDayOf(reply.value) });
+    draft.set('supportUntil', person, { ...reply, value: dayOfMonth(reply.value, 'last') });
   }
   const threeYearsAgo = draft.day.replace(/^\d{4}/, (year) => String(Number(year) - 3));
   copyTicks(draft, 'sozStatus', 'earlierSupport', { jobcenterApplied: 'jobcenter', agencyCustomer: 'agency' });
