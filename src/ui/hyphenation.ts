@@ -14,8 +14,8 @@ const LATIN: ByLanguage = { en, pl, ro, tr };
 
 /** Shorter words fit on any line. A web or mail address is matched whole, since a hyphen would seem part of it. */
 const ADDRESS_OR_LONG_WORD = /([\w-]+[.@][a-z]\S+)|[\p{Script=Latin}\p{Script=Cyrillic}/]{10,}/gu;
-/** Answers may be selected and pasted into an office's form, and a soft hyphen would go with them. */
-const LEFT_ALONE = '.ink, textarea, select, style';
+/** Ionic lets text be selected only on a computer. There, a soft hyphen would be pasted with an answer. */
+const LEFT_ALONE = ':root:not(.plt-mobile) .ink, textarea, select, style';
 
 const isGermanTerm = (word: string, before: string) =>
   /^[A-ZÄÖÜ][a-zäöüß]+$/.test(word) && /([(„«“]|[\p{L},] )$/u.test(before);
@@ -35,7 +35,7 @@ function hyphenate(node: Node): void {
   if (divided !== node.data) node.data = divided;
 }
 
-/** Changes only what is shown, so that no soft hyphen reaches a title, a paper or the clipboard. Gives the way to stop. */
+/** Changes only what is shown, so that no soft hyphen reaches a title or a paper. Gives the way to stop. */
 export function keepHyphenated(root: Node): () => void {
   const observer = new MutationObserver((changes) => {
     for (const { type, target, addedNodes } of changes) {

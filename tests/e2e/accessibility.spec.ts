@@ -28,15 +28,15 @@ function layoutFaults() {
   return faults;
 }
 
-/** Runs in the page: the words that break at the end of a line without a hyphen. Answers and web addresses get none. */
+/** Runs in the page: the words that break at the end of a line without a hyphen. Web addresses and numbers get none. */
 function brokenWords() {
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const broken = [];
   while (texts.nextNode()) {
     const text = texts.currentNode;
-    if (text.parentElement.closest('.ink') || text.parentElement.getBoundingClientRect().width <= 1) continue;
-    for (const { 0: word, index } of text.data.matchAll(/[\w-]+\.[a-z]\S+|\p{L}{2,}/gu)) {
-      if (word.includes('.')) continue;
+    if (text.parentElement.getBoundingClientRect().width <= 1) continue;
+    for (const { 0: word, index } of text.data.matchAll(/[\w-]+[.@][a-z]\S+|\w*\d\w*|\p{L}{2,}/gu)) {
+      if (/[.@\d]/.test(word)) continue;
       const range = new Range();
       // A range that starts right after a soft hyphen takes in that hyphen, on the line above.
       range.setStart(text, text.data[index - 1] === '\u00ad' ? index + 1 : index);

@@ -81,3 +81,24 @@ test('after a refusal the plan offers the other benefit, and the letter that cou
   await expect(page.locator('[data-plan-step="backdated"]')).toContainText('by 28.02.2027');
   await expect(page.locator('[data-plan-step="rundfunkbeitrag"]')).toHaveCount(0);
 });
+
+test('an amount in another currency is refused, and the result leads back to the field that is missing', async ({
+  page,
+}) => {
+  await openApp(page);
+  await estimate(page, 'estimate-family');
+  await expect(heading(page)).toHaveText('Your estimate');
+  await tapsCount(page);
+  await button(page, 'Back').click();
+  await field(page, 'heatingCosts').fill('3500 грн');
+  await tapsCount(page);
+  await mainAction(page).click();
+  await expect(page.getByRole('alert')).toContainText('in euros');
+  await expect(button(page, 'Put my text into German')).toHaveCount(0);
+  await field(page, 'heatingCosts').clear();
+  await mainAction(page).click();
+  await expect(mainAction(page)).toHaveText('Add the answers');
+  await tapsCount(page);
+  await mainAction(page).click();
+  await expect(field(page, 'heatingCosts')).toBeFocused();
+});
