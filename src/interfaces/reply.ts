@@ -45,6 +45,8 @@ export const letterRulesSchema = v.strictObject({
   /** The question that says from which day that change is true. Until then the household knows what was before. */
   holdsFrom: v.optional(v.string()),
   asksForReceipt: flag,
+  /** Its text says that each of its proofs is enclosed. */
+  namesEnclosures: flag,
   needsAdvice: flag,
 });
 

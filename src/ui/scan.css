@@ -32,6 +32,7 @@ ion-modal.full-screen {
 .editor h2 {
   padding-block: 6px;
   font-size: 1.15em;
+  outline: none;
 }
 
 .editor > .editor-note {

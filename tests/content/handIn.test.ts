@@ -8,8 +8,16 @@ import {
   lastDayOf,
   readAddress,
 } from '../../src/utils/handIn/delivery';
+import { indexAnswers } from '../../src/utils/form/answers';
 import { shortLetterDay } from '../../src/utils/handIn/shortLetters';
-import { chosenRoute, enclosedProofs, mailFor, mailtoUrl } from '../../src/utils/handIn/packages';
+import {
+  answersStamp,
+  chosenRoute,
+  enclosedProofs,
+  mailFor,
+  mailtoUrl,
+  saySame,
+} from '../../src/utils/handIn/packages';
 import { printJob } from '../../src/utils/papers/printJob';
 import { householdIds, readHousehold, runHousehold } from '../support/households';
 
@@ -116,4 +124,10 @@ test('a short letter counts for its own household and form, until that form has 
   expect(dayWith(letter, { ...form, handedInOn: '2027-01-04' })).toBeUndefined();
   for (const other of [{ householdId: 'theirs' }, { shortLetter: { formId: 'kindergeld' } }, { handedInOn: undefined }])
     expect(dayWith({ ...letter, ...other })).toBeUndefined();
+});
+
+test('an answer that is changed back voids a package, but tells the office nothing new', () => {
+  const stamp = (value, updatedAt) => answersStamp(indexAnswers([{ questionId: 'city', value, updatedAt }]));
+  const [first, other, back] = [stamp('Bonn', '1'), stamp('Köln', '2'), stamp('Bonn', '3')];
+  expect([first === back, saySame(first, back), saySame(first, other)]).toEqual([false, true, false]);
 });

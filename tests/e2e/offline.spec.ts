@@ -7,7 +7,9 @@ import { stageOf } from '../../src/utils/device/offlineStages';
 import { textOf } from '../pdf/support/readPdf';
 import { button, field, heading, mainAction, NOW, openApp, startForm, stored } from './support/app';
 import { answerAsHousehold } from './support/driver';
-import { goToStep, printFile } from './support/handIn';
+import { goToStep, noteHandedIn, printFile } from './support/handIn';
+import { photoOf } from './support/photos';
+import { savePage, shownCorners, takePhoto, tool } from './support/proofs';
 
 /** Each test serves its own copy of the app, so that it can stop the server or publish a new version. */
 const test = base.extend({
@@ -40,7 +42,10 @@ async function goOffline(page, site) {
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
 }
 
-test('after one visit, a draft is completed and exported offline', async ({ page, site }) => {
+test('after one visit, a draft is completed and exported, and its receipt photographed, offline', async ({
+  page,
+  site,
+}) => {
   await page.clock.setFixedTime(NOW);
   await page.goto('/');
   await expect(page.getByText('stored only in this browser, without encryption')).toBeVisible();
@@ -57,6 +62,17 @@ test('after one visit, a draft is completed and exported offline', async ({ page
   await goToStep(page, 'Sign');
   await expect(page.getByRole('img', { name: /^Page 1 of/ })).toBeVisible({ timeout: 60_000 });
   expect(await textOf((await printFile(page)).bytes)).toMatch(/Şule.*Mia/s);
+
+  await noteHandedIn(page);
+  const record = page.locator('[data-sending]');
+  await takePhoto(page, record, await photoOf(page, {}, 1));
+  await tool(page, 'Corners');
+  // The sheet was found, so the search has loaded.
+  await expect.poll(async () => (await shownCorners(page))[0]?.x).toBeGreaterThan(0.05);
+  await tool(page, 'Done');
+  await tool(page, 'Turn');
+  await savePage(page);
+  await expect(button(record, 'Page 1')).toBeVisible();
 });
 
 test('every form opens offline, in a language chosen only then', async ({ page, site }) => {

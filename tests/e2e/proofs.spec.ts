@@ -2,50 +2,26 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 import { png } from '../pdf/support/pictures';
 import { alert, button, tapsCount, toast } from './support/app';
-import { storedFiles } from './support/database';
 import { chooseFiles } from './support/files';
 import { photoOf, withExif } from './support/photos';
 import {
   addPhoto,
   editor,
+  keptFiles,
   MADE_PAGE,
   openPages,
   openProofs,
+  pixelsOf,
   proofRow,
   savePage,
   showProofs,
   shownCorners,
   takePhoto,
+  tool,
 } from './support/proofs';
 
 const STATEMENTS = 'bankStatements';
-const keptFiles = async (page) => Object.values(await storedFiles(page)).map((bytes) => Buffer.from(bytes));
 const pick = (page, pages, files) => chooseFiles(page, button(pages, 'Choose picture or PDF'), files);
-const tool = (page, name) => button(editor(page), name).click();
-
-/** The pixels of a part of a JPEG, given in shares as left, top, width and height. */
-const pixelsOf = (page, jpeg, part) =>
-  page.evaluate(
-    async ([bytes, [left, top, width, height]]) => {
-      const picture = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
-      const context = new OffscreenCanvas(picture.width, picture.height).getContext('2d');
-      context.drawImage(picture, 0, 0);
-      const { data } = context.getImageData(
-        left * picture.width,
-        top * picture.height,
-        width * picture.width,
-        height * picture.height,
-      );
-      const all = Array.from({ length: data.length / 4 }, (_, n) => data.slice(n * 4, n * 4 + 3));
-      const share = (holds) => all.filter(holds).length / all.length;
-      return {
-        red: share(([r, g]) => r > g + 40),
-        black: share((colours) => Math.max(...colours) < 12),
-        white: share((colours) => Math.min(...colours) > 235),
-      };
-    },
-    [[...jpeg], part],
-  );
 
 async function tapPicture(page, x, y) {
   await tapsCount(page);

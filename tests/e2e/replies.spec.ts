@@ -82,7 +82,9 @@ test('a request for documents is answered by a cover letter with photos', async 
   await field(page, 'wantedBy').fill('29.1.2027');
   await next(page);
   await tap(page, 'Hand in');
-  await goToStep(page, 'Proofs');
+  await goToStep(page, 'Send');
+  await expect(page.getByText('An enclosure is missing')).toBeVisible();
+  await button(page, 'Add your proofs').click();
   await expect(page.locator('[data-proof]')).toHaveCount(1);
   await addPhoto(page, page.locator('[data-proof]'));
   await goToStep(page, 'Sign');

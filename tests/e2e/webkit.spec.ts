@@ -4,18 +4,9 @@ import { WHY_SKIPPED, hasForms } from '../pdf/support/forms';
 import { textOf } from '../pdf/support/readPdf';
 import { real, through } from '../pdf/support/resave';
 import { darkPixels } from './support/blanks';
-import { WHY_NO_WEBKIT, hasWebKit, inWebKit } from './support/webkit';
+import { WHY_NO_WEBKIT, hasWebKit, inWebKit, tap } from './support/webkit';
 
 test.skip(!hasWebKit, WHY_NO_WEBKIT);
-
-/** Runs in the page. */
-function tap(name) {
-  const buttons = [...document.querySelectorAll('button, ion-button')].filter((one) => !one.closest('[inert]'));
-  const wanted = buttons.find((one) => one.textContent.trim() === name && !one.disabled);
-  if (!wanted || document.documentElement.hasAttribute('data-held')) return false;
-  wanted.click();
-  return true;
-}
 
 test('WebKit goes from Start to a previewed PDF on a re-saved blank', async ({ baseURL }) => {
   test.skip(!hasForms, WHY_SKIPPED);

@@ -20,7 +20,7 @@ import { ShortLetterWent } from './ShortLetterWent';
 import { NextButton, StepPage, type HandInFlow } from './StepPage';
 import type { Application } from './useApplication';
 import type { Blanks } from './useBlanks';
-import { Working } from './Working';
+import { BlankProgress } from './Working';
 
 interface Props {
   flow: HandInFlow;
@@ -52,9 +52,7 @@ export function CheckStep({ flow, draft, application, blanks, lastDay, children 
       )}
     </>
   );
-  const working = progress && (
-    <Working label={t('blanks.working', progress)} done={(progress.number - 1) / progress.total} />
-  );
+  const working = progress && <BlankProgress {...progress} />;
 
   return (
     <StepPage flow={flow} actions={actions} alarm={working}>

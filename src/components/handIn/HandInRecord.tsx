@@ -8,6 +8,7 @@ import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { listed } from '../../utils/text/direction';
+import { saySame } from '../../utils/handIn/packages';
 import { scopeName } from '../../utils/text/wording';
 import { paths, useNavigation } from '../navigation';
 import { Notices } from '../replies/Notices';
@@ -70,7 +71,7 @@ export function HandInRecord({ draft, shelf, owed, onSendOwed, onAgain, children
       actions={action}
     >
       {children}
-      {sentStamp !== undefined && sentStamp !== shelf.answersStamp && <OfficeHasEarlierAnswers />}
+      {sentStamp !== undefined && !saySame(sentStamp, shelf.answersStamp) && <OfficeHasEarlierAnswers />}
       <Notices draftId={draft.id} />
       {sendings.map((sending) => (
         <SendingCard key={sending.id} {...{ draft, sending, shelf }} onFiles={setFiles} />

@@ -3,12 +3,13 @@ import type { FormDraft } from '../../interfaces/draft';
 import { offices } from '../../storage/printWords';
 import { laterDelivery, lastDayOf } from '../../utils/handIn/delivery';
 import { alternatives, owedAfter } from '../../utils/handIn/departures';
-import { chosenRoute } from '../../utils/handIn/packages';
+import { chosenRoute, saySame } from '../../utils/handIn/packages';
 import type { Contents, Drawings } from '../../utils/papers/printJob';
 import { NewerAnswers } from '../household/NewerAnswers';
 import { paths, useNavigation } from '../navigation';
 import { proofFiles } from '../proofs/proofFiles';
 import { saved } from '../shell/dialogs';
+import { SubPage } from '../shell/SubPage';
 import { useToday } from '../state/useToday';
 import { useWording } from '../state/useWording';
 import { CheckStep } from './CheckStep';
@@ -24,6 +25,7 @@ import { useBlanks } from './useBlanks';
 import { useHandIn } from './useHandIn';
 import { useParcel } from './useParcel';
 import { useRecording } from './useRecording';
+import { BlankProgress } from './Working';
 
 function stepsOf({ proofs }: Contents, isLater: boolean): StepName[] {
   if (isLater) return ['proofs', 'send'];
@@ -87,6 +89,13 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
       goTo(undefined);
     },
   });
+  if (!blanks.isLoaded && blanks.progress) {
+    return (
+      <SubPage title={t('blanks.title')} lead={draft.title} parent={paths.summary(draft.id)}>
+        <BlankProgress {...blanks.progress} />
+      </SubPage>
+    );
+  }
   if (!blanks.isLoaded || !recording.departures) return null;
 
   // Packages that left before an answer changed are asked about in the order in which they left.
@@ -102,7 +111,7 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
         onRoute={pickRoute}
         onBack={() => setNotingEarlier(false)}
       >
-        {!oldest.isLater && <OfficeHasEarlierAnswers />}
+        {!oldest.isLater && !saySame(oldest.answersStamp, answersStamp) && <OfficeHasEarlierAnswers />}
       </NoteHandedIn>
     );
   }

@@ -8,7 +8,7 @@ import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { alternatives } from '../../utils/handIn/departures';
 import { needsHandwriting } from '../../utils/handIn/handwriting';
-import { mailFor, OUTPUT_FOR } from '../../utils/handIn/packages';
+import { enclosedProofs, mailFor, OUTPUT_FOR } from '../../utils/handIn/packages';
 import { SaveToPhone } from '../shell/SaveToPhone';
 import { useWording } from '../state/useWording';
 import { AnswersToCopy } from './AnswersToCopy';
@@ -67,6 +67,8 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
 
   const isTyped = route.carries === 'answers';
   const lacksSignature = packed?.isSigned === false && flow.steps.includes('sign');
+  const lacksEnclosure =
+    contents.interview.template.letter?.namesEnclosures && packed && enclosedProofs(packed.job, route).includes(false);
   const others = OTHER_OUTPUTS.filter((one) => one !== output && (one !== 'editable' || job.blanks.length > 0));
   const reminder = sharing.isShared && (
     <p className="hint" role="status">
@@ -102,6 +104,14 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
         <AddressRow office={office} lines={address.lines} onClick={() => setView('address')} />
         <PackageRow done={making.done} packed={packed} route={route} onOpen={() => setView('package')} />
       </div>
+      {lacksEnclosure && (
+        <Notice tone="warning" title={t('sending.lacksEnclosure')}>
+          {t('sending.lacksEnclosureText')}
+          <Button look="quiet" onClick={() => flow.go('proofs')}>
+            {t('steps.proofs.title')}
+          </Button>
+        </Notice>
+      )}
       {lacksSignature && output === 'forSending' && (
         <Notice tone="warning" title={t('sending.unsigned')}>
           <Button look="quiet" onClick={() => flow.go('sign')}>

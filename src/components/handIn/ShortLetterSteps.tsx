@@ -69,6 +69,7 @@ export function ShortLetterSteps({ formId, contents, onBack, onClose }: Props) {
   if (current === 'sign') {
     return (
       <SignStep {...{ flow, parcel }} onDrawings={setSignatures}>
+        <p className="muted small">{t('letter.says')}</p>
         <AddressRow office={delivery.office} lines={lines} onClick={() => setAddressing(true)} />
       </SignStep>
     );

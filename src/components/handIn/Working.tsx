@@ -13,6 +13,11 @@ export function Working({ label, done }: { label: string; done: number }) {
   );
 }
 
+export function BlankProgress({ number, total }: { number: number; total: number }) {
+  const { t } = useWording();
+  return <Working label={t('blanks.working', { number, total })} done={(number - 1) / total} />;
+}
+
 export function MakingState({
   done = 0,
   hasFailed,

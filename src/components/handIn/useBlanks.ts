@@ -21,14 +21,18 @@ export function useBlanks({ papers, records }: Application, draftId: string) {
 
   const idList = ids.join();
   useEffect(() => {
-    shelf.read(idList.split(',')).then(
+    shelf.read(idList.split(','), setProgress).then(
       (found) => {
+        setProgress(undefined);
         setKept(found.kept);
         setToConfirm(found.toConfirm);
         setReceipts(found.refused);
       },
       // Blanks that cannot be read can be fetched again, and the app's own application needs none.
-      () => setKept([]),
+      () => {
+        setProgress(undefined);
+        setKept([]);
+      },
     );
     return () => running.current?.abort();
   }, [shelf, idList]);

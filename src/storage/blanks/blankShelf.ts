@@ -64,14 +64,19 @@ export function blankShelf(records: BlankRecord[], draftId: string) {
   return {
     keep,
 
-    /** `toConfirm` and `refused` hold what an earlier version accepted and this one cannot. */
-    async read(paperIds: string[]) {
+    /**
+     * `toConfirm` and `refused` hold what an earlier version accepted and this one cannot. `onJudging` is called for
+     * each blank that has to be judged again, which takes seconds.
+     */
+    async read(paperIds: string[], onJudging?: (progress: { number: number; total: number }) => void) {
       const own = await readBlanks(paperIds, draftId);
       const shared = await readBlanks(paperIds.filter((id) => !own.some(({ paperId }) => paperId === id)));
       const shelf = { kept: [] as Blank[], toConfirm: [] as Blank[], refused: [] as Receipt[] };
+      const stale = [...own, ...shared].filter(({ checkedAgainst, paperId }) => checkedAgainst !== stampOf(paperId));
       for (const stored of [...own, ...shared]) {
+        if (stale.includes(stored)) onJudging?.({ number: stale.indexOf(stored) + 1, total: stale.length });
         const { blank, ...receipt } = await recheck(stored, own.includes(stored) ? draftId : undefined);
-        const isSettled = blank?.trust !== 'unverified' || stored.checkedAgainst === stampOf(stored.paperId);
+        const isSettled = blank?.trust !== 'unverified' || !stale.includes(stored);
         if (blank) shelf[isSettled ? 'kept' : 'toConfirm'].push(blank);
         else shelf.refused.push(receipt);
       }

@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { DeliveryRoute } from '../../interfaces/delivery';
+import type { Answer } from '../../interfaces/draft';
 import type { AnswerIndex } from '../../interfaces/interview';
 import type { Output, PrintJob, PrintWords } from '../../interfaces/printing';
 import { listAnswers } from '../form/answers';
@@ -27,11 +28,15 @@ const digest = (bytes: Uint8Array): string => bytesToHex(sha256(bytes)).slice(0,
 
 /** Changes with every change to an answer, also when it is changed back. */
 export function answersStamp(answers: AnswerIndex): string {
-  const lines = listAnswers(answers).map(({ entryId, questionId, value, waiver, updatedAt }) =>
-    JSON.stringify([entryId, questionId, value, waiver, updatedAt]),
-  );
-  return digest(utf8ToBytes(lines.sort().join()));
+  const stampOf = (parts: (answer: Answer) => unknown[]) => {
+    const lines = listAnswers(answers).map((one) => JSON.stringify([one.entryId, one.questionId, ...parts(one)]));
+    return digest(utf8ToBytes(lines.sort().join()));
+  };
+  return `${stampOf(({ value, waiver }) => [value, waiver])}-${stampOf(({ updatedAt }) => [updatedAt])}`;
 }
+
+/** Whether the answers of two stamps say the same, whenever they were given. */
+export const saySame = (stamp: string, other: string): boolean => stamp.split('-')[0] === other.split('-')[0];
 
 /** Equal for two jobs whose packages differ at most in their date and their signatures. */
 export function contentStamp({ head, signers, proofs, blanks, ...rest }: PrintJob): string {

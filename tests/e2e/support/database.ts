@@ -1,5 +1,5 @@
 /** Runs in the page: writes some values, and gives all that the object store then holds. */
-function inDatabase({ databaseName, storeName, values }) {
+export function inDatabase({ databaseName, storeName, values }) {
   return new Promise((resolve, reject) => {
     const opening = indexedDB.open(databaseName);
     opening.onupgradeneeded = () => opening.result.createObjectStore(storeName);
@@ -21,7 +21,7 @@ function inDatabase({ databaseName, storeName, values }) {
   });
 }
 
-const VALUES = { databaseName: 'antragshilfe', storeName: 'values' };
+export const VALUES = { databaseName: 'antragshilfe', storeName: 'values' };
 
 /** The web app's stored texts, by key. */
 export const everything = (page) => page.evaluate(inDatabase, VALUES);
@@ -29,7 +29,7 @@ export const everything = (page) => page.evaluate(inDatabase, VALUES);
 /** Stores texts by key. `null` removes one. */
 export const storeValues = (page, values) => page.evaluate(inDatabase, { ...VALUES, values });
 
-const FILES = { databaseName: 'antragshilfe-documents', storeName: 'files' };
+export const FILES = { databaseName: 'antragshilfe-documents', storeName: 'files' };
 
 /** The web app's document files by name, as arrays of bytes. */
 export const storedFiles = (page) => page.evaluate(inDatabase, FILES);

@@ -1,12 +1,41 @@
 import { expect } from '@playwright/test';
 import { button, householdDraft, NOW, openApp, storedValues } from './app';
 import { chooseFiles } from './files';
+import { storedFiles } from './database';
 import { goToStep } from './handIn';
 import { emulatePhone } from './phone';
 import { photoOf } from './photos';
 
 export const editor = (page) => page.locator('.editor');
 export const MADE_PAGE = '.stage[aria-busy="false"] img';
+
+export const tool = (page, name) => button(editor(page), name).click();
+
+export const keptFiles = async (page) => Object.values(await storedFiles(page)).map((bytes) => Buffer.from(bytes));
+
+/** The pixels of a part of a JPEG, given in shares as left, top, width and height. */
+export const pixelsOf = (page, jpeg, part) =>
+  page.evaluate(
+    async ([bytes, [left, top, width, height]]) => {
+      const picture = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
+      const context = new OffscreenCanvas(picture.width, picture.height).getContext('2d');
+      context.drawImage(picture, 0, 0);
+      const { data } = context.getImageData(
+        left * picture.width,
+        top * picture.height,
+        width * picture.width,
+        height * picture.height,
+      );
+      const all = Array.from({ length: data.length / 4 }, (_, n) => data.slice(n * 4, n * 4 + 3));
+      const share = (holds) => all.filter(holds).length / all.length;
+      return {
+        red: share(([r, g]) => r > g + 40),
+        black: share((colours) => Math.max(...colours) < 12),
+        white: share((colours) => Math.min(...colours) > 235),
+      };
+    },
+    [[...jpeg], part],
+  );
 
 /** Taps the camera button in a row of the checklist or in a document's pages, and waits for the editor. */
 export async function takePhoto(page, within, jpeg, phone = undefined) {

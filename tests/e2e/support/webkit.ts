@@ -9,6 +9,15 @@ export const WHY_NO_WEBKIT = 'The Debian packages webkit2gtk-driver and xvfb are
 
 if (!hasWebKit && process.env.REQUIRE_WEBKIT === '1') throw new Error(WHY_NO_WEBKIT);
 
+/** Runs in the page. */
+export function tap(name) {
+  const buttons = [...document.querySelectorAll('button, ion-button')].filter((one) => !one.closest('[inert]'));
+  const wanted = buttons.find((one) => one.textContent.trim() === name && !one.disabled);
+  if (!wanted || document.documentElement.hasAttribute('data-held')) return false;
+  wanted.click();
+  return true;
+}
+
 async function freePort() {
   const server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -71,11 +80,25 @@ export async function inWebKit(use) {
       const [id] = Object.values(await until((wanted) => document.querySelector(wanted), selector));
       await call(`${session}/element/${id}/value`, { text });
     }
+    /** Draws the mouse from one place in an element to another, both in shares of it. */
+    async function drag(selector, from, to) {
+      const { x, y, width, height } = await run(
+        (one) => document.querySelector(one).getBoundingClientRect().toJSON(),
+        selector,
+      );
+      const moveTo = ([across, down]) => ({
+        type: 'pointerMove',
+        x: Math.round(x + across * width),
+        y: Math.round(y + down * height),
+      });
+      const actions = [moveTo(from), { type: 'pointerDown', button: 0 }, moveTo(to), { type: 'pointerUp', button: 0 }];
+      await call(`${session}/actions`, { actions: [{ type: 'pointer', id: 'mouse', actions }] });
+    }
     async function goto(url) {
       await call(`${session}/url`, { url });
       await run(recordErrors);
     }
-    await use({ goto, run, until, type }).catch(async (error) => {
+    await use({ goto, run, until, type, drag }).catch(async (error) => {
       // Playwright takes no screenshot of this browser.
       error.message += `\nThe page: ${await run(describePage).catch(String)}`;
       throw error;

@@ -1,4 +1,4 @@
-import { useState, type KeyboardEvent, type PointerEvent } from 'react';
+import { useEffect, useRef, useState, type KeyboardEvent, type PointerEvent } from 'react';
 import type { Point, Quad } from '../../../interfaces/scan';
 import { boxOf, distance, inPicture } from '../../../utils/images/geometry';
 import { movedBy, pathOf, placed, pointOf } from './pointing';
@@ -18,6 +18,13 @@ export function BarSurface({ bars, label, onBar }: { bars: Quad[]; label: string
   const [firstEnd, setFirstEnd] = useState<Point>();
   const [stroke, setStroke] = useState<[Point, Point]>();
   const [cursor, setCursor] = useState({ x: 0.5, y: 0.5 });
+
+  const cursorMark = useRef<HTMLSpanElement>(null);
+  // An enlarged page scrolls, and the arrow keys are taken.
+  const showCursor = () => cursorMark.current?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  useEffect(() => {
+    showCursor();
+  }, [cursor]);
 
   function mark(point: Point) {
     if (firstEnd) onBar(barBetween(firstEnd, point));
@@ -57,6 +64,7 @@ export function BarSurface({ bars, label, onBar }: { bars: Quad[]; label: string
       onPointerUp={lift}
       onLostPointerCapture={() => setStroke(undefined)}
       onKeyDown={type}
+      onFocus={showCursor}
     >
       <svg viewBox="0 0 1 1" preserveAspectRatio="none" aria-hidden>
         {shown.map((bar, index) => (
@@ -64,7 +72,7 @@ export function BarSurface({ bars, label, onBar }: { bars: Quad[]; label: string
         ))}
       </svg>
       {firstEnd && <span className="handle small-mark" style={placed(firstEnd)} />}
-      <span className="handle small-mark keyboard-mark" style={placed(cursor)} />
+      <span ref={cursorMark} className="handle small-mark keyboard-mark" style={placed(cursor)} />
     </div>
   );
 }

@@ -22,6 +22,9 @@ export function Tool({
   );
 }
 
+/** The control that opened a view has gone with the one before, and the focus would be lost with it. */
+const takeFocus = (heading: HTMLElement | null) => heading?.focus({ preventScroll: true });
+
 interface Props {
   title: string;
   note: ReactNode;
@@ -37,7 +40,9 @@ export function Frame({ title, note, tools, action, onClose, children }: Props) 
   return (
     <div className="editor">
       <header>
-        <h2>{title}</h2>
+        <h2 tabIndex={-1} ref={takeFocus}>
+          {title}
+        </h2>
         <Button look="bare" icon={closeOutline} aria-label={t('common.close')} onClick={onClose} />
       </header>
       <div className="editor-note stack tight" role="status">
