@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { DeliveryRoute } from '../../interfaces/delivery';
 import type { Departure } from '../../interfaces/package';
 import type { PackageShelf } from '../../storage/packageShelf';
+import { createQueue } from '../../utils/async/queue';
 import { departuresIn, unnotedFiles } from '../../utils/handIn/departures';
 import { saved } from '../shell/dialogs';
 import { useDocuments } from '../state/useDocuments';
@@ -24,6 +25,8 @@ export function useRecording(shelf: PackageShelf, { isLater = false, owed, onNot
   const documents = useDocuments(householdId);
   // With the storage full, a package leaves all the same. No other may be noted in its place.
   const [unstored, setUnstored] = useState<Departure[]>([]);
+  // The undoing of a cancelled share must not overtake the next share, nor a note the share before it.
+  const [inTurn] = useState(createQueue);
   const stored = documents && departuresIn(unnotedFiles(documents, draft ?? { id: draftId }));
 
   function describe(packed: Packed): Departure {
@@ -42,15 +45,15 @@ export function useRecording(shelf: PackageShelf, { isLater = false, owed, onNot
     /** Called as the package is shared or saved. Returns what to call if it did not leave after all. */
     leave: (packed: Packed) => {
       const departure = { ...describe(packed), leftAt: new Date().toISOString() };
-      const marked = shelf.markLeft(departure).catch(() => {
+      const marked = inTurn(() => shelf.markLeft(departure)).catch(() => {
         setUnstored((now) => (now.some(({ id }) => id === packed.id) ? now : [departure, ...now]));
         return () => setUnstored((now) => now.filter((one) => one !== departure));
       });
-      return () => void marked.then((undo) => undo()).catch(() => undefined);
+      return () => void inTurn(() => marked.then((undo) => undo())).catch(() => undefined);
     },
 
     note: async (went: Departure, route: DeliveryRoute, on: string) => {
-      await shelf.note(went, { on, route: route.id, owed: owed?.(went, route) ?? [] });
+      await inTurn(() => shelf.note(went, { on, route: route.id, owed: owed?.(went, route) ?? [] }));
       setUnstored([]);
       onNoted?.();
       void saved(shelf.discardAlternatives(went));
