@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { button, field, heading, householdDraft, openApp, question, startForm, stored } from './support/app';
+import { button, field, heading, householdDraft, next, openApp, question, startForm, stored } from './support/app';
 import { answerAsHousehold } from './support/driver';
 import { confirmReview } from './support/review';
 
@@ -91,10 +91,13 @@ test('who moved out leaves the new draft, and a child of whom something changed 
   await reviewRenewal(page, await jobcenterDraft());
   await reply(group(page, 'emre'), 'Moved out');
   await reply(group(page, 'mia'), 'Something changed');
+  await page.getByRole('checkbox', { name: 'Someone has joined' }).check();
   await confirmReview(page);
   const taken = JSON.stringify(await newAnswers(page));
   expect(taken).toContain('Mia');
   expect(taken).not.toMatch(/emre/i);
+  while ((await question(page, 'people').count()) === 0) await next(page);
+  await expect(question(page, 'people')).not.toContainText('Emre');
 });
 
 test('a renewal that was begun empty ends the notice once it is handed in', async ({ page }) => {
