@@ -1,5 +1,5 @@
 import { IonBackButton, IonButtons, IonContent, IonFooter, IonHeader, IonToolbar } from '@ionic/react';
-import { createContext, use, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { createContext, memo, use, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { holdTaps, releaseTaps } from './holdTaps';
 import { useFieldInView, useScrollPosition } from './scrolling';
 import { usePage } from './stack/pageContext';
@@ -22,6 +22,35 @@ export interface PageProps {
 /** What stands below the top bar of every page, unless the page has an `alarm` of its own. */
 export const PageBanner = createContext<ReactNode>(null);
 
+const Header = memo(function Header({
+  back,
+  bar,
+  showsBanner,
+}: Pick<PageProps, 'back' | 'bar'> & { showsBanner: boolean }) {
+  return (
+    <IonHeader className="ion-no-border">
+      <IonToolbar>
+        <IonButtons className="top-bar">
+          {back && <IonBackButton defaultHref="/" text={back.label} {...{ onClick: back.onBack }} />}
+          {bar}
+        </IonButtons>
+      </IonToolbar>
+      {showsBanner && use(PageBanner)}
+    </IonHeader>
+  );
+});
+
+const Footer = memo(function Footer({ actions, alarm }: Pick<PageProps, 'actions' | 'alarm'>) {
+  return (
+    <IonFooter className="ion-no-border">
+      <IonToolbar>
+        {alarm && <div className="page-alarm">{alarm}</div>}
+        <div className="action-bar">{actions}</div>
+      </IonToolbar>
+    </IonFooter>
+  );
+});
+
 export function Page({ back, bar, actions, alarm, subject = '', engaged, children }: PageProps) {
   const content = useRef<HTMLIonContentElement>(null);
   const { isCurrent } = usePage();
@@ -35,26 +64,11 @@ export function Page({ back, bar, actions, alarm, subject = '', engaged, childre
   return (
     // Ionic shows the outer page to screen readers for as long as it slides.
     <div className="ion-page" aria-hidden={isCurrent ? undefined : true}>
-      <IonHeader className="ion-no-border">
-        <IonToolbar>
-          <IonButtons className="top-bar">
-            {back && <IonBackButton defaultHref="/" text={back.label} {...{ onClick: back.onBack }} />}
-            {bar}
-          </IonButtons>
-        </IonToolbar>
-        {!alarm && use(PageBanner)}
-      </IonHeader>
+      <Header back={back} bar={bar} showsBanner={!alarm} />
       <IonContent ref={content}>
         <div className="sheet">{children}</div>
       </IonContent>
-      {actions && (
-        <IonFooter className="ion-no-border">
-          <IonToolbar>
-            {alarm && <div className="page-alarm">{alarm}</div>}
-            <div className="action-bar">{actions}</div>
-          </IonToolbar>
-        </IonFooter>
-      )}
+      {actions && <Footer actions={actions} alarm={alarm} />}
     </div>
   );
 }

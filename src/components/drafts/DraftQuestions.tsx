@@ -1,12 +1,12 @@
 import { listOutline, logOutOutline } from 'ionicons/icons';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Interview, Position } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { firstOpenScreen, screenIndexOf } from '../../utils/form/navigation';
 import { positionOf } from '../../utils/form/scope';
 import { paths, useNavigation } from '../navigation';
 import { QuestionScreen } from '../question/QuestionScreen';
-import type { QuestionFlow } from '../question/useQuestionFlow';
+import type { Leave, QuestionFlow } from '../question/useQuestionFlow';
 import { useWording } from '../state/useWording';
 import type { OpenedDraft } from './OpenDraft';
 import { TemplateUpdateNotice } from './TemplateUpdateNotice';
@@ -24,6 +24,29 @@ function useStartOfScreen(interview: Interview, wanted: Position | undefined): P
   return position;
 }
 
+function Exits({ draftId, leave }: { draftId: string; leave: Leave }) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const leaveFor = (go: () => void) =>
+    leave(() => {
+      justStarted.delete(draftId);
+      go();
+    });
+  return (
+    <>
+      <Button look="quiet" icon={logOutOutline} directional onClick={() => leaveFor(navigation.home)}>
+        {t('question.saveAndExit')}
+      </Button>
+      <Button
+        look="bare"
+        icon={listOutline}
+        aria-label={t('overview.title')}
+        onClick={() => leaveFor(() => navigation.open(paths.overview(draftId)))}
+      />
+    </>
+  );
+}
+
 interface Props extends Pick<QuestionFlow, 'save' | 'forward' | 'backward' | 'onFinish' | 'onBackOut'> {
   opened: OpenedDraft;
   /** If this question is hidden or gone, the first open one is shown. */
@@ -33,29 +56,11 @@ interface Props extends Pick<QuestionFlow, 'save' | 'forward' | 'backward' | 'on
 /** The question screen of a stored draft. */
 export function DraftQuestions({ opened, wanted, ...flow }: Props) {
   const { draft, template, answers, interview } = opened;
-  const { t } = useWording();
-  const navigation = useNavigation();
   const earlier = useEarlierAnswers(draft);
   const position = useStartOfScreen(interview, wanted);
+  const bar = useCallback((leave: Leave) => <Exits draftId={draft.id} leave={leave} />, [draft.id]);
   if (!position) return null;
 
-  const leaveFor = (go: () => void) => () => {
-    justStarted.delete(draft.id);
-    go();
-  };
-  const bar = (leave: (then: () => void) => void) => (
-    <>
-      <Button look="quiet" icon={logOutOutline} directional onClick={() => leave(leaveFor(navigation.home))}>
-        {t('question.saveAndExit')}
-      </Button>
-      <Button
-        look="bare"
-        icon={listOutline}
-        aria-label={t('overview.title')}
-        onClick={() => leave(leaveFor(() => navigation.open(paths.overview(draft.id))))}
-      />
-    </>
-  );
   return (
     <QuestionScreen
       {...flow}

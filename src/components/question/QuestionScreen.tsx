@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import type { AnswerIndex, Position } from '../../interfaces/interview';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -19,13 +19,13 @@ import { HouseholdFields } from './HouseholdFields';
 import { QuestionTools } from './QuestionTools';
 import { ScreenContext } from './ScreenContext';
 import { ScreenHeading } from './ScreenHeading';
-import { useQuestionFlow, type QuestionFlow } from './useQuestionFlow';
+import { useQuestionFlow, type Leave, type QuestionFlow } from './useQuestionFlow';
 import { Said } from './Worded';
 
 interface Props extends QuestionFlow {
   title: string;
-  /** The top bar. Its buttons call `leave`, which saves first. */
-  bar: (leave: (then: () => void) => void) => ReactNode;
+  /** The top bar. It is drawn again only when this is another function. */
+  bar: (leave: Leave) => ReactNode;
   notice?: ReactNode;
   earlier?: AnswerIndex;
   /** The field to open at, where that is not the screen's first. */
@@ -45,22 +45,27 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
   });
   useEffect(() => openAtField(), []);
 
+  const topBar = useMemo(() => bar(leave), [bar, leave]);
+  const actions = useMemo(
+    () => (
+      <>
+        <Button onClick={back}>
+          <Said id="common.back" />
+        </Button>
+        <Button look="primary" onClick={next}>
+          <Said id="question.next" />
+        </Button>
+      </>
+    ),
+    [back, next],
+  );
+
   const { interview, screen } = current.preview;
   if (!screen) return null;
 
   const { together } = screen;
   // A list may begin with an entry that the user did not add.
   const engaged = steps.some((step) => !step.entries && isOwnEdit(current.edits.get(stepKey(step))));
-  const actions = (
-    <>
-      <Button onClick={back}>
-        <Said id="common.back" />
-      </Button>
-      <Button look="primary" onClick={next}>
-        <Said id="question.next" />
-      </Button>
-    </>
-  );
   const alarm = failure && (
     <Notice tone="error" title={failure}>
       <Button look="quiet" onClick={navigation.home}>
@@ -70,7 +75,7 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
   );
   return (
     <ScreenContext value={{ ...current, interview, screen, steps, beside, earlier }}>
-      <Page bar={bar(leave)} actions={actions} alarm={alarm} subject={subject} engaged={engaged}>
+      <Page bar={topBar} actions={actions} alarm={alarm} subject={subject} engaged={engaged}>
         <Chapters interview={interview} screen={screen} title={title} />
         <DamageNotice />
         {notice}

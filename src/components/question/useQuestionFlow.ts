@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Change } from '../../interfaces/draft';
 import type { Interview, Move, Position, Screen, Step } from '../../interfaces/interview';
 import { unsavedEdits } from '../../storage/appData';
+import { useSteady } from '../../ui/useSteady';
 import { onBackground } from '../../utils/device/lifecycle';
 import { changesOf, isUnfinished, type Edits } from '../../utils/form/edits';
 import { screenAfter, screenBefore, screenIndexOf } from '../../utils/form/navigation';
@@ -16,6 +17,9 @@ import { showUnseen } from './sight';
 import { useScreenEdits, type Shown } from './useScreenEdits';
 
 export type ScreenFinder = (interview: Interview, index: number) => Screen | undefined;
+
+/** Saves, and then leaves the questions. */
+export type Leave = (then: () => void) => void;
 
 export interface QuestionFlow extends Shown {
   /** Saves, and moves to the position that `move` picks. */
@@ -123,8 +127,8 @@ export function useQuestionFlow(flow: QuestionFlow) {
     element,
     failure,
     saveInPlace,
-    next: () => oneAtATime(goOn),
-    back: () => oneAtATime(() => turnAway(backward, flow.onBackOut)),
-    leave: (then: () => void) => oneAtATime(() => turnAway(nowhere, then)),
+    next: useSteady(() => oneAtATime(goOn)),
+    back: useSteady(() => oneAtATime(() => turnAway(backward, flow.onBackOut))),
+    leave: useSteady((then: () => void) => oneAtATime(() => turnAway(nowhere, then))),
   };
 }

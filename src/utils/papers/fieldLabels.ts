@@ -61,8 +61,10 @@ function closestReads(interview: Interview, step: Step): BoxRead[] {
   return closestAmong(due, interview, step) ?? closestAmong(all, interview, step) ?? [];
 }
 
+const itemOrder = weakMapMemoize(() => new Intl.Collator('de', { numeric: true }));
+
 function itemRange(items: string[]): string {
-  const sorted = [...new Set(items)].sort((a, b) => a.localeCompare(b, 'de', { numeric: true }));
+  const sorted = [...new Set(items)].sort(itemOrder().compare);
   // A word such as "Kopf" is no end of a range of numbers.
   const numbered = sorted.filter((item) => /^\d/.test(item));
   const ranged = numbered.length > 0 ? numbered : sorted;

@@ -20,8 +20,21 @@ export function createTranslator(amounts: Amounts): i18n {
   return translator;
 }
 
+/** A screen asks for each of its texts several times, and again at every key. What has values filled in is not kept. */
+function remembering(translator: i18n, t: Translate): Translate {
+  const known = new Map<string, string>();
+  translator.store.on('added', () => known.clear());
+  return (key, values = {}) => {
+    if (Object.keys(values).some((name) => name !== 'defaultValue')) return t(key, values);
+    const lookup = `${key} ${String(values.defaultValue)}`;
+    const text = known.get(lookup) ?? t(key, values);
+    known.set(lookup, text);
+    return text;
+  };
+}
+
 export function wordingIn(translator: i18n, language: string): Wording {
-  const t: Translate = translator.getFixedT(language);
+  const t = remembering(translator, translator.getFixedT(language));
   if (languageOf(language).direction === 'ltr') return { language, t };
   const marked: Translate = (key, values) => withDirectionMarks(t(key, values));
   marked.isRightToLeft = true;
