@@ -3,6 +3,7 @@ import { content, wordingFor } from '../../scripts/content/diskContent';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { knownBlocks, subjectName } from '../../src/utils/household/knownLines';
 import { reviewOf } from '../../src/utils/household/review';
+import { write } from '../letters/support';
 import { answerAll, runHousehold, TODAY } from '../support/households';
 import { afterReview, knownFrom } from '../support/inTurn';
 import { answered } from '../support/templates';
@@ -52,6 +53,12 @@ describe('a line says what it belongs to', () => {
     const blocks = await blocksOf('widow', 'grundsicherung');
     const withStreet = blocks.filter(({ lines }) => lines.some(({ label }) => label === 'Street'));
     expect(withStreet.map(({ heading }) => heading)).toContain('Who is your landlord?');
+  });
+
+  test('but not under the heading of the letter that last gave a number', async () => {
+    const { interview, german } = await write('letter-objection');
+    const number = knownFrom([interview]).get('/bgNumber');
+    expect(knownBlocks(german, [number])).toMatchObject([{ heading: undefined }]);
   });
 
   test('and the lines of each pension stand together', async () => {

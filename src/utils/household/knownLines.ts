@@ -26,8 +26,9 @@ export interface KnownBlock {
 /** What a question belongs to away from its screen: that screen, the tick that led to it, or its entry's list. */
 export function headingOf(wording: Wording, interview: Interview, step: Step): string | undefined {
   const { question, scope } = step;
-  // A person's name and birth date speak for themselves, whichever screen asked them.
-  if (question.lasts === 'always' && (question.format === 'name' || question.format === 'birthDate')) return undefined;
+  // A name or birth date speaks for itself, and a letter asks numbers under a heading about the letter.
+  const isPlain = question.format === 'name' || question.format === 'birthDate' || interview.template.letter;
+  if (question.lasts === 'always' && isPlain) return undefined;
   const { together } = screenOf(interview, step) ?? {};
   const lead = together?.mode === 'anyone' && together.leadId !== question.id && scope.steps.get(together.leadId);
   if (lead) return questionLabel(wording.t, lead.question, scope);
