@@ -10,7 +10,7 @@ export function FurtherSignatures({ parcel: { contents, job } }: { parcel: Parce
   return distinctPapers(contents.papers)
     .filter(({ id, alsoSignedByHand }) => alsoSignedByHand && job.blanks.some(({ record }) => record.id === id))
     .map(({ id, title }) => (
-      <Notice key={id} tone="warning" title={t('signing.furtherTitle')} data-further-signature={id}>
+      <Notice key={id} tone="warning" title={t('signing.furtherTitle')}>
         <German>{title}</German>
         <span>{t(`papers.${id}.sign`)}</span>
         <span>{t('signing.further')}</span>

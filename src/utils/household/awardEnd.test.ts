@@ -18,3 +18,11 @@ test('a renewal begins with the latest end of its award, noted on an application
 test("another office's award does not count", () => {
   expect(endOf([letterFrom('sozialamt'), { ...application, templateId: 'wohngeld' }])).toBeUndefined();
 });
+
+test('an award that was renewed gives no date to the renewal after that', () => {
+  const first = { ...application, id: 'first', createdAt: '2027-01-05' };
+  const second = { id: 'second', templateId: 'jobcenter-renewal', createdAt: '2027-05-20' };
+  expect(endOf([first, second])).toBe('2027-06');
+  expect(endOf([first, { ...second, handedInOn: '2027-05-28' }])).toBeUndefined();
+  expect(endOf([first, { ...second, handedInOn: '2027-05-28', awardEndsOn: '2027-12-31' }])).toBe('2027-12');
+});
