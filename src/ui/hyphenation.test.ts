@@ -4,6 +4,7 @@ import { withSoftHyphens } from './hyphenation';
 test.each([
   ['uk', 'Ваше домогосподарство', /^Ваше до-мо-го-?с-?по-дар-?с?-?тво$/],
   ['uk', 'дозвіл (Aufenthaltstitel)', /^дозвіл \(Auf-ent-halts-ti-tel\)$/],
+  ['uk', 'обов’язкове', /^обо-?в’яз-ко-ве$/],
   ['ar', 'Grundsicherungsgeld', /^Grund-si-che-rungs-geld$/],
   ['en', 'Your Unterhaltsvorschuss', /^Your Un-ter-halts-vor-schuss$/],
   ['pl', 'Ubezpieczenie', /^Ubez-pie-cze-nie$/],

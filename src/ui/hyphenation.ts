@@ -13,7 +13,7 @@ const CYRILLIC: ByLanguage = { bg, ru, uk };
 const LATIN: ByLanguage = { en, pl, ro, tr };
 
 /** Shorter words fit on any line. A web or mail address is matched whole, since a hyphen would seem part of it. */
-const ADDRESS_OR_LONG_WORD = /([\w-]+[.@][a-z]\S+)|[\p{Script=Latin}\p{Script=Cyrillic}/]{10,}/gu;
+const ADDRESS_OR_LONG_WORD = /([\w-]+[.@][a-z]\S+)|[\p{Script=Latin}\p{Script=Cyrillic}’/]{10,}/gu;
 /** Ionic lets text be selected only on a computer. There, a soft hyphen would be pasted with an answer. */
 const LEFT_ALONE = ':root:not(.plt-mobile) .ink, textarea, select, style';
 
