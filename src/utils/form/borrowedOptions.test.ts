@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { interviewOf, stepsOf } from '../../../tests/support/templates';
 import { assembleTemplate } from './assembleTemplate';
 import { selectMissing } from './selectors';
+import { brokenRules } from './rules';
 import { stepKey } from './scope';
 
 const library = {
@@ -34,4 +35,12 @@ test('a list is refused until every tick has an entry', () => {
   const twoPensions = { sources: 'pension,grant', incomes: 'a,b', 'a/kind': 'pension', 'b/kind': 'pension' };
   expect(missing(twoPensions)).toEqual(['/incomes']);
   expect(missing({ ...twoPensions, 'b/kind': 'grant' })).toEqual([]);
+});
+
+test('no tick is missed while an entry has yet to pick', () => {
+  const doubted = (values) => {
+    const interview = interviewOf(template, { sources: 'pension,rent', incomes: 'a', ...values });
+    return stepsOf(interview).flatMap((step) => brokenRules(interview, step)).length;
+  };
+  expect([doubted({}), doubted({ 'a/kind': 'rent' })]).toEqual([0, 1]);
 });

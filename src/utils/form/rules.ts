@@ -55,6 +55,8 @@ function isRepeated(interview: Interview, step: Step): boolean {
 
 function leavesOut({ entries = [] }: Step, questionId: string, except: string[] = []): boolean {
   const picks = entries.flatMap((entry) => entry.steps.get(questionId) ?? []);
+  // An entry that is still being filled in may be the one.
+  if (picks.some(({ value }) => value === undefined)) return false;
   return (
     picks[0]?.options?.some((option) => !except.includes(option) && picks.every(({ value }) => value !== option)) ??
     false
