@@ -4,7 +4,7 @@ import { evaluate } from '../../src/utils/form/evaluate';
 import { knownBlocks, subjectName } from '../../src/utils/household/knownLines';
 import { reviewOf } from '../../src/utils/household/review';
 import { write } from '../letters/support';
-import { answerAll, runHousehold, TODAY } from '../support/households';
+import { answerAll, readHousehold, runHousehold, TODAY } from '../support/households';
 import { afterReview, knownFrom } from '../support/inTurn';
 import { answered } from '../support/templates';
 
@@ -32,6 +32,16 @@ test.each(['single-mother', 'jobcenter-separated'])('no card asks %s to confirm 
     );
     expect(empty.map(({ key, facts }) => `${formId} ${key} ${facts[0].questionId}`)).toEqual([]);
   }
+});
+
+test('a business that an estimate knows only by its profit is confirmed with the work, not on an empty card', async () => {
+  const { answers } = readHousehold('estimate-mother');
+  const applicant = { ...answers.applicant, workKinds: 'selfEmployed', businesses: 'shop', levies: 'none' };
+  const shop = { incomeNet: '700.00', incomePeriod: 'monthly' };
+  const { interview } = answerAll(await content.template('estimate'), { answers: { ...answers, applicant, shop } });
+  const { groups } = reviewOf(knownFrom([interview]), await content.template('jobcenter-first'), TODAY);
+  const cardOf = (id) => groups.find(({ facts }) => facts.some(({ questionId }) => questionId === id)).key;
+  expect(cardOf('businesses')).toBe(cardOf('workKinds'));
 });
 
 test('how often a pension is paid stands with the pension, not under work', async () => {

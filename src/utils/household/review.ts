@@ -70,7 +70,20 @@ export function reviewOf(known: KnownFacts, target: FormTemplate, today: string)
       if (!lasts && fact.value && (!group.asOf || fact.at < group.asOf)) group.asOf = fact.at;
     }
   }
-  return { target, people, groups: [...groups.values()].filter((group) => group.facts.some(({ value }) => value)) };
+  const answered = [...groups.values()].filter((group) => group.facts.some(({ value }) => value));
+  return { target, people, groups: withoutBareLists(answered) };
+}
+
+/** A list is shown through its entries' answers. Where none is known, it is confirmed with the group before it. */
+function withoutBareLists(groups: ReviewGroup[]): ReviewGroup[] {
+  const shown: ReviewGroup[] = [];
+  for (const group of groups) {
+    const isBare = group.facts.every(({ value, source }) => !value || source.step.entries?.length);
+    const before = shown.at(-1);
+    if (isBare && before?.section) before.facts.push(...group.facts);
+    else shown.push(group);
+  }
+  return shown;
 }
 
 /** Names and numbers count as the same unless the user says otherwise. Amounts and declarations never do. */
