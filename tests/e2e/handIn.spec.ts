@@ -137,9 +137,11 @@ test('where the law asks for ink nobody signs on the screen, and the address ser
 
   await button(page, 'Next').click();
   await expect(page.locator('.option')).toHaveText([/online form.*No printer/, 'By post']);
+  await packageIsMade(page);
   await button(page, 'Copy the answers').click();
   await button(page, /Şule$/).first().click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Şule');
+  await departureIsStored(page);
   await button(page, 'Back').click();
 
   await button(page, /Add the address/).click();

@@ -1,5 +1,5 @@
 import { checkmark, copyOutline } from 'ionicons/icons';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { PrintJob } from '../../interfaces/printing';
 import { Fold } from '../../ui/Fold';
 import { German } from '../../ui/German';
@@ -10,6 +10,7 @@ import { SubPage } from '../shell/SubPage';
 import { useWording } from '../state/useWording';
 import { PortalButton } from './RouteChoice';
 import type { Parcel } from './useParcel';
+import type { OnLeave } from './useSharing';
 
 interface Line {
   caption?: string;
@@ -34,10 +35,11 @@ function partsOf({
   }));
 }
 
-function Lines({ lines }: { lines: Line[] }) {
+function Lines({ lines, onCopy }: { lines: Line[]; onCopy: () => void }) {
   const [copied, setCopied] = useState<Line['caption'][]>([]);
   function take({ caption, value }: Line): void {
     copy(value);
+    onCopy();
     setCopied([...copied, caption ?? value]);
   }
   return (
@@ -56,9 +58,20 @@ function Lines({ lines }: { lines: Line[] }) {
   );
 }
 
+interface Props {
+  parcel: Parcel;
+  onBack: () => void;
+  onLeave: OnLeave;
+}
+
 /** Every answer in German and in the paper's order, to put into the office's own online form. */
-export function AnswersToCopy({ parcel, onBack }: { parcel: Parcel; onBack: () => void }) {
+export function AnswersToCopy({ parcel, onBack, onLeave }: Props) {
   const { t } = useWording();
+  // With the first copy the answers leave the app, so their sheet has to be kept like a package that was shared.
+  const hasLeft = useRef(false);
+  function onCopy(): void {
+    hasLeft.current ||= onLeave() !== undefined;
+  }
   const parts = partsOf(parcel.job)
     .map((part) => ({ ...part, lines: part.lines.filter(({ value }) => value) }))
     .filter(({ lines }) => lines.length > 0);
@@ -79,7 +92,7 @@ export function AnswersToCopy({ parcel, onBack }: { parcel: Parcel; onBack: () =
             note={forName && <bdi className="beside">{forName}</bdi>}
             openAtFirst={index === 0}
           >
-            <Lines lines={lines} />
+            <Lines {...{ lines, onCopy }} />
           </Fold>
         ))}
       </div>

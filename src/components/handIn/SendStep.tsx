@@ -55,7 +55,7 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   const onBack = () => setView(undefined);
 
   if (view === 'address') return <EditAddress {...{ contents, address, onBack }} />;
-  if (view === 'answers') return <AnswersToCopy {...{ parcel, onBack }} />;
+  if (view === 'answers') return <AnswersToCopy {...{ parcel, onBack, onLeave }} />;
   if (view === 'package')
     return <PdfPreview title={t('sending.package')} files={packed?.files} {...{ onBack, onLeave }} />;
   if (view === 'note') {
