@@ -8,7 +8,7 @@ export function LeftAt({ departure: { leftAt } }: { departure: Departure }) {
   return (
     leftAt && (
       <span className="muted small">
-        {t('record.leftAt')} <bdi dir="ltr">{dayjs(leftAt).format('DD.MM.YYYY, HH:mm')}</bdi>
+        {t('record.leftAt')} <bdi dir="ltr">{dayjs(leftAt).format('DD.MM.YYYY,\u00a0HH:mm')}</bdi>
       </span>
     )
   );
