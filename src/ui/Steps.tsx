@@ -10,6 +10,8 @@ interface Props {
 }
 
 const Piece = memo(function Piece({ share }: { share: number }) {
+  // Each of Ionic's bars adds layers to every frame, and one that is empty or full has nothing to move.
+  if (share === 0 || share === 1) return <span className={share ? 'step full' : 'step'} />;
   return <IonProgressBar aria-hidden="true" value={share} />;
 });
 

@@ -146,6 +146,20 @@ ion-progress-bar {
   gap: 4px;
 }
 
+.steps > .step {
+  width: 100%;
+  height: 4px;
+  background: var(--rule);
+}
+
+.ios .steps > .step {
+  border-radius: 2px;
+}
+
+.steps > .step.full {
+  background: var(--pen);
+}
+
 .plain-folds .row-title {
   font-weight: 400;
 }

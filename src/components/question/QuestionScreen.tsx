@@ -52,7 +52,7 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
         <Button onClick={back}>
           <Said id="common.back" />
         </Button>
-        <Button look="primary" onClick={next}>
+        <Button look="primary" keepsKeyboard onClick={next}>
           <Said id="question.next" />
         </Button>
       </>
