@@ -2,6 +2,24 @@
   background: var(--paper);
 }
 
+/* Shown while the script loads, which on a poor connection takes seconds. The fonts are read meanwhile too. */
+#root:empty::before,
+#root:empty::after {
+  display: block;
+  text-align: center;
+}
+
+#root:empty::before {
+  content: 'Antragshilfe';
+  margin-top: 40vh;
+  font: 700 1.5rem var(--serif);
+}
+
+#root:empty::after {
+  content: '…';
+  color: var(--pencil);
+}
+
 /* The second half of a double tap lands here. */
 [data-held] body::after {
   content: '';
