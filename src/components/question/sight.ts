@@ -15,10 +15,11 @@ export function watchSight(element: Element | null): (() => void) | undefined {
 
 /** Scrolls to the first thing that Next would answer though it has never been on screen. False if there is none. */
 export function showUnseen(screen: Element): boolean {
-  const view = screen.closest('ion-content')?.getBoundingClientRect();
   const unseen = [...screen.querySelectorAll('[data-must-see]')].find((element) => {
+    if (seen.has(element)) return false;
+    const view = screen.closest('ion-content')?.getBoundingClientRect();
     const { top, height } = element.getBoundingClientRect();
-    return view && !seen.has(element) && (top + height / 2 > view.bottom || top + height / 2 < view.top);
+    return view && (top + height / 2 > view.bottom || top + height / 2 < view.top);
   });
   if (!unseen) return false;
   unseen.scrollIntoView({ block: 'center' });
