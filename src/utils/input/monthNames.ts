@@ -69,3 +69,9 @@ export function dateInWords(stored: string, language: string): string {
 /** A day that is near, such as "31 January". */
 export const dayInWords = (stored: string, language: string): string =>
   dateFormat(language, { month: 'long', day: 'numeric' }).format(Date.parse(stored));
+
+/** A month's short name. Bulgarian has only its number for that, which would be taken for the day. */
+export function shortMonth(stored: string, language: string): string {
+  const name = (month: 'short' | 'long') => dateFormat(language, { month }).format(Date.parse(stored));
+  return /\d/.test(name('short')) ? name('long').slice(0, 3) : name('short');
+}
