@@ -8,7 +8,7 @@ import { changesOf, isUnfinished, type Edits } from '../../utils/form/edits';
 import { screenAfter, screenBefore, screenIndexOf } from '../../utils/form/navigation';
 import { displayedSteps } from '../../utils/form/sameFor';
 import { keyOf, positionOf, stepKey } from '../../utils/form/scope';
-import { onLeaving, onNext } from '../../utils/form/screenEdits';
+import { onLeaving, onNext, withDoubtedApart } from '../../utils/form/screenEdits';
 import { saveFailure } from '../shell/dialogs';
 import { useWording } from '../state/useWording';
 import { askToDiscard, askToKeep, newDoubts } from './fixOrKeep';
@@ -80,6 +80,7 @@ export function useQuestionFlow(flow: QuestionFlow) {
     const accepted = onNext(visit, preview, sameFor);
     const doubts = newDoubts(current.arrival, accepted);
     if (doubts[0] && !(await askToKeep(t, doubts))) {
+      current.setSameFor(withDoubtedApart(accepted, sameFor));
       stayAt(doubts[0].step);
       return;
     }

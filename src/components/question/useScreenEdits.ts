@@ -4,7 +4,7 @@ import type { Step } from '../../interfaces/interview';
 import { editOf, withEdit, withEdits, type Edits } from '../../utils/form/edits';
 import { storedSameFor, type SameFor } from '../../utils/form/sameFor';
 import { keyOf } from '../../utils/form/scope';
-import { editsOfTicks, onArrival, withCopies, type Visit } from '../../utils/form/screenEdits';
+import { editsOfTicks, onArrival, withCopies, withDoubtedApart, type Visit } from '../../utils/form/screenEdits';
 import type { Ticks } from '../../utils/form/ticks';
 import { useWording } from '../state/useWording';
 
@@ -21,8 +21,9 @@ interface State {
 }
 
 function arriveAt(visit: Visit, restored: Edits = new Map()): State {
-  const { screen, edits } = onArrival(visit, restored);
-  const sameFor = screen ? storedSameFor(screen) : { differing: [] };
+  const shown = onArrival(visit, restored);
+  const { screen, edits } = shown;
+  const sameFor = screen ? withDoubtedApart(shown, storedSameFor(screen)) : { differing: [] };
   return { key: keyOf(visit.position), arrival: visit, edits, sameFor, showErrors: restored.size > 0 };
 }
 

@@ -1,7 +1,7 @@
 import type { AnswerIndex, Interview, Position, Screen, Step } from '../../interfaces/interview';
 import { NONE } from '../../interfaces/question';
 import type { FormTemplate } from '../../interfaces/template';
-import { isGuess } from './doubts';
+import { doubtsAbout, isGuess } from './doubts';
 import { changesOf, editOf, isOwnEdit, shownText, withEdits, type Edit, type Edits } from './edits';
 import { joinValues, questionsById, splitValues } from './items';
 import { screenIndexOf } from './navigation';
@@ -56,6 +56,15 @@ export function withCopies(visit: Visit, edits: Edits, sameFor: SameFor, done = 
     sameFor,
     new Set([...done, ...due.map(([step]) => stepKey(step))]),
   );
+}
+
+/** Whoever takes an answer that is doubtful only for them gets fields of their own, so that it can be seen and fixed. */
+export function withDoubtedApart({ interview, screen }: Preview, sameFor: SameFor): SameFor {
+  const isDoubted = (step: Step) => doubtsAbout(interview, step).some((doubt) => !doubt.isGuess);
+  const apart = (screen ? copiedSteps(screen, sameFor) : [])
+    .filter(([copy, source]) => isDoubted(copy) && !isDoubted(source))
+    .map(([copy]) => copy.scope.entryId ?? '');
+  return apart.length > 0 ? { answer: 'no', differing: [...new Set([...sameFor.differing, ...apart])] } : sameFor;
 }
 
 /** The steps that "Does this apply to anyone?" answers at once. */
