@@ -115,6 +115,8 @@ describe('what is known', () => {
     ['a mother of the same name', 'Ada Berg', '1962-01-01', undefined],
     ['the applicant under a new surname', 'Ada Tal', '1990-01-01', '500.00'],
     ['the applicant in the letters of another keyboard', 'ÂDA BERĞ', '1990-01-01', '500.00'],
+    ['the applicant in another script', 'Ада', '1990-01-01', '500.00'],
+    ['a friend in another script', 'Ольга', '1971-05-05', undefined],
     ['the applicant with a corrected birth date', 'Ada Berg', '1990-10-01', '500.00'],
   ])('when the last draft is about %s', (_, name, born, rent) => {
     const later = interviewOf(form, { people: 'none', 'applicant/name': name, 'applicant/born': born });

@@ -1,5 +1,6 @@
 import { APPLICANT } from '../../interfaces/condition';
 import type { Interview, Scope } from '../../interfaces/interview';
+import { hasOtherScript } from '../input/readText';
 import { searchable } from '../text/searchable';
 import { givenName } from '../text/wording';
 
@@ -22,7 +23,9 @@ export function haveSameApplicant(a: Interview, b: Interview): boolean {
   const [name, otherName] = [plainNameOf(one), plainNameOf(other)];
   const shareAName = name.split(' ').some((part) => part && otherName.split(' ').includes(part));
   if (!born || !otherBorn) return !name || !otherName || name.split(' ')[0] === otherName.split(' ')[0];
-  if (born === otherBorn) return shareAName || !name || !otherName;
+  // A name that was first given in another script has nothing in common with the passport's.
+  const differInScript = hasOtherScript(givenName(one)) !== hasOtherScript(givenName(other));
+  if (born === otherBorn) return shareAName || differInScript || !name || !otherName;
   // A father and a son may share their name, but they are a generation apart.
   return name !== '' && name === otherName && Math.abs(parseInt(born) - parseInt(otherBorn)) < 12;
 }
