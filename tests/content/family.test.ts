@@ -6,6 +6,7 @@ import { deliveryOf } from '../../src/utils/handIn/delivery';
 import { mailFor } from '../../src/utils/handIn/packages';
 import { otherSigners } from '../../src/utils/papers/letterhead';
 import { printJob } from '../../src/utils/papers/printJob';
+import { screenLabel } from '../../src/utils/text/wording';
 import { answerAll, readHousehold, runHousehold } from '../support/households';
 import { knownFrom, runInTurn } from '../support/inTurn';
 
@@ -98,4 +99,10 @@ describe('the final Anlage EKS', () => {
     const { interview } = answerAll(await content.template('eks-final'), { answers: Object.fromEntries(answers) });
     expect(selectDoubts(interview).map(({ step }) => step.question.id)).toEqual(['wasSelfEmployedInPeriod']);
   });
+});
+
+test('where the heading alone asks how the children are related to the partner, it names the partner', async () => {
+  const { interview, german } = await runHousehold('couple-two-children', 'kinderzuschlag');
+  const screen = interview.screens.find(({ steps }) => steps[0].question.id === 'kinshipToPartner');
+  expect(screenLabel(german.t, screen)).toContain('Partner');
 });
