@@ -26,14 +26,17 @@ export interface KnownBlock {
 /** What a question belongs to away from its screen: that screen, the tick that led to it, or its entry's list. */
 export function headingOf(wording: Wording, interview: Interview, step: Step): string | undefined {
   const { question, scope } = step;
-  // A name or birth date speaks for itself, and a letter asks numbers under a heading about the letter.
-  const isPlain = question.format === 'name' || question.format === 'birthDate' || interview.template.letter;
+  // A name or birth date speaks for itself.
+  const isPlain = question.format === 'name' || question.format === 'birthDate';
   if (question.lasts === 'always' && isPlain) return undefined;
+  const list = scope.list?.includesApplicant || scope.list?.partial ? undefined : scope.list;
+  const listLabel = list && questionLabel(wording.t, list, scope.parent);
+  // A letter's screens speak of its occasion ("Which job ends?"), and those of an estimate gather unrelated questions.
+  if (interview.template.letter || interview.template.papers.length === 0) return listLabel;
   const { together } = screenOf(interview, step) ?? {};
   const lead = together?.mode === 'anyone' && together.leadId !== question.id && scope.steps.get(together.leadId);
   if (lead) return questionLabel(wording.t, lead.question, scope);
-  const list = scope.list?.includesApplicant || scope.list?.partial ? undefined : scope.list;
-  return contextOf(wording, interview, step) ?? (list && questionLabel(wording.t, list, scope.parent));
+  return contextOf(wording, interview, step) ?? listLabel;
 }
 
 /** Entries are named as their own draft knows them. */
