@@ -6,6 +6,7 @@ import { outcomesOf } from '../../src/utils/form/outcomes';
 import { applyChanges } from '../../src/utils/form/answers';
 import { knowledgeOf } from '../../src/utils/household/knownFacts';
 import { reviewOf, takenAnswers } from '../../src/utils/household/review';
+import { screenLabel } from '../../src/utils/text/wording';
 import { answerAll, readHousehold, runHousehold } from '../support/households';
 
 const template = await content.template('estimate');
@@ -336,4 +337,10 @@ test('a household known from the Jobcenter form has fewer screens', async () => 
   const start = applyChanges(template, new Map(), takenAnswers(review, { groups, someoneJoined: false }), '');
   const { shown } = answerAll(template, readHousehold('couple-two-children'), start);
   expect(shown.length).toBeLessThanOrEqual(4);
+});
+
+test('the question about school names the age below which nobody can be ticked', async () => {
+  const { interview, german } = await runHousehold('estimate-family', 'estimate');
+  const screen = interview.screens.find(({ steps }) => steps[0].question.id === 'attendsEducation');
+  expect(screenLabel(german.t, screen)).toContain('ab 15');
 });
