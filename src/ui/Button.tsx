@@ -12,25 +12,13 @@ interface Props {
   disabled?: boolean;
   /** Ignores taps but keeps the focus, and announces its changing text. */
   busy?: boolean;
-  /** A tap leaves the focus in its field, so that the keyboard does not close under the finger. */
-  keepsKeyboard?: boolean;
   'aria-label'?: string;
   onClick?: MouseEventHandler;
   children?: ReactNode;
 }
 
 export function Button(props: Props) {
-  const {
-    look = 'secondary',
-    icon,
-    directional,
-    busy,
-    keepsKeyboard,
-    onClick,
-    'aria-label': name,
-    children,
-    ...rest
-  } = props;
+  const { look = 'secondary', icon, directional, busy, onClick, 'aria-label': name, children, ...rest } = props;
   return (
     <IonButton
       {...rest}
@@ -38,7 +26,6 @@ export function Button(props: Props) {
       fill={FILLS[look]}
       // Ionic passes a changed value on to its inner button, but not a removal.
       aria-disabled={'busy' in props ? Boolean(busy) : undefined}
-      onMouseDown={keepsKeyboard ? (event) => event.preventDefault() : undefined}
       onClick={busy ? undefined : onClick}
     >
       {icon && <Icon icon={icon} directional={directional} />}

@@ -16,6 +16,8 @@ export interface PageProps {
   subject?: string;
   /** The user has done something with that subject, so a tap is meant for it. */
   engaged?: boolean;
+  /** A tap on an action leaves the focus in its field, so that the keyboard does not close under the finger. */
+  keepsKeyboard?: boolean;
   children: ReactNode;
 }
 
@@ -40,18 +42,24 @@ const Header = memo(function Header({
   );
 });
 
-const Footer = memo(function Footer({ actions, alarm }: Pick<PageProps, 'actions' | 'alarm'>) {
+const Footer = memo(function Footer({
+  actions,
+  alarm,
+  keepsKeyboard,
+}: Pick<PageProps, 'actions' | 'alarm' | 'keepsKeyboard'>) {
   return (
     <IonFooter className="ion-no-border">
       <IonToolbar>
         {alarm && <div className="page-alarm">{alarm}</div>}
-        <div className="action-bar">{actions}</div>
+        <div className="action-bar" onMouseDown={(event) => keepsKeyboard && event.preventDefault()}>
+          {actions}
+        </div>
       </IonToolbar>
     </IonFooter>
   );
 });
 
-export function Page({ back, bar, actions, alarm, subject = '', engaged, children }: PageProps) {
+export function Page({ back, bar, actions, alarm, subject = '', engaged, keepsKeyboard, children }: PageProps) {
   const content = useRef<HTMLIonContentElement>(null);
   const { isCurrent } = usePage();
   useScrollPosition(content, subject);
@@ -68,7 +76,7 @@ export function Page({ back, bar, actions, alarm, subject = '', engaged, childre
       <IonContent ref={content}>
         <div className="sheet">{children}</div>
       </IonContent>
-      {actions && <Footer actions={actions} alarm={alarm} />}
+      {actions && <Footer {...{ actions, alarm, keepsKeyboard }} />}
     </div>
   );
 }

@@ -52,7 +52,7 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
         <Button onClick={back}>
           <Said id="common.back" />
         </Button>
-        <Button look="primary" keepsKeyboard onClick={next}>
+        <Button look="primary" onClick={next}>
           <Said id="question.next" />
         </Button>
       </>
@@ -75,7 +75,7 @@ export function QuestionScreen({ title, bar, notice, earlier, opensAt, ...flow }
   );
   return (
     <ScreenContext value={{ ...current, interview, screen, steps, beside, earlier }}>
-      <Page bar={topBar} actions={actions} alarm={alarm} subject={subject} engaged={engaged}>
+      <Page bar={topBar} actions={actions} alarm={alarm} subject={subject} engaged={engaged} keepsKeyboard>
         <Chapters interview={interview} screen={screen} title={title} />
         <DamageNotice />
         {notice}
