@@ -13,6 +13,8 @@ export interface FilledBox {
   rowName?: string;
   /** German, as an answer sheet prints it: the text, "Ja" or "Nein", or the ticked captions. Empty if there is none. */
   value: string;
+  /** The parts of the value that are money. A form prints the currency beside its box. */
+  amounts?: string[];
   /** `missing`: rests on a required question that is unanswered. `onPaper`: the user writes all or part by hand. */
   gap?: 'missing' | 'onPaper';
   /** The paper's table has no room for this row, so it belongs on the overflow page. */

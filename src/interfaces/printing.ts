@@ -77,7 +77,12 @@ export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' 
     | 'receipt',
     string
   >;
-  cover: Record<'subject' | 'intro' | 'laterIntro' | 'handedInOn' | 'enclosed' | 'toFollow', string>;
+  cover: Record<'subject' | 'intro' | 'laterIntro' | 'handedInOn' | 'enclosed' | 'toFollow', string> & {
+    /** For enclosures that follow a letter. */
+    afterLetter: Record<'laterIntro' | 'handedInOn', string>;
+  };
+  /** In the app's own application, in place of a caption that cannot be read without its form. */
+  fullCaptions: Partial<Record<string, string>>;
   /** By a proof's id, what the office reads where the checklist's wording speaks to the user. */
   proofNames: Partial<Record<string, string>>;
   files: Record<'answerSheet' | 'forPrinting' | 'letter' | 'cover' | 'proof' | 'part', string>;

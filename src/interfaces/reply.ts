@@ -54,6 +54,8 @@ export const letterRulesSchema = v.strictObject({
 export const lettersFileSchema = v.strictObject({
   officeIn: v.string(),
   fileNumberIn: v.string(),
+  /** By office, the question that takes the place of `fileNumberIn`, and whose answer is remembered. */
+  fileNumberAt: v.record(v.string(), v.string()),
   /** The numbers by which an office finds the case. They belong to one office, so notices never share a change to them. */
   references: v.array(v.strictObject({ caption: v.string(), questionId: v.string() })),
   /** Applications that people look for among the letters. `about` is a text. */

@@ -36,6 +36,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   const { t } = wording;
   const navigation = useNavigation();
   const [refused, setRefused] = useState(false);
+  const [hasNewer, setHasNewer] = useState(false);
   const view = useMemo(() => {
     const onEdit = (step: Step) => navigation.open(paths.edit(draft.id, positionOf(step)));
     return { interview, wording, german, onEdit };
@@ -44,6 +45,7 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   const missing = selectMissing(interview);
   const [firstMissing] = missing;
   const isComplete = draft.status === 'complete';
+  const needsCheck = hasNewer || selectDoubts(interview).length > 0;
   const canHandIn = template.handIn !== undefined;
   const handIn = () => navigation.open(paths.handIn(draft.id));
   const finishLetter = useFinishLetter(opened);
@@ -69,15 +71,15 @@ function Summary({ opened, german }: { opened: OpenedDraft; german: Wording }) {
   );
   return (
     <SubPage title={t('summary.title')} lead={draft.title} subject={draft.status} {...{ bar, actions, alarm }}>
-      <DraftStatus draft={draft} interview={interview} />
+      <DraftStatus {...{ draft, interview, needsCheck }} />
       <TemplateUpdateNotice {...opened} />
-      <NewerAnswers draftId={draft.id} interview={interview} />
+      <NewerAnswers draftId={draft.id} interview={interview} onDiffers={setHasNewer} />
       {!draft.handedInOn && <Guesses draftId={draft.id} interview={interview} />}
       <NeedsCheck draftId={draft.id} interview={interview} />
       <MissingAnswers draftId={draft.id} interview={interview} />
       <LeftOutNotice interview={interview} />
       {isComplete && !draft.handedInOn && (
-        <Notice tone={selectDoubts(interview).length > 0 ? 'plain' : 'success'} title={t('summary.notSent')}>
+        <Notice tone={needsCheck ? 'plain' : 'success'} title={t('summary.notSent')}>
           {!template.letter && <p>{t('summary.whatNext')}</p>}
         </Notice>
       )}

@@ -138,6 +138,11 @@
   text-align: match-parent;
 }
 
+.route-meaning {
+  grid-column: 2;
+  overflow-wrap: break-word;
+}
+
 .route-amount {
   grid-column: 2;
   font-weight: 600;

@@ -344,3 +344,17 @@ test('the question about school names the age below which nobody can be ticked',
   const screen = interview.screens.find(({ steps }) => steps[0].question.id === 'attendsEducation');
   expect(screenLabel(german.t, screen)).toContain('ab 15');
 });
+
+test('Wohngeld for a child alone and married children are named only to those whom they may concern', () => {
+  const named = (...household) => run(...household).estimate.notes.filter((id) => /child/i.test(id));
+  const adult = { birthDate: '2006-03-01', ableToWork: 'yes', attendsEducation: 'no', workKinds: 'none' };
+  expect(named('estimate-mother')).toEqual(['childWohngeld']);
+  expect(named('estimate-family')).toEqual([]);
+  expect(named('estimate-pensioner')).toEqual([]);
+  expect(named('estimate-family', { first: adult })).toEqual(['marriedChild']);
+});
+
+test('each benefit on the bars has a name in the language of the reader', async () => {
+  const { t } = await wordingFor('ru', template.library);
+  for (const benefit of Object.keys(file.names)) expect(t(`estimate.benefits.${benefit}`)).toMatch(/^[А-Я]/);
+});

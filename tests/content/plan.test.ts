@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { formIdsIn } from '../../scripts/content/checkForm';
 import { content, contentFiles, wordingFor } from '../../scripts/content/diskContent';
 import { fixedOptions, questionsById } from '../../src/utils/form/items';
-import { planOf } from '../../src/utils/plan/plan';
+import { planOf, shownAtFirst } from '../../src/utils/plan/plan';
 import { answerAll, readHousehold, TODAY } from '../support/households';
 
 const file = await content.file('plan');
@@ -171,3 +171,12 @@ test('a newborn needs Kindergeld of its own, until it is in such a draft', async
   expect(plan([earlier, birth])).toEqual(['kindergeld open']);
   expect(plan([earlier, birth, own])).toEqual([]);
 });
+
+test.each([
+  ['handedIn handedIn handedIn later', 4],
+  ['open open open open handedIn', 4],
+  ['open handedIn handedIn later', 3],
+  ['handedIn handedIn awarded awarded', 3],
+])('of the steps "%s", Home shows %i at first', (states, count) =>
+  expect(shownAtFirst(states.split(' ').map((state) => ({ state })))).toHaveLength(count),
+);

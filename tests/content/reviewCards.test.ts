@@ -127,3 +127,12 @@ describe('after "moved out"', () => {
     expect(asked.filter((id) => ['firstName', 'birthDate', 'birthPlace', 'nationality'].includes(id))).toEqual([]);
   });
 });
+
+test('the review confirms no amount whose tick is asked afresh', async () => {
+  const { interview, template } = await runHousehold('wohngeld-everything', 'wohngeld');
+  const askedIds = interview.screens.flatMap(({ steps }) => steps.map(({ question }) => question.id));
+  const facts = reviewOf(knownFrom([interview]), template, TODAY).groups.flatMap((group) => group.facts);
+  const reviewed = facts.flatMap(({ questionId, owner }) => [questionId, owner?.questionId]);
+  expect(askedIds).toContain('bonuses');
+  expect(reviewed.filter((id) => ['bonuses', 'maintenanceOwedAmount'].includes(id))).toEqual([]);
+});

@@ -22,6 +22,7 @@ test('a later correction is named in Summary and Check, and one tap takes or dec
   const card = (key) => page.locator(`[data-newer="${key}"]`);
 
   await expect(card('mia/birthDate')).toContainText(/Mia.*11\.04\.2017.*04\.11\.2017.*Draft later/);
+  await expect(page.getByText(/100\s?% ·/)).toHaveClass('ink');
   expect((await new AxeBuilder({ page }).include('[data-newer-answers]').analyze()).violations).toEqual([]);
   await button(card('mia/birthDate'), 'Keep as it is').click();
   await expect(card('mia/birthDate')).toHaveCount(0);

@@ -3,11 +3,12 @@ import { CONTENT_FOLDER, readJson } from '../../scripts/content/diskContent';
 import { deliveryOf } from '../../src/utils/handIn/delivery';
 import { otherSigners, shortLetter } from '../../src/utils/papers/letterhead';
 import { printJob } from '../../src/utils/papers/printJob';
+import { writeCoverSheet } from '../../src/utils/pdf/own/coverSheet';
 import { writeLetter } from '../../src/utils/pdf/own/letter';
 import { newPrintout } from '../../src/utils/pdf/press';
 import { householdIds, readHousehold, runHousehold } from '../support/households';
 import { signaturePng } from './support/pictures';
-import { jobFor, make, offices, press } from './support/print';
+import { bareJob, jobFor, make, offices, press } from './support/print';
 import { inkAdded, readPages, readText, render, textOf } from './support/readPdf';
 
 const officeAddress = ['Jobcenter Berlin Neukölln', 'Beispielstraße 27', '12053 Berlin'];
@@ -151,4 +152,25 @@ test('a renewal names the number of the Bedarfsgemeinschaft', async () => {
     caption: 'Nummer der Bedarfsgemeinschaft',
     value,
   });
+});
+
+test('the own application can be read without the form: amounts have a currency, and captions are whole', async () => {
+  const job = await jobFor(await runHousehold('widow', 'grundsicherung'), { blanks: [] });
+  const text = squeeze(await textOf((await make(job, 'papers')).files[0].bytes));
+  for (const part of ['Miete insgesamt 512,40 EUR', 'Kann mindestens drei Stunden', 'Gesamtwohnfläche in m² 47,5 V'])
+    expect(text).toContain(squeeze(part));
+  expect(text).not.toContain('EUREUR');
+});
+
+test('the closing of a cover sheet never stands on a page without its list', async () => {
+  const pageCounts = new Set();
+  for (let length = 19; length <= 28; length++) {
+    const printout = await newPrintout('', press);
+    const lines = Array.from({ length }, (_, index) => `Nachweis ${index + 1}`);
+    await writeCoverSheet(printout, bareJob(), lines.slice(0, 2), lines.slice(2));
+    const pages = await readPages(await printout.document.save());
+    pageCounts.add(pages.length);
+    expect(squeeze(pages.at(-1).text)).toContain(`Nachweis${length}MitfreundlichenGrüßenJörgWeiß`);
+  }
+  expect([...pageCounts]).toEqual([1, 2]);
 });

@@ -15,7 +15,7 @@ interface Props {
 
 /** One column for each route, on one scale. The columns are never added up. */
 export function RouteBars({ routes, names, chosen, onChoose, onExplain }: Props) {
-  const { t } = useWording();
+  const { t, language } = useWording();
   const group = useId();
   const highest = Math.max(...routes.map(({ total }) => total));
   return (
@@ -42,6 +42,7 @@ export function RouteBars({ routes, names, chosen, onChoose, onExplain }: Props)
               <button key={part.benefit} type="button" className="route-part" onClick={() => onExplain(part)}>
                 <span className="route-key" data-benefit={part.benefit} />
                 <German className="route-name">{names[part.benefit]}</German>
+                {language !== 'de' && <span className="route-meaning">{t(`estimate.benefits.${part.benefit}`)}</span>}
                 <span className="route-amount">{part.rounded > 0 ? euros(part.rounded) : t('estimate.noAmount')}</span>
               </button>
             ))}

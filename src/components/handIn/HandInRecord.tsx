@@ -8,6 +8,7 @@ import { Block } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { listed } from '../../utils/text/direction';
+import { withNothingOwed } from '../../utils/handIn/owed';
 import { saySame } from '../../utils/handIn/packages';
 import { scopeName } from '../../utils/text/wording';
 import { paths, useNavigation } from '../navigation';
@@ -45,9 +46,11 @@ export function HandInRecord({ draft, shelf, owed, onSendOwed, onAgain, children
   if (files) return <PdfPreview title={t('sending.package')} files={files} onBack={() => setFiles(undefined)} />;
 
   async function settle(): Promise<void> {
-    if (!(await confirm({ title: t('dates.settleTitle'), message: t('record.settleText'), ok: t('question.remove') })))
+    if (
+      !(await confirm({ title: t('dates.settleTitle'), message: t('owedProofs.settleText'), ok: t('question.remove') }))
+    )
       return;
-    await saved(userData.updateDraft(draft.id, { sendings: sendings.map((one) => ({ ...one, owed: [] })) }));
+    await saved(userData.updateDraft(draft.id, withNothingOwed(draft)));
   }
 
   const namesFor = (proofId: string) =>
@@ -87,7 +90,7 @@ export function HandInRecord({ draft, shelf, owed, onSendOwed, onAgain, children
             ))}
           </ul>
           <Button look="quiet" onClick={() => void settle()}>
-            {t('record.settle')}
+            {t('owedProofs.settle')}
           </Button>
         </Block>
       )}

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import { offices } from '../../storage/printWords';
 import { laterDelivery, lastDayOf } from '../../utils/handIn/delivery';
-import { alternatives, owedAfter } from '../../utils/handIn/departures';
+import { alternatives, owedAfter, promisedIn } from '../../utils/handIn/departures';
 import { chosenRoute, saySame } from '../../utils/handIn/packages';
 import type { Contents, Drawings } from '../../utils/papers/printJob';
 import { NewerAnswers } from '../household/NewerAnswers';
@@ -78,11 +78,7 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
   const [isNotingEarlier, setNotingEarlier] = useState(false);
   const recording = useRecording(shelf, {
     isLater,
-    owed(went, route) {
-      // A letter's enclosures are the user's choice, so none is owed.
-      const needed = application.letter ? [] : (went.isLater ? later : application).proofs.map(({ key }) => key);
-      return owedAfter(went, route, needed, draft.tickedProofs);
-    },
+    owed: (went, route) => owedAfter(went, route, promisedIn(went.isLater ? later : application), draft.tickedProofs),
     onNoted() {
       setNotingEarlier(false);
       setSigned(undefined);

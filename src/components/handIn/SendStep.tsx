@@ -68,7 +68,9 @@ export function SendStep({ flow, parcel, route, onRoute, address, lastDay, recor
   const isTyped = route.carries === 'answers';
   const lacksSignature = packed?.isSigned === false && flow.steps.includes('sign');
   const lacksEnclosure =
-    contents.interview.template.letter?.namesEnclosures && packed && enclosedProofs(packed.job, route).includes(false);
+    contents.interview.template.letter?.namesEnclosures &&
+    packed?.job.letter &&
+    enclosedProofs(packed.job, route).includes(false);
   const others = OTHER_OUTPUTS.filter((one) => one !== output && (one !== 'editable' || job.blanks.length > 0));
   const reminder = sharing.isShared && (
     <p className="hint" role="status">

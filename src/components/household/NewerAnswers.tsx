@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import type { FormDraft } from '../../interfaces/draft';
 import type { Interview } from '../../interfaces/interview';
 import { userData } from '../../storage/appData';
@@ -14,10 +15,22 @@ import { useWording } from '../state/useWording';
 import { NewerAnswerCard } from './NewerAnswerCard';
 import { useNewerAnswers } from './useNewerAnswers';
 
-function Comparison({ draft, interview }: { draft: FormDraft; interview: Interview }) {
+interface Props {
+  interview: Interview;
+  /** Told whether any answer is named. */
+  onDiffers?: (differs: boolean) => void;
+}
+
+function Comparison({ draft, interview, onDiffers }: Props & { draft: FormDraft }) {
   const { t } = useWording();
   const { open } = useNavigation();
   const { newer, retry } = useNewerAnswers(draft, interview);
+  const differs = newer.length > 0;
+  useLayoutEffect(() => {
+    if (!differs) return undefined;
+    onDiffers?.(true);
+    return () => onDiffers?.(false);
+  }, [differs, onDiffers]);
 
   // The next card moves up under the finger, so taps are held after each choice.
   async function take({ changes, needsScreen, differences: [{ own }] }: NewerAnswer): Promise<void> {
@@ -39,7 +52,7 @@ function Comparison({ draft, interview }: { draft: FormDraft; interview: Intervi
       </Notice>
     );
   }
-  if (newer.length === 0) return null;
+  if (!differs) return null;
   return (
     <Notice data-needs-check data-newer-answers tone="warning" title={t('newer.title', { number: newer.length })}>
       {newer.map((answer) => (
@@ -55,7 +68,7 @@ function Comparison({ draft, interview }: { draft: FormDraft; interview: Intervi
 }
 
 /** Names the answers for which the household has a newer value. Nothing changes until the user takes it. */
-export function NewerAnswers({ draftId, interview }: { draftId: string; interview: Interview }) {
+export function NewerAnswers({ draftId, ...props }: Props & { draftId: string }) {
   const draft = useUserState(({ drafts }) => drafts.find(({ id }) => id === draftId));
-  return draft && !draft.handedInOn && <Comparison {...{ draft, interview }} />;
+  return draft && !draft.handedInOn && <Comparison draft={draft} {...props} />;
 }

@@ -7,12 +7,10 @@ import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import '../../ui/plan.css';
 import { useKept } from '../../ui/stack/pageContext';
-import { isToDo } from '../../utils/plan/plan';
+import { shownAtFirst } from '../../utils/plan/plan';
 import { useToday } from '../state/useToday';
 import { useWording } from '../state/useWording';
 import { PlanRow } from './PlanRow';
-
-const SHOWN_AT_FIRST = 3;
 
 export function Plan({ household }: { household: Household }) {
   const { t } = useWording();
@@ -30,8 +28,7 @@ export function Plan({ household }: { household: Household }) {
   }, [household, today, setSteps]);
   if (steps.length === 0) return null;
 
-  // A last day is never folded away.
-  const shown = showsAll ? steps : steps.slice(0, Math.max(SHOWN_AT_FIRST, steps.filter(isToDo).length));
+  const shown = showsAll ? steps : shownAtFirst(steps);
   const mayBeRefused =
     steps.some(({ instead, state }) => instead && state !== 'awarded') &&
     !steps.some(({ state, backdates }) => backdates ?? state === 'refused');

@@ -1,4 +1,5 @@
 import type { FormDraft } from '../../interfaces/draft';
+import { owedCount } from '../handIn/owed';
 import type { Applications } from './due';
 import { answerDueOn } from './silence';
 
@@ -16,7 +17,7 @@ function eventsOf(draft: FormDraft, all: Applications): TimelineEvent[] {
     day ? [{ kind, day, draft, owed }] : [];
   return [
     ...on('received', received?.date),
-    ...on('handedIn', handedInOn, sendings.at(-1)?.owed.length),
+    ...on('handedIn', handedInOn, owedCount(draft)),
     ...sendings.filter(({ isLater }) => isLater).flatMap((sending) => on('proofsSent', sending.on)),
     ...on('answerDue', answerDueOn(draft, all)),
     ...on('awardEnd', awardEndsOn),

@@ -214,3 +214,24 @@ describe('The same for the others?', () => {
     expect(open(insurance, { 'applicant/kind': 'public', 'mia/kind': 'public' }).sameFor.answer).toBeUndefined();
   });
 });
+
+describe('the kind of an entry', () => {
+  const kind = ask('kind', 'choice', {
+    options: ['x', 'y'],
+    optionsOf: { questionId: 'kinds', ticked: true },
+    optionRules: Object.fromEntries(['x', 'y'].map((one) => [one, { showIf: [{ questionId: 'kinds', equals: one }] }])),
+  });
+  const questions = [ask('kinds', 'multi', { options: ['x', 'y'] }), ask('list', 'list', { questions: [kind] })];
+  function withEntry(kinds) {
+    const screen = open({ questions }, { kinds });
+    screen.type('list', 'e');
+    return screen;
+  }
+
+  test('is preselected where only one was ticked, and only Next saves it', () => {
+    expect(withEntry('y').next()).toEqual({ list: 'e', 'e/kind': 'y' });
+    expect(withEntry('y').back()).toEqual({});
+  });
+
+  test('is left to the user where there are two', () => expect(withEntry('x,y').next()).not.toHaveProperty('e/kind'));
+});

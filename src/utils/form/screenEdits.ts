@@ -42,9 +42,21 @@ function copyOf(step: Step, { value = '', stored }: Step): Edit {
   return { ...positionOf(step), text: value, waiver: stored?.waiver, reading: { value }, shownOptions };
 }
 
+/** An entry's kind, where only one was ticked before. Like a preselected No, only Next saves it. */
+function onlyKinds({ today, language }: Visit, { screen, edits }: Preview): Edit[] {
+  return (screen?.steps ?? []).flatMap((step) => {
+    const { question, stored, options: [only, ...others] = [] } = step;
+    const isOpen = question.type === 'choice' && question.optionsOf?.ticked && !stored && !edits.has(stepKey(step));
+    if (!isOpen || !only || others.length > 0) return [];
+    return { ...editOf(step, only, undefined, today, language), isRecalled: true };
+  });
+}
+
 /** Gives the first member's answers to those for whom they are the same. A copy can reveal a follow-up to copy too. */
 export function withCopies(visit: Visit, edits: Edits, sameFor: SameFor, done = new Set<string>()): Preview {
   const preview = previewOf(visit, edits);
+  const kinds = onlyKinds(visit, preview);
+  if (kinds.length > 0) return withCopies(visit, withEdits(edits, ...kinds), sameFor, done);
   const due = (preview.screen ? copiedSteps(preview.screen, sameFor) : []).filter(
     ([step, source]) => !isSameAnswer(step, source) && !done.has(stepKey(step)),
   );
@@ -140,7 +152,7 @@ export function onArrival(visit: Visit, edits: Edits): Preview {
 
 /** What leaving a screen saves. */
 export function onLeaving(visit: Visit, shown: Preview): Edits {
-  return new Map([...withoutBlankEntries(visit, shown.edits)].filter(([, edit]) => isOwnEdit(edit)));
+  return withoutBlankEntries(visit, new Map([...shown.edits].filter(([, edit]) => isOwnEdit(edit))));
 }
 
 /** What Next saves. */

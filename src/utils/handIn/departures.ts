@@ -3,6 +3,7 @@ import type { StoredDocument } from '../../interfaces/document';
 import type { FormDraft } from '../../interfaces/draft';
 import type { Departure } from '../../interfaces/package';
 import type { Output } from '../../interfaces/printing';
+import type { Contents } from '../papers/printJob';
 import { goesOnPaper, OUTPUT_FOR } from './packages';
 
 /** The files of a draft's packages that no note has turned into a record. */
@@ -50,6 +51,10 @@ export function choicesFor(route: DeliveryRoute, departures: readonly Departure[
     departures.find(({ output }) => output === wanted) ?? departures.find((one) => serves(one, wanted)) ?? shown;
   return likeliest ? [likeliest, ...departures.filter((one) => one !== likeliest)] : [...departures];
 }
+
+/** The keys of the proofs that have to go. A letter's enclosures are the user's choice, unless its text names them. */
+export const promisedIn = ({ letter, interview, proofs }: Contents): string[] =>
+  letter && !interview.template.letter?.namesEnclosures ? [] : proofs.map(({ key }) => key);
 
 /** The keys of the needed proofs that did not go along. */
 export const owedAfter = (

@@ -57,7 +57,7 @@ export function givenAnswers(
     questionId && value ? [{ questionId, reply: { value, takenOver } }] : [];
   return [
     ...answer(file.officeIn, certain ?? proposed, certain !== undefined),
-    ...answer(file.fileNumberIn, named && start.fileNumber, true),
+    ...answer(file.fileNumberAt[named ?? ''] ?? file.fileNumberIn, named && start.fileNumber, true),
     ...answer(dateIn, start.date),
     ...answer(aboutIn, about),
   ];

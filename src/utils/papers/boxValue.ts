@@ -20,6 +20,8 @@ export interface BoxContext {
   /** Every required question is answered, so what is still undecided rests on an optional one. */
   isFinished: boolean;
   gaps: Set<NonNullable<FilledBox['gap']>>;
+  /** Collects the sums of money in the box's text, as they are printed. */
+  amounts?: Set<string>;
   /** In a table of months: the column, and its named boxes so far. */
   column?: { month: string; named: Map<string, { text: string; gaps: BoxContext['gaps'] }> };
 }
@@ -30,6 +32,11 @@ function apart(reading: BoxContext, compute: (own: BoxContext) => string): { tex
   const text = compute(own);
   for (const gap of own.gaps) reading.gaps.add(gap);
   return { text, hasGap: own.gaps.size > 0 };
+}
+
+function asMoney(reading: BoxContext, text: string): string {
+  reading.amounts?.add(text);
+  return text;
 }
 
 /** Instead of picking a person, the user chose to write them on the paper. */
@@ -60,7 +67,8 @@ function answer(reading: BoxContext, scope: Scope, questionId: string): string {
   const picked = step.question.optionsFrom && reading.interview.entries.get(value);
   // A box takes the person's real name or stays empty; "Person 2" would mean nothing to the office.
   if (picked) return joinParts(reading, picked, picked.list?.entryName ?? [], ' ');
-  return valueText(reading.german, reading.interview, step);
+  const text = valueText(reading.german, reading.interview, step);
+  return step.question.type === 'currency' ? asMoney(reading, text) : text;
 }
 
 function joinParts(reading: BoxContext, scope: Scope, rules: ValueRule[], separator: string): string {
@@ -123,7 +131,7 @@ function total(reading: BoxContext, scope: Scope, rule: Extract<ValueRule, { sum
   // A rate, such as so much for each kilometre, turns any number into money.
   const isRate = typeof rule.times === 'number';
   const isMoney = isRate || questionsById(reading.interview.template).get(questionIds[0] ?? '')?.type === 'currency';
-  return isMoney ? formatAmount(sum) : formatNumber(sum);
+  return isMoney ? asMoney(reading, formatAmount(sum)) : formatNumber(sum);
 }
 
 export function boxValue(reading: BoxContext, scope: Scope, rule: ValueRule): string {

@@ -2,4 +2,4 @@ import type { PrintJob, PrintWords } from '../../interfaces/printing';
 
 /** What the cover sheet and the e-mail say after the greeting. */
 export const coverIntroOf = ({ papers, coverIntro }: PrintJob, { cover }: PrintWords): string =>
-  papers.length > 0 ? (coverIntro ?? cover.intro) : cover.laterIntro;
+  coverIntro ?? (papers.length > 0 ? cover.intro : cover.laterIntro);

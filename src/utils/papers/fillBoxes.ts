@@ -131,7 +131,8 @@ export function fillBoxes(reading: BoxContext, scope: Scope, boxes: Box[], row?:
     const isShown = applies(reading, scope, box.showIf);
     if (!isShown) return isShown === undefined ? leftOpen(reading, [box], 'missing', row) : [];
     if ('boxes' in box) return fillGroup(reading, scope, box, row);
-    const own: BoxContext = { ...reading, gaps: new Set() };
+    const amounts = new Set<string>();
+    const own: BoxContext = { ...reading, gaps: new Set(), amounts };
     const content =
       'text' in box
         ? fillText(own, scope, box, row)
@@ -145,6 +146,7 @@ export function fillBoxes(reading: BoxContext, scope: Scope, boxes: Box[], row?:
       rowName: reading.column && formatDate(reading.column.month),
       surplus: row?.surplus ? true : undefined,
       gap: gapOf(own),
+      amounts: amounts.size > 0 ? [...amounts] : undefined,
       ...content,
     };
   });

@@ -41,7 +41,7 @@ export interface Contents extends Answers {
   papers: FilledPaper[];
   proofs: NeededProof[];
   letter?: LetterText;
-  /** For proofs that follow: the day on which the application went. */
+  /** For proofs that follow: the day on which the application or letter went. */
   followsOn?: string;
 }
 
@@ -71,7 +71,8 @@ export function printJob(
     ? { subject: letter.title, request: [] }
     : applicationWords(words, interview.template.id);
   const head = letterhead(contents, words, own.references, officeAddress);
-  const application = followsOn ? [{ caption: words.cover.handedInOn, value: formatDate(followsOn) }] : [];
+  const follows = letter ? words.cover.afterLetter : words.cover;
+  const application = followsOn ? [{ caption: follows.handedInOn, value: formatDate(followsOn) }] : [];
   const name = applicantName(interview) ?? (letter && head.sender[0]);
   const others = letter?.signers ?? otherSigners(interview, own.signers);
   return {
@@ -79,13 +80,16 @@ export function printJob(
     applicantName: name,
     head: { ...head, references: [...head.references, ...(letter?.references ?? []), ...application] },
     request: own.request,
-    coverIntro: own.coverIntro,
+    coverIntro: followsOn ? follows.laterIntro : own.coverIntro,
     // Where the law asks for ink, no drawing is passed on.
     signers: [{ role: 'applicant' as const, name }, ...others].map((signer) => ({
       ...signer,
       png: delivery.signature === 'drawn' ? signatures[signer.role] : undefined,
     })),
-    letter: letter && { subject: letter.subject, paragraphs: letter.paragraphs, asksForReceipt: letter.asksForReceipt },
+    letter:
+      letter && !followsOn
+        ? { subject: letter.subject, paragraphs: letter.paragraphs, asksForReceipt: letter.asksForReceipt }
+        : undefined,
     papers: papers.map((copy) => printPaper(german.t, { ...copy, boxes: boxesForBlank(copy, blanks, head.recipient) })),
     proofs: proofs.map(({ key, id, scope }) => ({
       text: words.proofNames[id] ?? german.t(`proofs.${id}`),

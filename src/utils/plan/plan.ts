@@ -7,6 +7,15 @@ import { holdsInAny, latestFirst, latestOf } from './drafts';
 
 export const isToDo = ({ state }: PlanStep): boolean => state === 'open' || state === 'begun' || state === 'ready';
 
+const SHOWN_AT_FIRST = 3;
+
+/** A last day is never folded away, nor is what comes next once nothing is to do. */
+export function shownAtFirst(steps: PlanStep[]): PlanStep[] {
+  const toDo = steps.filter(isToDo).length;
+  const onlyWaits = toDo === 0 && steps.some(({ state }) => state === 'later');
+  return onlyWaits ? steps : steps.slice(0, Math.max(SHOWN_AT_FIRST, toDo));
+}
+
 const isSent = ({ state }: PlanStep) => state === 'handedIn' || state === 'awarded';
 
 function isPointedTo({ when, askedIn, unless }: PlanRule, household: readonly EvaluatedDraft[]): boolean {

@@ -27,22 +27,29 @@ function writeAddress(writer: PageWriter, { sender, recipient }: Letterhead): vo
   writer.write({ text, size: fitText(text, room, measure)?.size ?? SIZE, width: ADDRESS.width });
 }
 
-export function writeParagraphs(writer: PageWriter, paragraphs: string[]): void {
-  for (const text of paragraphs) {
-    writer.write({ text: writer.printout.press.typeface.printablePart(text), size: SIZE });
+/** From the end of the text to the last signature, or to the name that stands in its place. */
+export const closingHeight = (signerCount: number): number =>
+  3 * SIZE + Math.max(3 * SIZE, signerCount * SIGNATURE_HEIGHT);
+
+/** `heightAfter` stays on the page of the last paragraph, so that a closing never stands alone. */
+export function writeParagraphs(writer: PageWriter, paragraphs: string[], heightAfter = 0): void {
+  for (const [index, text] of paragraphs.entries()) {
+    const cell = { text: writer.printout.press.typeface.printablePart(text), size: SIZE };
+    if (heightAfter > 0 && index === paragraphs.length - 1) writer.keepWith(cell, heightAfter);
+    writer.write(cell);
     writer.skip(SIZE * 0.8);
   }
 }
 
-export function writeList(writer: PageWriter, title: string, lines: string[]): void {
+/** `heightAfter` stays on the page of the last line. */
+export function writeList(writer: PageWriter, title: string, lines: string[], heightAfter = 0): void {
   if (lines.length === 0) return;
-  writer.reserve(5 * SIZE);
+  writer.reserve(5 * SIZE + (lines.length === 1 ? heightAfter : 0));
   writer.write({ text: `${title}:`, size: SIZE });
-  for (const line of lines) {
-    writer.write(
-      { text: '–', size: SIZE },
-      { text: writer.printout.press.typeface.printablePart(line), size: SIZE, x: SIZE },
-    );
+  for (const [index, line] of lines.entries()) {
+    const cell = { text: writer.printout.press.typeface.printablePart(line), size: SIZE, x: SIZE };
+    if (index === lines.length - 1) writer.keepWith(cell, heightAfter);
+    writer.write({ text: '–', size: SIZE }, cell);
   }
   writer.skip(SIZE * 0.8);
 }
@@ -89,7 +96,7 @@ export async function endLetter(writer: PageWriter, { signers, date }: Pick<Lett
 export async function writeLetter(printout: Printout, letter: Letter): Promise<void> {
   const words = printout.press.words.letter;
   const writer = startLetter(printout, letter, letter.subject);
-  writeParagraphs(writer, letter.paragraphs);
+  writeParagraphs(writer, letter.paragraphs, closingHeight(letter.signers.length));
   await endLetter(writer, letter);
   writeList(writer, words.enclosures, letter.enclosures ?? []);
   if (letter.asksForReceipt) {

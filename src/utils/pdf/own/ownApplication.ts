@@ -6,6 +6,7 @@ import { endLetter, startLetter, writeParagraphs } from './letter';
 import { writeMonthTable } from './monthTable';
 import type { PageWriter } from './pageWriter';
 import { SIGNATURE_HEIGHT } from './signatures';
+import { withoutForm } from './withoutForm';
 
 const DECLARATION_HEIGHT = 170;
 
@@ -20,7 +21,10 @@ function writeBoxes(writer: PageWriter, boxes: FilledBox[]): void {
   const inMonths = boxes.filter(({ rowName }) => rowName);
   for (const box of boxes) {
     if (box === inMonths[0]) writeMonthTable(writer, inMonths, valueOf);
-    else if (!box.rowName && (box.value || box.gap)) writeBoxRow(writer, box, valueOf(box));
+    else if (!box.rowName && (box.value || box.gap)) {
+      const readable = withoutForm(box, writer.printout.press.words);
+      writeBoxRow(writer, readable, valueOf(readable));
+    }
   }
 }
 

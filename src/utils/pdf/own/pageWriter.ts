@@ -77,12 +77,19 @@ export class PageWriter {
     this.page.drawLine({ start: { x, y: y + size }, end: { x: x + size, y } });
   }
 
+  private linesOf({ text, size, x = 0, width = TEXT_WIDTH - x }: Cell): string[] {
+    return wrap(tidy(text), width / size, this.printout.press.typeface.measure);
+  }
+
+  /** Starts a new page unless a cell fits together with what follows it. One that fills half a page may be divided. */
+  keepWith(cell: Cell, heightAfter: number): void {
+    const height = this.linesOf(cell).length * cell.size * LEADING;
+    if (height < PAGE_HEIGHT / 2) this.reserve(height + heightAfter);
+  }
+
   /** Cells stand side by side, and move to the next page together if they fit on one. */
   write(...cells: Cell[]): void {
-    const columns = cells.map((cell) => {
-      const width = cell.width ?? TEXT_WIDTH - (cell.x ?? 0);
-      return { ...cell, lines: wrap(tidy(cell.text), width / cell.size, this.printout.press.typeface.measure) };
-    });
+    const columns = cells.map((cell) => ({ ...cell, lines: this.linesOf(cell) }));
     const largest = Math.max(...cells.map(({ size }) => size));
     const lineHeight = largest * LEADING;
     const lineCount = Math.max(...columns.map(({ lines }) => lines.length));
