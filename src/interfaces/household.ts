@@ -37,6 +37,11 @@ export interface Knowledge {
   ahead: KnownFacts;
 }
 
+export interface HouseholdKnowledge extends Knowledge {
+  /** Where its applications go. */
+  offices: string[];
+}
+
 export interface EvaluatedDraft {
   draft: FormDraft;
   interview: Interview;

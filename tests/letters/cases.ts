@@ -173,6 +173,21 @@ export const CASES = {
     },
     says: ['Bäckerei Morgenrot', '01.01.2027', '603,00 €'],
   },
+  'letter-income': {
+    answers: {
+      '': { changeOf: 'emre' },
+      emre: { incomeSources: 'pension', incomes: 'pension' },
+      pension: {
+        incomeKind: 'pension',
+        incomePayer: 'VBL',
+        amountChanges: 'yes',
+        changedOn: '2027-01-01',
+        incomeNet: '48.15',
+        incomePeriod: 'monthly',
+      },
+    },
+    says: ['VBL', '01.01.2027', '48,15 €'],
+  },
   'letter-moved': {
     answers: {
       '': { street: 'Erkstraße', houseNumber: '3', postcode: '12043', changedOn: '2027-01-02', ...itemisedRent },
