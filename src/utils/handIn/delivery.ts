@@ -5,6 +5,7 @@ import type { FormDraft } from '../../interfaces/draft';
 import type { Interview } from '../../interfaces/interview';
 import { holds } from '../form/conditions';
 import { findStep } from '../form/scope';
+import { latinDigits } from '../input/cleanText';
 
 const answerTo = ({ entries, root }: Interview, questionId = ''): string | undefined =>
   findStep(entries.get(APPLICANT) ?? root, questionId)?.value;
@@ -77,12 +78,12 @@ const ADDRESS = { lines: 6, characters: 80 };
 
 /** An address as people type it: on several lines, or on one with commas. */
 export function readAddress(text: string): { lines: string[]; problem?: 'tooLong' | 'notLatin' } {
-  const typed = text
+  const typed = latinDigits(text)
     .normalize('NFC')
     .replace(/\p{Cf}/gu, '')
     .trim();
   const lines = typed
-    .split(typed.includes('\n') ? '\n' : ',')
+    .split(typed.includes('\n') ? '\n' : /[,،]/)
     .map((line) => line.replace(/\s+/g, ' ').trim())
     .filter(Boolean);
   if (/[^\p{Script=Latin}\d\s\p{P}+|]/u.test(typed)) return { lines, problem: 'notLatin' };
