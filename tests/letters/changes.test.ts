@@ -1,13 +1,14 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { content } from '../../scripts/content/diskContent';
 import { saveAnswers, startDraft } from '../../src/storage/draftActions';
-import { completeLetter } from '../../src/storage/letterDrafts';
+import { completeLetter, lettersFile } from '../../src/storage/letterDrafts';
 import { indexAnswers, listAnswers } from '../../src/utils/form/answers';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { selectMissing } from '../../src/utils/form/selectors';
 import { factsFor } from '../../src/utils/household/factsFor';
 import { comingChanges } from '../../src/utils/household/review';
 import { ownProofs } from '../../src/utils/letters/notices';
+import { officesOf } from '../../src/utils/letters/startingAnswers';
 import { TODAY } from '../support/households';
 import { afterReview, knowledgeFrom, knownFrom } from '../support/inTurn';
 import { memoryStore, startOn } from '../support/memoryStore';
@@ -97,6 +98,15 @@ test.each([
   ['letter-pay', 'incomeGross'],
 ])('%s never begins with the old %s', async (id, questionId) => {
   expect(listAnswers((await write(id)).start).filter((answer) => answer.questionId === questionId)).toEqual([]);
+});
+
+test('the Beitragsservice is told where people live, but not what they earn or where money is to go', async () => {
+  const goesThere = async (kind) =>
+    officesOf(await content.template(`letter-${kind}`), lettersFile).includes('beitragsservice');
+  for (const kind of ['moved', 'moved-in', 'moved-out', 'change']) expect(await goesThere(kind), kind).toBe(true);
+  for (const kind of ['account', 'pay', 'income', 'job-starts', 'job-ends', 'rent', 'birth']) {
+    expect(await goesThere(kind), kind).toBe(false);
+  }
 });
 
 test('a notice that names no change cannot be completed', async () => {
