@@ -77,7 +77,7 @@ export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' 
     | 'receipt',
     string
   >;
-  cover: Record<'subject' | 'intro' | 'laterIntro' | 'handedInOn' | 'enclosed' | 'toFollow', string> & {
+  cover: Record<'subject' | 'intro' | 'laterIntro' | 'announcedOn' | 'handedInOn' | 'enclosed' | 'toFollow', string> & {
     /** For enclosures that follow a letter. */
     afterLetter: Record<'laterIntro' | 'handedInOn', string>;
   };

@@ -86,6 +86,15 @@ test('the route chosen at first needs no printer, and a proof on paper goes only
   expect(['upload', 'post'].map((id) => enclosedProofs(job, chosenRoute(routes, id))[0])).toEqual([false, true]);
 });
 
+test('the letterhead names the day of a short letter that went before', async () => {
+  const contents = await contentsOf('jobcenter-first', 'single');
+  const referencesOf = (announcedOn) => printJob({ ...contents, announcedOn }, words, {}).head.references;
+  expect(referencesOf('2026-12-30')).toEqual([
+    ...referencesOf(undefined),
+    { caption: 'Formloser Antrag abgegeben am', value: '30.12.2026' },
+  ]);
+});
+
 test('the address noted last wins, for its own office only', () => {
   const office = { id: 'beitragsservice', ...offices.offices.beitragsservice };
   const noted = (officeId, line, notedAt) => ({ officeAddress: { officeId, lines: [line], notedAt } });
@@ -99,6 +108,7 @@ test('the address noted last wins, for its own office only', () => {
 test.each([
   [' Amt ,Weg  1, 12345 Ort ', { lines: ['Amt', 'Weg 1', '12345 Ort'] }],
   ['Amt, Team 3\r\n\r\nStraße 1\u200f\n', { lines: ['Amt, Team 3', 'Straße 1'] }],
+  ['Amt، Weg ۱۲، ٢٢١١١ Ort', { lines: ['Amt', 'Weg 12', '22111 Ort'] }],
   ['Центр', { problem: 'notLatin' }],
   ['a\n'.repeat(7), { problem: 'tooLong' }],
 ])('the address %j is read', (text, read) => {

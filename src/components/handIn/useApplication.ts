@@ -5,12 +5,14 @@ import type { FormDraft } from '../../interfaces/draft';
 import type { Interview } from '../../interfaces/interview';
 import { content } from '../../storage/bundledContent';
 import { lettersFile } from '../../storage/letterDrafts';
+import { shortLetterDay } from '../../utils/handIn/shortLetters';
 import { letterText } from '../../utils/letters/letterText';
 import { ownProofs } from '../../utils/letters/notices';
 import { fillPapers } from '../../utils/papers/fillPapers';
 import { needed } from '../../utils/papers/neededPapers';
 import type { Contents } from '../../utils/papers/printJob';
 import { useLoaded } from '../state/useLoaded';
+import { useUserState } from '../state/useUserState';
 import { useGerman } from '../state/useWording';
 
 export interface Application extends Contents {
@@ -19,12 +21,10 @@ export interface Application extends Contents {
 }
 
 /** What has to be handed in for these answers; undefined while it loads. */
-export function useApplication(
-  { letterId }: FormDraft,
-  interview: Interview,
-  delivery: Delivery,
-): Application | undefined {
+export function useApplication(draft: FormDraft, interview: Interview, delivery: Delivery): Application | undefined {
+  const { letterId } = draft;
   const { template } = interview;
+  const announcedOn = useUserState(({ drafts }) => shortLetterDay(draft, drafts));
   const german = useGerman(template.library);
   const loaded = useLoaded(`papers ${template.id}`, () =>
     Promise.all([content.proofs(template), content.fileOrFolder<BlankRecord>('blanks')]),
@@ -39,7 +39,8 @@ export function useApplication(
       papers: fillPapers(interview, interview.template.papers, german),
       proofs: ownProofs(letterId, needed(interview, proofs)),
       letter: letterText({ interview, german }, lettersFile),
+      announcedOn,
       records,
     };
-  }, [german, loaded, interview, delivery, letterId]);
+  }, [german, loaded, interview, delivery, letterId, announcedOn]);
 }

@@ -43,6 +43,8 @@ export interface Contents extends Answers {
   letter?: LetterText;
   /** For proofs that follow: the day on which the application or letter went. */
   followsOn?: string;
+  /** The day on which a short letter went. The office has to hear of it, since it decides the first month. */
+  announcedOn?: string;
 }
 
 export type Drawings = Partial<Record<SignerRole, Uint8Array>>;
@@ -63,7 +65,7 @@ export function printJob(
   words: PrintWords,
   { blanks: held = [], tickedProofs = [], proofFiles = {}, officeAddress, signatures = {} }: Additions,
 ): PrintJob {
-  const { interview, german, delivery, papers, proofs, letter, followsOn } = contents;
+  const { interview, german, delivery, papers, proofs, letter, followsOn, announcedOn } = contents;
   const blanks = held.filter(
     ({ record }) => !papers.some(({ paper }) => paper.id === record.id && paper.evidence === 'own'),
   );
@@ -72,13 +74,14 @@ export function printJob(
     : applicationWords(words, interview.template.id);
   const head = letterhead(contents, words, own.references, officeAddress);
   const follows = letter ? words.cover.afterLetter : words.cover;
-  const application = followsOn ? [{ caption: follows.handedInOn, value: formatDate(followsOn) }] : [];
+  const dated = (caption: string, day?: string) => (day ? [{ caption, value: formatDate(day) }] : []);
+  const earlier = [...dated(words.cover.announcedOn, announcedOn), ...dated(follows.handedInOn, followsOn)];
   const name = applicantName(interview) ?? (letter && head.sender[0]);
   const others = letter?.signers ?? otherSigners(interview, own.signers);
   return {
     title: own.subject,
     applicantName: name,
-    head: { ...head, references: [...head.references, ...(letter?.references ?? []), ...application] },
+    head: { ...head, references: [...head.references, ...(letter?.references ?? []), ...earlier] },
     request: own.request,
     coverIntro: followsOn ? follows.laterIntro : own.coverIntro,
     // Where the law asks for ink, no drawing is passed on.
