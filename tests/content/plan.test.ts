@@ -54,6 +54,16 @@ test('the chosen route comes first, then what an award brings', async () => {
   expect(plan([estimate])).toEqual(['wohngeld open', 'kinderzuschlag open', 'bildungTeilhabe later']);
 });
 
+test('an award ends the chosen step that it excludes, unless the estimate came later', async () => {
+  const outcomes = ['grundsicherungImAlter', 'wohngeld'];
+  const estimateOn = (createdAt) => draftOf('estimate-pensioner', 'estimate', { estimate: { outcomes }, createdAt });
+  const application = await draftOf('widow', 'grundsicherung', handedIn);
+  const awarded = { ...application, draft: { ...application.draft, awardEndsOn: '2027-12-31' } };
+  expect(plan([await estimateOn('2026-12-30'), application])).toContain('wohngeld open');
+  expect(plan([await estimateOn('2026-12-30'), awarded])).not.toContain('wohngeld open');
+  expect(plan([await estimateOn('2027-01-04'), awarded])).toContain('wohngeld open');
+});
+
 test('whoever gets Wohngeld already is pointed to Bildung und Teilhabe', async () => {
   const gets = { applicant: { incomeSources: 'kindergeld,wohngeld' } };
   const estimate = await draftOf('estimate-family', 'estimate', { estimate: { outcomes: [] } }, gets);

@@ -46,11 +46,21 @@ export function planOf(
   const chosen = estimate?.estimate?.outcomes;
   const steps: PlanStep[] = [];
 
+  // A letter kept since the estimate shows that its step was taken without the app.
+  const since = decisions.filter(({ keptAt }) => keptAt >= (estimate?.createdAt ?? ''));
+
+  function isAwardedSince(templateId: string): boolean {
+    const draft = latestOf(templateId, household);
+    const isLater = draft && draft.createdAt >= (estimate?.createdAt ?? '');
+    return (isLater ? stateOf(draft, decisions) : decisionOn(templateId, undefined, since)?.state) === 'awarded';
+  }
+
   function stateBeforeDraft(rule: PlanRule): PlanState | undefined {
     const { id, templateId, instead, follows, when, awardedIf } = rule;
-    // A letter kept since the estimate shows that its step was taken without the app.
-    const since = decisions.filter(({ keptAt }) => keptAt >= (estimate?.createdAt ?? ''));
-    if (!follows && chosen?.includes(id)) return (instead && decisionOn(templateId, undefined, since)?.state) ?? 'open';
+    if (!follows && chosen?.includes(id)) {
+      const decided = instead && decisionOn(templateId, undefined, since)?.state;
+      return decided ?? (instead?.of.some(isAwardedSince) ? undefined : 'open');
+    }
     if (!follows) return isPointedTo(rule, household) ? 'open' : undefined;
     if (when && !isPointedTo(rule, household)) return undefined;
     const causes = steps.filter((step) => follows.includes(step.templateId) && step.state !== 'refused');
