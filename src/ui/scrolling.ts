@@ -10,7 +10,8 @@ function withScroller(content: Content, start: (scroller: HTMLElement, signal: A
   void content.current?.getScrollElement().then((scroller) => {
     if (!life.signal.aborted) start(scroller, life.signal);
   });
-  return () => life.abort();
+  // Without a reason, each Next would make an error with its stack.
+  return () => life.abort('ended');
 }
 
 function onResize(element: Element, signal: AbortSignal, listener: () => void): void {

@@ -28,41 +28,46 @@ export function objectStore<Value>(databaseName: string, name: string) {
    * Commits as soon as the requests are placed. Left alone, a transaction waits for its page, and in Safari one whose
    * page has been left or put to sleep blocks every later write (WebKit bug 315804).
    */
-  const transact = <Result>(mode: IDBTransactionMode, place: (store: IDBObjectStore) => IDBRequest<Result>[]) =>
-    use(async (database) => {
-      const transaction = database.transaction(name, mode, { durability: 'strict' });
-      let requests: IDBRequest<Result>[];
-      try {
-        requests = place(transaction.objectStore(name));
-      } catch (error) {
-        // A request that throws leaves the transaction alive, with the others in it.
-        transaction.abort();
-        throw error;
-      }
+  function commit<Placed>(transaction: IDBTransaction, place: (store: IDBObjectStore) => Placed): Placed {
+    try {
+      const placed = place(transaction.objectStore(name));
       transaction.commit();
-      const results = Promise.all(requests.map((request) => wrap(request)));
-      if (mode === 'readwrite') await Promise.all([results, wrap(transaction).done]);
-      return results;
-    });
-
-  async function write<Result>(place: (store: IDBObjectStore) => IDBRequest<Result>[]): Promise<void> {
-    await transact('readwrite', place);
+      return placed;
+    } catch (error) {
+      // A request that throws leaves the transaction alive, with the others in it.
+      transaction.abort();
+      throw error;
+    }
   }
 
+  const read = <Result>(place: (store: IDBObjectStore) => IDBRequest<Result>[]) =>
+    use((database) => Promise.all(commit(database.transaction(name), place).map((request) => wrap(request))));
+
+  const write = (place: (store: IDBObjectStore) => unknown) =>
+    use(
+      (database) =>
+        new Promise<void>((resolve, reject) => {
+          const transaction = database.transaction(name, 'readwrite', { durability: 'strict' });
+          commit(transaction, place);
+          transaction.oncomplete = () => resolve();
+          transaction.onabort = () => reject(transaction.error ?? new Error('The write was aborted.'));
+        }),
+    );
+
   const getMany = (keys: readonly string[]) =>
-    transact('readonly', (store) => keys.map((key) => store.get(key) as IDBRequest<Value | undefined>));
+    read((store) => keys.map((key) => store.get(key) as IDBRequest<Value | undefined>));
 
   /** All of them or none. */
   const setAll = (entries: ReadonlyMap<string, Value>) =>
-    write((store) => [...entries].map(([key, value]) => store.put(value, key)));
+    write((store) => entries.forEach((value, key) => store.put(value, key)));
 
   return {
     getMany,
     get: async (key: string) => (await getMany([key]))[0],
-    keys: async () => (await transact('readonly', (store) => [store.getAllKeys()])).flat() as string[],
+    keys: async () => (await read((store) => [store.getAllKeys()])).flat() as string[],
     setAll,
     set: (key: string, value: Value) => setAll(new Map([[key, value]])),
-    remove: (key: string) => write((store) => [store.delete(key)]),
-    clear: () => write((store) => [store.clear()]),
+    remove: (key: string) => write((store) => store.delete(key)),
+    clear: () => write((store) => store.clear()),
   };
 }
