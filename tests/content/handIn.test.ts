@@ -61,10 +61,22 @@ test.each([
   expect(lastDayOf(delivery, interview, today)).toBe(lastDay);
 });
 
+test.each([
+  ['jobcenter-first', '2027-01-28', '2027-02-03', undefined],
+  ['jobcenter-first', '2027-02-01', '2027-02-03', undefined],
+  ['jobcenter-first', '2026-12-01', '2027-01-31', undefined],
+  ['jobcenter-first', '2026-12-31', '2027-02-01', '2027-02-28'],
+  ['lebensunterhalt', '2027-01-28', '2027-02-03', undefined],
+])('%s, announced by a short letter on %s, has on %s the last day %s', async (formId, letter, today, lastDay) => {
+  const { delivery, interview } = await contentsOf(formId);
+  expect(lastDayOf(delivery, interview, today, letter)).toBe(lastDay);
+});
+
 test('a renewal is due when the award ends', async () => {
   const { delivery, interview } = await contentsOf('jobcenter-renewal');
   const end = interview.root.steps.get(interview.template.asksAwardEndIn).value;
   expect(lastDayOf(delivery, interview, '2026-01-01').slice(0, end.length)).toBe(end);
+  expect(lastDayOf(delivery, interview, '2026-01-01', '2025-12-30').slice(0, end.length)).toBe(end);
 });
 
 test('every route and note of an office has its words, and exists', () => {
@@ -84,6 +96,14 @@ test('the route chosen at first needs no printer, and a proof on paper goes only
   const job = printJob(contents, words, { tickedProofs: [contents.proofs[0].key] });
   expect(chosenRoute(routes, 'dictate').id).toBe('upload');
   expect(['upload', 'post'].map((id) => enclosedProofs(job, chosenRoute(routes, id))[0])).toEqual([false, true]);
+});
+
+test('a person’s payslips and contract are asked for each job, under the keys that are stored', async () => {
+  const { proofs, german } = await contentsOf('jobcenter-first', 'single-mother');
+  for (const id of ['payslips', 'currentJobContract']) {
+    expect(proofs.map(({ key }) => key)).toContain(`${id}:applicant`);
+    expect(german.t(`proofs.${id}`)).toContain('für jede Stelle');
+  }
 });
 
 test('the letterhead names the day of a short letter that went before', async () => {

@@ -35,10 +35,12 @@ interface Props {
 export function CheckStep({ flow, draft, application, blanks, lastDay, children }: Props) {
   const { t } = useWording();
   const { id: draftId, handedInOn } = draft;
-  const { interview, papers } = application;
+  const { interview, papers, announcedOn } = application;
   const { progress, lacking, receipts, toConfirm } = blanks;
   // The official forms are one tap away, so that tap is the step's action until it has been tried.
   const shouldDownload = lacking.some(({ url }) => url) && receipts.length === 0 && toConfirm.length === 0;
+
+  const reasonKey = announcedOn && !lastDay ? 'shortLetter.formFollows' : `handIn.${interview.template.id}.date`;
 
   const actions = progress ? (
     <Button onClick={blanks.cancel}>{t('common.cancel')}</Button>
@@ -60,11 +62,7 @@ export function CheckStep({ flow, draft, application, blanks, lastDay, children 
       {handedInOn ? (
         <Notice tone="success" title={`${t('dates.handedInOn')} ${formatDate(handedInOn)}`} />
       ) : (
-        <LastDay
-          day={lastDay}
-          reason={t(`handIn.${interview.template.id}.date`, { defaultValue: '' })}
-          mayHaveGone={Boolean(children)}
-        />
+        <LastDay day={lastDay} reason={t(reasonKey, { defaultValue: '' })} mayHaveGone={Boolean(children)} />
       )}
       {!handedInOn && <ShortLetterWent application={draft} />}
       <MissingAnswers draftId={draftId} interview={interview} />

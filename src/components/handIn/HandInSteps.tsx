@@ -146,7 +146,9 @@ export function HandInSteps({ draft, application, answersStamp }: Props) {
     parent: paths.summary(draft.id),
     onClose: toRecord ?? navigation.home,
   };
-  const lastDay = draft.handedInOn ? undefined : (draft.dueOn ?? lastDayOf(delivery, interview, today));
+  const lastDay = draft.handedInOn
+    ? undefined
+    : (draft.dueOn ?? lastDayOf(delivery, interview, today, application.announcedOn));
 
   function sign(drawings: Drawings): void {
     setSigned({ drawings, blanks: blanks.ready });

@@ -42,18 +42,24 @@ export const laterDelivery = ({ office }: Delivery, file: OfficesFile): Delivery
 
 const endOfMonth = (day: string): string => dayjs(day).endOf('month').format('YYYY-MM-DD');
 
-/** The day by which it has to arrive so that nothing is lost. */
+/** After a letter older than last month the office may have closed the case, so that one is not relied on. */
+const isRecent = (day: string, today: string): boolean =>
+  !dayjs(day).isBefore(dayjs(today).subtract(1, 'month'), 'month');
+
+/** The day by which it has to arrive so that nothing is lost. None where a short letter has fixed the start already. */
 export function lastDayOf(
   { lastDay }: Pick<Delivery, 'lastDay'>,
   interview: Interview | undefined,
   today: string,
+  announcedOn?: string,
 ): string | undefined {
   if (!lastDay) return undefined;
-  if (lastDay === 'today') return today;
   const answer =
     lastDay === 'awardEnd' && interview ? answerTo(interview, interview.template.asksAwardEndIn) : undefined;
   const awardEnd = answer?.length === 'YYYY-MM'.length ? endOfMonth(answer) : answer;
-  return awardEnd && awardEnd >= today ? awardEnd : endOfMonth(today);
+  if (awardEnd && awardEnd >= today) return awardEnd;
+  if (announcedOn && isRecent(announcedOn, today)) return undefined;
+  return lastDay === 'today' ? today : endOfMonth(today);
 }
 
 /** What the household last noted for this office, else the office's one address. */

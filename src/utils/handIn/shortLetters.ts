@@ -11,7 +11,10 @@ export const isFollowedUp = ({ householdId, shortLetter, handedInOn = '' }: Form
   );
 
 /** When the household first announced this application by a short letter that still waits for its form. */
-export function shortLetterDay({ householdId, templateId }: FormDraft, drafts: readonly FormDraft[]) {
+export function shortLetterDay(
+  { householdId, templateId }: Pick<FormDraft, 'householdId' | 'templateId'>,
+  drafts: readonly FormDraft[],
+) {
   const [first] = drafts
     .filter((one) => one.householdId === householdId && one.shortLetter?.formId === templateId)
     .flatMap((letter) => (isFollowedUp(letter, drafts) ? [] : (letter.handedInOn ?? [])))
