@@ -106,7 +106,10 @@ test('a page of version 1.0.0 that is still open asks for an update and writes n
   await acceptNewerDisclaimer(page, 1);
   await expect(page.locator('[data-draft-id]')).toHaveCount(1);
   // Headless windows never lose the focus.
-  await page.evaluate(() => dispatchEvent(new Event('blur')));
+  await page.evaluate(() => {
+    document.hasFocus = () => false;
+    dispatchEvent(new Event('blur'));
+  });
   await old.locator('ion-footer .primary').click();
   await expect(old.getByRole('alert')).toContainText('Please update the app');
   await old.reload();

@@ -9,7 +9,7 @@ let page, disk, reads, locks;
 beforeEach(() => {
   [page, disk, reads, locks] = [new EventTarget(), new Map(), 0, createQueue()];
   vi.stubGlobal('navigator', { locks: { request: (_, task) => locks(task) } });
-  vi.stubGlobal('document', { hidden: false });
+  vi.stubGlobal('document', { hidden: false, hasFocus: () => true });
   vi.stubGlobal('addEventListener', page.addEventListener.bind(page));
   vi.stubGlobal(
     'BroadcastChannel',
@@ -66,8 +66,11 @@ test.each(['blur', 'pagehide', 'visibilitychange'])(
   },
 );
 
-test('a hidden window keeps no lock', async () => {
-  document.hidden = true;
+test.each([
+  ['is hidden', { hidden: true }],
+  ['lacks the focus', { hasFocus: () => false }],
+])('a window that %s keeps no lock', async (_, state) => {
+  Object.assign(document, state);
   await openWindow()();
   expect(await locks(async () => 'free')).toBe('free');
 });

@@ -29,7 +29,7 @@ export function createWindowLock(onRelease: () => void): InTurn {
 
   const acquire = () =>
     new Promise<() => void>((granted, refused) => {
-      isWanted = document.hidden;
+      isWanted = document.hidden || !document.hasFocus();
       navigator.locks.request(NAME, () => new Promise<void>((done) => granted(done))).catch(refused);
       // A window that asked first gets the lock first, and may keep it unless it hears of this one.
       windows.postMessage('wanted');
