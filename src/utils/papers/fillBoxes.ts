@@ -66,7 +66,10 @@ function fillTicks(reading: BoxContext, scope: Scope, box: TickBox, row: Row | u
   const writes = ticked.flatMap((mark) => tick(mark, row));
   // If one tick has no known field, the whole box is listed for handwriting.
   return {
-    value: ticked.map(({ caption }) => caption).join(', '),
+    value: ticked
+      .map(({ caption }) => caption)
+      .join(', ')
+      .replace(/ …,/g, ''),
     writes: writes.length < ticked.length ? [] : writes,
   };
 }
