@@ -20,7 +20,15 @@ export const landForms: LandForm[] = [
     edition: { name: '01/2023', line: 'Stand: Januar 2023' },
     recipientField: 'Anschrift der Wohngeldbehörde',
     signatureBoxes: [
-      { role: 'applicant', dateField: 'Ort, Datum, Erklärung', gap: 31, drop: -11, width: 220, height: 24 },
+      {
+        role: 'applicant',
+        dateField: 'Ort, Datum, Erklärung',
+        withTown: true,
+        gap: 31,
+        drop: -11,
+        width: 220,
+        height: 24,
+      },
     ],
   },
   {

@@ -41,6 +41,8 @@ export type SignerRole = v.InferOutput<typeof signerRoleSchema>;
 const signatureBoxSchema = v.strictObject({
   role: signerRoleSchema,
   dateField: v.string(),
+  /** The date field is captioned "Ort, Datum". */
+  withTown: v.optional(v.literal(true)),
   gap: v.number(),
   drop: v.optional(v.number()),
   width: v.number(),

@@ -93,6 +93,8 @@ export interface PrintWords extends Record<'madeWith' | 'page' | 'name' | 'row' 
   signers: Record<SignerRole, string>;
   /** The lines of the applicant's address, the name first. */
   sender: Box[];
+  /** Where the applicant signs. */
+  town: Box;
   /** What every letter states about the applicant. */
   references: Box[];
   /** By the form's id. */
@@ -112,6 +114,7 @@ export interface Signer {
 export interface Letterhead {
   sender: string[];
   recipient: string[];
+  town?: string;
   /** DD.MM.YYYY */
   date: string;
   references: { caption: string; value: string }[];

@@ -81,6 +81,8 @@ export const askingSchema = v.strictObject({
   formFieldLabel: v.optional(v.string()),
   required: v.boolean(),
   showIf: v.optional(conditionsSchema),
+  /** This form means the applicant's own value. While that answer is known, other forms hold someone else's. */
+  anothersIf: v.optional(v.strictObject({ questionId: v.string(), equals: v.string() })),
   optionRules: v.optional(v.record(v.string(), v.strictObject({ showIf: v.optional(conditionsSchema) }))),
 });
 export type Asking = v.InferOutput<typeof askingSchema>;

@@ -167,6 +167,18 @@ describe.runIf(hasForms)('the package', () => {
     }
   });
 
+  test('Bavaria\'s "Ort, Datum" names the town, unless it cannot be printed there', async () => {
+    const run = await runHousehold('pensioner-munich', 'wohngeld');
+    const job = await jobFor(run, { signatures: { applicant: signaturePng } });
+    const signedWith = async (head) => textOf((await make({ ...job, head }, 'papers')).files[0].bytes);
+    expect(await signedWith(job.head)).toContain('München, 05.01.2027');
+    for (const town of ['ميونخ', 'München '.repeat(30)]) {
+      const text = await signedWith({ ...job.head, town });
+      expect(text).toContain('05.01.2027');
+      expect(text).not.toContain(', 05.01.2027');
+    }
+  });
+
   test('where the boxes are not on record, both spouses sign on the overflow page', async () => {
     const signatures = { applicant: signaturePng, partner: signaturePng };
     const job = await jobFor(await runHousehold('sozialamt-foreign-couple', 'grundsicherung'), { signatures });

@@ -7,6 +7,7 @@ import { evaluate } from '../form/evaluate';
 import { fixedOptions, joinValues, questionsById, splitValues } from '../form/items';
 import { keyOf } from '../form/scope';
 import { validValue } from '../form/storedValue';
+import { mayBeAnothers } from './otherPersons';
 import { withTwinsAgreed } from './twins';
 
 function answerOf({ questionId, entryId, value, shownOptions, at }: KnownFact): Answer {
@@ -28,9 +29,10 @@ function fitted(fact: KnownFact, question: Question | undefined, today: string):
 /** The known facts that a form asks, at once or after an answer that is still to come. */
 export function factsFor(known: KnownFacts, target: FormTemplate, today: string): KnownFact[] {
   const questions = questionsById(target);
-  const facts = withTwinsAgreed(known, questions.values()).flatMap(
-    (fact) => fitted(fact, questions.get(fact.questionId), today) ?? [],
-  );
+  const agreed = withTwinsAgreed(known, questions.values());
+  const facts = agreed
+    .filter((fact) => !mayBeAnothers(fact, questions.get(fact.questionId), agreed))
+    .flatMap((fact) => fitted(fact, questions.get(fact.questionId), today) ?? []);
   const byKey = new Map(facts.map((fact) => [keyOf(fact), fact]));
   const trial = evaluate(target, asAnswers(facts), today);
 

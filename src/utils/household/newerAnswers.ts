@@ -5,6 +5,7 @@ import type { Interview, Step } from '../../interfaces/interview';
 import { positionOf, stepKey } from '../form/scope';
 import { factsInOrder } from './knownFacts';
 import { asAnsweredLater, type LaterFact } from './newerValue';
+import { mayBeAnothers } from './otherPersons';
 import { haveSameApplicant, matchScopes } from './samePerson';
 
 export interface Difference {
@@ -45,7 +46,7 @@ function laterFacts(own: EvaluatedDraft, others: EvaluatedDraft[]): Map<Step, La
   for (const fact of facts.filter(({ from }) => !from)) {
     const matches = matchesIn.get(fact.source.interview);
     const step = matches?.get(fact.source.step.scope)?.steps.get(fact.questionId);
-    if (!matches || !step || !isCompared(own.interview, step)) continue;
+    if (!matches || !step || !isCompared(own.interview, step) || mayBeAnothers(fact, step.question, facts)) continue;
     // A question that is still open is named as missing, or will be asked.
     const since = givenAt.get(step) ?? (step.value === undefined ? undefined : step.stored?.updatedAt);
     if (since && fact.at > since) later.set(step, [...(later.get(step) ?? []), { ...fact, matches }]);

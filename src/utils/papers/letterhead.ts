@@ -50,6 +50,7 @@ export function letterhead(
   return {
     sender: filled(words.sender).map(({ value, gap }) => (gap && value ? `${value} ________` : value)),
     recipient: address.length > 0 ? address : [delivery.office.addressee, ...LINES_OF_AN_ADDRESS],
+    town: filled([words.town])[0]?.value,
     date: formatDate(interview.today),
     references: filled([...words.references, ...references]).map(({ caption, value }) => ({ caption, value })),
   };

@@ -1,4 +1,5 @@
-import type { BoxNote, PrintJob, PrintPaper } from '../../../interfaces/printing';
+import type { PDFField } from '@cantoo/pdf-lib';
+import type { BoxNote, Letterhead, PrintJob, PrintPaper } from '../../../interfaces/printing';
 import { enter, fillForm, openBlank } from '../fillForm';
 import { FlatBlank } from '../flatten';
 import { signaturePlace } from '../formFields';
@@ -6,6 +7,7 @@ import { addOverflowPage } from '../own/overflowPage';
 import { ownSubject, writeOwnApplication } from '../own/ownApplication';
 import { drawSignature } from '../own/signatures';
 import { paperHeading, type Press, type Printout } from '../press';
+import { tidy } from '../printable';
 
 /** A paper of the package, which can be a file of its own or be appended to one. */
 export interface Part {
@@ -18,18 +20,24 @@ export interface Part {
 
 export const blankFor = ({ blanks }: PrintJob, { id }: PrintPaper) => blanks.find(({ record }) => record.id === id);
 
+/** A town that cannot be printed, or does not fit, never costs the date. */
+function enterDate(field: PDFField | undefined, { town, date }: Letterhead, press: Press, withTown = false) {
+  const namesTown = withTown && town && press.typeface.canPrint(town);
+  return (namesTown ? enter(field, tidy(`${town}, ${date}`), press) : undefined) ?? enter(field, date, press);
+}
+
 async function appendForm(printout: Printout, job: PrintJob, paper: PrintPaper, flat: FlatBlank): Promise<BoxNote[]> {
   const { press } = printout;
   const { document, record, fields } = flat.blank;
   const { entries, overflow, notes } = fillForm(flat.blank, paper, press);
   const signed = job.signers.flatMap(({ png, ...signer }) => {
     const box = record.signatureBoxes?.find(({ role }) => role === signer.role);
-    return png
-      ? { ...signer, png, dateField: box?.dateField, place: box && signaturePlace(document, fields, box) }
-      : [];
+    return png ? { ...signer, png, box, place: box && signaturePlace(document, fields, box) } : [];
   });
-  const dateFields = [...signed.map(({ dateField }) => dateField), signed[0] && record.applicationDateField];
-  const dates = dateFields.flatMap((name) => enter(fields.get(name ?? ''), job.head.date, press) ?? []);
+  const dates = [
+    ...signed.map(({ box }) => enterDate(fields.get(box?.dateField ?? ''), job.head, press, box?.withTown)),
+    signed[0] && enterDate(fields.get(record.applicationDateField ?? ''), job.head, press),
+  ].flatMap((entry) => entry ?? []);
 
   const pages = flat.appendCopy(printout.document, printout.font, [...entries, ...dates]);
   for (const { png, place } of signed) {
