@@ -107,6 +107,7 @@ test('a signed package outlasts a restart, and after a changed answer it can be 
 test('deleting a draft that was handed in says that its record goes too', async ({ page }) => {
   const sendings = [{ id: 'sent', on: '2027-01-04', route: 'post', owed: [] }];
   await openApp(page, { drafts: [await storedDraft('kindergeld', { sendings, handedInOn: '2027-01-04' })] });
+  await expect(page.locator('[data-draft-id]')).toContainText('Handed in on 04.01.2027');
   await button(page, 'Delete').click();
   await expect(page.getByRole('alertdialog')).toContainText('The kept papers and the receipt will be deleted.');
 });

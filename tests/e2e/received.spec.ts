@@ -83,7 +83,7 @@ test('an eviction, found by its heading, leads first to free advice', async ({ p
 test('weeks of silence lead to the chaser', async ({ page }) => {
   const fields = { status: 'complete', handedInOn: '2026-12-01' };
   await openApp(page, { drafts: [await householdDraft('single', 'jobcenter-first', fields)] });
-  await expect(page.getByText('No answer since 01.12.2026?')).toBeVisible();
+  await expect(page.getByText('Not decided yet? Last contact: 01.12.2026')).toBeVisible();
   await button(page, 'Ask the office').click();
   await expect(page).toHaveURL(/letter-chaser\?.*office=jobcenter/);
 });

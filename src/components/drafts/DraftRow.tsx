@@ -35,11 +35,12 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: FormDraft }) 
               </>
             )}
           </span>
-          {draft.handedInOn && isRecord(draft) ? (
+          {draft.handedInOn && (
             <span className="done small">
               {t('dates.handedInOn')} {formatDate(draft.handedInOn)}
             </span>
-          ) : (
+          )}
+          {!isRecord(draft) && (
             <span className="cluster apart small">
               <span className={isComplete ? 'done' : 'ink'}>
                 {progress !== undefined && t('common.percent', { percent: progress })}

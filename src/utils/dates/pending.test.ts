@@ -28,6 +28,12 @@ test('the next day to meet comes first, and a grant’s month lapses quietly', (
   ).toEqual(['letter a', 'letter b', 'letter missed']);
 });
 
+test('an appointment lapses two weeks after its day, and a missed last day never does', () => {
+  const drafts = [letter('meeting', '2027-01-12', { kind: 'appointment', time: '09:30' }), letter('a', '2027-01-11')];
+  expect(pending(drafts, '2027-01-26')).toEqual(['letter meeting', 'letter a']);
+  expect(pending(drafts, '2027-01-27')).toEqual(['letter a']);
+});
+
 test('a deadline ends once its reply is handed in, or that very day is settled', () => {
   const refusal = letter('a', '2027-01-20');
   expect(pending([refusal, { id: 'reply', replyTo: 'a' }])).toEqual(['letter a']);

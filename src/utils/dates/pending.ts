@@ -13,10 +13,14 @@ export interface Pending {
 export const isAnswered = (letter: FormDraft, drafts: readonly FormDraft[]): boolean =>
   drafts.some(({ replyTo, handedInOn }) => replyTo === letter.id && handedInOn);
 
-/** A received letter's last day, until it is answered or settled. */
+/** No reply ends an appointment. Its notice stays this long, so that one who missed it is told to get in touch. */
+const DAYS_AFTER_APPOINTMENT = 14;
+
+/** A received letter's last day, until it is answered, is settled or lapses. */
 function openDeadline(draft: FormDraft, all: Applications, today: string): string | undefined {
   const { received, dueOn, settledDue } = draft;
   if (!received || !dueOn || dueOn === settledDue || isAnswered(draft, all.drafts)) return undefined;
+  if (received.time && dayjs(today).diff(dueOn, 'day') > DAYS_AFTER_APPOINTMENT) return undefined;
   return dueOn < today && all.lapsing.includes(received.kind) ? undefined : dueOn;
 }
 
