@@ -358,3 +358,19 @@ test('each benefit on the bars has a name in the language of the reader', async 
   const { t } = await wordingFor('ru', template.library);
   for (const benefit of Object.keys(file.names)) expect(t(`estimate.benefits.${benefit}`)).toMatch(/^[А-Я]/);
 });
+
+describe('Unterhaltsvorschuss', () => {
+  test('comes with a word on spouses abroad, since the marital status is not asked', () => {
+    expect(run('estimate-mother').estimate.notes).toContain('stillACouple');
+    expect(run('estimate-family').estimate.notes).not.toContain('stillACouple');
+  });
+
+  test('shows in its steps what § 1 (1a) UhVorschG takes off for a child from 12', () => {
+    const first = { birthDate: '2013-03-01', childMaintenance: 'none' };
+    const { part } = run('estimate-mother', { '': { baseRent: '900.00' }, first });
+    const amounts = (routeId) => part(routeId, 'unterhaltsvorschuss').steps.map(({ amount }) => amount);
+    // The mother earns under 600, and 394 + 259 do not cover the child's 390 + 1100 ÷ 3.
+    expect(amounts('grundsicherung')).toEqual([394 + 227, 0, 394]);
+    expect(amounts('wohngeld')).toEqual([394 + 227, 0, 0]);
+  });
+});

@@ -106,3 +106,14 @@ test('where the heading alone asks how the children are related to the partner, 
   const screen = interview.screens.find(({ steps }) => steps[0].question.id === 'kinshipToPartner');
   expect(screenLabel(german.t, screen)).toContain('Partner');
 });
+
+test('a husband who lives abroad can be named as the father on Anlage UH3', async () => {
+  const { answers } = readHousehold('single-mother');
+  answers.applicant.maritalStatus = 'married';
+  answers.andrii.relation = 'spouse';
+  const { interview } = answerAll(await content.template('jobcenter-first'), { answers });
+  const asked = interview.screens
+    .flatMap(({ steps }) => steps)
+    .filter(({ question }) => question.id === 'absentParent');
+  expect(asked.map(({ value }) => value)).toEqual(['andrii', 'andrii', 'andrii']);
+});

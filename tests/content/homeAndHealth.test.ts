@@ -91,6 +91,7 @@ test.each([
   ['areaAndRoomsSwapped', 'single', '', { livingArea: '2', rooms: '44' }],
   ['dueDatePast', 'couple-two-children', 'applicant', { needs: 'pregnant', dueDate: '2026-12-01' }],
   ['schoolTooEarly', 'couple-two-children', 'mia', { schoolStartDate: '2018-09-02' }],
+  ['schoolAge', 'couple-two-children', 'mia', { attendsEducation: 'no' }],
   ['supportLongAgo', 'single', 'applicant', { ...supported, supportUntil: '2023-06-30' }],
   ['supportEndsFirst', 'single', 'applicant', { ...supported, supportFrom: '2026-07-01', supportUntil: '2026-01-31' }],
   ['historyBeforeBirth', 'single', 'alg', { replacementFrom: '1925-12-01' }],

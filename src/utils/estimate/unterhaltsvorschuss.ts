@@ -34,8 +34,12 @@ export function advanceFor(family: Family, child: Member, rates: Rates, onGrunds
 
 export function unterhaltsvorschuss(family: Family, rates: Rates, onGrundsicherung: boolean): Calculation {
   const minors = minorsOf(family);
-  return calculation(sum(minors.map((child) => advanceFor(family, child, rates, onGrundsicherung))), [
+  const forAll = (withJobcenter: boolean) =>
+    sum(minors.map((child) => advanceFor(family, child, rates, withJobcenter)));
+  const paid = forAll(onGrundsicherung);
+  return calculation(paid, [
     ['full_advance', sum(minors.map((child) => fullAdvance(child, rates))), '§ 2 (1), (2) UhVorschG'],
     ['childrens_means', sum(minors.map((child) => ownMeans(child, rates))), '§ 2 (3), (4) UhVorschG'],
+    ['from_twelve', forAll(false).minus(paid), '§ 1 (1a) UhVorschG'],
   ]);
 }
