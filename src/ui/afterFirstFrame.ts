@@ -4,8 +4,12 @@ const SETTLED_MS = 100;
 
 /** Puts off what a new screen can be shown without. Returns how to cancel. */
 export function afterFirstFrame(work: () => void): () => void {
-  const timer = setTimeout(work, SETTLED_MS);
-  return () => clearTimeout(timer);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work, SETTLED_MS)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
 }
 
 /** False until the component has been on screen, unless it is `dueAtOnce`. */
